@@ -1,0 +1,83 @@
+import * as z from 'zod/mini';
+import {
+  createRequiredTextSchema,
+  currencySchema,
+  dateSchema,
+  defaultToNull,
+  idSchema,
+  localInstantSchema,
+  noteSchema,
+} from '../validation/fields';
+
+export const EXPENSE_CATEGORIES = [
+  'Fuel',
+  'Materials',
+  'Parking',
+  'Meals',
+  'Tools',
+  'Other',
+] as const;
+export type ExpenseCategory = (typeof EXPENSE_CATEGORIES)[number];
+
+export const EXPENSE_KINDS = ['Reimbursement', 'Invoiceable'] as const;
+export type ExpenseKind = (typeof EXPENSE_KINDS)[number];
+
+export const EXPENSE_PAYERS = ['Worker', 'Company'] as const;
+export type ExpensePayer = (typeof EXPENSE_PAYERS)[number];
+
+/** A draft exists only on the phone. */
+export const SUBMITTED_EXPENSE_STATUSES = [
+  'Submitted',
+  'Approved',
+  'Rejected',
+  'Exported',
+] as const;
+export type ExpenseStatus = 'Draft' | (typeof SUBMITTED_EXPENSE_STATUSES)[number];
+
+export const MAX_PHOTOS_PER_EXPENSE = 3;
+export const MAX_SUPPLIER_LENGTH = 80;
+
+/** The shape of a submission. `findExpenseErrors` holds the rules that span several fields. */
+export const expenseSubmissionSchema = z.object({
+  id: idSchema,
+  clientId: idSchema,
+  workOrderId: defaultToNull(idSchema),
+  supplier: createRequiredTextSchema(MAX_SUPPLIER_LENGTH),
+  amountMinor: z.int(),
+  currency: currencySchema,
+  date: dateSchema,
+  category: z.enum(EXPENSE_CATEGORIES),
+  kind: z.enum(EXPENSE_KINDS),
+  /** Required for an Invoiceable expense. A Reimbursement is always paid by the worker. */
+  paidBy: defaultToNull(z.enum(EXPENSE_PAYERS)),
+  note: defaultToNull(noteSchema),
+  photoIds: z.array(idSchema).check(
+    z.minLength(1, 'PhotoRequired'),
+    z.maxLength(MAX_PHOTOS_PER_EXPENSE),
+    z.refine((photoIds) => new Set(photoIds).size === photoIds.length),
+  ),
+  /** The phone's time at the first submission. Its calendar date is "today" for `date`. */
+  submittedAt: localInstantSchema,
+  revision: z.int().check(z.gte(0)),
+});
+export type ExpenseSubmission = z.infer<typeof expenseSubmissionSchema>;
+
+export const expenseSchema = z.extend(expenseSubmissionSchema, {
+  userId: z.string(),
+  status: z.enum(SUBMITTED_EXPENSE_STATUSES),
+  rejectReason: z.nullable(z.string()),
+  /** The members of `photoIds` that the server has not received. */
+  missingPhotoIds: z.array(z.string()),
+});
+export type Expense = z.infer<typeof expenseSchema>;
+
+export const photoParamsSchema = z.object({ id: idSchema, photoId: idSchema });
+
+export const receiptPhotoSchema = z.object({
+  id: z.string(),
+  expenseId: z.string(),
+  remoteKey: z.string(),
+  widthPx: z.number(),
+  bytes: z.number(),
+});
+export type ReceiptPhoto = z.infer<typeof receiptPhotoSchema>;

@@ -1,0 +1,56 @@
+import * as z from 'zod/mini';
+import { noteSchema } from '../validation/fields';
+import { PUNCH_METHODS, PUNCH_REASONS } from './punchSchemas';
+
+export const ENTRY_FLAGS = [
+  'SyncedLate',
+  'NoLocation',
+  'ClockWrong',
+  'FarFromSite',
+  'Unverified',
+  'MockLocation',
+  'MissingClockOut',
+  'MissingClockIn',
+  'Overlap',
+  'SelfReported',
+  'HandedOver',
+] as const;
+export type EntryFlag = (typeof ENTRY_FLAGS)[number];
+
+export const ENTRY_STATUSES = ['Open', 'Closed', 'NeedsReview', 'Approved', 'Exported'] as const;
+export type EntryStatus = (typeof ENTRY_STATUSES)[number];
+
+export const TIMESHEET_DAY_COUNT = 14;
+
+/** The part of a time entry that follows from punches alone. */
+const derivedEntrySchema = z.object({
+  /** The id of the In, or of the Out while the In is missing. */
+  id: z.string(),
+  inPunchId: z.nullable(z.string()),
+  outPunchId: z.nullable(z.string()),
+  /** Equals `endAt` while the In is missing. */
+  startAt: z.string(),
+  endAt: z.nullable(z.string()),
+  /** 0 while the entry is open. */
+  minutes: z.number(),
+  siteId: z.nullable(z.string()),
+  outSiteId: z.nullable(z.string()),
+  workOrderId: z.nullable(z.string()),
+  inMethod: z.nullable(z.enum(PUNCH_METHODS)),
+  outMethod: z.nullable(z.enum(PUNCH_METHODS)),
+  inReason: z.nullable(z.enum(PUNCH_REASONS)),
+  outReason: z.nullable(z.enum(PUNCH_REASONS)),
+  note: z.nullable(z.string()),
+  flags: z.array(z.enum(ENTRY_FLAGS)),
+});
+export type DerivedEntry = z.infer<typeof derivedEntrySchema>;
+
+export const timeEntrySchema = z.extend(derivedEntrySchema, {
+  userId: z.string(),
+  status: z.enum(ENTRY_STATUSES),
+  exported: z.boolean(),
+});
+export type TimeEntry = z.infer<typeof timeEntrySchema>;
+
+/** An empty note removes the note. */
+export const entryNoteSchema = z.object({ note: noteSchema });

@@ -1,0 +1,67 @@
+import { getElapsedMs, SECOND_MS } from '../durations';
+import { compareStrings } from '../text';
+import type { EntryFlag } from './entrySchemas';
+import type { Punch } from './punchSchemas';
+
+export const MERGE_WINDOW_MS = 60 * SECOND_MS;
+
+/** An accepted punch, reduced to what entries are derived from. */
+export type CountedPunch = Pick<
+  Punch,
+  | 'id'
+  | 'type'
+  | 'method'
+  | 'at'
+  | 'siteId'
+  | 'workOrderId'
+  | 'inPunchId'
+  | 'reason'
+  | 'claimedAt'
+  | 'note'
+> & { flags: readonly EntryFlag[] };
+
+export type MergeKey = Pick<Punch, 'type' | 'siteId' | 'at'>;
+
+export interface PunchGroup {
+  /** The earliest punch, which the others were merged into. */
+  kept: CountedPunch;
+  /** All punches of the group in time order, `kept` included. */
+  members: CountedPunch[];
+}
+
+/** The double-tap rule. `previous` must be the person's directly preceding punch. */
+export function isDuplicatePunch(previous: MergeKey, punch: MergeKey): boolean {
+  if (previous.type !== punch.type || previous.siteId !== punch.siteId) return false;
+  const gapMs = getElapsedMs(previous.at, punch.at);
+  return gapMs >= 0 && gapMs <= MERGE_WINDOW_MS;
+}
+
+/** Removes repeated ids and sorts into an order that does not depend on arrival. */
+export function sortPunches(punches: readonly CountedPunch[]): CountedPunch[] {
+  const punchesById = new Map(punches.map((punch) => [punch.id, punch]));
+
+  // At one instant an Out precedes an In (a site switch), unless it closes an In of that instant.
+  const getRank = (punch: CountedPunch): number => {
+    if (punch.type === 'In') return 1;
+    return punchesById.get(punch.inPunchId ?? '')?.at === punch.at ? 2 : 0;
+  };
+
+  return [...punchesById.values()].sort(
+    (left, right) =>
+      compareStrings(left.at, right.at) ||
+      getRank(left) - getRank(right) ||
+      compareStrings(left.id, right.id),
+  );
+}
+
+/** Groups one person's punches by the double-tap rule, in time order. */
+export function mergePunches(punches: readonly CountedPunch[]): PunchGroup[] {
+  const groups: PunchGroup[] = [];
+  for (const punch of sortPunches(punches)) {
+    const group = groups.at(-1);
+    const previous = group?.members.at(-1);
+    if (group && previous && isDuplicatePunch(previous, punch)) group.members.push(punch);
+    else groups.push({ kept: punch, members: [punch] });
+  }
+  return groups;
+}

@@ -1,0 +1,35 @@
+import * as z from 'zod/mini';
+import { ROLES } from './access/schemas';
+import { expenseSchema } from './expenses/schemas';
+import { LANGUAGES } from './languages';
+import { timeEntrySchema } from './time/entrySchemas';
+import { rejectedPunchSchema } from './time/punchSchemas';
+
+export const deletionRequestSchema = z.object({
+  id: z.string(),
+  userId: z.string(),
+  requestedAt: z.string(),
+  status: z.enum(['Open', 'Done']),
+});
+export type DeletionRequest = z.infer<typeof deletionRequestSchema>;
+
+/** The reply of `GET /me/state`. */
+export const workerStateSchema = z.object({
+  profile: z.object({
+    id: z.string(),
+    companyId: z.string(),
+    displayName: z.string(),
+    role: z.enum(ROLES),
+    language: z.enum(LANGUAGES),
+  }),
+  company: z.object({ name: z.string(), currency: z.string(), retentionYears: z.number() }),
+  openEntry: z.nullable(timeEntrySchema),
+  /** The last 14 days and every open entry, oldest first. */
+  entries: z.array(timeEntrySchema),
+  rejectedPunches: z.array(rejectedPunchSchema),
+  expenses: z.array(expenseSchema),
+  deletionRequest: z.nullable(deletionRequestSchema),
+  tileKey: z.string(),
+  token: z.string(),
+});
+export type WorkerState = z.infer<typeof workerStateSchema>;

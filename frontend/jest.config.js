@@ -1,0 +1,30 @@
+const path = require('node:path');
+
+const UNTRANSPILED_PACKAGES = [
+  '(jest-)?react-native',
+  '@react-native',
+  '@?expo',
+  '@react-navigation',
+  '@notifee',
+  'color',
+];
+
+function createProject(platform) {
+  const preset = require(`jest-expo/${platform}/jest-preset`);
+  const babelOptions = {
+    configFile: require.resolve('./babel.config.js'),
+    plugins: ['@babel/plugin-transform-dynamic-import'],
+    caller: { name: 'metro', bundler: 'metro', platform },
+  };
+  return {
+    displayName: platform,
+    preset: `jest-expo/${platform}`,
+    rootDir: path.dirname(require.resolve('../package.json')),
+    roots: ['<rootDir>/frontend', '<rootDir>/test'],
+    testMatch: ['**/*.phone.test.ts?(x)'],
+    transform: { ...preset.transform, '\\.[jt]sx?$': ['babel-jest', babelOptions] },
+    transformIgnorePatterns: [`/node_modules/(?!${UNTRANSPILED_PACKAGES.join('|')})`],
+  };
+}
+
+module.exports = { projects: ['ios', 'android'].map(createProject), testTimeout: 60_000 };
