@@ -43,9 +43,8 @@ export default defineConfig([
   expoConfig,
   {
     files: ['**/*.{ts,tsx,mts}'],
-    plugins: { '@typescript-eslint': typescriptEslint.plugin },
+    extends: [typescriptEslint.configs.strict],
     rules: {
-      ...Object.assign({}, ...typescriptEslint.configs.strict.map((config) => config.rules)),
       '@typescript-eslint/consistent-type-imports': ['error', { fixStyle: 'inline-type-imports' }],
       '@typescript-eslint/explicit-function-return-type': ['error', { allowExpressions: true }],
       '@typescript-eslint/no-unused-vars': [
