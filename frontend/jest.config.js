@@ -5,6 +5,7 @@ const UNTRANSPILED_PACKAGES = [
   '@react-native',
   '@?expo',
   '@react-navigation',
+  'standard-navigation',
   '@notifee',
   'color',
 ];
@@ -22,8 +23,12 @@ function createProject(platform) {
     rootDir: path.dirname(require.resolve('../package.json')),
     roots: ['<rootDir>/frontend', '<rootDir>/test'],
     testMatch: ['**/*.phone.test.ts?(x)'],
+    setupFiles: ['<rootDir>/test/phone/setup.ts'],
     transform: { ...preset.transform, '\\.[jt]sx?$': ['babel-jest', babelOptions] },
-    transformIgnorePatterns: [`/node_modules/(?!${UNTRANSPILED_PACKAGES.join('|')})`],
+    transformIgnorePatterns: [
+      `/node_modules/(?!${UNTRANSPILED_PACKAGES.join('|')})`,
+      '/node_modules/@react-native/babel-preset/',
+    ],
   };
 }
 

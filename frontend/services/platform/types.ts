@@ -171,6 +171,8 @@ export interface Platform {
   photoSource: PhotoSource;
   photoStorage: PhotoStorage;
   system: System;
+  /** Fetches what a browser's first QR scan needs. Rejects when offline, and can be repeated. */
+  preloadScanner(): Promise<void>;
 }
 
 /** What the system's background tasks call. Each call must settle within 15 seconds. */
