@@ -1,6 +1,4 @@
 import type { ExpoConfig } from 'expo/config';
-import { readdirSync } from 'node:fs';
-import path from 'node:path';
 import { ios as permissionTexts } from './locales/en/permissions.json';
 import { version } from './package.json';
 
@@ -9,11 +7,11 @@ const BUILD_NUMBER = process.env.BUILD_NUMBER || '1';
 const GOOGLE_MAPS_KEY = process.env.GOOGLE_MAPS_ANDROID_API_KEY;
 const BRAND_COLOR = '#0072AE';
 
-const languages = readdirSync(path.join(__dirname, 'locales'), { withFileTypes: true })
-  .filter((entry) => entry.isDirectory())
-  .map((entry) => entry.name);
+// Expo loads this file without a bundler, so it cannot import the list in core/. A test compares them.
+const LANGUAGES = ['en', 'es', 'pt-BR', 'de', 'fr', 'pl', 'ro', 'uk'];
 
-const notifeeDirectory = path.dirname(require.resolve('@notifee/react-native/package.json'));
+/** Relative to the generated android/app directory. */
+const NOTIFEE_MAVEN_REPOSITORY = '../../../node_modules/@notifee/react-native/android/libs';
 
 /** The union of the reasons in the privacy manifests of the linked libraries. */
 const ACCESSED_API_REASONS = {
@@ -61,7 +59,7 @@ const config: ExpoConfig = {
   primaryColor: BRAND_COLOR,
   icon: './assets/icon/icon.png',
   locales: Object.fromEntries(
-    languages.map((language) => [language, `./locales/${language}/permissions.json`]),
+    LANGUAGES.map((language) => [language, `./locales/${language}/permissions.json`]),
   ),
   ios: {
     bundleIdentifier: APP_ID,
@@ -97,14 +95,11 @@ const config: ExpoConfig = {
   },
   web: { output: 'single', favicon: './assets/icon/favicon.png', themeColor: BRAND_COLOR },
   plugins: [
-    [
-      'expo-build-properties',
-      { android: { extraMavenRepos: [path.join(notifeeDirectory, 'android', 'libs')] } },
-    ],
+    ['expo-build-properties', { android: { extraMavenRepos: [NOTIFEE_MAVEN_REPOSITORY] } }],
     'expo-background-task',
     ['expo-camera', { microphonePermission: false, recordAudioAndroid: false }],
     ['expo-image-picker', { microphonePermission: false }],
-    ['expo-localization', { supportedLocales: languages }],
+    ['expo-localization', { supportedLocales: LANGUAGES }],
     [
       'expo-location',
       {

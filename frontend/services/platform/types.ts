@@ -67,7 +67,7 @@ export interface GeofenceEvent {
 export interface Geofencer {
   /** The "always" location permission. In a browser, the ordinary location permission. */
   permission: Permission;
-  /** False where events arrive only while the app is open. */
+  /** False where events arrive only while the app is open. Set the regions again at each start. */
   runsInBackground: boolean;
   maxRegionCount: number;
   /** Replaces the monitored regions. An empty list stops monitoring. May replay transitions. */
