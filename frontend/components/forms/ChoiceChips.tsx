@@ -1,0 +1,35 @@
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+import { Text } from 'react-native-paper';
+import { SPACING } from '../../constants/theme';
+import { useAppTheme } from '../../hooks/useAppTheme';
+import { Icon } from '../icons/Icon';
+import { RadioGroup, type ChoiceProps } from './RadioGroup';
+
+/** A single choice among a few short options. */
+export function ChoiceChips<Value extends string>(props: ChoiceProps<Value>): ReactElement {
+  const { colors } = useAppTheme();
+  return (
+    <RadioGroup
+      {...props}
+      optionStyle={styles.chip}
+      renderOption={(option, isSelected) => {
+        const icon = isSelected ? 'check' : option.icon;
+        const color = isSelected ? colors.onPrimaryContainer : colors.onSurfaceVariant;
+        return (
+          <>
+            {icon && <Icon name={icon} size={18} color={color} />}
+            <Text variant="labelLarge" style={[styles.label, { color }]}>
+              {option.label}
+            </Text>
+          </>
+        );
+      }}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  chip: { alignItems: 'center', gap: 6, paddingHorizontal: SPACING.md },
+  label: { flexShrink: 1 },
+});

@@ -1,0 +1,53 @@
+import { useId, type ReactElement, type Ref } from 'react';
+import { StyleSheet, View, type TextInput as NativeTextInput } from 'react-native';
+import { TextInput, type TextInputProps } from 'react-native-paper';
+import { RADIUS } from '../../constants/theme';
+import { useBackgroundColor } from '../../contexts/BackgroundContext';
+import { FieldMessage } from './FieldMessage';
+import type { FieldProps } from './types';
+
+type InputProps = Omit<
+  TextInputProps,
+  keyof FieldProps<string> | 'onChangeText' | 'disabled' | 'mode' | 'style' | 'ref'
+>;
+
+export interface TextFieldProps extends FieldProps<string>, InputProps {
+  ref?: Ref<NativeTextInput>;
+}
+
+/** Other props, such as `inputMode`, `autoComplete` and `multiline`, go to Paper's TextInput. */
+export function TextField({
+  label,
+  onChange,
+  error,
+  hint,
+  isDisabled,
+  ...inputProps
+}: TextFieldProps): ReactElement {
+  const messageId = useId();
+  const backgroundColor = useBackgroundColor();
+  return (
+    <View aria-disabled={isDisabled}>
+      <TextInput
+        {...inputProps}
+        mode="outlined"
+        label={label}
+        aria-label={label}
+        aria-invalid={Boolean(error)}
+        aria-describedby={error || hint ? messageId : undefined}
+        onChangeText={onChange}
+        error={Boolean(error)}
+        disabled={isDisabled}
+        style={{ backgroundColor }}
+        contentStyle={inputProps.multiline && styles.multiline}
+        outlineStyle={styles.outline}
+      />
+      <FieldMessage id={messageId} error={error} hint={hint} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  outline: { borderRadius: RADIUS.sm },
+  multiline: { minHeight: 96 },
+});

@@ -1,0 +1,59 @@
+import type { ReactElement, ReactNode } from 'react';
+import { Pressable, View, type StyleProp, type ViewStyle } from 'react-native';
+import { Text } from 'react-native-paper';
+import { RADIUS, SPACING } from '../../constants/theme';
+import { BackgroundContext } from '../../contexts/BackgroundContext';
+import { createThemedStyles } from '../../hooks/useAppTheme';
+
+interface CardProps {
+  children: ReactNode;
+  title?: string;
+  /** Makes the card a button. It must then contain no other control. */
+  onPress?: () => void;
+  accessibilityLabel?: string;
+  style?: StyleProp<ViewStyle>;
+}
+
+export function Card({
+  children,
+  title,
+  onPress,
+  accessibilityLabel,
+  style,
+}: CardProps): ReactElement {
+  const styles = useStyles();
+  const content = (
+    <BackgroundContext value="surface">
+      {title ? (
+        <Text role="heading" aria-level={3} variant="titleMedium">
+          {title}
+        </Text>
+      ) : null}
+      {children}
+    </BackgroundContext>
+  );
+  if (!onPress) return <View style={[styles.card, style]}>{content}</View>;
+
+  return (
+    <Pressable
+      role="button"
+      aria-label={accessibilityLabel}
+      onPress={() => onPress()}
+      style={({ pressed }) => [styles.card, style, pressed && styles.pressed]}
+    >
+      {content}
+    </Pressable>
+  );
+}
+
+const useStyles = createThemedStyles(({ colors }) => ({
+  card: {
+    gap: SPACING.md,
+    padding: SPACING.lg,
+    borderRadius: RADIUS.lg,
+    borderWidth: 1,
+    borderColor: colors.outlineVariant,
+    backgroundColor: colors.surface,
+  },
+  pressed: { backgroundColor: colors.surfaceVariant },
+}));

@@ -1,0 +1,60 @@
+import type { ReactElement, ReactNode } from 'react';
+import { ScrollView, StyleSheet } from 'react-native';
+import { Text } from 'react-native-paper';
+import { SPACING } from '../../constants/theme';
+import { Row } from '../layouts/Row';
+import { ModalFrame } from './ModalFrame';
+
+export interface DialogProps {
+  isVisible: boolean;
+  title: string;
+  onDismiss: () => void;
+  children?: ReactNode;
+  /** Buttons, with the main one last. They stay visible while the content scrolls. */
+  actions?: ReactNode;
+  /** Leaves the title to screen readers. */
+  isTitleHidden?: boolean;
+  /** Pass false while a press on the backdrop would discard typed text. */
+  isBackdropEnabled?: boolean;
+}
+
+export function Dialog({
+  isVisible,
+  title,
+  onDismiss,
+  children,
+  actions,
+  isTitleHidden,
+  isBackdropEnabled,
+}: DialogProps): ReactElement | null {
+  if (!isVisible) return null;
+  return (
+    <ModalFrame
+      label={title}
+      placement="center"
+      onDismiss={onDismiss}
+      isBackdropEnabled={isBackdropEnabled}
+      style={styles.dialog}
+    >
+      <ScrollView
+        keyboardShouldPersistTaps="handled"
+        alwaysBounceVertical={false}
+        contentContainerStyle={styles.content}
+      >
+        {!isTitleHidden && (
+          <Text role="heading" aria-level={2} variant="titleLarge">
+            {title}
+          </Text>
+        )}
+        {children}
+      </ScrollView>
+      {actions ? <Row style={styles.actions}>{actions}</Row> : null}
+    </ModalFrame>
+  );
+}
+
+const styles = StyleSheet.create({
+  dialog: { maxWidth: 460 },
+  content: { gap: SPACING.lg, padding: SPACING.xl },
+  actions: { justifyContent: 'flex-end', padding: SPACING.xl, paddingTop: 0 },
+});

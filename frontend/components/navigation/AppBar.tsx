@@ -1,0 +1,62 @@
+import type { ReactElement, ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { Text } from 'react-native-paper';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { APP_BAR_HEIGHT, SPACING } from '../../constants/theme';
+import { createThemedStyles } from '../../hooks/useAppTheme';
+import { IconButton } from '../buttons/IconButton';
+
+interface AppBarProps {
+  title: string;
+  onBack?: () => void;
+  onOpenMenu?: () => void;
+  /** Controls with the tone `onShell`. */
+  right?: ReactNode;
+}
+
+export function AppBar({ title, onBack, onOpenMenu, right }: AppBarProps): ReactElement {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  return (
+    <View
+      role="banner"
+      style={[
+        styles.bar,
+        { paddingTop: insets.top, paddingLeft: insets.left, paddingRight: insets.right },
+      ]}
+    >
+      <View style={styles.content}>
+        {onBack && (
+          <IconButton icon="arrow-left" tone="onShell" label={t('back')} onPress={onBack} />
+        )}
+        {onOpenMenu && (
+          <IconButton icon="menu" tone="onShell" label={t('openMenu')} onPress={onOpenMenu} />
+        )}
+        <Text
+          role="heading"
+          variant="titleLarge"
+          numberOfLines={1}
+          maxFontSizeMultiplier={1.4}
+          style={[styles.title, !onBack && !onOpenMenu && styles.leadingTitle]}
+        >
+          {title}
+        </Text>
+        {right}
+      </View>
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles(({ colors }) => ({
+  bar: { backgroundColor: colors.shell },
+  content: {
+    height: APP_BAR_HEIGHT,
+    flexDirection: 'row',
+    alignItems: 'center',
+    paddingHorizontal: SPACING.xs,
+  },
+  title: { flex: 1, marginHorizontal: SPACING.xs, fontSize: 20, color: colors.onShell },
+  leadingTitle: { marginLeft: SPACING.xl - SPACING.xs },
+}));

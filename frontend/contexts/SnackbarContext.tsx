@@ -1,0 +1,53 @@
+import {
+  createContext,
+  useCallback,
+  useState,
+  type PropsWithChildren,
+  type ReactElement,
+} from 'react';
+import { StyleSheet } from 'react-native';
+import { Snackbar } from 'react-native-paper';
+import { RADIUS } from '../constants/theme';
+import { useRequiredContext } from './useRequiredContext';
+
+const SNACKBAR_DURATION_MS = 5000;
+
+type ShowSnackbar = (message: string) => void;
+
+const SnackbarContext = createContext<ShowSnackbar | null>(null);
+
+export function SnackbarProvider({ children }: PropsWithChildren): ReactElement {
+  const [snackbar, setSnackbar] = useState({ key: 0, message: '', isVisible: false });
+  // A new key remounts the snackbar, which restarts its timeout.
+  const showSnackbar = useCallback<ShowSnackbar>(
+    (message) => setSnackbar(({ key }) => ({ key: key + 1, message, isVisible: true })),
+    [],
+  );
+
+  return (
+    <SnackbarContext value={showSnackbar}>
+      {children}
+      <Snackbar
+        key={snackbar.key}
+        visible={snackbar.isVisible}
+        duration={SNACKBAR_DURATION_MS}
+        onDismiss={() => setSnackbar((current) => ({ ...current, isVisible: false }))}
+        wrapperStyle={styles.wrapper}
+        style={styles.snackbar}
+        pointerEvents="none"
+      >
+        {snackbar.message}
+      </Snackbar>
+    </SnackbarContext>
+  );
+}
+
+/** Returns `showSnackbar`. An open dialog covers the snackbar, so show its errors inside it. */
+export function useSnackbar(): ShowSnackbar {
+  return useRequiredContext(SnackbarContext, 'SnackbarProvider');
+}
+
+const styles = StyleSheet.create({
+  wrapper: { maxWidth: 480, alignSelf: 'center' },
+  snackbar: { borderRadius: RADIUS.md },
+});

@@ -1,0 +1,52 @@
+<!doctype html>
+<html lang="en">
+  <head>
+    <meta charset="utf-8" />
+    <meta
+      name="viewport"
+      content="width=device-width, initial-scale=1, viewport-fit=cover, interactive-widget=resizes-content"
+    />
+    <title>Crewstamp</title>
+    <style>
+      html,
+      body,
+      #root {
+        height: 100%;
+        margin: 0;
+      }
+      body {
+        overflow: hidden;
+        -webkit-font-smoothing: antialiased;
+      }
+      #root {
+        display: flex;
+      }
+      /* Keeps the focus ring visible inside containers that clip their content. */
+      #root :focus-visible {
+        outline-offset: -2px;
+      }
+      /* The splash screen, shown until the script renders. */
+      #root:empty {
+        align-items: center;
+        justify-content: center;
+        background: #0072ae;
+      }
+      #root:empty::after {
+        content: 'Crewstamp';
+        color: #ffffff;
+        font:
+          700 28px system-ui,
+          sans-serif;
+      }
+      @media (prefers-color-scheme: dark) {
+        #root:empty {
+          background: #004b74;
+        }
+      }
+    </style>
+  </head>
+  <body>
+    <noscript>Turn on JavaScript to use Crewstamp.</noscript>
+    <div id="root"></div>
+  </body>
+</html>

@@ -1,0 +1,4 @@
+import english from '../../locales/en/fieldNamespaces';
+import type { Catalog } from './catalog';
+
+export const fieldCatalog: Catalog = { english, loaders: {} };

@@ -1,0 +1,60 @@
+import './pluralRules';
+import { resolveLanguage, type Language } from '@crewstamp/core';
+import { getLocales } from 'expo-localization';
+import i18next from 'i18next';
+import type { Catalog, Namespaces } from './catalog';
+import { fieldCatalog } from './fieldCatalog';
+
+/** Usable from import on, in English. `loadPreferences` switches it to the user's language. */
+export const i18n = i18next;
+
+void i18n.init({
+  lng: 'en',
+  fallbackLng: 'en',
+  defaultNS: 'common',
+  resources: { en: { ...fieldCatalog.english } },
+  initAsync: false,
+  // Translations are rendered as text, never as HTML.
+  interpolation: { escapeValue: false },
+});
+
+const catalogs = new Set([fieldCatalog]);
+let requestedLanguage: Language = 'en';
+
+function addNamespaces(language: Language, namespaces: Namespaces): void {
+  for (const [namespace, translations] of Object.entries(namespaces)) {
+    i18n.addResourceBundle(language, namespace, translations);
+  }
+}
+
+/** Adds the English of `catalog`. Its other languages load with the next `applyLanguage`. */
+export function addCatalog(catalog: Catalog): void {
+  catalogs.add(catalog);
+  addNamespaces('en', catalog.english);
+}
+
+export function isLanguageAvailable(language: Language): boolean {
+  return language === 'en' || [...catalogs].every(({ loaders }) => language in loaders);
+}
+
+export function getCurrentLanguage(): Language {
+  return resolveLanguage([i18n.language]);
+}
+
+/**
+ * Switches to `override`, or to the device's language when it is null. Rejects and keeps the
+ * current language when the translations cannot be loaded.
+ */
+export async function applyLanguage(override: Language | null): Promise<void> {
+  const preferred = override ?? resolveLanguage(getLocales().map((locale) => locale.languageTag));
+  const language = isLanguageAvailable(preferred) ? preferred : 'en';
+  requestedLanguage = language;
+  await Promise.all(
+    [...catalogs].map(async ({ loaders }) => {
+      const loadedModule = await loaders[language]?.();
+      if (loadedModule) addNamespaces(language, loadedModule.default);
+    }),
+  );
+  const isSuperseded = language !== requestedLanguage;
+  if (!isSuperseded && language !== i18n.language) await i18n.changeLanguage(language);
+}
