@@ -2,7 +2,7 @@ const { getDefaultConfig } = require('expo/metro-config');
 
 const config = getDefaultConfig(__dirname);
 
-// The browser's QR decoder is served as an asset of the app.
-config.resolver.assetExts.push('wasm');
+// The browser's QR decoder and fonts are served as assets of the app.
+config.resolver.assetExts.push('wasm', 'woff2');
 
 module.exports = config;
