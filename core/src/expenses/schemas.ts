@@ -71,6 +71,15 @@ export const expenseSchema = z.extend(expenseSubmissionSchema, {
 });
 export type Expense = z.infer<typeof expenseSchema>;
 
+/** Holds no content of the expense, because a hand-over token must not be able to read. */
+export const expenseSubmissionReplySchema = z.pick(expenseSchema, {
+  id: true,
+  status: true,
+  revision: true,
+  missingPhotoIds: true,
+});
+export type ExpenseSubmissionReply = z.infer<typeof expenseSubmissionReplySchema>;
+
 export const photoParamsSchema = z.object({ id: idSchema, photoId: idSchema });
 
 export const receiptPhotoSchema = z.object({

@@ -1,3 +1,4 @@
+export * from './audit';
 export * from './clients';
 export * from './company';
 export * from './devices';

@@ -22,5 +22,6 @@ export const officeSessionSchema = z.object({
   person: personSchema,
   company: companySchema,
   canSendEmail: z.boolean(),
+  tileKey: z.string(),
 });
 export type OfficeSession = z.infer<typeof officeSessionSchema>;

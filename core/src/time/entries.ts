@@ -88,7 +88,8 @@ function buildEntry({ first, outs, isUnexplainedResume }: Pairing): EntryWithExt
   const outPunch = outs[0]?.kept;
   const startAt = first.kept.claimedAt ?? first.kept.at;
   const endAt = outPunch ? (outPunch.claimedAt ?? outPunch.at) : null;
-  const punchInstants = [first, ...outs].flatMap((group) => group.members.map(({ at }) => at));
+  const punches = [first, ...outs].flatMap((group) => group.members);
+  const editedNote = punches.find((punch) => typeof punch.editedNote === 'string')?.editedNote;
 
   return {
     id: first.kept.id,
@@ -104,7 +105,7 @@ function buildEntry({ first, outs, isUnexplainedResume }: Pairing): EntryWithExt
     outMethod: outPunch?.method ?? null,
     inReason: inPunch?.reason ?? null,
     outReason: outPunch?.reason ?? null,
-    note: outPunch?.note ?? first.kept.note,
+    note: (editedNote ?? outPunch?.note ?? first.kept.note) || null,
     flags: addFlags([...first.kept.flags, ...(outPunch?.flags ?? [])], {
       ClockWrong: endAt !== null && endAt < startAt,
       MissingClockOut: outPunch && getElapsedMs(first.kept.at, outPunch.at) > MAX_ENTRY_DURATION_MS,
@@ -112,7 +113,10 @@ function buildEntry({ first, outs, isUnexplainedResume }: Pairing): EntryWithExt
       Overlap: outs.length > 1,
       SelfReported: isUnexplainedResume,
     }),
-    extent: getCoveringRange(startAt, [getOccupiedEnd({ startAt, endAt }), ...punchInstants]),
+    extent: getCoveringRange(startAt, [
+      getOccupiedEnd({ startAt, endAt }),
+      ...punches.map(({ at }) => at),
+    ]),
   };
 }
 

@@ -18,7 +18,11 @@ export type CountedPunch = Pick<
   | 'reason'
   | 'claimedAt'
   | 'note'
-> & { flags: readonly EntryFlag[] };
+> & {
+  flags: readonly EntryFlag[];
+  /** A note that the worker added later to this punch's entry. Empty when it was removed. */
+  editedNote?: string | null;
+};
 
 export type MergeKey = Pick<Punch, 'type' | 'siteId' | 'at'>;
 

@@ -70,6 +70,17 @@ export const punchSchema = z
 export type Punch = z.output<typeof punchSchema>;
 export type PunchInput = z.input<typeof punchSchema>;
 
+/** Accepts any value, and extracts what the office needs to follow up a malformed punch. */
+export const malformedPunchSchema = z.catch(
+  z.object({
+    id: z.catch(z.nullable(z.string().check(z.maxLength(64))), null),
+    type: z.catch(z.optional(z.enum(PUNCH_TYPES)), undefined),
+    method: z.catch(z.optional(z.enum(PUNCH_METHODS)), undefined),
+    at: z.catch(z.optional(instantSchema), undefined),
+  }),
+  { id: null },
+);
+
 /** Items are validated one by one, so that a malformed punch is rejected alone. */
 export const punchBatchSchema = z.object({ sentAt: instantSchema, punches: z.array(z.unknown()) });
 export type PunchBatch = z.infer<typeof punchBatchSchema>;

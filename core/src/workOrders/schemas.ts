@@ -36,3 +36,5 @@ export const workOrderProgressSchema = z.object({
   at: instantSchema,
 });
 export type WorkOrderProgress = z.infer<typeof workOrderProgressSchema>;
+
+export const workOrderProgressReplySchema = z.pick(workOrderSchema, { id: true, status: true });

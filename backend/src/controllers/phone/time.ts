@@ -1,0 +1,33 @@
+import {
+  entryNoteSchema,
+  idParamsSchema,
+  punchBatchReplySchema,
+  punchBatchSchema,
+} from '@crewstamp/core';
+import { setEntryNote } from '../../services/time/entries';
+import { receivePunches } from '../../services/time/punchIntake';
+import { defineRoute, type Route } from '../route';
+
+export const timeRoutes: Route[] = [
+  defineRoute({
+    method: 'post',
+    path: '/punches',
+    summary: 'Deliver a batch of punches',
+    access: 'upload',
+    body: punchBatchSchema,
+    reply: punchBatchReplySchema,
+    handle: async ({ context, caller, body }) => ({
+      results: await receivePunches(context, caller, body),
+    }),
+  }),
+  defineRoute({
+    method: 'put',
+    path: '/time-entries/:id/note',
+    summary: "Set the note of one of the caller's entries",
+    access: 'upload',
+    params: idParamsSchema,
+    body: entryNoteSchema,
+    handle: ({ context, caller, params, body }) =>
+      setEntryNote(context, caller, params.id, body.note),
+  }),
+];

@@ -1,0 +1,37 @@
+import { clientRoutes } from './office/clients';
+import { companyRoutes } from './office/company';
+import { deviceRoutes } from './office/devices';
+import { peopleRoutes } from './office/people';
+import { sessionRoutes } from './office/session';
+import { siteRoutes } from './office/sites';
+import { timeEntryRoutes } from './office/timeEntries';
+import { fontRoutes } from './pages/fonts';
+import { passwordPageRoutes } from './pages/password';
+import { signInPageRoutes } from './pages/signIn';
+import { accessRoutes } from './phone/access';
+import { phoneExpenseRoutes } from './phone/expenses';
+import { meRoutes } from './phone/me';
+import { phoneSiteRoutes } from './phone/sites';
+import { timeRoutes } from './phone/time';
+import { phoneWorkOrderRoutes } from './phone/workOrders';
+import type { Route } from './route';
+
+/** Every route of the server. Express matches in order, so the most frequent come first. */
+export const ROUTES: readonly Route[] = [
+  ...timeRoutes,
+  ...meRoutes,
+  ...phoneSiteRoutes,
+  ...phoneWorkOrderRoutes,
+  ...phoneExpenseRoutes,
+  ...accessRoutes,
+  ...signInPageRoutes,
+  ...passwordPageRoutes,
+  ...fontRoutes,
+  ...sessionRoutes,
+  ...companyRoutes,
+  ...peopleRoutes,
+  ...deviceRoutes,
+  ...clientRoutes,
+  ...siteRoutes,
+  ...timeEntryRoutes,
+];

@@ -1,0 +1,63 @@
+import Sqlite from 'better-sqlite3';
+import { createGroupCommitter, type GroupCommitter } from './groupCommit';
+import { runMigrations } from './migrate';
+
+/** Values for a statement's `@name` parameters. Properties that it does not name are ignored. */
+export type SqlParameters = object;
+
+export interface Database {
+  getRow<Row>(sql: string, parameters?: SqlParameters): Row | undefined;
+  getRows<Row>(sql: string, parameters?: SqlParameters): Row[];
+  /** Returns the first column of the first row of a query that always yields a row. */
+  getValue<Value>(sql: string, parameters?: SqlParameters): Value;
+  /** Returns the number of changed rows. Must be called inside `commit`. */
+  run(sql: string, parameters?: SqlParameters): number;
+  commit: GroupCommitter['commit'];
+  close(): void;
+}
+
+/** The row type of `Value`: SQLite has no booleans, and returns 0 or 1. */
+export type WithIntegerBooleans<Value> = {
+  [Key in keyof Value]: Value[Key] extends boolean ? number : Value[Key];
+};
+
+/** True for failures that a later retry can overcome: a lock, a full disk, an I/O error. */
+export function isTransientDatabaseError(error: unknown): boolean {
+  return error instanceof Sqlite.SqliteError && /^SQLITE_(BUSY|LOCKED|FULL|IOERR)/.test(error.code);
+}
+
+export function openDatabase(filePath: string): Database {
+  const connection = new Sqlite(filePath);
+  connection.pragma('journal_mode = WAL');
+  // With NORMAL, the default in WAL mode, a power cut can lose acknowledged commits.
+  connection.pragma('synchronous = FULL');
+  connection.pragma('foreign_keys = ON');
+  runMigrations(connection);
+
+  const committer = createGroupCommitter(connection);
+  const statements = new Map<string, Sqlite.Statement<SqlParameters>>();
+
+  function prepareStatement(sql: string): Sqlite.Statement<SqlParameters> {
+    const statement = statements.get(sql) ?? connection.prepare<SqlParameters>(sql);
+    statements.set(sql, statement);
+    return statement;
+  }
+
+  return {
+    getRow: <Row>(sql: string, parameters = {}) =>
+      prepareStatement(sql).get(parameters) as Row | undefined,
+    getRows: <Row>(sql: string, parameters = {}) => prepareStatement(sql).all(parameters) as Row[],
+    getValue: <Value>(sql: string, parameters = {}) =>
+      prepareStatement(sql).pluck().get(parameters) as Value,
+    run(sql, parameters = {}) {
+      if (!connection.inTransaction)
+        throw new Error('database.run was called outside database.commit');
+      return prepareStatement(sql).run(parameters).changes;
+    },
+    commit: committer.commit,
+    close() {
+      committer.flush();
+      connection.close();
+    },
+  };
+}

@@ -1,0 +1,74 @@
+import { normalizeForSearch } from '@crewstamp/core';
+import type { ListQuery, Page } from '@crewstamp/core/office';
+import type { Database, SqlParameters } from './database';
+
+export class InvalidCursorError extends Error {}
+
+export interface PageSource {
+  columns: string;
+  from: string;
+  /** SQL conditions. Items that are not strings are skipped, which suits optional filters. */
+  where: (string | false | undefined)[];
+  parameters: SqlParameters;
+  /** A non-null text expression. Together with `idColumn` it should match an index. */
+  sortColumn: string;
+  idColumn: string;
+  defaultOrder?: 'asc' | 'desc';
+  /** An expression over `search_text` columns, which `query.search` is looked up in. */
+  searchColumn?: string;
+}
+
+/** The value of a `search_text` column. It starts with the first part, so it also sorts by it. */
+export function buildSearchText(...parts: (string | null)[]): string {
+  return normalizeForSearch(parts.filter(Boolean).join('\t'));
+}
+
+function encodeCursor(id: string, sortValue: string): string {
+  return Buffer.from(`${id}|${sortValue}`).toString('base64url');
+}
+
+function decodeCursor(cursor: string): { cursorId: string; cursorValue: string } {
+  const [, cursorId, cursorValue] =
+    /^([\w-]+)\|(.*)$/s.exec(Buffer.from(cursor, 'base64url').toString()) ?? [];
+  if (cursorId === undefined || cursorValue === undefined) throw new InvalidCursorError();
+  return { cursorId, cursorValue };
+}
+
+/** Keyset pagination: a page costs the same at any depth, and concurrent inserts shift nothing. */
+export function selectPage<Row, Item = Row>(
+  database: Database,
+  query: ListQuery,
+  source: PageSource,
+  toItem: (row: Row) => Item,
+): Page<Item> {
+  const { sortColumn, idColumn, searchColumn } = source;
+  const order = query.order ?? source.defaultOrder ?? 'asc';
+  const conditions = [
+    ...source.where,
+    query.search && searchColumn && `instr(${searchColumn}, @search)`,
+    query.cursor &&
+      `(${sortColumn}, ${idColumn}) ${order === 'asc' ? '>' : '<'} (@cursorValue, @cursorId)`,
+  ].filter(Boolean);
+
+  const rows = database.getRows<Row & { cursorId: string; cursorValue: string }>(
+    `SELECT ${source.columns}, ${idColumn} AS cursorId, ${sortColumn} AS cursorValue
+     FROM ${source.from}
+     WHERE (${conditions.join(') AND (')})
+     ORDER BY ${sortColumn} ${order}, ${idColumn} ${order}
+     LIMIT @limit + 1`,
+    {
+      ...source.parameters,
+      ...(query.cursor ? decodeCursor(query.cursor) : {}),
+      search: normalizeForSearch(query.search ?? ''),
+      limit: query.limit,
+    },
+  );
+
+  const lastRow = rows.length > query.limit ? rows[query.limit - 1] : undefined;
+  return {
+    items: rows
+      .slice(0, query.limit)
+      .map(({ cursorId, cursorValue, ...row }) => toItem(row as Row)),
+    nextCursor: lastRow ? encodeCursor(lastRow.cursorId, lastRow.cursorValue) : null,
+  };
+}

@@ -1,0 +1,91 @@
+import type { TimeRange } from '@crewstamp/core';
+import type { OfficeTimeEntry, Page, TimeEntriesQuery } from '@crewstamp/core/office';
+import type { Database } from '../database';
+import { selectPage } from '../pagination';
+import { ENTRY_COLUMNS, toStoredEntry, type EntryRow, type StoredEntry } from './entries';
+
+type EntryNames = Pick<OfficeTimeEntry, 'userName' | 'siteName' | 'timeZone'>;
+export type NamedEntry = StoredEntry & EntryNames;
+
+export interface EntryFilter extends TimeEntriesQuery {
+  /** The instants that `from` and `to` stand for in each time zone of the company; `to` is exclusive. */
+  rangesByTimeZone: Record<string, TimeRange>;
+  /** An open entry that started before this instant needs review. */
+  overdueBefore: string;
+}
+
+const TIME_ZONE = 'coalesce(users.time_zone, companies.time_zone)';
+const NAMED_ENTRY_COLUMNS = `${ENTRY_COLUMNS}, display_name AS userName, sites.name AS siteName, ${TIME_ZONE} AS timeZone`;
+const NAME_JOINS = `
+  JOIN users ON users.id = entry.user_id
+  JOIN companies ON companies.id = entry.company_id
+  LEFT JOIN sites ON sites.id = entry.site_id`;
+const CURRENT_STATUS = "iif(end_at IS NULL AND start_at < @overdueBefore, 'NeedsReview', status)";
+
+function toNamedEntry(row: EntryRow & EntryNames): NamedEntry {
+  return {
+    ...toStoredEntry(row),
+    userName: row.userName,
+    siteName: row.siteName,
+    timeZone: row.timeZone,
+  };
+}
+
+export function findNamedEntry(
+  database: Database,
+  companyId: string,
+  id: string,
+): NamedEntry | undefined {
+  const row = database.getRow<EntryRow & EntryNames>(
+    `SELECT ${NAMED_ENTRY_COLUMNS} FROM time_entries AS entry ${NAME_JOINS}
+     WHERE entry.company_id = @companyId AND entry.id = @id`,
+    { companyId, id },
+  );
+  return row && toNamedEntry(row);
+}
+
+export function selectEntriesPage(
+  database: Database,
+  companyId: string,
+  filter: EntryFilter,
+): Page<NamedEntry> {
+  const ranges = Object.values(filter.rangesByTimeZone);
+  const isUnresolved = filter.status === 'Open' || filter.status === 'NeedsReview';
+  // Without a hint the planner scans the whole company in start order to avoid a sort.
+  const companyIndex = isUnresolved ? 'time_entries_unresolved' : 'time_entries_by_start';
+
+  return selectPage(
+    database,
+    filter,
+    {
+      columns: NAMED_ENTRY_COLUMNS,
+      from: `time_entries AS entry INDEXED BY ${filter.userId ? 'time_entries_by_user' : companyIndex} ${NAME_JOINS}`,
+      where: [
+        'entry.company_id = @companyId AND start_at >= @earliestStart AND start_at < @latestStart',
+        `start_at >= @ranges -> ${TIME_ZONE} ->> 'from' AND start_at < @ranges -> ${TIME_ZONE} ->> 'to'`,
+        filter.userId && 'user_id = @userId AND extent_to >= @earliestStart',
+        filter.siteId && 'site_id = @siteId',
+        filter.status && `${CURRENT_STATUS} = @status`,
+        isUnresolved && "status IN ('Open', 'NeedsReview')",
+      ],
+      parameters: {
+        ...filter,
+        companyId,
+        ranges: JSON.stringify(filter.rangesByTimeZone),
+        earliestStart: ranges
+          .map(({ from }) => from)
+          .sort()
+          .at(0),
+        latestStart: ranges
+          .map(({ to }) => to)
+          .sort()
+          .at(-1),
+      },
+      sortColumn: 'start_at',
+      idColumn: 'entry.id',
+      defaultOrder: 'desc',
+      searchColumn: "concat_ws(' ', users.search_text, sites.search_text)",
+    },
+    toNamedEntry,
+  );
+}

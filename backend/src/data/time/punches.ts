@@ -1,0 +1,77 @@
+import type { CountedPunch, Punch, PunchVerdict, TimeRange } from '@crewstamp/core';
+import type { Database } from '../database';
+
+export interface StoredPunch
+  extends
+    CountedPunch,
+    Pick<Punch, 'lat' | 'lng' | 'accuracyM'>,
+    Pick<PunchVerdict, 'distanceM' | 'radiusM'> {
+  companyId: string;
+  userId: string;
+  deviceId: string | null;
+  serverAt: string;
+}
+
+export function findPunchSummary(
+  database: Database,
+  id: string,
+): Pick<StoredPunch, 'id' | 'userId' | 'at' | 'serverAt' | 'inPunchId'> | undefined {
+  return database.getRow(
+    `SELECT id, user_id AS userId, at, server_at AS serverAt, in_punch_id AS inPunchId
+     FROM punches WHERE id = @id`,
+    { id },
+  );
+}
+
+export function insertPunch(database: Database, punch: StoredPunch): void {
+  database.run(
+    `INSERT INTO punches (id, company_id, user_id, device_id, type, method, reason, at, claimed_at,
+       server_at, site_id, work_order_id, in_punch_id, lat, lng, accuracy_m, distance_m, radius_m,
+       note, flags)
+     VALUES (@id, @companyId, @userId, @deviceId, @type, @method, @reason, @at, @claimedAt,
+       @serverAt, @siteId, @workOrderId, @inPunchId, @lat, @lng, @accuracyM, @distanceM, @radiusM,
+       @note, @flags)`,
+    { ...punch, flags: JSON.stringify(punch.flags) },
+  );
+}
+
+/** Lists the times of the In `inPunchId` and of every Out that names it. */
+export function listLinkedPunchTimes(
+  database: Database,
+  userId: string,
+  inPunchId: string,
+): string[] {
+  return database
+    .getRows<{ at: string }>(
+      `SELECT at FROM punches WHERE id = @inPunchId AND user_id = @userId
+       UNION ALL
+       SELECT at FROM punches INDEXED BY punches_by_in
+       WHERE in_punch_id = @inPunchId AND user_id = @userId`,
+      { userId, inPunchId },
+    )
+    .map(({ at }) => at);
+}
+
+export function listPunchesInRange(
+  database: Database,
+  userId: string,
+  range: TimeRange,
+): CountedPunch[] {
+  return database
+    .getRows<Omit<CountedPunch, 'flags'> & { flags: string }>(
+      `SELECT id, type, method, reason, at, claimed_at AS claimedAt, site_id AS siteId,
+         work_order_id AS workOrderId, in_punch_id AS inPunchId, punches.note, flags,
+         punch_notes.note AS editedNote
+       FROM punches LEFT JOIN punch_notes ON punch_id = id
+       WHERE user_id = @userId AND at BETWEEN @from AND @to`,
+      { userId, ...range },
+    )
+    .map((row) => ({ ...row, flags: JSON.parse(row.flags) }));
+}
+
+export function savePunchNote(database: Database, punchId: string, note: string): void {
+  database.run('REPLACE INTO punch_notes (punch_id, note) VALUES (@punchId, @note)', {
+    punchId,
+    note,
+  });
+}

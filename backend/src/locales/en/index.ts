@@ -1,0 +1,2 @@
+export { default as access } from './access.json';
+export { default as posters } from './posters.json';

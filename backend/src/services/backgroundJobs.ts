@@ -1,0 +1,46 @@
+import { setTimeout as sleep } from 'node:timers/promises';
+import { HOUR_MS } from '@crewstamp/core';
+import { deleteExpiredSecrets } from '../data/access/oneTimeSecrets';
+import { getNow, type ServerContext } from './context';
+
+export interface BackgroundJob {
+  name: string;
+  /** The delay between the end of one run and the start of the next. */
+  intervalMs: number;
+  run(context: ServerContext, signal: AbortSignal): Promise<void>;
+}
+
+const BACKGROUND_JOBS: BackgroundJob[] = [
+  {
+    name: 'delete expired secrets',
+    intervalMs: HOUR_MS,
+    run: (context) =>
+      context.database.commit(() => deleteExpiredSecrets(context.database, getNow(context))),
+  },
+];
+
+async function repeatJob(
+  context: ServerContext,
+  job: BackgroundJob,
+  signal: AbortSignal,
+): Promise<void> {
+  while (!signal.aborted) {
+    await job
+      .run(context, signal)
+      .catch((error: unknown) =>
+        context.logger.error({ err: error, job: job.name }, 'background job failed'),
+      );
+    // The timer rejects only when `signal` aborts, which also ends the loop.
+    await sleep(job.intervalMs, undefined, { signal }).catch(() => undefined);
+  }
+}
+
+/** Returns a function that stops the jobs and waits for the runs in progress. */
+export function startBackgroundJobs(context: ServerContext): () => Promise<void> {
+  const controller = new AbortController();
+  const loops = BACKGROUND_JOBS.map((job) => repeatJob(context, job, controller.signal));
+  return async () => {
+    controller.abort();
+    await Promise.all(loops);
+  };
+}

@@ -1,0 +1,66 @@
+import { findExpenseErrors, type ExpenseSubmission } from '@crewstamp/core';
+import { findClientBy } from '../../data/clients';
+import {
+  findExpense,
+  saveExpense,
+  saveExpensePhotoIds,
+  type StoredExpense,
+} from '../../data/expenses';
+import { wasEverAssigned } from '../../data/workOrders';
+import type { PhoneCaller } from '../callers';
+import { getNow, type ServerContext } from '../context';
+import { ApiError, createFieldError, requireRecord } from '../errors';
+
+export function getOwnExpense(
+  context: ServerContext,
+  caller: PhoneCaller,
+  id: string,
+): StoredExpense {
+  const expense = findExpense(context.database, id);
+  if (expense?.userId !== caller.userId) throw new ApiError('NotFound');
+  return expense;
+}
+
+function assertValidSubmission(
+  { database }: ServerContext,
+  caller: PhoneCaller,
+  submission: ExpenseSubmission,
+): void {
+  const fields = findExpenseErrors(submission);
+  if (Object.keys(fields).length > 0) throw new ApiError('InvalidInput', { fields });
+  requireRecord(findClientBy(database, caller.companyId, 'id', submission.clientId), 'clientId');
+  if (submission.workOrderId && !wasEverAssigned(database, caller.userId, submission.workOrderId)) {
+    throw createFieldError('workOrderId', 'NotFound');
+  }
+}
+
+/** Stores a new expense or the next revision of a rejected one. A replayed revision changes nothing. */
+export function submitExpense(
+  context: ServerContext,
+  caller: PhoneCaller,
+  input: ExpenseSubmission,
+): Promise<StoredExpense> {
+  const { database } = context;
+  return database.commit(() => {
+    const before = findExpense(database, input.id);
+    if (before && before.userId !== caller.userId) throw createFieldError('id', 'AlreadyUsed');
+    if (before && input.revision <= before.revision) return before;
+    if (before && before.status !== 'Rejected') throw new ApiError('ExpenseLocked');
+
+    const submission = { ...input, submittedAt: before?.submittedAt ?? input.submittedAt };
+    assertValidSubmission(context, caller, submission);
+    saveExpense(database, {
+      ...submission,
+      paidBy: submission.kind === 'Reimbursement' ? 'Worker' : submission.paidBy,
+      companyId: caller.companyId,
+      userId: caller.userId,
+      receivedAt: getNow(context),
+      handedOver: caller.isHandover,
+      status: 'Submitted',
+      rejectReason: null,
+      decidedAt: null,
+    });
+    saveExpensePhotoIds(database, input.id, input.photoIds);
+    return getOwnExpense(context, caller, input.id);
+  });
+}

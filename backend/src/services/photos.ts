@@ -1,0 +1,38 @@
+import { MAX_PHOTO_SIDE_PX } from '@crewstamp/core';
+import sharp from 'sharp';
+import type { PhotoContent } from '../data/expenses';
+import type { ServerContext } from './context';
+import { ApiError } from './errors';
+import { writePhotoFile } from './external/photoFiles';
+
+// Each photo is decoded once, so libvips' cache would only hold memory.
+sharp.cache(false);
+
+/** Returns the JPEG to store: `content` itself, or an upright copy without its EXIF and XMP data. */
+async function sanitizeJpeg(content: Buffer): Promise<{ jpeg: Buffer; widthPx: number }> {
+  const image = sharp(content, { limitInputPixels: MAX_PHOTO_SIDE_PX ** 2 });
+  const { format, autoOrient: size, exif, xmp } = await image.metadata();
+  if (format !== 'jpeg') throw new TypeError(`format is ${format}; expected jpeg`);
+  if (Math.max(size.width, size.height) > MAX_PHOTO_SIDE_PX)
+    throw new RangeError(`size is ${size.width}x${size.height} px`);
+
+  // Either branch decodes the whole file, which detects truncation. Metadata can hold a position.
+  if (exif || xmp) return { jpeg: await image.autoOrient().jpeg().toBuffer(), widthPx: size.width };
+  await image.resize(16).raw().toBuffer();
+  return { jpeg: content, widthPx: size.width };
+}
+
+/** Checks that `content` is a JPEG within the limits, and resolves once it is on disk. */
+export async function storePhoto(context: ServerContext, content: Buffer): Promise<PhotoContent> {
+  const { jpeg, widthPx } = await sanitizeJpeg(content).catch((cause: unknown) => {
+    throw new ApiError('InvalidImage', {
+      message: `The body must be a complete JPEG image of at most ${MAX_PHOTO_SIDE_PX} px a side.`,
+      cause,
+    });
+  });
+  return {
+    sha256: await writePhotoFile(context.settings.dataDirectory, jpeg),
+    widthPx,
+    bytes: jpeg.length,
+  };
+}

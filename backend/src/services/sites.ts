@@ -1,0 +1,131 @@
+import { SITE_TOKEN_LENGTH, type Site } from '@crewstamp/core';
+import {
+  DEFAULT_SITE_RADIUS_M,
+  type NewSite,
+  type OfficeSite,
+  type Page,
+  type SiteChange,
+  type SitesQuery,
+} from '@crewstamp/core/office';
+import { findClientBy } from '../data/clients';
+import { getSitesVersion } from '../data/companies';
+import {
+  findSiteBy,
+  insertReplacedToken,
+  saveSite,
+  selectAllSites,
+  selectSitesPage,
+} from '../data/sites';
+import { recordAuditEvent } from './audit';
+import type { OfficeCaller, PhoneCaller } from './callers';
+import { getNow, type ServerContext } from './context';
+import { assertUnique, requireRecord } from './errors';
+import { createId, createSecret, hashSha256 } from './identifiers';
+
+export function getSite(context: ServerContext, caller: OfficeCaller, id: string): OfficeSite {
+  return requireRecord(findSiteBy(context.database, caller.companyId, 'id', id));
+}
+
+export function listSites(
+  context: ServerContext,
+  caller: OfficeCaller,
+  query: SitesQuery,
+): Page<OfficeSite> {
+  return selectSitesPage(context.database, caller.companyId, query);
+}
+
+/** Includes inactive sites, whose names a timesheet still shows. */
+export function listSitesForPhone(context: ServerContext, caller: PhoneCaller): Site[] {
+  return selectAllSites(context.database, caller.companyId).map(({ siteToken, ...site }) => ({
+    ...site,
+    siteTokenHash: hashSha256(siteToken),
+  }));
+}
+
+/** Changes whenever the company's sites or clients do. */
+export function getSitesTag(context: ServerContext, { companyId }: PhoneCaller): string {
+  return `${companyId}-${getSitesVersion(context.database, companyId)}`;
+}
+
+function findByExternalRef(
+  context: ServerContext,
+  caller: OfficeCaller,
+  { externalRef }: NewSite,
+): OfficeSite | undefined {
+  return externalRef
+    ? findSiteBy(context.database, caller.companyId, 'external_ref', externalRef)
+    : undefined;
+}
+
+/** Creates a site, or updates `before`. Must be called inside a commit. */
+export function writeSite(
+  context: ServerContext,
+  caller: OfficeCaller,
+  before: OfficeSite | undefined,
+  input: NewSite,
+): OfficeSite {
+  const client = requireRecord(
+    findClientBy(context.database, caller.companyId, 'id', input.clientId),
+    'clientId',
+  );
+  const after: OfficeSite = {
+    id: createId(),
+    companyId: caller.companyId,
+    radiusM: DEFAULT_SITE_RADIUS_M,
+    siteToken: createSecret(SITE_TOKEN_LENGTH),
+    externalRef: null,
+    active: true,
+    ...before,
+    ...input,
+    clientName: client.name,
+  };
+  assertUnique('externalRef', findByExternalRef(context, caller, after), after.id);
+  saveSite(context.database, after, getNow(context));
+  recordAuditEvent(context, caller, {
+    subject: { type: 'Site', id: after.id, name: after.name },
+    before,
+    after,
+  });
+  return after;
+}
+
+/** Creates a site, or updates the one that has `externalRef`. */
+export function upsertSite(
+  context: ServerContext,
+  caller: OfficeCaller,
+  input: NewSite,
+): Promise<OfficeSite> {
+  return context.database.commit(() =>
+    writeSite(context, caller, findByExternalRef(context, caller, input), input),
+  );
+}
+
+export function updateSite(
+  context: ServerContext,
+  caller: OfficeCaller,
+  id: string,
+  change: SiteChange,
+): Promise<OfficeSite> {
+  return context.database.commit(() => {
+    const before = getSite(context, caller, id);
+    return writeSite(context, caller, before, { ...before, ...change });
+  });
+}
+
+export function replaceSiteToken(
+  context: ServerContext,
+  caller: OfficeCaller,
+  id: string,
+): Promise<OfficeSite> {
+  return context.database.commit(() => {
+    const before = getSite(context, caller, id);
+    const after = { ...before, siteToken: createSecret(SITE_TOKEN_LENGTH) };
+    insertReplacedToken(context.database, before, getNow(context));
+    saveSite(context.database, after, getNow(context));
+    recordAuditEvent(context, caller, {
+      subject: { type: 'Site', id, name: after.name },
+      action: 'TokenReplaced',
+    });
+    return after;
+  });
+}

@@ -1,0 +1,90 @@
+import {
+  getCurrentFlags,
+  getUnapprovedStatus,
+  isEntrySubmitted,
+  MAX_ENTRY_DURATION_MS,
+  toInstant,
+  type TimeEntry,
+} from '@crewstamp/core';
+import type { OfficeTimeEntry, Page, TimeEntriesQuery } from '@crewstamp/core/office';
+import { listTimeZones } from '../../data/companies';
+import type { StoredEntry } from '../../data/time/entries';
+import { findNamedEntry, selectEntriesPage, type NamedEntry } from '../../data/time/officeEntries';
+import { findPunchSummary, savePunchNote } from '../../data/time/punches';
+import type { OfficeCaller, PhoneCaller } from '../callers';
+import type { ServerContext } from '../context';
+import { ApiError, requireRecord } from '../errors';
+import { getLocalDate, getRangeOfDates, getUtcOffsetMinutes } from '../timeZones';
+import { updateEntries } from './entryUpdates';
+
+const EARLIEST_DATE = '1899-01-01';
+const LATEST_DATE = '3000-12-31';
+
+export function toTimeEntry({ extent, ...entry }: StoredEntry, nowMs: number): TimeEntry {
+  const flags = getCurrentFlags(entry, nowMs);
+  const status = entry.status === 'Open' ? getUnapprovedStatus({ ...entry, flags }) : entry.status;
+  return { ...entry, flags, status, exported: status === 'Exported' };
+}
+
+export function toOfficeTimeEntry(entry: NamedEntry, nowMs: number): OfficeTimeEntry {
+  const { startAt, endAt, userName, siteName, timeZone } = entry;
+  return {
+    ...toTimeEntry(entry, nowMs),
+    userName,
+    siteName,
+    timeZone,
+    workDate: getLocalDate(startAt, timeZone),
+    clockChangeMinutes:
+      endAt === null
+        ? 0
+        : getUtcOffsetMinutes(endAt, timeZone) - getUtcOffsetMinutes(startAt, timeZone),
+  };
+}
+
+export function getTimeEntry(
+  context: ServerContext,
+  caller: OfficeCaller,
+  id: string,
+): OfficeTimeEntry {
+  return toOfficeTimeEntry(
+    requireRecord(findNamedEntry(context.database, caller.companyId, id)),
+    context.getTime(),
+  );
+}
+
+export function listTimeEntries(
+  context: ServerContext,
+  { companyId }: OfficeCaller,
+  query: TimeEntriesQuery,
+): Page<OfficeTimeEntry> {
+  const nowMs = context.getTime();
+  const { from = EARLIEST_DATE, to = LATEST_DATE } = query;
+  const ranges = listTimeZones(context.database, companyId).map((timeZone) => [
+    timeZone,
+    getRangeOfDates(from, to, timeZone),
+  ]);
+  const page = selectEntriesPage(context.database, companyId, {
+    ...query,
+    rangesByTimeZone: Object.fromEntries(ranges),
+    overdueBefore: toInstant(nowMs - MAX_ENTRY_DURATION_MS),
+  });
+  return { ...page, items: page.items.map((entry) => toOfficeTimeEntry(entry, nowMs)) };
+}
+
+export function setEntryNote(
+  { database }: ServerContext,
+  caller: PhoneCaller,
+  entryId: string,
+  note: string,
+): Promise<void> {
+  return database.commit(() => {
+    // `entryId` is a punch id. If that punch was merged, the note goes to the entry that it joined.
+    const punch = findPunchSummary(database, entryId);
+    if (punch?.userId !== caller.userId) throw new ApiError('NotFound');
+    const entry = findNamedEntry(database, caller.companyId, entryId);
+    if (entry && (entry.note ?? '') === note) return;
+    if (entry && isEntrySubmitted(entry.status)) throw new ApiError('EntryLocked');
+    savePunchNote(database, entryId, note);
+    updateEntries(database, caller, [punch]);
+  });
+}

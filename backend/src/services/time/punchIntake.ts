@@ -1,0 +1,173 @@
+import {
+  describeFieldErrors,
+  isTokenPunch,
+  judgePunch,
+  malformedPunchSchema,
+  MAX_PUNCHES_PER_BATCH,
+  punchSchema,
+  validateInput,
+  idSchema,
+  type FieldErrors,
+  type Punch,
+  type PunchBatch,
+  type PunchDelivery,
+  type PunchRejectReason,
+  type PunchResult,
+  type PunchSite,
+} from '@crewstamp/core';
+import type { Database } from '../../data/database';
+import { findPunchSiteById, findPunchSiteByToken } from '../../data/sites';
+import { findPunchSummary, insertPunch, type StoredPunch } from '../../data/time/punches';
+import { deleteRejectedPunch, saveRejectedPunch } from '../../data/time/rejectedPunches';
+import { wasEverAssigned } from '../../data/workOrders';
+import type { PhoneCaller } from '../callers';
+import { getNow, type ServerContext } from '../context';
+import { ApiError } from '../errors';
+import { updateEntries } from './entryUpdates';
+
+interface Intake {
+  database: Database;
+  caller: PhoneCaller;
+  delivery: PunchDelivery;
+}
+
+interface PunchOutcome {
+  result: PunchResult;
+  /** Set when the punch was stored by this call. */
+  newPunch?: StoredPunch;
+}
+
+/** The only way by which a punch comes to count. Must be followed by `updateEntries` in the same commit. */
+export function acceptPunch(database: Database, punch: StoredPunch): void {
+  insertPunch(database, punch);
+  deleteRejectedPunch(database, punch.userId, punch.id);
+}
+
+function findSite({ database, caller }: Intake, punch: Punch): PunchSite | undefined {
+  if (isTokenPunch(punch))
+    return punch.siteToken
+      ? findPunchSiteByToken(database, caller.companyId, punch.siteToken)
+      : undefined;
+  return punch.siteId ? findPunchSiteById(database, caller.companyId, punch.siteId) : undefined;
+}
+
+/** Ids that are not the caller's are dropped, so that a rejected punch can be reinstated as it is. */
+function evaluatePunch(
+  intake: Intake,
+  punch: Punch,
+): { storedPunch: StoredPunch; rejectReason: PunchRejectReason | null } {
+  const { database, caller, delivery } = intake;
+  const site = findSite(intake, punch) ?? null;
+  const { rejectReason, flags, distanceM, radiusM } = judgePunch(punch, site, delivery);
+  const isOrderUnknown =
+    punch.workOrderId !== null && !wasEverAssigned(database, caller.userId, punch.workOrderId);
+  const { siteToken, mocked, locationDisabled, clockJumpedBack, ...storedFields } = punch;
+
+  return {
+    rejectReason: rejectReason ?? (isOrderUnknown ? 'UnknownWorkOrder' : null),
+    storedPunch: {
+      ...storedFields,
+      siteId: site?.id ?? null,
+      workOrderId: isOrderUnknown ? null : punch.workOrderId,
+      inPunchId: punch.type === 'Out' ? punch.inPunchId : null,
+      companyId: caller.companyId,
+      userId: caller.userId,
+      deviceId: caller.deviceId,
+      serverAt: delivery.serverAt,
+      flags,
+      distanceM,
+      radiusM,
+    },
+  };
+}
+
+function receiveValidPunch(intake: Intake, punch: Punch): PunchOutcome {
+  const { database, caller, delivery } = intake;
+  const { id } = punch;
+
+  const existingPunch = findPunchSummary(database, id);
+  if (existingPunch?.userId === caller.userId)
+    return { result: { id, syncState: 'Synced', serverAt: existingPunch.serverAt } };
+  if (existingPunch)
+    return {
+      result: {
+        id,
+        syncState: 'Rejected',
+        serverAt: delivery.serverAt,
+        rejectReason: 'IdConflict',
+      },
+    };
+
+  const { storedPunch, rejectReason } = evaluatePunch(intake, punch);
+  if (rejectReason) {
+    const serverAt = saveRejectedPunch(database, storedPunch, rejectReason);
+    return { result: { id, syncState: 'Rejected', serverAt, rejectReason } };
+  }
+  acceptPunch(database, storedPunch);
+  return {
+    result: { id, syncState: 'Synced', serverAt: delivery.serverAt },
+    newPunch: storedPunch,
+  };
+}
+
+function receiveMalformedPunch(
+  { database, caller, delivery }: Intake,
+  item: unknown,
+  fields: FieldErrors,
+): PunchOutcome {
+  const { id, ...validFields } = malformedPunchSchema.parse(item);
+  const { companyId, userId } = caller;
+  const { serverAt } = delivery;
+  const validId = idSchema.safeParse(id).data;
+  if (validId && !findPunchSummary(database, validId)) {
+    saveRejectedPunch(
+      database,
+      { ...validFields, id: validId, companyId, userId, serverAt },
+      'Malformed',
+    );
+  }
+  return {
+    result: {
+      id,
+      syncState: 'Rejected',
+      serverAt,
+      rejectReason: 'Malformed',
+      message: describeFieldErrors(fields),
+    },
+  };
+}
+
+/** Resolves to one result per item, in order, once the whole batch is on disk. */
+export function receivePunches(
+  context: ServerContext,
+  caller: PhoneCaller,
+  batch: PunchBatch,
+): Promise<PunchResult[]> {
+  if (batch.punches.length > MAX_PUNCHES_PER_BATCH) {
+    throw new ApiError('PayloadTooLarge', {
+      fields: { punches: { code: 'TooMany', limit: MAX_PUNCHES_PER_BATCH } },
+    });
+  }
+  const { database } = context;
+  const delivery: PunchDelivery = {
+    sentAt: batch.sentAt,
+    serverAt: getNow(context),
+    isHandover: caller.isHandover,
+  };
+  const intake: Intake = { database, caller, delivery };
+
+  return database.commit(() => {
+    const outcomes = batch.punches.map((item) => {
+      const parsed = validateInput(punchSchema, item);
+      return parsed.isValid
+        ? receiveValidPunch(intake, parsed.value)
+        : receiveMalformedPunch(intake, item, parsed.fields);
+    });
+    updateEntries(
+      database,
+      caller,
+      outcomes.flatMap(({ newPunch }) => newPunch ?? []),
+    );
+    return outcomes.map(({ result }) => result);
+  });
+}

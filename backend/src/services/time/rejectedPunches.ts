@@ -1,0 +1,40 @@
+import type { ListQuery, OfficeRejectedPunch, Page } from '@crewstamp/core/office';
+import { findPunchSummary } from '../../data/time/punches';
+import { findRejection, selectRejectedPunchesPage } from '../../data/time/rejectedPunches';
+import { recordAuditEvent } from '../audit';
+import type { OfficeCaller } from '../callers';
+import type { ServerContext } from '../context';
+import { ApiError, requireRecord } from '../errors';
+import { getPerson } from '../people';
+import { updateEntries } from './entryUpdates';
+import { acceptPunch } from './punchIntake';
+
+export function listRejectedPunches(
+  context: ServerContext,
+  caller: OfficeCaller,
+  query: ListQuery,
+): Page<OfficeRejectedPunch> {
+  return selectRejectedPunchesPage(context.database, caller.companyId, query);
+}
+
+export function reinstatePunch(
+  context: ServerContext,
+  caller: OfficeCaller,
+  id: string,
+): Promise<void> {
+  const { database } = context;
+  return database.commit(() => {
+    const { punch, rejectReason } = requireRecord(findRejection(database, caller.companyId, id));
+    if (rejectReason === 'Malformed')
+      throw new ApiError('InvalidTransition', {
+        message: 'A malformed punch cannot be reinstated.',
+      });
+    if (findPunchSummary(database, id)) throw new ApiError('Conflict');
+    acceptPunch(database, punch);
+    updateEntries(database, punch, [punch]);
+    recordAuditEvent(context, caller, {
+      subject: { type: 'Punch', id, name: getPerson(context, caller, punch.userId).displayName },
+      action: 'Reinstated',
+    });
+  });
+}

@@ -1,0 +1,65 @@
+import {
+  DAY_MS,
+  MAX_EXPENSE_AGE_DAYS,
+  MINUTE_MS,
+  TIMESHEET_DAY_COUNT,
+  toInstant,
+  findOpenEntry,
+  type WorkerState,
+} from '@crewstamp/core';
+import { findOpenDeletionRequest } from '../data/deletionRequests';
+import { saveDeviceSync } from '../data/devices';
+import { listRecentExpenses } from '../data/expenses';
+import { listRecentAndOpenEntries } from '../data/time/entries';
+import { listRejectedPunchesOfUser } from '../data/time/rejectedPunches';
+import { createTileKey, signToken } from './access/tokens';
+import type { PhoneCaller } from './callers';
+import { getCompany } from './companies';
+import { getNow, type ServerContext } from './context';
+import { getPerson } from './people';
+import { toTimeEntry } from './time/entries';
+
+/** A younger token is returned as it is, so that an unchanged state keeps its ETag. */
+const TOKEN_RENEWAL_AGE_MS = DAY_MS;
+const SYNC_TIME_RESOLUTION_MS = MINUTE_MS;
+
+/** A failure is only logged, so that a phone can read its state while the database refuses writes. */
+async function recordSync(context: ServerContext, caller: PhoneCaller): Promise<void> {
+  if (
+    caller.lastSyncAt &&
+    context.getTime() - Date.parse(caller.lastSyncAt) < SYNC_TIME_RESOLUTION_MS
+  )
+    return;
+  await context.database
+    .commit(() => saveDeviceSync(context.database, { ...caller, at: getNow(context) }))
+    .catch((error: unknown) => context.logger.warn({ err: error }, 'saving lastSyncAt failed'));
+}
+
+export async function getWorkerState(
+  context: ServerContext,
+  caller: PhoneCaller,
+): Promise<WorkerState> {
+  await recordSync(context, caller);
+
+  const { database } = context;
+  const { userId } = caller;
+  const nowMs = context.getTime();
+  const timesheetStart = toInstant(nowMs - TIMESHEET_DAY_COUNT * DAY_MS);
+  const expensesStart = toInstant(nowMs - MAX_EXPENSE_AGE_DAYS * DAY_MS);
+  const entries = listRecentAndOpenEntries(database, caller, timesheetStart).map((entry) =>
+    toTimeEntry(entry, nowMs),
+  );
+  const isRenewalDue = nowMs - caller.tokenIssuedAtMs >= TOKEN_RENEWAL_AGE_MS;
+
+  return {
+    profile: getPerson(context, caller, userId),
+    company: getCompany(context, caller),
+    openEntry: findOpenEntry(entries) ?? null,
+    entries,
+    rejectedPunches: listRejectedPunchesOfUser(database, userId, timesheetStart),
+    expenses: listRecentExpenses(database, userId, expensesStart),
+    deletionRequest: findOpenDeletionRequest(database, userId) ?? null,
+    tileKey: createTileKey(context, caller.sessionId),
+    token: isRenewalDue ? signToken(context, 'phone', caller) : caller.token,
+  };
+}
