@@ -30,7 +30,7 @@ function stopWatch(): void {
 
 /**
  * All listeners share one watch, restarted for each new listener: while a watch is running, Chromium
- * answers a further request only when the device moves.
+ * can leave a further request unanswered until the device moves.
  */
 function restartWatch(): void {
   stopWatch();

@@ -9,11 +9,10 @@ let lastCancellation: Promise<void> = Promise.resolve();
 
 /** Resolves to false on a phone without NFC, where `start` would throw. */
 async function startIfSupported(): Promise<boolean> {
-  if (!isStarted && (await NfcManager.isSupported())) {
-    await NfcManager.start();
-    isStarted = true;
-  }
-  return isStarted;
+  if (!(await NfcManager.isSupported())) return false;
+  if (!isStarted) await NfcManager.start();
+  isStarted = true;
+  return true;
 }
 
 function cancelRequest(): void {
