@@ -11,6 +11,7 @@ export * from './sites/geofence';
 export * from './sites/schemas';
 export * from './sites/siteCode';
 export * from './text';
+export * from './tiles';
 export * from './time/clockState';
 export * from './time/entries';
 export * from './time/entrySchemas';

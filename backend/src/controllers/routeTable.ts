@@ -15,6 +15,7 @@ import { phoneSiteRoutes } from './phone/sites';
 import { timeRoutes } from './phone/time';
 import { phoneWorkOrderRoutes } from './phone/workOrders';
 import type { Route } from './route';
+import { tileRoutes } from './tiles';
 
 /** Every route of the server. Express matches in order, so the most frequent come first. */
 export const ROUTES: readonly Route[] = [
@@ -23,6 +24,7 @@ export const ROUTES: readonly Route[] = [
   ...phoneSiteRoutes,
   ...phoneWorkOrderRoutes,
   ...phoneExpenseRoutes,
+  ...tileRoutes,
   ...accessRoutes,
   ...signInPageRoutes,
   ...passwordPageRoutes,

@@ -1,7 +1,8 @@
 import { setTimeout as sleep } from 'node:timers/promises';
-import { HOUR_MS } from '@crewstamp/core';
+import { HOUR_MS, MINUTE_MS } from '@crewstamp/core';
 import { deleteExpiredSecrets } from '../data/access/oneTimeSecrets';
 import { getNow, type ServerContext } from './context';
+import { pruneTileFiles } from './external/tileFiles';
 
 export interface BackgroundJob {
   name: string;
@@ -16,6 +17,11 @@ const BACKGROUND_JOBS: BackgroundJob[] = [
     intervalMs: HOUR_MS,
     run: (context) =>
       context.database.commit(() => deleteExpiredSecrets(context.database, getNow(context))),
+  },
+  {
+    name: 'prune the tile cache',
+    intervalMs: 10 * MINUTE_MS,
+    run: (context) => pruneTileFiles(context.settings.dataDirectory),
   },
 ];
 

@@ -6,6 +6,7 @@ import { ApiError } from './errors';
 const RATE_LIMITS = {
   requestsPerDevice: { points: 3000, duration: 60 },
   requestsPerOfficeCaller: { points: 30_000, duration: 60 },
+  tilesPerKey: { points: 1200, duration: 60 },
   statusChecksPerDevice: { points: 120, duration: 60 },
   unknownDeviceChecksPerAddress: { points: 3000, duration: 60 },
   signInAttemptsPerAccount: { points: 10, duration: 15 * 60 },

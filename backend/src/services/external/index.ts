@@ -1,6 +1,7 @@
 import type { Settings } from '../../settings';
 import { createSmtpMailer, type Mailer } from './mailer';
 import { createSmsGateway, type SmsSender } from './smsSender';
+import { createHttpTileSource, type TileSource } from './tileSource';
 
 /** What the server reaches outside itself. An entry point passes the implementations in. */
 export interface ExternalServices {
@@ -8,6 +9,7 @@ export interface ExternalServices {
   getTime(): number;
   mailer: Mailer | null;
   smsSender: SmsSender | null;
+  tileSource: TileSource;
 }
 
 export function createExternalServices(settings: Settings): ExternalServices {
@@ -15,5 +17,6 @@ export function createExternalServices(settings: Settings): ExternalServices {
     getTime: Date.now,
     mailer: settings.mail && createSmtpMailer(settings.mail),
     smsSender: settings.smsUrl === null ? null : createSmsGateway(settings.smsUrl),
+    tileSource: createHttpTileSource(settings),
   };
 }
