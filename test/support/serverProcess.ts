@@ -1,0 +1,99 @@
+import { execFile, spawn, type ChildProcess } from 'node:child_process';
+import { once } from 'node:events';
+import { createInterface } from 'node:readline';
+import { promisify } from 'node:util';
+import { systemClock } from './clock';
+import { PROJECT_DIRECTORY } from './project';
+import { startInfrastructure, type ServerOptions, type TestServer } from './testServer';
+
+const NODE_ARGUMENTS = {
+  source: {
+    main: ['--import', 'tsx', 'backend/src/main.ts'],
+    admin: ['--import', 'tsx', 'backend/src/commands/admin.ts'],
+  },
+  build: { main: ['backend/dist/main.js'], admin: ['backend/dist/admin.js'] },
+};
+
+export interface ServerProcessOptions extends ServerOptions {
+  /** Defaults to `source`. `build` runs the output of `npm run build`. */
+  entry?: keyof typeof NODE_ARGUMENTS;
+}
+
+export interface ServerProcess extends TestServer {
+  logLines: string[];
+  /** Runs an `admin` command and resolves to its JSON output. Rejects with `code` and `stderr`. */
+  runAdminCommand<Output>(args: string[]): Promise<Output>;
+  /** Resolves to the exit code, which is null when the signal ended the process. */
+  stop(signal: NodeJS.Signals): Promise<number | null>;
+  /** Starts a stopped server again, with the same `url` and data. */
+  start(): Promise<void>;
+}
+
+function waitForPort(child: ChildProcess, logLines: string[]): Promise<number> {
+  return new Promise((resolve, reject) => {
+    child.once('exit', (code) => reject(new Error(`The server exited with code ${code}`)));
+    createInterface(child.stdout!).on('line', (line) => {
+      logLines.push(line);
+      if (line.includes('"msg":"listening"')) resolve(JSON.parse(line).address.port);
+    });
+  });
+}
+
+/** Starts the production entry point in a child process, on a database file and the system clock. */
+export async function startServerProcess(
+  options: ServerProcessOptions = {},
+): Promise<ServerProcess> {
+  const infrastructure = await startInfrastructure(options);
+  const nodeArguments = NODE_ARGUMENTS[options.entry ?? 'source'];
+  const processOptions = {
+    cwd: PROJECT_DIRECTORY,
+    env: { ...process.env, LOG_LEVEL: 'info', ...infrastructure.environment },
+  };
+  const logLines: string[] = [];
+  let child: ChildProcess;
+
+  async function start(): Promise<void> {
+    child = spawn(process.execPath, nodeArguments.main, {
+      ...processOptions,
+      stdio: ['ignore', 'pipe', 'inherit'],
+    });
+    infrastructure.proxy.setUpstreamUrl(`http://127.0.0.1:${await waitForPort(child, logLines)}`);
+  }
+
+  async function stop(signal: NodeJS.Signals): Promise<number | null> {
+    if (child.kill(signal)) await once(child, 'close');
+    return child.exitCode;
+  }
+
+  async function runAdminCommand<Output>(args: string[]): Promise<Output> {
+    const allArguments = [...nodeArguments.admin, ...args];
+    const { stdout } = await promisify(execFile)(process.execPath, allArguments, processOptions);
+    return JSON.parse(stdout);
+  }
+
+  await start().catch(async (error: unknown) => {
+    await infrastructure.close();
+    throw error;
+  });
+  return {
+    ...infrastructure,
+    clock: systemClock,
+    logLines,
+    start,
+    stop,
+    runAdminCommand,
+    runCreateCompany: ({ name, timeZone, currency, adminEmail }) =>
+      runAdminCommand([
+        'create-company',
+        `--name=${name}`,
+        `--time-zone=${timeZone}`,
+        `--currency=${currency}`,
+        `--admin-email=${adminEmail}`,
+      ]),
+    runCreateApiKey: (companyId) => runAdminCommand(['create-api-key', '--company', companyId]),
+    async close() {
+      await stop('SIGKILL');
+      await infrastructure.close();
+    },
+  };
+}
