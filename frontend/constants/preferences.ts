@@ -14,3 +14,7 @@ export const LANGUAGE_NAMES: Record<Language, string> = {
   ro: 'Română',
   uk: 'Українська',
 };
+
+export function getLanguageOption(language: Language): { value: Language; label: string } {
+  return { value: language, label: LANGUAGE_NAMES[language] };
+}

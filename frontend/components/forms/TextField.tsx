@@ -1,4 +1,4 @@
-import { useId, type ReactElement, type Ref } from 'react';
+import { createContext, useContext, useId, type ReactElement, type Ref } from 'react';
 import { StyleSheet, View, type TextInput as NativeTextInput } from 'react-native';
 import { TextInput, type TextInputProps } from 'react-native-paper';
 import { RADIUS } from '../../constants/theme';
@@ -15,6 +15,9 @@ export interface TextFieldProps extends FieldProps<string>, InputProps {
   ref?: Ref<NativeTextInput>;
 }
 
+/** A form provides the function that the Enter key calls in its single-line fields. */
+export const SubmitContext = createContext<(() => void) | undefined>(undefined);
+
 /** Other props, such as `inputMode`, `autoComplete` and `multiline`, go to Paper's TextInput. */
 export function TextField({
   label,
@@ -24,11 +27,13 @@ export function TextField({
   isDisabled,
   ...inputProps
 }: TextFieldProps): ReactElement {
+  const submitForm = useContext(SubmitContext);
   const messageId = useId();
   const backgroundColor = useBackgroundColor();
   return (
     <View aria-disabled={isDisabled}>
       <TextInput
+        onSubmitEditing={submitForm}
         {...inputProps}
         mode="outlined"
         label={label}

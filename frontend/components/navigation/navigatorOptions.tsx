@@ -34,7 +34,7 @@ export const STACK_OPTIONS: NativeStackNavigationOptions = {
   header: ({ options, back }) => (
     <NavigatorHeader
       title={options.title}
-      canGoBack={back !== undefined}
+      canGoBack={back !== undefined && options.headerBackVisible !== false}
       right={options.headerRight?.({})}
     />
   ),

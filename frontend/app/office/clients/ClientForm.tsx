@@ -1,0 +1,64 @@
+import { newClientSchema, type OfficeClient } from '@crewstamp/core/office';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { TextField } from '../../../components/forms/TextField';
+import { FieldColumns, Fieldset } from '../../../components/layouts/Fieldset';
+import { ExternalRefField } from '../../../components/office/form/ExternalRefField';
+import { FormFrame } from '../../../components/office/form/FormFrame';
+import { QueryView } from '../../../components/office/QueryView';
+import { useClient, useSaveClient } from '../../../hooks/office/clients';
+import { parseOptionalText } from '../../../hooks/office/formValues';
+import { useOfficeForm } from '../../../hooks/office/useOfficeForm';
+import type { OfficeScreenProps } from '../shell/section';
+
+interface ClientFormProps {
+  client?: OfficeClient;
+  onSaved: () => void;
+}
+
+function ClientForm({ client, onSaved }: ClientFormProps): ReactElement {
+  const { t } = useTranslation('clients');
+  const saveClient = useSaveClient();
+  const { getFieldProps, ...form } = useOfficeForm({
+    schema: newClientSchema,
+    defaultValues: { name: client?.name ?? '', externalRef: client?.externalRef ?? '' },
+    toInput: (values) => ({ ...values, externalRef: parseOptionalText(values.externalRef) }),
+    onSubmit: async (data) => {
+      await saveClient.mutateAsync({ id: client?.id, data });
+      onSaved();
+    },
+    successMessage: t('saved'),
+  });
+
+  return (
+    <FormFrame form={form}>
+      <Fieldset legend={t('client')}>
+        <FieldColumns>
+          <TextField
+            {...getFieldProps('name')}
+            label={t('name')}
+            autoCapitalize="words"
+            autoComplete="off"
+            autoFocus={!client}
+          />
+          {client && <ExternalRefField {...getFieldProps('externalRef')} />}
+        </FieldColumns>
+      </Fieldset>
+    </FormFrame>
+  );
+}
+
+export function NewClientScreen({ navigation }: OfficeScreenProps<'NewClient'>): ReactElement {
+  return <ClientForm onSaved={navigation.goBack} />;
+}
+
+export function EditClientScreen({
+  navigation,
+  route,
+}: OfficeScreenProps<'EditClient'>): ReactElement {
+  return (
+    <QueryView query={useClient(route.params.id)}>
+      {(client) => <ClientForm client={client} onSaved={navigation.goBack} />}
+    </QueryView>
+  );
+}

@@ -1,0 +1,50 @@
+import { newDeviceSchema } from '@crewstamp/core/office';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { TextField } from '../../../components/forms/TextField';
+import { FieldColumns, Fieldset } from '../../../components/layouts/Fieldset';
+import { MutedText } from '../../../components/layouts/MutedText';
+import { FormFrame } from '../../../components/office/form/FormFrame';
+import { useSaveDevice } from '../../../hooks/office/devices';
+import { parseOptionalText } from '../../../hooks/office/formValues';
+import { useOfficeForm } from '../../../hooks/office/useOfficeForm';
+import type { OfficeScreenProps } from '../shell/section';
+
+export function NewDeviceScreen({ navigation }: OfficeScreenProps<'NewDevice'>): ReactElement {
+  const { t } = useTranslation('devices');
+  const saveDevice = useSaveDevice();
+  const { getFieldProps, ...form } = useOfficeForm({
+    schema: newDeviceSchema,
+    defaultValues: { code: '', name: '' },
+    toInput: (values) => ({ ...values, name: parseOptionalText(values.name) }),
+    onSubmit: async (data) => {
+      await saveDevice.mutateAsync({ data });
+      navigation.goBack();
+    },
+    successMessage: t('register.done'),
+  });
+
+  return (
+    <FormFrame form={form} submitLabel={t('register.submit')}>
+      <Fieldset legend={t('device')}>
+        <MutedText>{t('register.message')}</MutedText>
+        <FieldColumns>
+          <TextField
+            {...getFieldProps('code')}
+            label={t('code')}
+            autoCapitalize="characters"
+            autoComplete="off"
+            autoCorrect={false}
+            autoFocus
+          />
+          <TextField
+            {...getFieldProps('name')}
+            label={t('register.name')}
+            hint={t('register.nameHint')}
+            autoComplete="off"
+          />
+        </FieldColumns>
+      </Fieldset>
+    </FormFrame>
+  );
+}

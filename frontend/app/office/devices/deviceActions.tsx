@@ -1,0 +1,74 @@
+import type { Device } from '@crewstamp/core/office';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ConfirmButton } from '../../../components/office/ConfirmButton';
+import { useSaveDevice, useStopHandover } from '../../../hooks/office/devices';
+
+export function DeviceActions({ device }: { device: Device }): ReactElement | null {
+  const { t } = useTranslation('devices');
+  const saveDevice = useSaveDevice();
+  const stopHandover = useStopHandover();
+  const name = device.name ?? device.code;
+
+  if (device.status === 'Registered') {
+    return (
+      <ConfirmButton
+        mode="text"
+        tone="error"
+        label={t('revoke.label')}
+        question={t('revoke.question', { name })}
+        message={t('revoke.message')}
+        onConfirm={() => saveDevice.mutateAsync({ id: device.id, data: { status: 'Revoked' } })}
+      />
+    );
+  }
+  if (device.status === 'Revoked' && device.canHandOver) {
+    return (
+      <ConfirmButton
+        mode="text"
+        tone="error"
+        label={t('handover.label')}
+        question={t('handover.question', { name })}
+        message={t('handover.message')}
+        onConfirm={() => stopHandover.mutateAsync(device.id)}
+      />
+    );
+  }
+  return null;
+}
+
+interface ApproveDevicesButtonProps {
+  devices: Device[];
+  onApproved: () => void;
+}
+
+/** Approves those of `devices` that are pending. */
+export function ApproveDevicesButton({
+  devices,
+  onApproved,
+}: ApproveDevicesButtonProps): ReactElement {
+  const { t } = useTranslation('devices');
+  const saveDevice = useSaveDevice();
+  const pendingDevices = devices.filter((device) => device.status === 'Pending');
+
+  async function approveDevices(): Promise<void> {
+    await Promise.all(
+      pendingDevices.map(({ id }) =>
+        saveDevice.mutateAsync({ id, data: { status: 'Registered' } }),
+      ),
+    );
+    onApproved();
+  }
+
+  return (
+    <ConfirmButton
+      tone="working"
+      icon="check"
+      label={t('approveMany.label')}
+      isDisabled={pendingDevices.length === 0}
+      question={t('approveMany.question', { count: pendingDevices.length })}
+      message={t('approveMany.message')}
+      onConfirm={approveDevices}
+    />
+  );
+}

@@ -1,0 +1,31 @@
+import { PENDING_DEVICES } from '../../../hooks/office/devices';
+import type { ListParams } from '../../../hooks/office/listState';
+import type { OfficeSection } from '../shell/section';
+import { DevicesScreen } from './DevicesScreen';
+import { NewDeviceScreen } from './NewDeviceScreen';
+
+declare module '../shell/section' {
+  interface OfficeRoutes {
+    Devices: ListParams | undefined;
+    NewDevice: undefined;
+  }
+}
+
+export const devicesSection: OfficeSection = {
+  icon: 'cellphone',
+  badgeSource: PENDING_DEVICES,
+  rootScreen: {
+    name: 'Devices',
+    path: 'devices',
+    titleKey: 'devices:title',
+    component: DevicesScreen,
+  },
+  detailScreens: [
+    {
+      name: 'NewDevice',
+      path: 'devices/new',
+      titleKey: 'devices:register.title',
+      component: NewDeviceScreen,
+    },
+  ],
+};

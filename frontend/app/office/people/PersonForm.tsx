@@ -1,0 +1,139 @@
+import { LANGUAGES, ROLES } from '@crewstamp/core';
+import { newPersonSchema, type Person } from '@crewstamp/core/office';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { PickerField } from '../../../components/forms/PickerField';
+import { RadioCards } from '../../../components/forms/RadioCards';
+import { TextField } from '../../../components/forms/TextField';
+import { FieldColumns, Fieldset } from '../../../components/layouts/Fieldset';
+import { ExternalRefField } from '../../../components/office/form/ExternalRefField';
+import { FormFrame } from '../../../components/office/form/FormFrame';
+import { formatTimeZone, TimeZoneField } from '../../../components/office/form/TimeZoneField';
+import { QueryView } from '../../../components/office/QueryView';
+import { getLanguageOption } from '../../../constants/preferences';
+import { parseOptionalText } from '../../../hooks/office/formValues';
+import { usePerson, useSavePerson } from '../../../hooks/office/people';
+import { useOfficeSession } from '../../../hooks/office/session';
+import { useOfficeForm } from '../../../hooks/office/useOfficeForm';
+import type { OfficeScreenProps } from '../shell/section';
+
+interface PersonFormProps {
+  person?: Person;
+  onSaved: (person: Person) => void;
+}
+
+function PersonForm({ person, onSaved }: PersonFormProps): ReactElement {
+  const { t } = useTranslation(['people', 'common']);
+  const session = useOfficeSession();
+  const savePerson = useSavePerson();
+  const { getFieldProps, ...form } = useOfficeForm({
+    schema: newPersonSchema,
+    defaultValues: {
+      displayName: person?.displayName ?? '',
+      email: person?.email ?? '',
+      phone: person?.phone ?? '',
+      language: person?.language ?? session.person.language,
+      role: person?.role ?? 'Worker',
+      firm: person?.firm ?? '',
+      payrollNumber: person?.payrollNumber ?? '',
+      timeZone: person?.timeZone ?? null,
+      externalRef: person?.externalRef ?? '',
+    },
+    toInput: (values) => ({
+      ...values,
+      phone: parseOptionalText(values.phone),
+      firm: values.role === 'Subcontractor' ? parseOptionalText(values.firm) : null,
+      payrollNumber: parseOptionalText(values.payrollNumber),
+      externalRef: parseOptionalText(values.externalRef),
+    }),
+    onSubmit: async (data) => onSaved(await savePerson.mutateAsync({ id: person?.id, data })),
+    successMessage: t('saved'),
+  });
+  const roleProps = getFieldProps('role');
+  const timeZoneProps = getFieldProps('timeZone');
+
+  return (
+    <FormFrame form={form}>
+      <Fieldset legend={t('legends.contact')}>
+        <FieldColumns>
+          <TextField
+            {...getFieldProps('displayName')}
+            label={t('fields.displayName')}
+            autoCapitalize="words"
+            autoComplete="off"
+            autoFocus={!person}
+          />
+          <TextField
+            {...getFieldProps('email')}
+            label={t('fields.email')}
+            hint={t('hints.email')}
+            inputMode="email"
+            autoCapitalize="none"
+            autoComplete="off"
+          />
+        </FieldColumns>
+        <FieldColumns>
+          <TextField
+            {...getFieldProps('phone')}
+            label={t('fields.phone')}
+            hint={t('hints.phone')}
+            inputMode="tel"
+            autoComplete="off"
+          />
+          <PickerField
+            {...getFieldProps('language')}
+            label={t('common:language.label')}
+            hint={t('hints.language')}
+            options={LANGUAGES.map(getLanguageOption)}
+          />
+        </FieldColumns>
+      </Fieldset>
+      <Fieldset legend={t('fields.role')}>
+        <RadioCards
+          {...roleProps}
+          isLabelHidden
+          label={t('fields.role')}
+          options={ROLES.map((role) => ({
+            value: role,
+            label: t(`common:roles.${role}`),
+            description: t(`roleDescriptions.${role}`),
+          }))}
+        />
+        {roleProps.value === 'Subcontractor' && (
+          <TextField {...getFieldProps('firm')} label={t('fields.firm')} hint={t('hints.firm')} />
+        )}
+      </Fieldset>
+      <Fieldset legend={t('legends.payroll')}>
+        <FieldColumns>
+          <TextField
+            {...getFieldProps('payrollNumber')}
+            label={t('fields.payrollNumber')}
+            hint={t('hints.payrollNumber')}
+          />
+          {person && <ExternalRefField {...getFieldProps('externalRef')} />}
+        </FieldColumns>
+        <TimeZoneField
+          {...timeZoneProps}
+          label={t('fields.timeZone')}
+          hint={t('hints.timeZone', { timeZone: formatTimeZone(session.company.timeZone) })}
+          onClear={() => timeZoneProps.onChange(null)}
+        />
+      </Fieldset>
+    </FormFrame>
+  );
+}
+
+export function NewPersonScreen({ navigation }: OfficeScreenProps<'NewPerson'>): ReactElement {
+  return <PersonForm onSaved={({ id }) => navigation.replace('Person', { id })} />;
+}
+
+export function EditPersonScreen({
+  navigation,
+  route,
+}: OfficeScreenProps<'EditPerson'>): ReactElement {
+  return (
+    <QueryView query={usePerson(route.params.id)}>
+      {(person) => <PersonForm person={person} onSaved={() => navigation.goBack()} />}
+    </QueryView>
+  );
+}

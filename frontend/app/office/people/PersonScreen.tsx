@@ -1,0 +1,105 @@
+import type { Person } from '@crewstamp/core/office';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Button } from '../../../components/buttons/Button';
+import { Card } from '../../../components/layouts/Card';
+import { DetailRow } from '../../../components/layouts/DetailRow';
+import { Notice } from '../../../components/layouts/Notice';
+import { PageHeading } from '../../../components/layouts/PageHeading';
+import { Row } from '../../../components/layouts/Row';
+import { Screen } from '../../../components/layouts/Screen';
+import { ActivationButton } from '../../../components/office/activeStatus';
+import { formatTimeZone } from '../../../components/office/form/TimeZoneField';
+import { QueryView } from '../../../components/office/QueryView';
+import { LANGUAGE_NAMES } from '../../../constants/preferences';
+import { usePerson, useSavePerson } from '../../../hooks/office/people';
+import type { OfficeScreenProps } from '../shell/section';
+import { InvitationCard } from './InvitationCard';
+import { PersonStatusChip } from './PersonStatusChip';
+
+function PersonDetails({ person }: { person: Person }): ReactElement {
+  const { t } = useTranslation(['people', 'office', 'common']);
+  const details = [
+    { icon: 'email-outline', label: t('fields.email'), value: person.email },
+    { icon: 'phone-outline', label: t('fields.phone'), value: person.phone },
+    {
+      icon: 'translate',
+      label: t('common:language.label'),
+      value: LANGUAGE_NAMES[person.language],
+    },
+    { icon: 'domain', label: t('fields.firm'), value: person.firm },
+    {
+      icon: 'badge-account-outline',
+      label: t('fields.payrollNumber'),
+      value: person.payrollNumber,
+    },
+    {
+      icon: 'earth',
+      label: t('fields.timeZone'),
+      value: person.timeZone && formatTimeZone(person.timeZone),
+    },
+    { icon: 'pound', label: t('office:externalRef.label'), value: person.externalRef },
+  ] as const;
+
+  return (
+    <Card>
+      <PersonStatusChip person={person} />
+      {details.map(({ icon, label, value }) =>
+        value ? <DetailRow key={icon} icon={icon} label={label} value={value} /> : null,
+      )}
+    </Card>
+  );
+}
+
+export function PersonScreen({ navigation, route }: OfficeScreenProps<'Person'>): ReactElement {
+  const { t } = useTranslation(['people', 'office', 'common']);
+  const { id } = route.params;
+  const savePerson = useSavePerson();
+
+  return (
+    <QueryView query={usePerson(id)}>
+      {(person) => {
+        const isErased = person.email === null;
+        return (
+          <Screen>
+            <PageHeading
+              title={person.displayName}
+              subtitle={t(`common:roles.${person.role}`)}
+              actions={
+                <>
+                  <Button
+                    mode="text"
+                    icon="clock-outline"
+                    label={t('office:viewHours')}
+                    onPress={() => navigation.navigate('TimeEntries', { userId: id })}
+                  />
+                  {!isErased && (
+                    <Button
+                      mode="tonal"
+                      icon="pencil-outline"
+                      label={t('office:edit')}
+                      onPress={() => navigation.navigate('EditPerson', { id })}
+                    />
+                  )}
+                </>
+              }
+            />
+            {isErased && <Notice message={t('erased')} />}
+            <PersonDetails person={person} />
+            {person.active && <InvitationCard person={person} />}
+            {!isErased && (
+              <Row>
+                <ActivationButton
+                  name={person.displayName}
+                  isActive={person.active}
+                  message={person.active ? t('deactivateMessage') : t('reactivateMessage')}
+                  onChange={(active) => savePerson.mutateAsync({ id, data: { active } })}
+                />
+              </Row>
+            )}
+          </Screen>
+        );
+      }}
+    </QueryView>
+  );
+}

@@ -1,0 +1,37 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ChoiceChips } from '../../../components/forms/ChoiceChips';
+import { AccountMenu } from '../../../components/navigation/AccountMenu';
+import { getLanguageOption, THEME_PREFERENCES } from '../../../constants/preferences';
+import { useOfficeSession, useOfficeSignOut } from '../../../hooks/office/session';
+import { useLanguage } from '../../../hooks/useLanguage';
+import { usePreferences } from '../../../hooks/usePreferences';
+
+export function OfficeAccountMenu(): ReactElement {
+  const { t } = useTranslation();
+  const { person, company } = useOfficeSession();
+  const signOut = useOfficeSignOut();
+  const { language, availableLanguages } = useLanguage();
+  const { theme, changePreferences } = usePreferences();
+
+  return (
+    <AccountMenu
+      name={person.displayName}
+      detail={company.name}
+      items={[{ label: t('signOut'), icon: 'logout', onPress: signOut }]}
+    >
+      <ChoiceChips
+        label={t('language.label')}
+        options={availableLanguages.map(getLanguageOption)}
+        value={language}
+        onChange={(value) => changePreferences({ language: value })}
+      />
+      <ChoiceChips
+        label={t('theme.label')}
+        options={THEME_PREFERENCES.map((value) => ({ value, label: t(`theme.${value}`) }))}
+        value={theme}
+        onChange={(value) => changePreferences({ theme: value })}
+      />
+    </AccountMenu>
+  );
+}

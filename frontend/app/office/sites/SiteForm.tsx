@@ -1,0 +1,114 @@
+import {
+  DEFAULT_SITE_RADIUS_M,
+  MAX_SITE_RADIUS_M,
+  MIN_SITE_RADIUS_M,
+  newSiteSchema,
+  type OfficeSite,
+} from '@crewstamp/core/office';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Button } from '../../../components/buttons/Button';
+import { TextField } from '../../../components/forms/TextField';
+import { FieldColumns, Fieldset } from '../../../components/layouts/Fieldset';
+import { MutedText } from '../../../components/layouts/MutedText';
+import { Notice } from '../../../components/layouts/Notice';
+import { ExternalRefField } from '../../../components/office/form/ExternalRefField';
+import { FormFrame } from '../../../components/office/form/FormFrame';
+import { RecordField } from '../../../components/office/form/RecordField';
+import { QueryView } from '../../../components/office/QueryView';
+import { CLIENT_OPTIONS, useClients } from '../../../hooks/office/clients';
+import { parseDecimal, parseOptionalText } from '../../../hooks/office/formValues';
+import { useSaveSite, useSite } from '../../../hooks/office/sites';
+import { useOfficeForm } from '../../../hooks/office/useOfficeForm';
+import type { OfficeScreenProps } from '../shell/section';
+
+interface SiteFormProps {
+  site?: OfficeSite;
+  /** Shown above the fields. */
+  notice?: ReactElement | null;
+  onSaved: (site: OfficeSite) => void;
+}
+
+function SiteForm({ site, notice, onSaved }: SiteFormProps): ReactElement {
+  const { t } = useTranslation('sites');
+  const saveSite = useSaveSite();
+  const { getFieldProps, ...form } = useOfficeForm({
+    schema: newSiteSchema,
+    defaultValues: {
+      name: site?.name ?? '',
+      clientId: site?.clientId ?? null,
+      address: site?.address ?? '',
+      lat: String(site?.lat ?? ''),
+      lng: String(site?.lng ?? ''),
+      radiusM: String(site?.radiusM ?? DEFAULT_SITE_RADIUS_M),
+      externalRef: site?.externalRef ?? '',
+    },
+    toInput: (values) => ({
+      ...values,
+      lat: parseDecimal(values.lat),
+      lng: parseDecimal(values.lng),
+      radiusM: parseDecimal(values.radiusM),
+      externalRef: parseOptionalText(values.externalRef),
+    }),
+    onSubmit: async (data) => onSaved(await saveSite.mutateAsync({ id: site?.id, data })),
+    successMessage: t('saved'),
+  });
+
+  return (
+    <FormFrame form={form}>
+      {notice}
+      <Fieldset legend={t('site')}>
+        <FieldColumns>
+          <TextField
+            {...getFieldProps('name')}
+            label={t('fields.name')}
+            hint={t('hints.name')}
+            autoComplete="off"
+            autoFocus={!site}
+          />
+          <RecordField
+            {...getFieldProps('clientId')}
+            label={t('fields.client')}
+            source={CLIENT_OPTIONS}
+            emptyMessage={t('noClients')}
+          />
+        </FieldColumns>
+        <TextField {...getFieldProps('address')} label={t('fields.address')} autoComplete="off" />
+        {site && <ExternalRefField {...getFieldProps('externalRef')} />}
+      </Fieldset>
+      <Fieldset legend={t('location')}>
+        <MutedText>{t('hints.location')}</MutedText>
+        {/* These use the text keyboard, because the decimal keypad of iOS has no minus sign. */}
+        <FieldColumns>
+          <TextField {...getFieldProps('lat')} label={t('fields.lat')} hint={t('hints.lat')} />
+          <TextField {...getFieldProps('lng')} label={t('fields.lng')} hint={t('hints.lng')} />
+        </FieldColumns>
+        <TextField
+          {...getFieldProps('radiusM')}
+          label={t('fields.radiusM')}
+          hint={t('hints.radiusM', { min: MIN_SITE_RADIUS_M, max: MAX_SITE_RADIUS_M })}
+          inputMode="numeric"
+        />
+      </Fieldset>
+    </FormFrame>
+  );
+}
+
+export function NewSiteScreen({ navigation }: OfficeScreenProps<'NewSite'>): ReactElement {
+  const { t } = useTranslation(['sites', 'clients']);
+  const hasNoClients = useClients({ limit: 1 }).data?.items.length === 0;
+  const notice = hasNoClients ? (
+    <Notice message={t('noClients')}>
+      <Button label={t('clients:add')} onPress={() => navigation.navigate('NewClient')} />
+    </Notice>
+  ) : null;
+  return <SiteForm notice={notice} onSaved={({ id }) => navigation.replace('Site', { id })} />;
+}
+
+export function EditSiteScreen({ navigation, route }: OfficeScreenProps<'EditSite'>): ReactElement {
+  return (
+    <QueryView query={useSite(route.params.id)}>
+      {(site) => <SiteForm site={site} onSaved={() => navigation.goBack()} />}
+    </QueryView>
+  );
+}

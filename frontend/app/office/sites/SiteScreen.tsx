@@ -1,0 +1,95 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { Button } from '../../../components/buttons/Button';
+import { Card } from '../../../components/layouts/Card';
+import { DetailRow } from '../../../components/layouts/DetailRow';
+import { PageHeading } from '../../../components/layouts/PageHeading';
+import { Row } from '../../../components/layouts/Row';
+import { Screen } from '../../../components/layouts/Screen';
+import { ActivationButton, ActiveChip } from '../../../components/office/activeStatus';
+import { QueryView } from '../../../components/office/QueryView';
+import { SPACING } from '../../../constants/theme';
+import { useSaveSite, useSite } from '../../../hooks/office/sites';
+import type { OfficeScreenProps } from '../shell/section';
+import { SiteCodeCard } from './SiteCodeCard';
+
+export function SiteScreen({ navigation, route }: OfficeScreenProps<'Site'>): ReactElement {
+  const { t } = useTranslation(['sites', 'office', 'common']);
+  const { id } = route.params;
+  const saveSite = useSaveSite();
+
+  return (
+    <QueryView query={useSite(id)}>
+      {(site) => (
+        <Screen>
+          <PageHeading
+            title={site.name}
+            subtitle={site.clientName}
+            actions={
+              <>
+                <Button
+                  mode="text"
+                  icon="clock-outline"
+                  label={t('office:viewHours')}
+                  onPress={() => navigation.navigate('TimeEntries', { siteId: id })}
+                />
+                <Button
+                  mode="tonal"
+                  icon="pencil-outline"
+                  label={t('office:edit')}
+                  onPress={() => navigation.navigate('EditSite', { id })}
+                />
+              </>
+            }
+          />
+          <Row style={styles.columns}>
+            <View style={styles.column}>
+              <Card>
+                <ActiveChip isActive={site.active} />
+                <DetailRow
+                  icon="map-marker-outline"
+                  label={t('fields.address')}
+                  value={site.address}
+                />
+                <DetailRow
+                  icon="crosshairs-gps"
+                  label={t('coordinates')}
+                  value={`${site.lat.toFixed(5)}, ${site.lng.toFixed(5)}`}
+                />
+                <DetailRow
+                  icon="radius-outline"
+                  label={t('radius')}
+                  value={t('common:units.meters', { value: site.radiusM })}
+                />
+                {site.externalRef ? (
+                  <DetailRow
+                    icon="pound"
+                    label={t('office:externalRef.label')}
+                    value={site.externalRef}
+                  />
+                ) : null}
+              </Card>
+            </View>
+            <View style={styles.column}>
+              <SiteCodeCard site={site} />
+            </View>
+          </Row>
+          <Row>
+            <ActivationButton
+              name={site.name}
+              isActive={site.active}
+              message={site.active ? t('deactivateMessage') : t('reactivateMessage')}
+              onChange={(active) => saveSite.mutateAsync({ id, data: { active } })}
+            />
+          </Row>
+        </Screen>
+      )}
+    </QueryView>
+  );
+}
+
+const styles = StyleSheet.create({
+  columns: { alignItems: 'flex-start', gap: SPACING.lg },
+  column: { flexGrow: 1, flexShrink: 1, flexBasis: 280 },
+});

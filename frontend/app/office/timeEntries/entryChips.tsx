@@ -1,0 +1,43 @@
+import { isReviewFlag, type EntryFlag, type EntryStatus } from '@crewstamp/core';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { MutedText } from '../../../components/layouts/MutedText';
+import { Row } from '../../../components/layouts/Row';
+import { StatusChip } from '../../../components/layouts/StatusChip';
+
+const STATUS_TONES = {
+  Open: 'working',
+  Closed: 'neutral',
+  NeedsReview: 'error',
+  Approved: 'primary',
+  Exported: 'primary',
+} as const;
+
+export function EntryStatusChip({ status }: { status: EntryStatus }): ReactElement {
+  const { t } = useTranslation('time');
+  return <StatusChip tone={STATUS_TONES[status]} label={t(`statuses.${status}`)} />;
+}
+
+export function FlagChip({ flag }: { flag: EntryFlag }): ReactElement {
+  const { t } = useTranslation('time');
+  const needsReview = isReviewFlag(flag);
+  return (
+    <div title={t(`flags.${flag}.explanation`)}>
+      <StatusChip
+        tone={needsReview ? 'attention' : 'neutral'}
+        icon={needsReview ? 'flag-outline' : 'information-outline'}
+        label={t(`flags.${flag}.label`)}
+      />
+    </div>
+  );
+}
+
+export function FlagExplanations({ flags }: { flags: readonly EntryFlag[] }): ReactElement[] {
+  const { t } = useTranslation('time');
+  return flags.map((flag) => (
+    <Row key={flag}>
+      <FlagChip flag={flag} />
+      <MutedText>{t(`flags.${flag}.explanation`)}</MutedText>
+    </Row>
+  ));
+}

@@ -1,0 +1,39 @@
+import { ENTRIES_TO_REVIEW } from '../../../hooks/office/timeEntries';
+import type { ListParams } from '../../../hooks/office/listState';
+import type { OfficeSection } from '../shell/section';
+import { RejectedPunchesScreen } from './RejectedPunchesScreen';
+import { TimeEntriesScreen } from './TimeEntriesScreen';
+import { TimeEntryScreen } from './TimeEntryScreen';
+
+declare module '../shell/section' {
+  interface OfficeRoutes {
+    TimeEntries: ListParams | undefined;
+    RejectedPunches: ListParams | undefined;
+    TimeEntry: { id: string };
+  }
+}
+
+export const timeEntriesSection: OfficeSection = {
+  icon: 'clock-outline',
+  badgeSource: ENTRIES_TO_REVIEW,
+  rootScreen: {
+    name: 'TimeEntries',
+    path: 'time-entries',
+    titleKey: 'timeEntries:title',
+    component: TimeEntriesScreen,
+  },
+  detailScreens: [
+    {
+      name: 'RejectedPunches',
+      path: 'time-entries/rejected',
+      titleKey: 'timeEntries:rejected.title',
+      component: RejectedPunchesScreen,
+    },
+    {
+      name: 'TimeEntry',
+      path: 'time-entries/:id',
+      titleKey: 'timeEntries:entry',
+      component: TimeEntryScreen,
+    },
+  ],
+};

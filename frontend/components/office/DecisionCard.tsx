@@ -1,0 +1,124 @@
+import { useState, type ReactElement, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { Text } from 'react-native-paper';
+import { SPACING } from '../../constants/theme';
+import { useAction } from '../../hooks/office/useAction';
+import { Button } from '../buttons/Button';
+import type { IconName } from '../icons/Icon';
+import { IconDisc } from '../icons/IconDisc';
+import { Card } from '../layouts/Card';
+import { MutedText } from '../layouts/MutedText';
+import { Notice } from '../layouts/Notice';
+import { Row } from '../layouts/Row';
+import { ConfirmDialog } from '../modals/ConfirmDialog';
+import { ReasonDialog } from '../modals/ReasonDialog';
+
+interface Rejection {
+  question: string;
+  message?: string;
+  /** Pass true when the server stores no reason. `onReject` then gets an empty string. */
+  isReasonOmitted?: boolean;
+  onReject: (reason: string) => Promise<unknown>;
+}
+
+interface DecisionCardProps {
+  icon: IconName;
+  title: string;
+  subtitle?: string;
+  /** The evidence. */
+  children?: ReactNode;
+  /** Defaults to "Approve". */
+  approveLabel?: string;
+  /** Approval is disabled when this is omitted. */
+  onApprove?: () => Promise<unknown>;
+  /** There is no Reject button when this is omitted. */
+  rejection?: Rejection;
+}
+
+function RejectButton({ question, message, isReasonOmitted, onReject }: Rejection): ReactElement {
+  const { t } = useTranslation('office');
+  const [isOpen, setIsOpen] = useState(false);
+  const action = useAction(async (reason: string) => {
+    await onReject(reason);
+    setIsOpen(false);
+  });
+  const RejectDialog = isReasonOmitted ? ConfirmDialog : ReasonDialog;
+
+  return (
+    <>
+      <Button
+        mode="outlined"
+        tone="error"
+        label={t('reject')}
+        onPress={() => {
+          action.clearError();
+          setIsOpen(true);
+        }}
+      />
+      <RejectDialog
+        isVisible={isOpen}
+        title={question}
+        message={message}
+        confirmLabel={t('reject')}
+        tone="error"
+        isLoading={action.isRunning}
+        errorMessage={action.errorMessage}
+        onConfirm={(reason: string = '') => action.runAction(reason)}
+        onDismiss={() => setIsOpen(false)}
+      />
+    </>
+  );
+}
+
+/** A request that waits for a decision. The card shows the progress and errors of its actions. */
+export function DecisionCard({
+  icon,
+  title,
+  subtitle,
+  children,
+  approveLabel,
+  onApprove,
+  rejection,
+}: DecisionCardProps): ReactElement {
+  const { t } = useTranslation('office');
+  const approval = useAction(async () => onApprove?.());
+
+  return (
+    <View role="group" aria-label={title}>
+      <Card>
+        <Row style={styles.layout}>
+          <View style={styles.request}>
+            <View style={styles.header}>
+              <IconDisc icon={icon} />
+              <View style={styles.headerText}>
+                <Text variant="titleMedium">{title}</Text>
+                {subtitle ? <MutedText>{subtitle}</MutedText> : null}
+              </View>
+            </View>
+            {children}
+          </View>
+          <Row>
+            {rejection && <RejectButton {...rejection} />}
+            <Button
+              tone="working"
+              icon="check"
+              label={approveLabel ?? t('approve')}
+              isDisabled={!onApprove}
+              isLoading={approval.isRunning}
+              onPress={approval.runAction}
+            />
+          </Row>
+        </Row>
+        {approval.errorMessage ? <Notice tone="error" message={approval.errorMessage} /> : null}
+      </Card>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  layout: { alignItems: 'flex-end', justifyContent: 'flex-end', gap: SPACING.md },
+  request: { flexGrow: 1, flexShrink: 1, flexBasis: 320, gap: SPACING.md },
+  header: { minHeight: 48, flexDirection: 'row', alignItems: 'center', gap: SPACING.md },
+  headerText: { flex: 1 },
+});

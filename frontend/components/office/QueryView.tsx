@@ -1,0 +1,18 @@
+import type { UseQueryResult } from '@tanstack/react-query';
+import type { ReactNode } from 'react';
+import { useDescribeError } from '../../hooks/office/useDescribeError';
+import { ErrorState } from '../layouts/ErrorState';
+import { LoadingState } from '../layouts/LoadingState';
+
+interface QueryViewProps<Data> {
+  query: UseQueryResult<Data>;
+  children: (data: Data) => ReactNode;
+}
+
+/** Shows the loader or the error state until `query` has data. */
+export function QueryView<Data>({ query, children }: QueryViewProps<Data>): ReactNode {
+  const describeError = useDescribeError();
+  if (query.data !== undefined) return children(query.data);
+  if (!query.error) return <LoadingState />;
+  return <ErrorState message={describeError(query.error)} onRetry={query.refetch} />;
+}

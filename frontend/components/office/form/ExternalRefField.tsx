@@ -1,0 +1,18 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { TextField } from '../../forms/TextField';
+import type { FieldProps } from '../../forms/types';
+
+/** Offer it only when editing: a POST with an existing `externalRef` overwrites that record. */
+export function ExternalRefField(props: Omit<FieldProps<string>, 'label'>): ReactElement {
+  const { t } = useTranslation('office');
+  return (
+    <TextField
+      {...props}
+      label={t('externalRef.label')}
+      hint={t('externalRef.hint')}
+      autoCapitalize="none"
+      autoComplete="off"
+    />
+  );
+}

@@ -1,0 +1,126 @@
+import { addCalendarDays, dateSchema, validateInput, type FieldError } from '@crewstamp/core';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useListParams } from '../../../hooks/office/listState';
+import { useCompanyToday } from '../../../hooks/office/dates';
+import { useFormat } from '../../../hooks/useFormat';
+import { ChoiceChips } from '../../forms/ChoiceChips';
+import { DateField } from '../../forms/DateTimeFields';
+import { FieldColumns } from '../../layouts/Fieldset';
+import { ConfirmDialog } from '../../modals/ConfirmDialog';
+import { FilterChip } from './FilterChip';
+
+/** Inclusive `YYYY-MM-DD` dates. An empty string leaves that end open. */
+interface DateRange {
+  from: string;
+  to: string;
+}
+
+const PRESETS = [
+  { name: 'today', fromOffset: 0, toOffset: 0 },
+  { name: 'yesterday', fromOffset: -1, toOffset: -1 },
+  { name: 'last7Days', fromOffset: -6, toOffset: 0 },
+  { name: 'last30Days', fromOffset: -29, toOffset: 0 },
+] as const;
+
+function getDateError(date: string): FieldError | undefined {
+  return date === '' || validateInput(dateSchema, date).isValid
+    ? undefined
+    : { code: 'InvalidDate' };
+}
+
+/** A URL can hold any text. */
+function readDateParam(text = ''): string {
+  return getDateError(text) ? '' : text;
+}
+
+interface DateRangeDialogProps {
+  initialRange: DateRange;
+  onApply: (range: DateRange) => void;
+  onDismiss: () => void;
+}
+
+function DateRangeDialog({ initialRange, onApply, onDismiss }: DateRangeDialogProps): ReactElement {
+  const { t } = useTranslation('office');
+  const today = useCompanyToday();
+  const [{ from, to }, setRange] = useState(initialRange);
+  const [errors, setErrors] = useState<{ from?: FieldError; to?: FieldError }>({});
+  const presets = PRESETS.map(({ name, fromOffset, toOffset }) => ({
+    value: name,
+    label: t(`dates.${name}`),
+    from: addCalendarDays(today, fromOffset),
+    to: addCalendarDays(today, toOffset),
+  }));
+
+  function applyRange(): void {
+    const orderError = to && to < from ? ({ code: 'EndBeforeStart' } as const) : undefined;
+    const nextErrors = { from: getDateError(from), to: getDateError(to) ?? orderError };
+    setErrors(nextErrors);
+    if (!nextErrors.from && !nextErrors.to) onApply({ from, to });
+  }
+
+  function applyPreset(name: string): void {
+    const preset = presets.find(({ value }) => value === name);
+    if (preset) onApply(preset);
+  }
+
+  return (
+    <ConfirmDialog
+      isVisible
+      title={t('dates.label')}
+      confirmLabel={t('dates.apply')}
+      onConfirm={applyRange}
+      onDismiss={onDismiss}
+    >
+      <ChoiceChips
+        isLabelHidden
+        label={t('dates.presets')}
+        options={presets}
+        value={presets.find((preset) => preset.from === from && preset.to === to)?.value ?? null}
+        onChange={applyPreset}
+      />
+      <FieldColumns>
+        <DateField
+          label={t('dates.from')}
+          value={from}
+          error={errors.from}
+          onChange={(date) => setRange({ from: date, to })}
+        />
+        <DateField
+          label={t('dates.to')}
+          value={to}
+          error={errors.to}
+          onChange={(date) => setRange({ from, to: date })}
+        />
+      </FieldColumns>
+    </ConfirmDialog>
+  );
+}
+
+/** Sets the parameters `from` and `to`. */
+export function DateRangeFilter(): ReactElement {
+  const { t } = useTranslation('office');
+  const { formatCalendarDate } = useFormat();
+  const [params, setParams] = useListParams();
+  const range = { from: readDateParam(params.from), to: readDateParam(params.to) };
+  const isActive = params.from !== undefined || params.to !== undefined;
+  const dateLabels = [range.from, range.to].map((date) => (date ? formatCalendarDate(date) : '…'));
+
+  return (
+    <FilterChip
+      label={t('dates.label')}
+      valueLabel={isActive ? [...new Set(dateLabels)].join(' – ') : undefined}
+      onRemove={() => setParams({ from: undefined, to: undefined })}
+      renderEditor={(closeEditor) => (
+        <DateRangeDialog
+          initialRange={range}
+          onDismiss={closeEditor}
+          onApply={({ from, to }) => {
+            closeEditor();
+            setParams({ from: from || undefined, to: to || undefined });
+          }}
+        />
+      )}
+    />
+  );
+}

@@ -1,0 +1,39 @@
+import { defaultToNull } from '@crewstamp/core';
+import {
+  deviceSchema,
+  joinCodeSchema,
+  type Device,
+  type DeviceChange,
+  type JoinCode,
+  type NewDevice,
+} from '@crewstamp/core/office';
+import type { UseQueryResult } from '@tanstack/react-query';
+import { createResourceHooks } from './createResourceHooks';
+import { useOfficeMutation, useOfficeQuery, type Mutation } from './requests';
+import type { ListSource } from './useItemCount';
+
+const PATH = 'devices';
+const JOIN_CODE_PATH = 'join-code';
+
+export const { useList: useDevices, useSave: useSaveDevice } = createResourceHooks<
+  Device,
+  NewDevice | DeviceChange
+>(PATH, deviceSchema);
+
+export const PENDING_DEVICES: ListSource = { path: PATH, params: { status: 'Pending' } };
+
+export function useStopHandover(): Mutation<Device, string> {
+  return useOfficeMutation(deviceSchema, (id) => ({
+    method: 'POST',
+    url: `${PATH}/${id}/stop-handover`,
+  }));
+}
+
+/** The data is null when the company has no valid join code. */
+export function useJoinCode(): UseQueryResult<JoinCode | null> {
+  return useOfficeQuery(defaultToNull(joinCodeSchema), JOIN_CODE_PATH);
+}
+
+export function useCreateJoinCode(): Mutation<JoinCode, void> {
+  return useOfficeMutation(joinCodeSchema, () => ({ method: 'POST', url: JOIN_CODE_PATH }));
+}
