@@ -28,12 +28,25 @@ const NO_REACT = {
 };
 const NO_SQLITE = { regex: '^better-sqlite3$', message: 'SQL belongs in backend/src/data/.' };
 
+const NO_FULL_ICON_FONT = {
+  regex: '^react-native-paper$',
+  importNamePattern:
+    '^(Appbar|BottomNavigation|Checkbox|Chip|DataTable|List|RadioButton|Searchbar)$',
+  message: 'This component loads the whole icon font. Use frontend/components/.',
+};
+const NO_NAMED_THEMES = {
+  regex: '^react-native-paper$',
+  importNamePattern: '^MD3(Light|Dark)Theme$',
+  message: "This export defeats Paper's Babel plugin and bundles all of Paper. Use DefaultTheme.",
+};
+
 const restrictImports = (files, patterns) => ({
   files,
+  ignores: TEST_FILES,
   rules: {
     '@typescript-eslint/no-restricted-imports': [
       'error',
-      { patterns: [NO_DEV_OR_TEST, ...patterns] },
+      { patterns: [NO_DEV_OR_TEST, NO_FULL_ICON_FONT, NO_NAMED_THEMES, ...patterns] },
     ],
   },
 });

@@ -1,0 +1,4 @@
+/** The back office is web-only. */
+export function isOfficePage(): boolean {
+  return false;
+}

@@ -1,0 +1,3 @@
+export function isOfficePage(): boolean {
+  return /^\/office(\/|$)/.test(window.location.pathname);
+}

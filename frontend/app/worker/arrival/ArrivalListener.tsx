@@ -1,0 +1,3 @@
+export function ArrivalListener(): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function AutoDetectNotice(): null {
+  return null;
+}

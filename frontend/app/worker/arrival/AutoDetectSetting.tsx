@@ -1,0 +1,3 @@
+export function AutoDetectSetting(): null {
+  return null;
+}

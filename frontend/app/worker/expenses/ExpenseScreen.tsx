@@ -1,0 +1,3 @@
+export function ExpenseScreen(): null {
+  return null;
+}

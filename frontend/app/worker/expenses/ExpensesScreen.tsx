@@ -1,0 +1,3 @@
+export function ExpensesScreen(): null {
+  return null;
+}

@@ -1,0 +1,27 @@
+import type { NavigatorScreenParams } from '@react-navigation/native';
+import type { SitePunchRequest } from '../../services/time/punchActions';
+
+/** The direction is fixed when a punch screen opens. */
+export type PunchParams = Pick<SitePunchRequest, 'direction' | 'workOrderId'>;
+
+export type WorkerDrawerParams = {
+  Today: undefined;
+  Map: { siteId?: string } | undefined;
+  WorkOrders: undefined;
+  Timesheet: undefined;
+  Expenses: undefined;
+  Settings: undefined;
+};
+
+export type WorkerStackParams = {
+  Home: NavigatorScreenParams<WorkerDrawerParams>;
+  ScanQr: PunchParams;
+  TapNfc: PunchParams;
+  SelectSite: PunchParams;
+  Arrival: { siteId: string };
+  SyncQueue: undefined;
+  WorkOrder: { workOrderId: string };
+  /** Without `expenseId`, starts a new expense. */
+  Expense: { expenseId?: string; workOrderId?: string };
+  Privacy: undefined;
+};

@@ -1,0 +1,3 @@
+export function TodaysWorkOrders(): null {
+  return null;
+}

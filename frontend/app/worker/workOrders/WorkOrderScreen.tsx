@@ -1,0 +1,3 @@
+export function WorkOrderScreen(): null {
+  return null;
+}

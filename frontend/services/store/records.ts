@@ -1,0 +1,122 @@
+import type {
+  Client,
+  DeviceStatus,
+  ExpenseSubmission,
+  FieldErrors,
+  Punch,
+  Site,
+  SyncState,
+  WorkerState,
+  WorkOrder,
+  WorkOrderProgress,
+} from '@crewstamp/core';
+import type { Versioned } from '../api/client';
+
+// These types are the stored format. An incompatible change needs a migration in formatVersion.ts.
+
+export interface Rejection {
+  /** A punch's reject reason, an API error code, or `PhotoUnreadable`. Null when a proxy refused. */
+  code: string | null;
+  fields?: FieldErrors;
+}
+
+/** Each record carries its own sync state. The queue is derived from them and never stored. */
+export interface Queued {
+  id: string;
+  createdAt: string;
+  syncState: SyncState;
+  rejection: Rejection | null;
+}
+
+export interface QueuedPunch extends Queued {
+  punch: Punch;
+}
+
+export type Change =
+  | { type: 'Note'; entryId: string; note: string }
+  | ({ type: 'Progress'; workOrderId: string } & WorkOrderProgress)
+  | { type: 'DeletionRequest' };
+
+export interface QueuedChange extends Queued {
+  change: Change;
+  /** Orders the changes. `createdAt` cannot, because the phone's clock can go back. */
+  sequence: number;
+}
+
+/** The editor's values, which need not be valid. */
+export interface ExpenseFields extends Pick<
+  ExpenseSubmission,
+  'currency' | 'date' | 'workOrderId' | 'supplier' | 'category' | 'kind' | 'paidBy'
+> {
+  amountText: string;
+  clientId: string | null;
+  note: string;
+}
+
+export interface LocalPhoto {
+  id: string;
+  /** Null for a photo that only the server has. */
+  localPath: string | null;
+}
+
+export interface QueuedSubmission extends Queued {
+  body: ExpenseSubmission;
+  /** The photos that are still to be uploaded. Null until the server has accepted `body`. */
+  missingPhotoIds: string[] | null;
+  /** True when the server has an earlier revision, one of whose photos could not be uploaded. */
+  followsPhotoRefusal: boolean;
+}
+
+export interface LocalExpense {
+  id: string;
+  fields: ExpenseFields;
+  photos: LocalPhoto[];
+  /** The latest submission from this phone. */
+  submission: QueuedSubmission | null;
+}
+
+/** Part of a long list. Android cannot read a row of more than about 2 MB. */
+export interface ListChunk<Item> extends Versioned<Item[]> {
+  chunkCount: number;
+}
+
+/** The record type of each of a user's collections. */
+export interface Collections {
+  punches: QueuedPunch;
+  changes: QueuedChange;
+  expenses: LocalExpense;
+  workOrders: WorkOrder;
+  sites: ListChunk<Site>;
+  clients: ListChunk<Client>;
+
+  // These hold one record each, under the id `current`.
+  serverState: Versioned<Omit<WorkerState, 'token'>>;
+  workOrdersSince: string;
+  endedBreakPunchId: string;
+}
+
+export type CollectionName = keyof Collections;
+export type RecordsById<Name extends CollectionName> = Record<string, Collections[Name]>;
+export type UserCollections = { [Name in CollectionName]: RecordsById<Name> };
+export type UserRecords = UserCollections & { userId: string };
+
+export function createEmptyRecords(userId: string): UserRecords {
+  return {
+    userId,
+    punches: {},
+    changes: {},
+    expenses: {},
+    workOrders: {},
+    sites: {},
+    clients: {},
+    serverState: {},
+    workOrdersSince: {},
+    endedBreakPunchId: {},
+  };
+}
+
+/** The records that belong to no user. */
+export interface DeviceRecords {
+  registration?: { deviceCode: string; status: DeviceStatus };
+  clockObservation?: { latestTimeMs: number; hasJumpedBack: boolean };
+}
