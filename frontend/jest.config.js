@@ -8,6 +8,8 @@ const UNTRANSPILED_PACKAGES = [
   'standard-navigation',
   '@notifee',
   'color',
+  'supercluster',
+  'kdbush',
 ];
 
 // Hoisted libraries must load the same React as the app.

@@ -1,0 +1,1 @@
+export { NativeMap as MapCanvas } from './native/NativeMap';
