@@ -5,7 +5,7 @@ import { Text } from 'react-native-paper';
 import { RADIUS, SPACING } from '../../constants/theme';
 import { createThemedStyles } from '../../hooks/useAppTheme';
 import { useTileLayer } from '../../hooks/useTileLayer';
-import { getEnclosingBounds, intersectsBounds, padBounds } from './bounds';
+import { getEnclosingBounds, intersectsBounds, padBounds, zoomBounds } from './bounds';
 import { MapCanvas } from './MapCanvas';
 import { createMarkerIndex, MAX_UNCLUSTERED_COUNT } from './markerIndex';
 import type { MapBounds, MapViewport, RenderedMarker, SiteMapProps } from './types';
@@ -13,7 +13,6 @@ import type { MapBounds, MapViewport, RenderedMarker, SiteMapProps } from './typ
 const COPYRIGHT_URL = 'https://www.openstreetmap.org/copyright';
 /** Markers this far outside the view are drawn too, so that a short pan finds them in place. */
 const OVERSCAN_RATIO = 0.25;
-const CLUSTER_FIT_RADIUS_M = 20;
 
 export function ClusteredMap({
   tileKey,
@@ -60,8 +59,13 @@ export function ClusteredMap({
 
   function handleMarkerPress(markerId: string): void {
     const cluster = clusters.find(({ id }) => id === markerId);
-    if (cluster) moveCamera(getEnclosingBounds(cluster.getMarkers(), CLUSTER_FIT_RADIUS_M));
-    else if (pins.some(({ id }) => id === markerId)) onMarkerPress?.(markerId);
+    if (cluster) {
+      // One more level offsets the overscan in `viewport.bounds`.
+      const levelCount = cluster.expansionZoom - Math.floor(viewport.zoom) + 1;
+      moveCamera(zoomBounds(viewport.bounds, cluster, levelCount));
+    } else if (pins.some(({ id }) => id === markerId)) {
+      onMarkerPress?.(markerId);
+    }
   }
 
   return (

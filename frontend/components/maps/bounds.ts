@@ -1,9 +1,10 @@
-import type { MapBounds, MapFocus } from './types';
+import type { Coordinates } from '@crewstamp/core';
+import type { MapArea, MapBounds } from './types';
 
 const METERS_PER_DEGREE = 111_320;
 /** Keeps the surrounding streets in view when the map fits a single point. */
 const MIN_AREA_RADIUS_M = 150;
-const FIT_PADDING_RATIO = 0.2;
+const FIT_PADDING_RATIO = 0.12;
 const MAX_MERCATOR_LATITUDE = 85;
 const WORLD_BOUNDS: MapBounds = { west: -130, south: -40, east: 50, north: 65 };
 
@@ -19,9 +20,7 @@ export function padBounds({ west, south, east, north }: MapBounds, ratio: number
   };
 }
 
-function getAreaBounds({ lat, lng, radiusM = 0 }: MapFocus['areas'][number]): MapBounds {
-  const latRadius = radiusM / METERS_PER_DEGREE;
-  const lngRadius = latRadius / Math.cos((lat * Math.PI) / 180);
+function createBounds({ lat, lng }: Coordinates, latRadius: number, lngRadius: number): MapBounds {
   return {
     west: lng - lngRadius,
     south: lat - latRadius,
@@ -30,20 +29,24 @@ function getAreaBounds({ lat, lng, radiusM = 0 }: MapFocus['areas'][number]): Ma
   };
 }
 
-export function intersectsBounds(area: MapFocus['areas'][number], bounds: MapBounds): boolean {
+function getAreaBounds(area: MapArea): MapBounds {
+  const latRadius = (area.radiusM ?? 0) / METERS_PER_DEGREE;
+  return createBounds(area, latRadius, latRadius / Math.cos((area.lat * Math.PI) / 180));
+}
+
+export function intersectsBounds(area: MapArea, bounds: MapBounds): boolean {
   const { west, south, east, north } = getAreaBounds(area);
   return (
     east >= bounds.west && west <= bounds.east && north >= bounds.south && south <= bounds.north
   );
 }
 
-export function getEnclosingBounds(
-  areas: MapFocus['areas'],
-  minRadiusM = MIN_AREA_RADIUS_M,
-): MapBounds {
+export function getEnclosingBounds(areas: readonly MapArea[]): MapBounds {
   if (areas.length === 0) return WORLD_BOUNDS;
   const bounds = areas
-    .map((area) => getAreaBounds({ ...area, radiusM: Math.max(area.radiusM ?? 0, minRadiusM) }))
+    .map((area) =>
+      getAreaBounds({ ...area, radiusM: Math.max(area.radiusM ?? 0, MIN_AREA_RADIUS_M) }),
+    )
     .reduce((left, right) => ({
       west: Math.min(left.west, right.west),
       south: Math.min(left.south, right.south),
@@ -51,4 +54,11 @@ export function getEnclosingBounds(
       north: Math.max(left.north, right.north),
     }));
   return padBounds(bounds, FIT_PADDING_RATIO);
+}
+
+/** Returns `bounds` centred on `center` and magnified by `levelCount` zoom levels. */
+export function zoomBounds(bounds: MapBounds, center: Coordinates, levelCount: number): MapBounds {
+  const lngRadius = (bounds.east - bounds.west) / 2 ** (levelCount + 1);
+  const latRadius = (bounds.north - bounds.south) / 2 ** (levelCount + 1);
+  return createBounds(center, latRadius, lngRadius);
 }

@@ -7,7 +7,8 @@ export const MAX_UNCLUSTERED_COUNT = 60;
 
 export interface MarkerCluster extends Omit<MapMarker, 'title' | 'label'> {
   markerCount: number;
-  getMarkers(): MapMarker[];
+  /** The zoom level at which the cluster splits. */
+  expansionZoom: number;
 }
 
 export interface MarkerIndex {
@@ -55,10 +56,7 @@ export function createMarkerIndex(markers: readonly MapMarker[]): MarkerIndex {
           lng,
           tone: properties.marker.tone,
           markerCount: properties.point_count,
-          getMarkers: () =>
-            clusterIndex
-              .getLeaves(properties.cluster_id, Infinity)
-              .map((leaf) => leaf.properties.marker),
+          expansionZoom: clusterIndex.getClusterExpansionZoom(properties.cluster_id),
         });
       }
       return { pins, clusters };

@@ -17,11 +17,15 @@ export interface MapCircle extends Geofence {
   tone: Tone;
 }
 
+export interface MapArea extends Coordinates {
+  radiusM?: number;
+}
+
 export interface MapFocus {
   /** The view fits `areas` when the map mounts, and again each time that `key` changes. */
   key: string | number;
   /** An empty list shows the world. */
-  areas: readonly (Coordinates & { radiusM?: number })[];
+  areas: readonly MapArea[];
 }
 
 export interface SiteMapProps {
