@@ -1,10 +1,16 @@
 import { clientRoutes } from './office/clients';
 import { companyRoutes } from './office/company';
 import { deviceRoutes } from './office/devices';
+import { expenseRoutes } from './office/expenses';
+import { importRoutes } from './office/imports';
+import { integrationRoutes } from './office/integrations';
+import { liveBoardRoutes } from './office/liveBoard';
 import { peopleRoutes } from './office/people';
+import { privacyRoutes } from './office/privacy';
 import { sessionRoutes } from './office/session';
 import { siteRoutes } from './office/sites';
 import { timeEntryRoutes } from './office/timeEntries';
+import { workOrderRoutes } from './office/workOrders';
 import { fontRoutes } from './pages/fonts';
 import { passwordPageRoutes } from './pages/password';
 import { signInPageRoutes } from './pages/signIn';
@@ -36,4 +42,10 @@ export const ROUTES: readonly Route[] = [
   ...clientRoutes,
   ...siteRoutes,
   ...timeEntryRoutes,
+  ...importRoutes,
+  ...workOrderRoutes,
+  ...liveBoardRoutes,
+  ...expenseRoutes,
+  ...privacyRoutes,
+  ...integrationRoutes,
 ];
