@@ -134,14 +134,13 @@ function findOverlappingIds(entries: readonly DerivedEntry[]): Set<string> {
   return overlappingIds;
 }
 
+export function compareEntries(left: DerivedEntry, right: DerivedEntry): number {
+  return compareStrings(left.startAt, right.startAt) || compareStrings(left.id, right.id);
+}
+
 /** Derives one person's entries, oldest first. Order and repetition of `punches` have no effect. */
 export function deriveEntries(punches: readonly CountedPunch[]): EntryWithExtent[] {
-  const entries = pairGroups(mergePunches(punches))
-    .map(buildEntry)
-    .sort(
-      (left, right) =>
-        compareStrings(left.startAt, right.startAt) || compareStrings(left.id, right.id),
-    );
+  const entries = pairGroups(mergePunches(punches)).map(buildEntry).sort(compareEntries);
   const overlappingIds = findOverlappingIds(entries);
   return entries.map((entry) =>
     overlappingIds.has(entry.id)

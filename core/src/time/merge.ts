@@ -43,18 +43,25 @@ export function isDuplicatePunch(previous: MergeKey, punch: MergeKey): boolean {
 /** Removes repeated ids and sorts into an order that does not depend on arrival. */
 export function sortPunches(punches: readonly CountedPunch[]): CountedPunch[] {
   const punchesById = new Map(punches.map((punch) => [punch.id, punch]));
+  const uniquePunches = [...punchesById.values()];
+  const zeroLengthEntryIds = new Set(
+    uniquePunches
+      .filter(
+        ({ type, at, inPunchId }) => type === 'Out' && punchesById.get(inPunchId ?? '')?.at === at,
+      )
+      .map(({ inPunchId }) => inPunchId),
+  );
 
-  // At one instant an Out precedes an In (a site switch), unless it closes an In of that instant.
-  const getRank = (punch: CountedPunch): number => {
-    if (punch.type === 'In') return 1;
-    return punchesById.get(punch.inPunchId ?? '')?.at === punch.at ? 2 : 0;
-  };
+  // At one instant: Outs of earlier entries (a site switch), then each zero-length entry, then Ins.
+  function getTieBreaker({ id, type, at, inPunchId }: CountedPunch): string {
+    if (type === 'In') return zeroLengthEntryIds.has(id) ? `1 ${id}` : `2 ${id}`;
+    return punchesById.get(inPunchId ?? '')?.at === at ? `1 ${inPunchId} ${id}` : `0 ${id}`;
+  }
 
-  return [...punchesById.values()].sort(
+  return uniquePunches.sort(
     (left, right) =>
       compareStrings(left.at, right.at) ||
-      getRank(left) - getRank(right) ||
-      compareStrings(left.id, right.id),
+      compareStrings(getTieBreaker(left), getTieBreaker(right)),
   );
 }
 

@@ -1,7 +1,7 @@
-import { deriveEntries } from './entries';
+import { compareEntries, deriveEntries } from './entries';
 import type { DerivedEntry, TimeEntry } from './entrySchemas';
 import { getUnapprovedStatus } from './flags';
-import type { CountedPunch } from './merge';
+import { mergePunches, type CountedPunch } from './merge';
 import type { Punch } from './punchSchemas';
 
 /** Reconstructs punches from which `deriveEntries` yields `entry`. */
@@ -40,22 +40,50 @@ export function getEntryPunches(entry: DerivedEntry): CountedPunch[] {
   return punches;
 }
 
-/** Returns the server's entries as they will be once `localPunches` arrive, oldest first. */
+/**
+ * Returns the server's entries with `localPunches` laid on top, oldest first. Entries do not show
+ * merged punches, so only those that a new punch opens or closes are derived again.
+ */
 export function overlayPunches(
   userId: string,
   serverEntries: readonly TimeEntry[],
   localPunches: readonly Punch[],
 ): TimeEntry[] {
-  const serverEntriesById = new Map(serverEntries.map((entry) => [entry.id, entry]));
-  // Of two punches with one id, the later in this list wins: the server's, which has the flags.
+  const serverPunches = new Map(
+    serverEntries.flatMap(getEntryPunches).map((punch) => [punch.id, punch]),
+  );
+  const isNewPunch = (id: string | null): boolean => id !== null && !serverPunches.has(id);
+  const closedEntryIds = new Set(
+    serverEntries.filter(({ endAt }) => endAt !== null).map(({ id }) => id),
+  );
   const punches = [
-    ...localPunches.map((punch) => ({ ...punch, flags: [] })),
-    ...serverEntries.flatMap(getEntryPunches),
+    ...serverPunches.values(),
+    // The server's copy has the flags. Only the local copy names an In that the server lacks.
+    ...localPunches.map((punch) => ({
+      ...punch,
+      flags: [],
+      ...serverPunches.get(punch.id),
+      inPunchId: punch.inPunchId,
+    })),
   ];
 
-  return deriveEntries(punches).map(({ extent, ...entry }) => {
-    const serverEntry = serverEntriesById.get(entry.id);
-    if (serverEntry?.outPunchId === entry.outPunchId) return serverEntry;
-    return { ...entry, userId, status: getUnapprovedStatus(entry), exported: false };
-  });
+  const changedEntries = deriveEntries(punches)
+    .filter(
+      ({ id, outPunchId }) => !closedEntryIds.has(id) && (isNewPunch(id) || isNewPunch(outPunchId)),
+    )
+    .map(({ extent, ...entry }) => ({
+      ...entry,
+      userId,
+      status: getUnapprovedStatus(entry),
+      exported: false,
+    }));
+  const changedPunchIds = new Set(changedEntries.flatMap(({ id, outPunchId }) => [id, outPunchId]));
+  const replacedEntryIds = new Set(
+    mergePunches(punches)
+      .filter(({ kept }) => changedPunchIds.has(kept.id))
+      .flatMap(({ members }) => members.map(({ id }) => id)),
+  );
+
+  const unchangedEntries = serverEntries.filter(({ id }) => !replacedEntryIds.has(id));
+  return [...unchangedEntries, ...changedEntries].sort(compareEntries);
 }
