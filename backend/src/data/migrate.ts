@@ -6,6 +6,7 @@ import { MIGRATIONS_DIRECTORY } from '../resources';
 /** Applies each `NNN-name.sql` whose number is above the database's `user_version`, all or none. */
 export function runMigrations(connection: Sqlite.Database): void {
   const migrations = readdirSync(MIGRATIONS_DIRECTORY)
+    .filter((fileName) => /^\d{3}-.+\.sql$/.test(fileName))
     .sort()
     .map((fileName) => ({ fileName, version: Number.parseInt(fileName, 10) }));
   const latestVersion = migrations.at(-1)?.version ?? 0;

@@ -72,6 +72,7 @@ export async function joinCompany(
     findValidJoinCodeBy(database, 'code', request.joinCode, getNow(context)),
   );
   if (!joinCode) throw new ApiError('InvalidJoinCode');
+  await consumeRateLimit(context.rateLimiters.joinsPerJoinCode, request.joinCode);
 
   return database.commit(() => {
     const code = deriveDeviceCode(request.installId);

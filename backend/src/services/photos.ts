@@ -5,14 +5,18 @@ import type { ServerContext } from './context';
 import { ApiError } from './errors';
 import { writePhotoFile } from './external/photoFiles';
 
+const JPEG_SIGNATURE = Buffer.from([0xff, 0xd8, 0xff]);
+
 // Each photo is decoded once, so libvips' cache would only hold memory.
 sharp.cache(false);
 
 /** Returns the JPEG to store: `content` itself, or an upright copy without its EXIF and XMP data. */
 async function sanitizeJpeg(content: Buffer): Promise<{ jpeg: Buffer; widthPx: number }> {
+  // Checked first, so that an upload never reaches libvips' other parsers, such as SVG's.
+  if (!JPEG_SIGNATURE.equals(content.subarray(0, JPEG_SIGNATURE.length)))
+    throw new TypeError('content lacks the JPEG signature');
   const image = sharp(content, { limitInputPixels: MAX_PHOTO_SIDE_PX ** 2 });
-  const { format, autoOrient: size, exif, xmp } = await image.metadata();
-  if (format !== 'jpeg') throw new TypeError(`format is ${format}; expected jpeg`);
+  const { autoOrient: size, exif, xmp } = await image.metadata();
   if (Math.max(size.width, size.height) > MAX_PHOTO_SIDE_PX)
     throw new RangeError(`size is ${size.width}x${size.height} px`);
 

@@ -9,6 +9,7 @@ const RATE_LIMITS = {
   tilesPerKey: { points: 1200, duration: 60 },
   statusChecksPerDevice: { points: 120, duration: 60 },
   unknownDeviceChecksPerAddress: { points: 3000, duration: 60 },
+  joinsPerJoinCode: { points: 1000, duration: 60 * 60 },
   signInAttemptsPerAccount: { points: 10, duration: 15 * 60 },
   messagesPerAccount: { points: 5, duration: 15 * 60 },
   messagesPerAddress: { points: 300, duration: 15 * 60 },

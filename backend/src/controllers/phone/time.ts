@@ -4,7 +4,7 @@ import {
   punchBatchReplySchema,
   punchBatchSchema,
 } from '@crewstamp/core';
-import { setEntryNote } from '../../services/time/entries';
+import { setEntryNote } from '../../services/time/entryNotes';
 import { receivePunches } from '../../services/time/punchIntake';
 import { defineRoute, type Route } from '../route';
 

@@ -30,7 +30,8 @@ CREATE INDEX punches_by_in ON punches (in_punch_id) WHERE in_punch_id IS NOT NUL
 -- Keyed by punch, because an entry's id changes when a late punch is merged into it.
 CREATE TABLE punch_notes (
   punch_id TEXT PRIMARY KEY REFERENCES punches,
-  note TEXT NOT NULL
+  note TEXT NOT NULL,
+  handed_over INTEGER NOT NULL
 ) STRICT;
 
 CREATE TABLE rejected_punches (

@@ -1,4 +1,10 @@
-import type { CountedPunch, Punch, PunchVerdict, TimeRange } from '@crewstamp/core';
+import {
+  addFlags,
+  type CountedPunch,
+  type Punch,
+  type PunchVerdict,
+  type TimeRange,
+} from '@crewstamp/core';
 import type { Database } from '../database';
 
 export interface StoredPunch
@@ -58,20 +64,28 @@ export function listPunchesInRange(
   range: TimeRange,
 ): CountedPunch[] {
   return database
-    .getRows<Omit<CountedPunch, 'flags'> & { flags: string }>(
+    .getRows<Omit<CountedPunch, 'flags'> & { flags: string; isNoteHandedOver: number | null }>(
       `SELECT id, type, method, reason, at, claimed_at AS claimedAt, site_id AS siteId,
          work_order_id AS workOrderId, in_punch_id AS inPunchId, punches.note, flags,
-         punch_notes.note AS editedNote
+         punch_notes.note AS editedNote, handed_over AS isNoteHandedOver
        FROM punches LEFT JOIN punch_notes ON punch_id = id
        WHERE user_id = @userId AND at BETWEEN @from AND @to`,
       { userId, ...range },
     )
-    .map((row) => ({ ...row, flags: JSON.parse(row.flags) }));
+    .map(({ flags, isNoteHandedOver, ...columns }) => ({
+      ...columns,
+      flags: addFlags(JSON.parse(flags), { HandedOver: Boolean(isNoteHandedOver) }),
+    }));
 }
 
-export function savePunchNote(database: Database, punchId: string, note: string): void {
-  database.run('REPLACE INTO punch_notes (punch_id, note) VALUES (@punchId, @note)', {
-    punchId,
-    note,
-  });
+export function savePunchNote(
+  database: Database,
+  punchId: string,
+  note: string,
+  isHandover: boolean,
+): void {
+  database.run(
+    'REPLACE INTO punch_notes (punch_id, note, handed_over) VALUES (@punchId, @note, @handedOver)',
+    { punchId, note, handedOver: Number(isHandover) },
+  );
 }

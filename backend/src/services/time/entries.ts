@@ -1,7 +1,6 @@
 import {
   getCurrentFlags,
   getUnapprovedStatus,
-  isEntrySubmitted,
   MAX_ENTRY_DURATION_MS,
   toInstant,
   type TimeEntry,
@@ -10,12 +9,10 @@ import type { OfficeTimeEntry, Page, TimeEntriesQuery } from '@crewstamp/core/of
 import { listTimeZones } from '../../data/companies';
 import type { StoredEntry } from '../../data/time/entries';
 import { findNamedEntry, selectEntriesPage, type NamedEntry } from '../../data/time/officeEntries';
-import { findPunchSummary, savePunchNote } from '../../data/time/punches';
-import type { OfficeCaller, PhoneCaller } from '../callers';
+import type { OfficeCaller } from '../callers';
 import type { ServerContext } from '../context';
-import { ApiError, requireRecord } from '../errors';
+import { requireRecord } from '../errors';
 import { getLocalDate, getRangeOfDates, getUtcOffsetMinutes } from '../timeZones';
-import { updateEntries } from './entryUpdates';
 
 const EARLIEST_DATE = '1899-01-01';
 const LATEST_DATE = '3000-12-31';
@@ -69,22 +66,4 @@ export function listTimeEntries(
     overdueBefore: toInstant(nowMs - MAX_ENTRY_DURATION_MS),
   });
   return { ...page, items: page.items.map((entry) => toOfficeTimeEntry(entry, nowMs)) };
-}
-
-export function setEntryNote(
-  { database }: ServerContext,
-  caller: PhoneCaller,
-  entryId: string,
-  note: string,
-): Promise<void> {
-  return database.commit(() => {
-    // `entryId` is a punch id. If that punch was merged, the note goes to the entry that it joined.
-    const punch = findPunchSummary(database, entryId);
-    if (punch?.userId !== caller.userId) throw new ApiError('NotFound');
-    const entry = findNamedEntry(database, caller.companyId, entryId);
-    if (entry && (entry.note ?? '') === note) return;
-    if (entry && isEntrySubmitted(entry.status)) throw new ApiError('EntryLocked');
-    savePunchNote(database, entryId, note);
-    updateEntries(database, caller, [punch]);
-  });
 }

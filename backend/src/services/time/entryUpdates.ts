@@ -62,8 +62,10 @@ export function updateEntries(
       userId,
       status: getUnapprovedStatus(derivedEntry),
     };
-    if (!isDeepStrictEqual(entry, obsoleteEntries.get(entry.id)))
-      saveEntry(database, companyId, entry);
+    const storedEntry = obsoleteEntries.get(entry.id);
+    // The status is not compared, so that an unchanged entry keeps its approval.
+    const isUnchanged = isDeepStrictEqual(entry, { ...storedEntry, status: entry.status });
+    if (!isUnchanged) saveEntry(database, companyId, entry);
     obsoleteEntries.delete(entry.id);
   }
   for (const id of obsoleteEntries.keys()) deleteEntry(database, id);

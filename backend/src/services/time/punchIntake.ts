@@ -43,12 +43,15 @@ export function acceptPunch(database: Database, punch: StoredPunch): void {
   deleteRejectedPunch(database, punch.userId, punch.id);
 }
 
-function findSite({ database, caller }: Intake, punch: Punch): PunchSite | undefined {
-  if (isTokenPunch(punch))
-    return punch.siteToken
-      ? findPunchSiteByToken(database, caller.companyId, punch.siteToken)
-      : undefined;
-  return punch.siteId ? findPunchSiteById(database, caller.companyId, punch.siteId) : undefined;
+function findNamedSite({ database, caller }: Intake, { siteId }: Punch): PunchSite | undefined {
+  return siteId ? findPunchSiteById(database, caller.companyId, siteId) : undefined;
+}
+
+function findScannedSite(
+  { database, caller }: Intake,
+  { siteToken }: Punch,
+): PunchSite | undefined {
+  return siteToken ? findPunchSiteByToken(database, caller.companyId, siteToken) : undefined;
 }
 
 /** Ids that are not the caller's are dropped, so that a rejected punch can be reinstated as it is. */
@@ -57,8 +60,8 @@ function evaluatePunch(
   punch: Punch,
 ): { storedPunch: StoredPunch; rejectReason: PunchRejectReason | null } {
   const { database, caller, delivery } = intake;
-  const site = findSite(intake, punch) ?? null;
-  const { rejectReason, flags, distanceM, radiusM } = judgePunch(punch, site, delivery);
+  const site = isTokenPunch(punch) ? findScannedSite(intake, punch) : findNamedSite(intake, punch);
+  const { rejectReason, flags, distanceM, radiusM } = judgePunch(punch, site ?? null, delivery);
   const isOrderUnknown =
     punch.workOrderId !== null && !wasEverAssigned(database, caller.userId, punch.workOrderId);
   const { siteToken, mocked, locationDisabled, clockJumpedBack, ...storedFields } = punch;
@@ -67,7 +70,7 @@ function evaluatePunch(
     rejectReason: rejectReason ?? (isOrderUnknown ? 'UnknownWorkOrder' : null),
     storedPunch: {
       ...storedFields,
-      siteId: site?.id ?? null,
+      siteId: (site ?? findNamedSite(intake, punch))?.id ?? null,
       workOrderId: isOrderUnknown ? null : punch.workOrderId,
       inPunchId: punch.type === 'Out' ? punch.inPunchId : null,
       companyId: caller.companyId,
