@@ -1,4 +1,5 @@
-import type { NavigatorScreenParams } from '@react-navigation/native';
+import type { NavigationProp, NavigatorScreenParams } from '@react-navigation/native';
+import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 import type { SitePunchRequest } from '../../services/time/punchActions';
 
 /** The direction is fixed when a punch screen opens. */
@@ -18,6 +19,9 @@ export type WorkerStackParams = {
   ScanQr: PunchParams;
   TapNfc: PunchParams;
   SelectSite: PunchParams;
+  ClockOutAway: undefined;
+  ForgotClockOut: undefined;
+  TimeEntry: { entryId: string };
   Arrival: { siteId: string };
   SyncQueue: undefined;
   WorkOrder: { workOrderId: string };
@@ -25,3 +29,9 @@ export type WorkerStackParams = {
   Expense: { expenseId?: string; workOrderId?: string };
   Privacy: undefined;
 };
+
+export type WorkerNavigation = NavigationProp<WorkerStackParams>;
+export type WorkerScreenProps<Name extends keyof WorkerStackParams> = NativeStackScreenProps<
+  WorkerStackParams,
+  Name
+>;

@@ -1,0 +1,79 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { Text } from 'react-native-paper';
+import { Button } from '../../components/buttons/Button';
+import { HeroLayout } from '../../components/layouts/HeroLayout';
+import { MutedText } from '../../components/layouts/MutedText';
+import { Notice } from '../../components/layouts/Notice';
+import { StatusChip } from '../../components/layouts/StatusChip';
+import { RADIUS, SPACING } from '../../constants/theme';
+import { createThemedStyles } from '../../hooks/useAppTheme';
+import { useDevice, useDeviceStatusCheck } from '../../hooks/worker/access';
+
+const STATUS_APPEARANCES = {
+  Unregistered: { icon: 'cellphone-key', tone: 'primary' },
+  Pending: { icon: 'timer-sand', tone: 'attention' },
+  Registered: { icon: 'cellphone-check', tone: 'working' },
+  Revoked: { icon: 'cellphone-lock', tone: 'error' },
+} as const;
+
+export function ActivationScreen(): ReactElement {
+  const { t } = useTranslation(['access', 'errors']);
+  const styles = useStyles();
+  const { code, status, unsentCount } = useDevice();
+  const { checkStatus, phase, hasFailed } = useDeviceStatusCheck();
+  const { icon, tone } = STATUS_APPEARANCES[status];
+
+  return (
+    <HeroLayout
+      headline={t('headline')}
+      tagline={t('tagline')}
+      icon={icon}
+      iconTone={tone}
+      title={t('activation.title')}
+    >
+      <View style={styles.codePanel}>
+        <MutedText>{t('deviceCode')}</MutedText>
+        <Text selectable variant="headlineLarge" maxFontSizeMultiplier={1.1} style={styles.code}>
+          {code}
+        </Text>
+        <View aria-live="polite">
+          <StatusChip label={t(`activation.statuses.${status}`)} tone={tone} />
+        </View>
+      </View>
+      <MutedText style={styles.centered}>{t(`activation.instructions.${status}`)}</MutedText>
+      {status === 'Revoked' && unsentCount > 0 && (
+        <Notice
+          tone="attention"
+          icon="cloud-upload-outline"
+          message={t('activation.handover', { count: unsentCount })}
+        />
+      )}
+      {hasFailed && <Notice tone="error" message={t('errors:offline')} />}
+      <Button
+        icon="refresh"
+        label={t('activation.checkAgain')}
+        isLoading={phase === 'Checking'}
+        onPress={checkStatus}
+      />
+      {phase === 'Checked' && !hasFailed && (
+        <MutedText role="status" aria-live="polite" style={styles.centered}>
+          {t('activation.unchanged')}
+        </MutedText>
+      )}
+    </HeroLayout>
+  );
+}
+
+const useStyles = createThemedStyles(({ colors }) => ({
+  codePanel: {
+    alignItems: 'center',
+    gap: SPACING.xs,
+    paddingVertical: SPACING.md,
+    borderRadius: RADIUS.md,
+    backgroundColor: colors.background,
+  },
+  code: { letterSpacing: 3 },
+  centered: { textAlign: 'center' },
+}));

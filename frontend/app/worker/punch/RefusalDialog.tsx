@@ -1,0 +1,104 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Text } from 'react-native-paper';
+import { Button } from '../../../components/buttons/Button';
+import { IconDisc } from '../../../components/icons/IconDisc';
+import { MutedText } from '../../../components/layouts/MutedText';
+import { Dialog } from '../../../components/modals/Dialog';
+import { usePunchFlow } from '../../../contexts/PunchFlowContext';
+import { useFormat } from '../../../hooks/useFormat';
+import { useSiteName } from '../../../hooks/worker/clock';
+import type { SitePunchRequest } from '../../../services/time/punchActions';
+import type { PunchOutcome } from '../../../services/time/recordPunches';
+
+export type PunchRefusal = Exclude<PunchOutcome, { result: 'Recorded' }> | { result: 'NotStored' };
+
+interface RefusalDialogProps {
+  refusal: PunchRefusal;
+  /** Absent for a punch that is not made at a site. */
+  request?: SitePunchRequest;
+  onDismiss: () => void;
+}
+
+function useRefusalText(
+  refusal: PunchRefusal,
+  request?: SitePunchRequest,
+): { title: string; message?: string } {
+  const { t } = useTranslation('clock');
+  const { formatDistance } = useFormat();
+  const openSiteName = useSiteName('entry' in refusal ? refusal.entry.siteId : null);
+  const site = request?.proof.site;
+  switch (refusal.result) {
+    case 'AlreadyClockedIn':
+      return { title: t('refusal.alreadyIn', { site: openSiteName }) };
+    case 'AlreadyClockedOut':
+      return { title: t('refusal.alreadyOut') };
+    case 'NotStored':
+      return { title: t('refusal.notStored'), message: t('refusal.notStoredHint') };
+    case 'OutsideGeofence':
+      return {
+        title: t('refusal.tooFar'),
+        message:
+          site &&
+          t('refusal.tooFarHint', {
+            site: site.name,
+            distance: formatDistance(refusal.distanceM),
+            radius: formatDistance(site.radiusM),
+          }),
+      };
+  }
+}
+
+function OtherSiteChoices({ request }: { request: SitePunchRequest }): ReactElement {
+  const { t } = useTranslation('clock');
+  const { punchAtSite, confirmShiftEnd } = usePunchFlow();
+
+  function chooseDirection(direction: 'Switch' | 'OutHere'): void {
+    const recordPunch = (): void => void punchAtSite({ ...request, direction });
+    // A clock-out has already asked about a long shift, before its scanner opened.
+    if (request.direction === 'Out') recordPunch();
+    else confirmShiftEnd(recordPunch);
+  }
+
+  return (
+    <>
+      <Button
+        icon="swap-horizontal"
+        label={t('refusal.switchTo', { site: request.proof.site.name })}
+        onPress={() => chooseDirection('Switch')}
+      />
+      <Button
+        mode="tonal"
+        label={t('directions.OutHere')}
+        onPress={() => chooseDirection('OutHere')}
+      />
+    </>
+  );
+}
+
+export function RefusalDialog({ refusal, request, onDismiss }: RefusalDialogProps): ReactElement {
+  const { t } = useTranslation();
+  const { title, message } = useRefusalText(refusal, request);
+  const isAtOtherSite =
+    request &&
+    refusal.result === 'AlreadyClockedIn' &&
+    refusal.entry.siteId !== request.proof.site.id;
+  return (
+    <Dialog isVisible isTitleHidden title={title} onDismiss={onDismiss}>
+      <IconDisc
+        icon={refusal.result === 'OutsideGeofence' ? 'map-marker-distance' : 'alert-outline'}
+        tone={refusal.result === 'NotStored' ? 'error' : 'attention'}
+      />
+      <Text role="heading" aria-level={2} variant="titleLarge">
+        {title}
+      </Text>
+      {message ? <MutedText variant="bodyLarge">{message}</MutedText> : null}
+      {isAtOtherSite && <OtherSiteChoices request={request} />}
+      <Button
+        mode={isAtOtherSite ? 'text' : 'contained'}
+        label={t(isAtOtherSite ? 'cancel' : 'close')}
+        onPress={onDismiss}
+      />
+    </Dialog>
+  );
+}

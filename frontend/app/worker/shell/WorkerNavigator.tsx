@@ -1,0 +1,39 @@
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ErrorBoundary } from '../../../components/layouts/ErrorBoundary';
+import { STACK_OPTIONS } from '../../../components/navigation/navigatorOptions';
+import { ThemedNavigationContainer } from '../../../components/navigation/ThemedNavigationContainer';
+import { ArrivalListener } from '../arrival/ArrivalListener';
+import { PunchFlowProvider } from '../punch/PunchFlowProvider';
+import type { WorkerStackParams } from '../routes';
+import { SECONDARY_SCREENS } from './lazyScreens';
+import { workerLinking } from './linking';
+import { WorkerDrawer } from './WorkerDrawer';
+
+const Stack = createNativeStackNavigator<WorkerStackParams>();
+
+export function WorkerNavigator(): ReactElement {
+  const { t } = useTranslation('clock');
+  return (
+    <ThemedNavigationContainer linking={workerLinking}>
+      <PunchFlowProvider>
+        <Stack.Navigator
+          screenOptions={({ route: { name } }) =>
+            name === 'Home'
+              ? { headerShown: false }
+              : { ...STACK_OPTIONS, title: t(`screens.${name}`) }
+          }
+          screenLayout={({ children }) => <ErrorBoundary>{children}</ErrorBoundary>}
+        >
+          <Stack.Screen name="Home" component={WorkerDrawer} />
+          <Stack.Screen name="Arrival" component={SECONDARY_SCREENS.Arrival} />
+          <Stack.Screen name="WorkOrder" component={SECONDARY_SCREENS.WorkOrder} />
+          <Stack.Screen name="Expense" component={SECONDARY_SCREENS.Expense} />
+          <Stack.Screen name="Privacy" component={SECONDARY_SCREENS.Privacy} />
+        </Stack.Navigator>
+        <ArrivalListener />
+      </PunchFlowProvider>
+    </ThemedNavigationContainer>
+  );
+}

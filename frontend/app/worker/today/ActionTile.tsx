@@ -1,0 +1,45 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Text, TouchableRipple } from 'react-native-paper';
+import { Icon, type IconName } from '../../../components/icons/Icon';
+import { RADIUS, SPACING, type Tone } from '../../../constants/theme';
+import { useAppTheme } from '../../../hooks/useAppTheme';
+
+interface ActionTileProps {
+  label: string;
+  icon: IconName;
+  tone?: Tone;
+  onPress: () => void;
+}
+
+/** A button with its icon above its label, so that three fit side by side at 320 px. */
+export function ActionTile({
+  label,
+  icon,
+  tone = 'primary',
+  onPress,
+}: ActionTileProps): ReactElement {
+  const { container, onContainer: color } = useAppTheme().tones[tone];
+  return (
+    <TouchableRipple
+      borderless
+      role="button"
+      aria-label={label}
+      onPress={() => onPress()}
+      style={[styles.tile, { backgroundColor: container }]}
+    >
+      <View style={styles.content}>
+        <Icon name={icon} size={26} color={color} />
+        <Text variant="labelLarge" style={[styles.label, { color }]}>
+          {label}
+        </Text>
+      </View>
+    </TouchableRipple>
+  );
+}
+
+const styles = StyleSheet.create({
+  tile: { flex: 1, minHeight: 72, justifyContent: 'center', borderRadius: RADIUS.lg },
+  content: { alignItems: 'center', gap: SPACING.xs, padding: SPACING.xs },
+  label: { maxWidth: '100%', textAlign: 'center' },
+});
