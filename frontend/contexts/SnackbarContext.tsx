@@ -48,6 +48,7 @@ export function useSnackbar(): ShowSnackbar {
 }
 
 const styles = StyleSheet.create({
-  wrapper: { maxWidth: 480, alignSelf: 'center' },
+  // The offset keeps the buttons of a screen's footer visible.
+  wrapper: { bottom: 72, maxWidth: 480, alignSelf: 'center' },
   snackbar: { borderRadius: RADIUS.md },
 });

@@ -44,7 +44,7 @@ export function FieldColumns({ children }: PropsWithChildren): ReactElement {
 
 const useStyles = createThemedStyles(({ colors, fonts }) => ({
   fieldset: {
-    gap: SPACING.md,
+    gap: SPACING.lg,
     marginTop: SPACING.sm,
     padding: SPACING.lg,
     paddingTop: 0,
@@ -60,7 +60,7 @@ const useStyles = createThemedStyles(({ colors, fonts }) => ({
     paddingHorizontal: SPACING.xs,
     color: colors.primary,
   },
-  fields: { gap: SPACING.md },
+  fields: { gap: SPACING.lg },
   columns: { flexDirection: 'row' },
   column: { flex: 1 },
 }));

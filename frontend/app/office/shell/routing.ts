@@ -63,12 +63,10 @@ export const officeNavigationRef = createNavigationContainerRef<ShellParamList>(
  * the stack, because the browser's history mirrors it.
  */
 export function openSection({ rootScreen: { name } }: OfficeSection): void {
-  const stackState = officeNavigationRef.getRootState()?.routes[0]?.state;
-  const routes = [...(stackState?.routes ?? [])]
-    .filter(isRootScreen)
-    .map(({ key, name, params }) => ({ key, name, params }));
-  const nextRoutes = routes.at(-1)?.name === name ? routes : [...routes, { name }];
-  officeNavigationRef.dispatch(
-    CommonActions.reset({ index: nextRoutes.length - 1, routes: nextRoutes }),
-  );
+  officeNavigationRef.dispatch((stackState) => {
+    const rootRoutes = stackState.routes.filter(isRootScreen);
+    const newRoute = { name, key: `${name}-${rootRoutes.length}` };
+    const routes = rootRoutes.at(-1)?.name === name ? rootRoutes : [...rootRoutes, newRoute];
+    return CommonActions.reset({ ...stackState, routes, index: routes.length - 1 });
+  });
 }

@@ -1,0 +1,70 @@
+import { fireEvent, render, screen } from '@testing-library/react-native';
+import type { ReactElement } from 'react';
+import { AppProviders } from '../../app/AppProviders';
+import { createPlatform } from '../../services/platform/createPlatform';
+import { ReasonDialog } from '../modals/ReasonDialog';
+import { DateField, TimeField } from './DateTimeFields';
+import { PickerField } from './PickerField';
+
+function renderWithProviders(element: ReactElement) {
+  render(
+    <AppProviders platform={createPlatform()} Camera={() => null}>
+      {element}
+    </AppProviders>,
+  );
+}
+
+async function pressButton(name: string | RegExp) {
+  fireEvent.press(await screen.findByRole('button', { name }));
+}
+
+beforeEach(() => {
+  process.env.EXPO_PUBLIC_SERVER_URL = 'https://crewstamp.test';
+  jest.useFakeTimers();
+});
+
+test('the date picker returns a calendar date', async () => {
+  const onChange = jest.fn();
+  renderWithProviders(<DateField label="Date" value="2026-03-01" onChange={onChange} />);
+  await pressButton(/^Date: /);
+  await pressButton('Done');
+  expect(onChange).toHaveBeenCalledWith('2026-03-01');
+});
+
+test('the time picker returns a 24-hour time', async () => {
+  const onChange = jest.fn();
+  renderWithProviders(<TimeField label="End" value="17:05" onChange={onChange} />);
+  await pressButton(/^End: /);
+  await pressButton('Done');
+  expect(onChange).toHaveBeenCalledWith('17:05');
+});
+
+test('a picker search ignores case and diacritics', async () => {
+  const names = [...Array.from({ length: 200 }, (_, index) => `Worker ${index}`), 'Şükrü'];
+  const options = names.map((name) => ({ value: name, label: name }));
+  const onChange = jest.fn();
+  renderWithProviders(
+    <PickerField label="Person" value={null} options={options} onChange={onChange} />,
+  );
+  await pressButton('Person');
+  fireEvent.changeText(screen.getByLabelText('Search'), 'sukru');
+  fireEvent.press(screen.getByRole('radio'));
+  expect(onChange).toHaveBeenCalledWith('Şükrü');
+});
+
+test('a reason dialog refuses a blank reason', async () => {
+  const onConfirm = jest.fn();
+  renderWithProviders(
+    <ReasonDialog
+      isVisible
+      title="Reject?"
+      confirmLabel="Reject"
+      onConfirm={onConfirm}
+      onDismiss={jest.fn()}
+    />,
+  );
+  fireEvent.changeText(await screen.findByLabelText('Reason'), '  ');
+  await pressButton('Reject');
+  expect(screen.getByText('This is required.')).toBeOnTheScreen();
+  expect(onConfirm).not.toHaveBeenCalled();
+});

@@ -1,0 +1,77 @@
+import { DAY_MS, HOUR_MS, MINUTE_MS } from '@crewstamp/core';
+import { createInstance } from 'i18next';
+import { afterEach, expect, test, vi } from 'vitest';
+import common from '../../locales/en/common.json';
+import { createFormatter, type FormatSettings } from './format';
+
+const t = await createInstance().init({
+  lng: 'en',
+  defaultNS: 'common',
+  resources: { en: { common } },
+});
+
+function createTestFormatter(settings: Partial<FormatSettings> = {}) {
+  return createFormatter(
+    { locale: 'en-US', uses24HourClock: null, usesMiles: false, ...settings },
+    t,
+  );
+}
+
+afterEach(() => vi.unstubAllEnvs());
+
+test('a time is shown in the given time zone', () => {
+  expect(createTestFormatter().formatTime('2026-07-01T12:05:00Z', 'America/New_York')).toMatch(
+    /^8:05\sAM$/,
+  );
+});
+
+test('the 24-hour setting overrides the locale and starts the day at 00', () => {
+  expect(
+    createTestFormatter({ uses24HourClock: true }).formatTime('2026-07-01T00:05:00Z', 'UTC'),
+  ).toBe('00:05');
+});
+
+test.each(['Pacific/Pago_Pago', 'Pacific/Kiritimati'])(
+  'a calendar date is not shifted in %s',
+  (timeZone) => {
+    vi.stubEnv('TZ', timeZone);
+    expect(createTestFormatter().formatCalendarDate('2026-03-01')).toBe('Mar 1, 2026');
+  },
+);
+
+test.each([
+  [0, '0 min'],
+  [59, '59 min'],
+  [485, '8 h 05 min'],
+  [-90, '−1 h 30 min'],
+])('%i minutes are shown as %s', (minutes, expected) => {
+  expect(createTestFormatter().formatDuration(minutes)).toBe(expected);
+});
+
+test.each([
+  [-MINUTE_MS, 'just now'],
+  [59 * MINUTE_MS, '59 min ago'],
+  [HOUR_MS, '1 h ago'],
+  [DAY_MS, '1 day ago'],
+  [3 * DAY_MS, '3 days ago'],
+])('an age of %i ms is shown as %s', (ageMs, expected) => {
+  expect(createTestFormatter().formatTimeAgo(0, ageMs)).toBe(expected);
+});
+
+test.each([
+  [400, false, '400 m'],
+  [999.7, false, '1 km'],
+  [400, true, '1,312 ft'],
+  [4000, true, '2.5 mi'],
+])('%d m with usesMiles=%s is shown as %s', (distanceM, usesMiles, expected) => {
+  expect(createTestFormatter({ usesMiles }).formatDistance(distanceM)).toBe(expected);
+});
+
+test.each([
+  ['USD', /^\$1,234\.56$/],
+  ['JPY', /^¥123,456$/],
+  ['HUF', /^HUF\s1,234\.56$/],
+  ['KWD', /^KWD\s123\.456$/],
+])('%s uses its ISO 4217 exponent', (currency, expected) => {
+  expect(createTestFormatter().formatMoney(123456, currency)).toMatch(expected);
+});
