@@ -1,9 +1,10 @@
 import type { ReactElement } from 'react';
 import { createLazyScreen } from '../components/navigation/createLazyScreen';
 import { FieldApp } from './FieldApp';
+import { isOfficePage } from './isOfficePage';
 
 const OfficeApp = createLazyScreen(async () => (await import('./office/OfficeApp')).OfficeApp);
 
 export function Root(): ReactElement {
-  return window.location.pathname.startsWith('/office') ? <OfficeApp /> : <FieldApp />;
+  return isOfficePage() ? <OfficeApp /> : <FieldApp />;
 }

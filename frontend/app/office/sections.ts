@@ -1,22 +1,33 @@
+import { auditLogSection } from './auditLog';
 import { clientsSection } from './clients';
+import { companySection } from './company';
+import { deletionRequestsSection } from './deletionRequests';
 import { devicesSection } from './devices';
+import { importsSection } from './imports';
+import { integrationsSection } from './integrations';
+import { liveBoardSection } from './liveBoard';
+import { officeExpensesSection } from './officeExpenses';
 import { peopleSection } from './people';
-import type { SectionGroup } from './shell/section';
+import { scheduleSection } from './schedule';
 import { sitesSection } from './sites';
 import { timeEntriesSection } from './timeEntries';
+import type { SectionGroup } from './shell/section';
+
+const GROUPS = [
+  { headingKey: undefined, sections: [liveBoardSection, scheduleSection] },
+  { headingKey: 'office:groups.records', sections: [timeEntriesSection, officeExpensesSection] },
+  {
+    headingKey: 'office:groups.directory',
+    sections: [peopleSection, devicesSection, clientsSection, sitesSection, importsSection],
+  },
+  {
+    headingKey: 'office:groups.administration',
+    sections: [companySection, integrationsSection, deletionRequestsSection, auditLogSection],
+  },
+] as const;
 
 /** The drawer, from top to bottom. /office opens the first section. */
-export const SECTION_GROUPS: SectionGroup[] = [
-  {
-    headingKey: 'office:groups.hours',
-    sections: [timeEntriesSection],
-  },
-  {
-    headingKey: 'office:groups.team',
-    sections: [peopleSection, devicesSection],
-  },
-  {
-    headingKey: 'office:groups.jobs',
-    sections: [clientsSection, sitesSection],
-  },
-];
+export const SECTION_GROUPS: SectionGroup[] = GROUPS.map(({ headingKey, sections }) => ({
+  headingKey,
+  sections: sections.filter((section) => section !== null),
+})).filter(({ sections }) => sections.length > 0);

@@ -3,7 +3,7 @@ import { View } from 'react-native';
 import { DISABLED_OPACITY, FONT_FAMILIES, RADIUS, SPACING } from '../../constants/theme';
 import { useAppTheme } from '../../hooks/useAppTheme';
 import { FieldMessage } from './FieldMessage';
-import { FIELD_HEIGHT, InsetLabel } from './InsetLabel';
+import { FIELD_HEIGHT, FIELD_TOP_MARGIN, InsetLabel } from './InsetLabel';
 import type { DateFieldProps, TimeFieldProps } from './types';
 
 /** The browser's own date or time input, which has a picker and accepts typing. */
@@ -18,7 +18,7 @@ function BrowserField({
   const { colors, fonts } = useAppTheme();
   const messageId = useId();
   return (
-    <View>
+    <View style={{ marginTop: FIELD_TOP_MARGIN }}>
       <input
         {...inputProps}
         aria-label={label}

@@ -7,7 +7,7 @@ import { createThemedStyles } from '../../hooks/useAppTheme';
 import { Icon, type IconName } from '../icons/Icon';
 import { MutedText } from '../layouts/MutedText';
 import { FieldMessage } from './FieldMessage';
-import { FIELD_HEIGHT, InsetLabel } from './InsetLabel';
+import { FIELD_HEIGHT, FIELD_TOP_MARGIN, InsetLabel } from './InsetLabel';
 import type { FieldProps } from './types';
 
 interface FieldButtonProps extends Omit<FieldProps<string | undefined>, 'onChange'> {
@@ -30,7 +30,7 @@ export function FieldButton({
   const hasError = Boolean(error);
 
   return (
-    <View>
+    <View style={{ marginTop: FIELD_TOP_MARGIN }}>
       <Pressable
         role="button"
         aria-label={value ? t('labelWithValue', { label, value }) : label}

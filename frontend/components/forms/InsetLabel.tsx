@@ -4,8 +4,9 @@ import { useBackgroundColor } from '../../contexts/BackgroundContext';
 import { createThemedStyles } from '../../hooks/useAppTheme';
 import { MutedText } from '../layouts/MutedText';
 
-/** The height of Paper's outlined TextInput. */
+// The dimensions of Paper's outlined TextInput.
 export const FIELD_HEIGHT = 50;
+export const FIELD_TOP_MARGIN = 6;
 
 interface InsetLabelProps {
   label: string;

@@ -44,7 +44,7 @@ export function FieldColumns({ children }: PropsWithChildren): ReactElement {
 
 const useStyles = createThemedStyles(({ colors, fonts }) => ({
   fieldset: {
-    gap: SPACING.lg,
+    gap: SPACING.md,
     marginTop: SPACING.sm,
     padding: SPACING.lg,
     paddingTop: 0,
@@ -60,7 +60,7 @@ const useStyles = createThemedStyles(({ colors, fonts }) => ({
     paddingHorizontal: SPACING.xs,
     color: colors.primary,
   },
-  fields: { gap: SPACING.lg },
+  fields: { gap: SPACING.md },
   columns: { flexDirection: 'row' },
   column: { flex: 1 },
 }));

@@ -1,8 +1,31 @@
+import auditLog from './auditLog.json';
 import clients from './clients.json';
+import company from './company.json';
+import deletionRequests from './deletionRequests.json';
 import devices from './devices.json';
+import imports from './imports.json';
+import integrations from './integrations.json';
+import liveBoard from './liveBoard.json';
 import office from './office.json';
+import officeExpenses from './officeExpenses.json';
 import people from './people.json';
+import schedule from './schedule.json';
 import sites from './sites.json';
 import timeEntries from './timeEntries.json';
 
-export default { clients, devices, office, people, sites, timeEntries };
+export default {
+  auditLog,
+  clients,
+  company,
+  deletionRequests,
+  devices,
+  imports,
+  integrations,
+  liveBoard,
+  office,
+  officeExpenses,
+  people,
+  schedule,
+  sites,
+  timeEntries,
+};

@@ -13,7 +13,7 @@ import { useFormat } from '../../../hooks/useFormat';
 
 function RejectedPunchCard({ punch }: { punch: OfficeRejectedPunch }): ReactElement {
   const { t } = useTranslation(['timeEntries', 'time']);
-  const { formatDateTime, formatDistance } = useFormat();
+  const { formatDateTime, formatNumber } = useFormat();
   const showSnackbar = useSnackbar();
   const { mutateAsync } = useReinstatePunch();
   const { distanceM, radiusM } = punch;
@@ -28,8 +28,8 @@ function RejectedPunchCard({ punch }: { punch: OfficeRejectedPunch }): ReactElem
     distanceM &&
       radiusM &&
       t('rejected.distance', {
-        distance: formatDistance(distanceM),
-        radius: formatDistance(radiusM),
+        distance: formatNumber(distanceM),
+        radius: formatNumber(radiusM),
       }),
   ];
   const canReinstate = punch.rejectReason !== 'Malformed' && punch.rejectReason !== 'IdConflict';

@@ -1,0 +1,3 @@
+import type { OfficeSection } from '../shell/section';
+
+export const auditLogSection: OfficeSection | null = null;

@@ -1,0 +1,3 @@
+import type { OfficeSection } from '../shell/section';
+
+export const companySection: OfficeSection | null = null;

@@ -1,0 +1,3 @@
+import type { OfficeSection } from '../shell/section';
+
+export const deletionRequestsSection: OfficeSection | null = null;

@@ -1,0 +1,3 @@
+import type { OfficeSection } from '../shell/section';
+
+export const importsSection: OfficeSection | null = null;

@@ -1,0 +1,3 @@
+import type { OfficeSection } from '../shell/section';
+
+export const integrationsSection: OfficeSection | null = null;

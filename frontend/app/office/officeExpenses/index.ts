@@ -1,0 +1,3 @@
+import type { OfficeSection } from '../shell/section';
+
+export const officeExpensesSection: OfficeSection | null = null;
