@@ -1,14 +1,16 @@
 import { fireEvent, render, screen } from '@testing-library/react-native';
 import type { ReactElement } from 'react';
-import { AppProviders } from '../../app/AppProviders';
-import { createPlatform } from '../../services/platform/createPlatform';
-import { ReasonDialog } from '../modals/ReasonDialog';
-import { DateField, TimeField } from './DateTimeFields';
-import { PickerField } from './PickerField';
+import { AppProviders } from '../../frontend/app/AppProviders';
+import { ReasonDialog } from '../../frontend/components/modals/ReasonDialog';
+import { DateField, TimeField } from '../../frontend/components/forms/DateTimeFields';
+import { PickerField } from '../../frontend/components/forms/PickerField';
+import { createMemoryPlatform } from '../support/memoryPlatform';
 
 function renderWithProviders(element: ReactElement) {
+  const clock = { getTime: Date.now, getMonotonicTime: Date.now };
+  const platform = createMemoryPlatform({ url: 'http://127.0.0.1', clock });
   render(
-    <AppProviders platform={createPlatform()} Camera={() => null}>
+    <AppProviders platform={platform} Camera={() => null}>
       {element}
     </AppProviders>,
   );
@@ -19,7 +21,6 @@ async function pressButton(name: string | RegExp) {
 }
 
 beforeEach(() => {
-  process.env.EXPO_PUBLIC_SERVER_URL = 'https://crewstamp.test';
   jest.useFakeTimers();
 });
 

@@ -1,0 +1,119 @@
+import { readFile } from 'node:fs/promises';
+import { expect } from '@playwright/test';
+import { expectAccessible } from '../../support/browser/accessibility';
+import { test } from '../../support/browser/browserTest';
+import { fillFields, getButton, openOffice, openSection } from '../../support/browser/office';
+import { buildInPunch, buildOutPunch, moveNorth } from '../../support/punches';
+import { createDeviceIdentity } from '../../support/signIn';
+import { takeMessage } from '../../support/waitUntil';
+
+test('a wrong password is refused with a message', async ({ page, company }) => {
+  await page.goto('/office');
+  await fillFields(page, { 'E-mail': company.administrator.email, Password: 'wrong password' });
+  await page.keyboard.press('Enter');
+
+  await expect(page.getByRole('alert')).toContainText('The e-mail address or password is wrong.');
+  await expectAccessible(page);
+});
+
+test('a rejected token returns to the sign-in screen', async ({ page, company }) => {
+  const secondAdministrator = await company.createPerson({ role: 'Admin' });
+  const administrator = { ...company.administrator, ...secondAdministrator };
+  await openOffice(page, { ...company, administrator }, 'clients');
+  await company.http.patch(`/api/v1/people/${secondAdministrator.id}`, { active: false });
+  await page.reload();
+
+  await expect(getButton(page, 'Sign in')).toBeVisible();
+});
+
+test('a new person is invited by e-mail', async ({ page, company, server }) => {
+  const email = `${company.id}@example.com`;
+  await openOffice(page, company, 'people/new');
+  await fillFields(page, { Name: 'Şükrü Kaya', 'E-mail': email });
+  await getButton(page, 'Save').click();
+  await getButton(page, 'E-mail invitation').click();
+
+  const { text } = await takeMessage(server.inbox, email);
+  await expect(page.getByText(/http\S+/.exec(text)![0])).toBeVisible();
+});
+
+test("the server's field error appears beside its field", async ({ page, company }) => {
+  await openOffice(page, company, 'people/new');
+  await fillFields(page, { Name: 'Dana', 'E-mail': company.administrator.email });
+  await getButton(page, 'Save').click();
+
+  await expect(page.getByRole('textbox', { name: 'E-mail' })).toHaveAccessibleDescription(
+    'This is already in use.',
+  );
+  await expectAccessible(page);
+});
+
+test('leaving a form with changes asks first', async ({ page, company }) => {
+  await openOffice(page, company, 'clients/new');
+  await fillFields(page, { Name: 'Northwind' });
+  await openSection(page, 'People');
+  await getButton(page, 'Keep editing').click();
+  await expect(page.getByRole('textbox', { name: 'Name' })).toHaveValue('Northwind');
+
+  await openSection(page, 'People');
+  await getButton(page, 'Discard').click();
+  await expect(page).toHaveURL('/office/people');
+});
+
+test("the browser's Back restores a list's search", async ({ page, company }) => {
+  await company.createPerson({ displayName: 'Şükrü Kaya' });
+  await openOffice(page, company, 'people');
+  await page.getByRole('searchbox').fill('sukru');
+  await expect(page).toHaveURL('/office/people?search=sukru');
+  await openSection(page, 'Clients');
+  await expect(page).toHaveURL('/office/clients');
+  await page.goBack();
+
+  await expect(page.getByRole('row')).toHaveText([/Name/, /Şükrü Kaya/]);
+  await expectAccessible(page);
+});
+
+test('a typed device code is registered', async ({ page, company }) => {
+  const { code } = createDeviceIdentity();
+  await openOffice(page, company, 'devices/new');
+  await fillFields(page, { 'Device code': code.toLowerCase() });
+  await getButton(page, 'Register').click();
+
+  await expect(page.getByRole('row', { name: code })).toContainText('Registered');
+});
+
+test("a site's QR poster downloads as a PDF", async ({ page, company, site }) => {
+  await openOffice(page, company, `sites/${site.id}`);
+  const downloadEvent = page.waitForEvent('download');
+  await getButton(page, 'Print QR poster').click();
+
+  const download = await downloadEvent;
+  expect(await readFile(await download.path(), 'latin1')).toMatch(/^%PDF-/);
+  await expectAccessible(page);
+});
+
+test('a night across a clock change shows its real duration', async ({ page, company, site }) => {
+  const worker = await company.createWorker();
+  const inPunch = buildInPunch(site, '2025-10-25T22:00:00+02:00');
+  await worker.sendPunches([inPunch, buildOutPunch(inPunch, '2025-10-26T06:00:00+01:00')]);
+  await openOffice(page, company, 'time-entries');
+
+  await expect(page.getByRole('row', { name: worker.displayName })).toContainText(
+    /10:00\sPM – 6:00\sAM \+1.*Clocks went back.*9 h 00 min/,
+  );
+  await expectAccessible(page);
+});
+
+test('a reinstated punch becomes a time entry', async ({ page, company, site, server }) => {
+  const worker = await company.createWorker();
+  await worker.sendPunches([
+    buildInPunch(site, server.clock.getInstant(), { method: 'GPS', ...moveNorth(site, 400) }),
+  ]);
+  await openOffice(page, company, 'time-entries/rejected');
+  await expect(page.getByText('Distance: 400 m. Site radius: 150 m.')).toBeVisible();
+  await expectAccessible(page);
+  await getButton(page, 'Reinstate').click();
+  await getButton(page, 'Back').click();
+
+  await expect(page.getByRole('row', { name: worker.displayName })).toBeVisible();
+});

@@ -1,0 +1,26 @@
+import { expect, type Locator, type Page } from '@playwright/test';
+import type { TestCompany } from '../company';
+
+export function getButton(scope: Page | Locator, name: string): Locator {
+  return scope.getByRole('button', { name, exact: true });
+}
+
+/** Fills each text field whose label is a key of `values`. */
+export async function fillFields(page: Page, values: Record<string, string>): Promise<void> {
+  for (const [name, value] of Object.entries(values)) {
+    await page.getByRole('textbox', { name, exact: true }).fill(value);
+  }
+}
+
+/** Opens /office/`path` and signs the company's administrator in. */
+export async function openOffice(page: Page, company: TestCompany, path = ''): Promise<void> {
+  const { email, password } = company.administrator;
+  await page.goto(`/office/${path}`);
+  await fillFields(page, { 'E-mail': email, Password: password });
+  await getButton(page, 'Sign in').click();
+  await expect(getButton(page, 'Account')).toBeVisible();
+}
+
+export async function openSection(page: Page, name: string): Promise<void> {
+  await page.getByRole('navigation').getByRole('button', { name }).click();
+}
