@@ -56,6 +56,7 @@ export interface TestCompany {
   registerDevice(code: string): Promise<Device>;
   /** Registers a device with a new install id. */
   createDevice(): Promise<TestDevice>;
+  revokeDevice(device: { id: string }): Promise<Device>;
   /** Signs `person` in on a new device. */
   signInWorker(person: TestPerson): Promise<TestWorker>;
   createWorker(overrides?: Partial<NewPerson>): Promise<TestWorker>;
@@ -113,6 +114,8 @@ export async function createTestCompany(
       const identity = createDeviceIdentity();
       return { ...(await company.registerDevice(identity.code)), ...identity };
     },
+    revokeDevice: ({ id }) =>
+      readBody(http.patch<Device>(`/api/v1/devices/${id}`, { status: 'Revoked' })),
     signInWorker: async (person) => signInWorker(server, await company.createDevice(), person),
     createWorker: async (input) => company.signInWorker(await company.createPerson(input)),
   };

@@ -1,0 +1,113 @@
+import { HOUR_MS, type WorkOrderDelta } from '@crewstamp/core';
+import { expect } from 'vitest';
+import type { TestWorker } from '../support/company';
+import { buildExpense } from '../support/expenses';
+import { START_INSTANT } from '../support/fakeServer';
+import { readBody } from '../support/httpClient';
+import { buildInPunch } from '../support/punches';
+import { expectApiError, test } from '../support/serverTest';
+import { createWorkOrder, updateWorkOrder } from '../support/workOrders';
+
+function getDelta(worker: TestWorker, since = ''): Promise<WorkOrderDelta> {
+  return readBody(worker.http.get<WorkOrderDelta>(`/workorders?since=${since}`));
+}
+
+function reportStatus(worker: TestWorker, orderId: string, status: string) {
+  return worker.http.post(`/workorders/${orderId}/status`, { status, at: START_INSTANT });
+}
+
+test('a delta misses no change of the same millisecond', async ({ server, site, worker }) => {
+  await createWorkOrder(server, site, worker);
+  const { nextSince } = await getDelta(worker);
+  const { id } = await createWorkOrder(server, site, worker);
+  expect((await getDelta(worker, nextSince)).items).toMatchObject([{ id }]);
+});
+
+test("a delta misses no change after the server's clock went back", async ({
+  server,
+  site,
+  worker,
+}) => {
+  const order = await createWorkOrder(server, site, worker);
+  const { nextSince } = await getDelta(worker);
+  server.clock.setTime(server.clock.getInstant(-HOUR_MS));
+  await updateWorkOrder(server, order, { title: 'Changed' });
+  expect((await getDelta(worker, nextSince)).items).toMatchObject([{ title: 'Changed' }]);
+});
+
+test('a reassigned order moves from the first phone to the second', async ({
+  server,
+  company,
+  site,
+  worker,
+}) => {
+  const colleague = await company.createWorker();
+  const order = await createWorkOrder(server, site, worker);
+  await updateWorkOrder(server, order, { assigneeId: colleague.id });
+  expect(await getDelta(worker, order.updatedAt)).toMatchObject({
+    items: [],
+    removedIds: [order.id],
+  });
+  expect((await getDelta(colleague)).items).toMatchObject([{ id: order.id }]);
+});
+
+test('an order that is given back is not reported as removed', async ({
+  server,
+  company,
+  site,
+  worker,
+}) => {
+  const order = await createWorkOrder(server, site, worker);
+  const reassignedOrder = await updateWorkOrder(server, order, {
+    assigneeId: (await company.createPerson()).id,
+  });
+  await updateWorkOrder(server, reassignedOrder, { assigneeId: worker.id });
+  expect(await getDelta(worker, order.updatedAt)).toMatchObject({
+    items: [{ id: order.id }],
+    removedIds: [],
+  });
+});
+
+test('time and expenses on a reassigned order are accepted', async ({
+  server,
+  company,
+  site,
+  worker,
+}) => {
+  const order = await createWorkOrder(server, site, worker);
+  await updateWorkOrder(server, order, { assigneeId: (await company.createPerson()).id });
+  const booking = { workOrderId: order.id };
+  expect(await worker.sendPunches([buildInPunch(site, START_INSTANT, booking)])).toMatchObject([
+    { syncState: 'Synced' },
+  ]);
+  expect(
+    (await worker.http.post('/expenses', buildExpense(site.clientId, START_INSTANT, booking)))
+      .status,
+  ).toBe(200);
+});
+
+test('a replayed Start does not reopen a completed order', async ({ server, site, worker }) => {
+  const order = await createWorkOrder(server, site, worker);
+  for (const status of ['InProgress', 'Completed', 'InProgress'])
+    await readBody(reportStatus(worker, order.id, status));
+  expect((await getDelta(worker, order.updatedAt)).items).toMatchObject([{ status: 'Completed' }]);
+});
+
+test('Cancelled takes precedence over a late Complete', async ({ server, site, worker }) => {
+  const { id } = await createWorkOrder(server, site, worker, {
+    status: 'Cancelled',
+    cancelledAt: START_INSTANT,
+  });
+  expect((await reportStatus(worker, id, 'Completed')).body).toEqual({ id, status: 'Cancelled' });
+});
+
+test("a colleague's order is neither listed nor found", async ({
+  server,
+  company,
+  site,
+  worker,
+}) => {
+  const { id } = await createWorkOrder(server, site, await company.createPerson());
+  expect((await getDelta(worker)).items).toEqual([]);
+  expectApiError(await reportStatus(worker, id, 'Completed'), 'NotFound');
+});
