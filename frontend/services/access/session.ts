@@ -94,6 +94,12 @@ export function getHandoverToken(context: FieldContext, userId: string): Promise
   );
 }
 
+export async function hasHandoverToken({ platform, store }: FieldContext): Promise<boolean> {
+  const keys = Object.keys(store.getState().users).map(getHandoverTokenKey);
+  const tokens = await Promise.all(keys.map((key) => platform.secretStorage.getItem(key)));
+  return tokens.some((token) => token !== null);
+}
+
 /** Runs `cleanUp` and deletes the token, unless the user has signed in again meanwhile. */
 export function discardHandoverToken(
   context: FieldContext,

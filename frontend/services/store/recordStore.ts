@@ -40,6 +40,8 @@ export interface RecordStore {
     name: Name,
     value: DeviceRecords[Name],
   ): Promise<void>;
+  /** Resolves once every write that was requested before this call has settled. */
+  waitForWrites(): Promise<void>;
   deleteUserRecords(): Promise<void>;
 }
 
@@ -61,12 +63,15 @@ export function createRecordStore(storage: KeyValueStorage, store: FieldStore): 
     const device: DeviceRecords = {};
     const users: Record<string, UserRecords> = {};
     for (const [key, json] of await storage.multiGet(await listKeys(DEVICE_SCOPE, USER_SCOPE))) {
-      if (json === null) continue;
       const [scope, name = '', collection, id = ''] = key.split('/');
-      if (scope === DEVICE_SCOPE) device[name as keyof DeviceRecords] = JSON.parse(json);
-      else
-        (users[name] ??= createEmptyRecords(name))[collection as CollectionName][id] =
-          JSON.parse(json);
+      try {
+        const value = JSON.parse(json ?? '');
+        if (scope === DEVICE_SCOPE) device[name as keyof DeviceRecords] = value;
+        else (users[name] ??= createEmptyRecords(name))[collection as CollectionName][id] = value;
+      } catch {
+        // One corrupt record must not keep the others from being delivered.
+        console.warn(`Skipped the unreadable record with key "${key}"`);
+      }
     }
     store.setState({ device, users });
   }
@@ -127,6 +132,7 @@ export function createRecordStore(storage: KeyValueStorage, store: FieldStore): 
       store.setState(({ device }) => ({ device: { ...device, [name]: value } }));
       await applyInStorage(`${DEVICE_SCOPE}/`, [[name, value]]);
     },
+    waitForWrites: () => runExclusively(() => undefined),
     deleteUserRecords: () =>
       runExclusively(async () => {
         await storage.multiRemove(await listKeys(USER_SCOPE));

@@ -13,7 +13,7 @@ import { toDeletions } from '../store/recordStore';
 import { selectServerState } from '../store/selectors';
 import { pullClients, pullSites } from './pullLists';
 import type { UserSync } from './userSync';
-import { waitForAll } from './waitForAll';
+import { waitForAll } from './tasks';
 
 /** In the order of deletion: a cursor must not outlive the orders that it stands for. */
 const PULLED_COLLECTIONS: CollectionName[] = [
@@ -25,6 +25,18 @@ const PULLED_COLLECTIONS: CollectionName[] = [
 ];
 const RETENTION_MS = (MAX_EXPENSE_AGE_DAYS + 1) * DAY_MS;
 
+/** Lists the delivered pairs of In and Out that can be deleted, in this order, without opening an entry. */
+function listSyncedPairIds(records: UserRecords): string[] {
+  const { punches } = records;
+  const storedEntryIds = new Set(selectServerState(records)?.entries.map(({ id }) => id));
+  return listSyncedIds(punches).flatMap((id) => {
+    const inPunch = punches[punches[id]?.punch.inPunchId ?? ''];
+    return inPunch?.syncState === 'Synced' && !storedEntryIds.has(inPunch.id)
+      ? [inPunch.id, id]
+      : [];
+  });
+}
+
 async function pullState(sync: UserSync): Promise<void> {
   const { api, recordStore, userId } = sync;
   const storedEtag = recordStore.getRecords(userId).serverState.current?.etag ?? null;
@@ -32,7 +44,17 @@ async function pullState(sync: UserSync): Promise<void> {
   if (!reply) return;
   const { token, ...value } = reply.value;
   if (token !== sync.token) await renewSession(sync, sync, token);
-  await recordStore.write(userId, 'serverState', () => ({ current: { etag: reply.etag, value } }));
+  try {
+    await recordStore.write(userId, 'serverState', () => ({
+      current: { etag: reply.etag, value },
+    }));
+  } catch (error) {
+    // Otherwise a store that is full of delivered punches would stay full.
+    await recordStore.write(userId, 'punches', () =>
+      toDeletions(listSyncedPairIds(recordStore.getRecords(userId))),
+    );
+    throw error;
+  }
 }
 
 async function pullWorkOrders({ api, recordStore, userId }: UserSync): Promise<void> {

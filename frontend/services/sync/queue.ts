@@ -1,8 +1,8 @@
 import { compareStrings } from '@crewstamp/core';
-import { createId, createQueued, getActiveRecords } from '../fieldContext';
+import { createId, createQueued, getActiveRecords, type FieldContext } from '../fieldContext';
 import type { FieldServices } from '../fieldServices';
 import type { FieldState } from '../store/fieldState';
-import type { Change, QueuedChange, QueuedPunch, QueuedSubmission } from '../store/records';
+import type { Change, Queued, QueuedChange, QueuedPunch, QueuedSubmission } from '../store/records';
 import { createRecordsSelector } from '../store/selectors';
 import { isPending, type Verdict } from './userSync';
 
@@ -45,20 +45,33 @@ export async function enqueueChange(services: FieldServices, change: Change): Pr
   void services.sync.requestRun();
 }
 
-/** Queues a rejected item again. */
-export async function resendItem(services: FieldServices, { kind, id }: QueueItem): Promise<void> {
-  const { userId, punches, changes, expenses } = getActiveRecords(services);
-  const { write } = services.recordStore;
-  const [punch, change, expense] = [punches[id], changes[id], expenses[id]];
+function toRequeuedChange<Item extends Queued>(item: Item | undefined): Record<string, Item> {
+  return item?.syncState === 'Rejected' ? { [item.id]: { ...item, ...PENDING } } : {};
+}
 
-  if (kind === 'Punch' && punch)
-    await write(userId, 'punches', () => ({ [id]: { ...punch, ...PENDING } }));
-  if (kind === 'Change' && change)
-    await write(userId, 'changes', () => ({ [id]: { ...change, ...PENDING } }));
-  if (kind === 'Expense' && expense?.submission) {
-    const submission = { ...expense.submission, ...PENDING };
-    await write(userId, 'expenses', () => ({ [id]: { ...expense, submission } }));
+/** Makes an item Pending, unless it is no longer Rejected. */
+export function requeueItem(
+  { recordStore: { writeBestEffort } }: FieldContext,
+  userId: string,
+  { kind, id }: QueueItem,
+): Promise<void> {
+  switch (kind) {
+    case 'Punch':
+      return writeBestEffort(userId, 'punches', (punches) => toRequeuedChange(punches[id]));
+    case 'Change':
+      return writeBestEffort(userId, 'changes', (changes) => toRequeuedChange(changes[id]));
+    case 'Expense':
+      return writeBestEffort(userId, 'expenses', ({ [id]: expense }) =>
+        expense?.submission?.syncState === 'Rejected'
+          ? { [id]: { ...expense, submission: { ...expense.submission, ...PENDING } } }
+          : {},
+      );
   }
+}
+
+/** Sends one of the signed-in user's rejected items again. */
+export async function resendItem(services: FieldServices, item: QueueItem): Promise<void> {
+  await requeueItem(services, getActiveRecords(services).userId, item);
   void services.sync.runNow();
 }
 

@@ -1,26 +1,17 @@
-import { acknowledgementSchema } from '@crewstamp/core';
 import { refreshDeviceStatus, selectDeviceStatus } from '../access/deviceStatus';
-import { discardHandoverToken, endSession, getHandoverToken, getSession } from '../access/session';
+import { endSession, getSession } from '../access/session';
 import { wipeDevice } from '../access/wipe';
 import { isRequestFailure } from '../api/requestFailure';
 import type { FieldContext } from '../fieldContext';
 import type { PunchLocator } from '../time/punchLocator';
-import { deleteServerCopies, pullServerData } from './pull';
-import { pushChanges } from './pushChanges';
-import { pushExpenses, pushReceiptPhotos } from './pushExpenses';
-import { pushPunches } from './pushPunches';
-import { createUserSync, type UserSync } from './userSync';
-import { waitForAll } from './waitForAll';
+import { handOverQueue } from './handover';
+import { pullServerData } from './pull';
+import { pushQueue } from './pushQueue';
+import { runIndependently, waitForAll } from './tasks';
+import { createUserSync } from './userSync';
 
 function isRevoked({ store }: FieldContext): boolean {
   return selectDeviceStatus(store.getState()) === 'Revoked';
-}
-
-async function pushQueue(sync: UserSync, punchLocator: PunchLocator): Promise<void> {
-  await pushPunches(sync, punchLocator);
-  await pushChanges(sync);
-  await pushExpenses(sync);
-  await pushReceiptPhotos(sync);
 }
 
 async function syncSignedInUser(context: FieldContext, punchLocator: PunchLocator): Promise<void> {
@@ -33,46 +24,33 @@ async function syncSignedInUser(context: FieldContext, punchLocator: PunchLocato
   } catch (error) {
     if (isRequestFailure(error, 'Unauthenticated'))
       return endSession(context, session, 'SessionExpired');
+    if (!isRequestFailure(error, 'DeviceRevoked')) throw error;
     // The status call that ran beside this one may have been answered before the revocation.
-    if (isRequestFailure(error, 'DeviceRevoked')) await refreshDeviceStatus(context);
-    if (!isRevoked(context)) throw error;
+    // The session ends whatever the status is: its token can belong to the code before a wipe.
+    await refreshDeviceStatus(context).finally(() => endSession(context, session, null));
   }
 }
 
-/** Delivers the queue of a user who is not signed in, and then ends their hand-over token. */
-async function handOverQueue(
-  context: FieldContext,
-  userId: string,
-  punchLocator: PunchLocator,
-): Promise<void> {
-  const token = await getHandoverToken(context, userId);
-  if (token === null) return;
-  const sync = createUserSync(context, { userId, token });
-  try {
-    await sync.api.requestJson(acknowledgementSchema, { method: 'POST', url: '/auth/sign-out' });
-    await pushQueue(sync, punchLocator);
-    await sync.api.requestJson(acknowledgementSchema, {
-      method: 'POST',
-      url: '/auth/handover/complete',
-    });
-  } catch (error) {
-    // Only the server's own 401 proves that the token has ended. A proxy's does not.
-    const hasTokenEnded =
-      isRequestFailure(error, 'Unauthenticated') && error.details.code === 'Unauthenticated';
-    if (!hasTokenEnded) throw error;
-  }
-  await discardHandoverToken(context, sync, () => deleteServerCopies(sync));
+function handOverQueues(context: FieldContext, punchLocator: PunchLocator): Promise<void> {
+  const userIds = Object.keys(context.store.getState().users);
+  return runIndependently(userIds.map((id) => () => handOverQueue(context, id, punchLocator)));
+}
+
+async function handOverAndWipe(context: FieldContext, punchLocator: PunchLocator): Promise<void> {
+  const session = await getSession(context);
+  if (session) await endSession(context, session, null);
+  await handOverQueues(context, punchLocator);
+  await wipeDevice(context);
 }
 
 /** One run: push, pull, hand-overs, and the wipe of a revoked device. Rejects when it must be repeated. */
 export async function runSync(context: FieldContext, punchLocator: PunchLocator): Promise<void> {
-  if (!isRevoked(context))
-    await waitForAll([syncSignedInUser(context, punchLocator), refreshDeviceStatus(context)]);
-
-  const mustWipe = isRevoked(context);
-  const revokedSession = mustWipe && (await getSession(context));
-  if (revokedSession) await endSession(context, revokedSession, null);
-  for (const userId of Object.keys(context.store.getState().users))
-    await handOverQueue(context, userId, punchLocator);
-  if (mustWipe) await wipeDevice(context);
+  if (isRevoked(context)) return handOverAndWipe(context, punchLocator);
+  await runIndependently([
+    () => waitForAll([syncSignedInUser(context, punchLocator), refreshDeviceStatus(context)]),
+    () =>
+      isRevoked(context)
+        ? handOverAndWipe(context, punchLocator)
+        : handOverQueues(context, punchLocator),
+  ]);
 }

@@ -1,0 +1,12 @@
+import type { PunchLocator } from '../time/punchLocator';
+import { pushChanges } from './pushChanges';
+import { pushExpenses, pushReceiptPhotos } from './pushExpenses';
+import { pushPunches } from './pushPunches';
+import type { UserSync } from './userSync';
+
+export async function pushQueue(sync: UserSync, punchLocator: PunchLocator): Promise<void> {
+  await pushPunches(sync, punchLocator);
+  await pushChanges(sync);
+  await pushExpenses(sync);
+  await pushReceiptPhotos(sync);
+}
