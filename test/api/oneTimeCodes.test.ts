@@ -55,6 +55,18 @@ test('a changed e-mail address ends the code sent to the previous one', async ({
   expect((await signInPage.submit({ email, code })).status).toBe(401);
 });
 
+test('a request for a code is answered alike for an unknown account', async ({
+  server,
+  signInPage,
+  person,
+}) => {
+  const known = await signInPage.submit({ sendCodeBy: 'email' });
+  await takeMessage(server.inbox, person.email);
+  const unknown = await signInPage.submit({ sendCodeBy: 'email', email: 'nobody@example.com' });
+  expect(unknown.status).toBe(known.status);
+  expect(unknown.body.replaceAll('nobody@example.com', person.email)).toBe(known.body);
+});
+
 test('SMS is not offered without SMS_URL', async ({ server, signInPage }) => {
   const { body } = await server.http.get(signInPage.path);
   expect(body).toContain('E-mail me a code');

@@ -136,6 +136,19 @@ test('a batch from a clock that is over 5 minutes off is flagged', async ({
   });
 });
 
+test('a late In without an Out overlaps the entries that follow it', async ({
+  server,
+  worker,
+  site,
+}) => {
+  await worker.sendPunches([buildInPunch(site, START_INSTANT)]);
+  await worker.sendPunches([buildInPunch(site, server.clock.getInstant(-9 * HOUR_MS))]);
+  expect((await worker.getState()).entries).toMatchObject([
+    { flags: ['SyncedLate', 'Overlap'] },
+    { flags: ['Overlap'] },
+  ]);
+});
+
 describe('a rejected punch', () => {
   test('counts at its site once the office reinstates it', async ({ company, worker, site }) => {
     const punch = buildInPunch(site, START_INSTANT, UNKNOWN_TOKEN);

@@ -58,11 +58,7 @@ describe('the sign-in page', () => {
     ).toBe(400);
   });
 
-  test.for<Record<string, string>>([
-    { password: 'wrong password' },
-    { sendCodeBy: 'email' },
-    { code: '000000' },
-  ])(
+  test.for<Record<string, string>>([{ password: 'wrong password' }, { code: '000000' }])(
     'answers %j alike for a known and an unknown account',
     async (fields, { signInPage, person }) => {
       const known = await signInPage.submit(fields);

@@ -1,6 +1,6 @@
 import { describe, expect, test } from 'vitest';
 import { MINUTE_MS } from '../durations';
-import { buildIn, buildOut, parseTime } from './__fixtures__/punches';
+import { buildIn, buildOut, parseTime } from '../../../test/support/countedPunches';
 import { decidePunch, getClockState, sumWorkedMs } from './clockState';
 import { deriveEntries } from './entries';
 

@@ -1,6 +1,11 @@
 import fc from 'fast-check';
 import { describe, expect, test } from 'vitest';
-import { buildIn, buildOut, deliveryArbitrary, parseTime } from './__fixtures__/punches';
+import {
+  buildIn,
+  buildOut,
+  deliveryArbitrary,
+  parseTime,
+} from '../../../test/support/countedPunches';
 import { deriveEntries } from './entries';
 import type { CountedPunch } from './merge';
 

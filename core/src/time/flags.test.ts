@@ -1,5 +1,5 @@
 import { expect, test } from 'vitest';
-import { parseTime } from './__fixtures__/punches';
+import { parseTime } from '../../../test/support/countedPunches';
 import { ENTRY_FLAGS, ENTRY_STATUSES } from './entrySchemas';
 import { getCurrentFlags, getUnapprovedStatus, isEntrySubmitted } from './flags';
 

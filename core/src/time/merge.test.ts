@@ -1,5 +1,5 @@
 import { expect, test } from 'vitest';
-import { buildIn, buildOut } from './__fixtures__/punches';
+import { buildIn, buildOut } from '../../../test/support/countedPunches';
 import { mergePunches, type CountedPunch } from './merge';
 
 function listKeptIds(...punches: CountedPunch[]): string[] {

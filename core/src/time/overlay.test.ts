@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
-import { buildIn, buildOut, punchesArbitrary } from './__fixtures__/punches';
+import { buildIn, buildOut, punchesArbitrary } from '../../../test/support/countedPunches';
 import { deriveEntries } from './entries';
 import type { TimeEntry } from './entrySchemas';
 import { getUnapprovedStatus } from './flags';

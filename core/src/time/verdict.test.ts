@@ -1,5 +1,5 @@
 import { expect, test } from 'vitest';
-import { buildIn, parseTime } from './__fixtures__/punches';
+import { buildIn, parseTime } from '../../../test/support/countedPunches';
 import type { EntryFlag } from './entrySchemas';
 import type { Punch, PunchRejectReason } from './punchSchemas';
 import { judgePunch, type PunchDelivery, type PunchSite } from './verdict';

@@ -6,6 +6,7 @@ import {
   getUnapprovedStatus,
   MAX_BREAK_MS,
   type CountedPunch,
+  type EntryWithExtent,
   type TimeRange,
 } from '@crewstamp/core';
 import type { Database } from '../../data/database';
@@ -17,22 +18,33 @@ import {
 } from '../../data/time/entries';
 import { listLinkedPunchTimes, listPunchesInRange } from '../../data/time/punches';
 
-/** Widens `range` until it holds every entry that a punch inside it can affect. */
-function findAffectedEntries(
-  database: Database,
-  userId: string,
-  range: TimeRange,
-): { range: TimeRange; entries: StoredEntry[] } {
-  const entries = listEntriesByExtent(database, userId, {
-    from: addToInstant(range.from, -MAX_BREAK_MS),
-    to: addToInstant(range.to, MAX_BREAK_MS),
-  });
-  const widenedRange = getCoveringRange(range.from, [
+function widenRange(range: TimeRange, entries: readonly EntryWithExtent[]): TimeRange {
+  return getCoveringRange(range.from, [
     range.to,
     ...entries.flatMap(({ extent }) => [extent.from, extent.to]),
   ]);
-  const isComplete = widenedRange.from === range.from && widenedRange.to === range.to;
-  return isComplete ? { range, entries } : findAffectedEntries(database, userId, widenedRange);
+}
+
+/** Widens `range` until it holds every entry that a punch inside it can affect, and derives those. */
+function deriveAffectedEntries(
+  database: Database,
+  userId: string,
+  range: TimeRange,
+): { storedEntries: StoredEntry[]; derivedEntries: EntryWithExtent[] } {
+  const storedEntries = listEntriesByExtent(database, userId, {
+    from: addToInstant(range.from, -MAX_BREAK_MS),
+    to: addToInstant(range.to, MAX_BREAK_MS),
+  });
+  const storedRange = widenRange(range, storedEntries);
+  if (!isDeepStrictEqual(storedRange, range))
+    return deriveAffectedEntries(database, userId, storedRange);
+
+  // An entry that is now open extends past its punches, and can overlap later entries.
+  const derivedEntries = deriveEntries(listPunchesInRange(database, userId, range));
+  const derivedRange = widenRange(range, derivedEntries);
+  if (!isDeepStrictEqual(derivedRange, range))
+    return deriveAffectedEntries(database, userId, derivedRange);
+  return { storedEntries, derivedEntries };
 }
 
 /**
@@ -50,13 +62,13 @@ export function updateEntries(
   );
   if (firstTime === undefined) return;
 
-  const { range, entries } = findAffectedEntries(
+  const { storedEntries, derivedEntries } = deriveAffectedEntries(
     database,
     userId,
     getCoveringRange(firstTime, otherTimes),
   );
-  const obsoleteEntries = new Map(entries.map((entry) => [entry.id, entry]));
-  for (const derivedEntry of deriveEntries(listPunchesInRange(database, userId, range))) {
+  const obsoleteEntries = new Map(storedEntries.map((entry) => [entry.id, entry]));
+  for (const derivedEntry of derivedEntries) {
     const entry: StoredEntry = {
       ...derivedEntry,
       userId,

@@ -1,7 +1,5 @@
 import fc from 'fast-check';
-import { addToInstant, HOUR_MS, SECOND_MS } from '../../durations';
-import type { CountedPunch } from '../merge';
-import type { Punch } from '../punchSchemas';
+import { addToInstant, HOUR_MS, SECOND_MS, type CountedPunch, type Punch } from '@crewstamp/core';
 
 export type TestPunch = Punch & CountedPunch;
 
