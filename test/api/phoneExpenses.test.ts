@@ -67,6 +67,24 @@ describe('POST /expenses', () => {
     );
   });
 
+  test('accepts a new revision that replaces a refused photo', async ({ worker, expense }) => {
+    const change = { revision: 2, photoIds: [createId()] };
+    await worker.http.post('/expenses', { ...expense, ...change, followsPhotoRefusal: true });
+    expect((await worker.getState()).expenses).toMatchObject([change]);
+  });
+
+  test('ignores followsPhotoRefusal once all photos have arrived', async ({
+    worker,
+    expense,
+    photoPath,
+  }) => {
+    await worker.http.put(photoPath, await createJpeg());
+    expectApiError(
+      await worker.http.post('/expenses', { ...expense, revision: 2, followsPhotoRefusal: true }),
+      'ExpenseLocked',
+    );
+  });
+
   test('ignores a replayed revision', async ({ server, worker, expense }) => {
     await rejectExpense(server, expense.id);
     await readBody(worker.http.post('/expenses', { ...expense, amountMinor: 9900 }));

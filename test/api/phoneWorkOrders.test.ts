@@ -86,6 +86,33 @@ test('time and expenses on a reassigned order are accepted', async ({
   ).toBe(200);
 });
 
+test.for([
+  ['Assigned', 'InProgress'],
+  ['Completed', 'Completed'],
+  ['Cancelled', 'Cancelled'],
+] as const)(
+  'a clock-in on an order that is %s leaves it %s',
+  async ([status, expected], { server, site, worker }) => {
+    const { id } = await createWorkOrder(server, site, worker, { status });
+    await worker.sendPunches([buildInPunch(site, START_INSTANT, { workOrderId: id })]);
+    expect((await getDelta(worker)).items).toMatchObject([{ status: expected }]);
+  },
+);
+
+test('a rejected clock-in starts its order only when it is reinstated', async ({
+  server,
+  company,
+  site,
+  worker,
+}) => {
+  const { id } = await createWorkOrder(server, site, worker);
+  const punch = buildInPunch(site, START_INSTANT, { workOrderId: id, siteToken: 'unknown' });
+  await worker.sendPunches([punch]);
+  expect((await getDelta(worker)).items).toMatchObject([{ status: 'Assigned' }]);
+  await company.http.post(`/api/v1/rejected-punches/${punch.id}/reinstate`);
+  expect((await getDelta(worker)).items).toMatchObject([{ status: 'InProgress' }]);
+});
+
 test('a replayed Start does not reopen a completed order', async ({ server, site, worker }) => {
   const order = await createWorkOrder(server, site, worker);
   for (const status of ['InProgress', 'Completed', 'InProgress'])

@@ -62,6 +62,12 @@ export const expenseSubmissionSchema = z.object({
 });
 export type ExpenseSubmission = z.infer<typeof expenseSubmissionSchema>;
 
+export const expenseRequestSchema = z.extend(expenseSubmissionSchema, {
+  /** A photo of the previous revision was refused, so that revision can never become complete. */
+  followsPhotoRefusal: z.optional(z.boolean()),
+});
+export type ExpenseRequest = z.infer<typeof expenseRequestSchema>;
+
 export const expenseSchema = z.extend(expenseSubmissionSchema, {
   userId: z.string(),
   status: z.enum(SUBMITTED_EXPENSE_STATUSES),

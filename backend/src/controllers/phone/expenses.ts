@@ -1,6 +1,6 @@
 import {
+  expenseRequestSchema,
   expenseSubmissionReplySchema,
-  expenseSubmissionSchema,
   photoParamsSchema,
   receiptPhotoSchema,
 } from '@crewstamp/core';
@@ -15,7 +15,7 @@ export const phoneExpenseRoutes: Route[] = [
     path: '/expenses',
     summary: 'Submit an expense',
     access: 'upload',
-    body: expenseSubmissionSchema,
+    body: expenseRequestSchema,
     reply: expenseSubmissionReplySchema,
     handle: ({ context, caller, body }) => submitExpense(context, caller, body),
   }),

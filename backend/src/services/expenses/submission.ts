@@ -1,4 +1,4 @@
-import { findExpenseErrors, type ExpenseSubmission } from '@crewstamp/core';
+import { findExpenseErrors, type ExpenseRequest, type ExpenseSubmission } from '@crewstamp/core';
 import { findClientBy } from '../../data/clients';
 import {
   findExpense,
@@ -34,18 +34,26 @@ function assertValidSubmission(
   }
 }
 
+function isRevisable(
+  { status, missingPhotoIds }: StoredExpense,
+  followsPhotoRefusal: boolean,
+): boolean {
+  const isWaitingForPhotos = status === 'Submitted' && missingPhotoIds.length > 0;
+  return status === 'Rejected' || (followsPhotoRefusal && isWaitingForPhotos);
+}
+
 /** Stores a new expense or the next revision of a rejected one. A replayed revision changes nothing. */
 export function submitExpense(
   context: ServerContext,
   caller: PhoneCaller,
-  input: ExpenseSubmission,
+  { followsPhotoRefusal = false, ...input }: ExpenseRequest,
 ): Promise<StoredExpense> {
   const { database } = context;
   return database.commit(() => {
     const before = findExpense(database, input.id);
     if (before && before.userId !== caller.userId) throw createFieldError('id', 'AlreadyUsed');
     if (before && input.revision <= before.revision) return before;
-    if (before && before.status !== 'Rejected') throw new ApiError('ExpenseLocked');
+    if (before && !isRevisable(before, followsPhotoRefusal)) throw new ApiError('ExpenseLocked');
 
     const submission = { ...input, submittedAt: before?.submittedAt ?? input.submittedAt };
     assertValidSubmission(context, caller, submission);

@@ -23,6 +23,7 @@ import { wasEverAssigned } from '../../data/workOrders';
 import type { PhoneCaller } from '../callers';
 import { getNow, type ServerContext } from '../context';
 import { ApiError } from '../errors';
+import { writeProgress } from '../workOrders/phoneOrders';
 import { updateEntries } from './entryUpdates';
 
 interface Intake {
@@ -38,9 +39,12 @@ interface PunchOutcome {
 }
 
 /** The only way by which a punch comes to count. Must be followed by `updateEntries` in the same commit. */
-export function acceptPunch(database: Database, punch: StoredPunch): void {
-  insertPunch(database, punch);
-  deleteRejectedPunch(database, punch.userId, punch.id);
+export function acceptPunch(context: ServerContext, punch: StoredPunch): void {
+  insertPunch(context.database, punch);
+  deleteRejectedPunch(context.database, punch.userId, punch.id);
+  if (punch.type === 'In' && punch.workOrderId) {
+    writeProgress(context, punch, punch.workOrderId, { status: 'InProgress', at: punch.at });
+  }
 }
 
 function findNamedSite({ database, caller }: Intake, { siteId }: Punch): PunchSite | undefined {
@@ -84,7 +88,7 @@ function evaluatePunch(
   };
 }
 
-function receiveValidPunch(intake: Intake, punch: Punch): PunchOutcome {
+function receiveValidPunch(context: ServerContext, intake: Intake, punch: Punch): PunchOutcome {
   const { database, caller, delivery } = intake;
   const { id } = punch;
 
@@ -106,7 +110,7 @@ function receiveValidPunch(intake: Intake, punch: Punch): PunchOutcome {
     const serverAt = saveRejectedPunch(database, storedPunch, rejectReason);
     return { result: { id, syncState: 'Rejected', serverAt, rejectReason } };
   }
-  acceptPunch(database, storedPunch);
+  acceptPunch(context, storedPunch);
   return {
     result: { id, syncState: 'Synced', serverAt: delivery.serverAt },
     newPunch: storedPunch,
@@ -163,7 +167,7 @@ export function receivePunches(
     const outcomes = batch.punches.map((item) => {
       const parsed = validateInput(punchSchema, item);
       return parsed.isValid
-        ? receiveValidPunch(intake, parsed.value)
+        ? receiveValidPunch(context, intake, parsed.value)
         : receiveMalformedPunch(intake, item, parsed.fields);
     });
     updateEntries(

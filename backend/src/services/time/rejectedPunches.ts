@@ -30,7 +30,7 @@ export function reinstatePunch(
         message: 'A malformed punch cannot be reinstated.',
       });
     if (findPunchSummary(database, id)) throw new ApiError('Conflict');
-    acceptPunch(database, punch);
+    acceptPunch(context, punch);
     updateEntries(database, punch, [punch]);
     recordAuditEvent(context, caller, {
       subject: { type: 'Punch', id, name: getPerson(context, caller, punch.userId).displayName },

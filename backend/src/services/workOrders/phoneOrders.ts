@@ -4,9 +4,9 @@ import {
   getCoveringRange,
   MAX_EXPENSE_AGE_DAYS,
   toInstant,
+  type WorkOrder,
   type WorkOrderDelta,
   type WorkOrderProgress,
-  type WorkOrderStatus,
 } from '@crewstamp/core';
 import {
   findWorkOrderBy,
@@ -42,21 +42,30 @@ export function getWorkOrderDelta(
   };
 }
 
-/** A report on an order that was cancelled or reassigned meanwhile is accepted and changes nothing. */
+/**
+ * Progress on an order that was cancelled or reassigned meanwhile is accepted and changes nothing.
+ * Must be called inside a commit.
+ */
+export function writeProgress(
+  context: ServerContext,
+  { companyId, userId }: { companyId: string; userId: string },
+  id: string,
+  progress: WorkOrderProgress,
+): WorkOrder {
+  const order = findWorkOrderBy(context.database, companyId, 'id', id);
+  if (!order || !wasEverAssigned(context.database, userId, id)) throw new ApiError('NotFound');
+  const status = applyProgress(order.status, progress.status);
+  if (order.assigneeId !== userId || status === order.status) return order;
+  const timestamp =
+    status === 'Completed' ? { completedAt: progress.at } : { startedAt: progress.at };
+  return publishWorkOrder(context, order, { ...order, ...timestamp, status });
+}
+
 export function reportProgress(
   context: ServerContext,
   caller: PhoneCaller,
   id: string,
   progress: WorkOrderProgress,
-): Promise<{ id: string; status: WorkOrderStatus }> {
-  const { database } = context;
-  return database.commit(() => {
-    const order = findWorkOrderBy(database, caller.companyId, 'id', id);
-    if (!order || !wasEverAssigned(database, caller.userId, id)) throw new ApiError('NotFound');
-    const status = applyProgress(order.status, progress.status);
-    if (order.assigneeId !== caller.userId || status === order.status) return order;
-    const timestamp =
-      status === 'Completed' ? { completedAt: progress.at } : { startedAt: progress.at };
-    return publishWorkOrder(context, order, { ...order, ...timestamp, status });
-  });
+): Promise<WorkOrder> {
+  return context.database.commit(() => writeProgress(context, caller, id, progress));
 }
