@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Text } from 'react-native-paper';
@@ -7,9 +7,12 @@ import { HeroLayout } from '../../components/layouts/HeroLayout';
 import { MutedText } from '../../components/layouts/MutedText';
 import { Notice } from '../../components/layouts/Notice';
 import { StatusChip } from '../../components/layouts/StatusChip';
+import { createLazyScreen } from '../../components/navigation/createLazyScreen';
 import { RADIUS, SPACING } from '../../constants/theme';
 import { createThemedStyles } from '../../hooks/useAppTheme';
 import { useDevice, useDeviceStatusCheck } from '../../hooks/worker/access';
+
+const JoinForm = createLazyScreen(async () => (await import('./JoinForm')).JoinForm);
 
 const STATUS_APPEARANCES = {
   Unregistered: { icon: 'cellphone-key', tone: 'primary' },
@@ -19,20 +22,25 @@ const STATUS_APPEARANCES = {
 } as const;
 
 export function ActivationScreen(): ReactElement {
-  const { t } = useTranslation(['access', 'errors']);
+  const { t } = useTranslation(['access', 'common', 'errors']);
   const styles = useStyles();
   const { code, status, unsentCount } = useDevice();
   const { checkStatus, phase, hasFailed } = useDeviceStatusCheck();
   const { icon, tone } = STATUS_APPEARANCES[status];
+  const [isJoining, setIsJoining] = useState(false);
+  const hero = { headline: t('headline'), tagline: t('tagline') };
+
+  if (isJoining && status === 'Unregistered') {
+    return (
+      <HeroLayout {...hero} icon="account-group-outline" title={t('join.title')}>
+        <JoinForm />
+        <Button mode="text" label={t('common:back')} onPress={() => setIsJoining(false)} />
+      </HeroLayout>
+    );
+  }
 
   return (
-    <HeroLayout
-      headline={t('headline')}
-      tagline={t('tagline')}
-      icon={icon}
-      iconTone={tone}
-      title={t('activation.title')}
-    >
+    <HeroLayout {...hero} icon={icon} iconTone={tone} title={t('activation.title')}>
       <View style={styles.codePanel}>
         <MutedText>{t('deviceCode')}</MutedText>
         <Text selectable variant="headlineLarge" maxFontSizeMultiplier={1.1} style={styles.code}>
@@ -61,6 +69,9 @@ export function ActivationScreen(): ReactElement {
         <MutedText role="status" aria-live="polite" style={styles.centered}>
           {t('activation.unchanged')}
         </MutedText>
+      )}
+      {status === 'Unregistered' && (
+        <Button mode="tonal" label={t('join.open')} onPress={() => setIsJoining(true)} />
       )}
     </HeroLayout>
   );

@@ -1,18 +1,21 @@
-import type { ReactElement } from 'react';
+import { useEffect, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Text } from 'react-native-paper';
+import { Animation } from '../../../components/animations/Animation';
 import { Button } from '../../../components/buttons/Button';
 import { MutedText } from '../../../components/layouts/MutedText';
 import { Notice } from '../../../components/layouts/Notice';
 import { Dialog } from '../../../components/modals/Dialog';
 import { RADIUS, SPACING } from '../../../constants/theme';
+import { usePlatform } from '../../../contexts/PlatformContext';
 import { usePunchFlow } from '../../../contexts/PunchFlowContext';
 import { useAppTheme } from '../../../hooks/useAppTheme';
 import { useFormat } from '../../../hooks/useFormat';
 import { useSiteName, useWorkOrderTitle } from '../../../hooks/worker/clock';
 import { useIsOnline } from '../../../hooks/worker/syncStatus';
 import type { ConfirmedPunch } from '../../../services/time/recordPunches';
+import { LocationRequest } from './LocationRequest';
 
 interface ConfirmationDialogProps {
   punch: ConfirmedPunch;
@@ -26,6 +29,7 @@ function Stamp({ punch }: { punch: ConfirmedPunch }): ReactElement {
   const color = punch.type === 'In' ? colors.working : outColor;
   return (
     <View style={styles.stampArea}>
+      <Animation name="StampBurst" color={color} size={200} />
       <View style={[styles.stamp, { borderColor: color, backgroundColor: colors.surface }]}>
         <Text
           variant="headlineLarge"
@@ -43,11 +47,14 @@ export function ConfirmationDialog({ punch, onDismiss }: ConfirmationDialogProps
   const { t } = useTranslation(['clock', 'common']);
   const { formatTime, formatDate } = useFormat();
   const { openClockInChoice } = usePunchFlow();
+  const { system } = usePlatform();
   const siteName = useSiteName(punch.siteId);
   const orderTitle = useWorkOrderTitle(punch.workOrderId);
   const isOnline = useIsOnline();
   const wasForgotten = punch.reason === 'Forgot';
   const title = t(`confirmation.titles.${punch.reason ?? punch.type}`);
+
+  useEffect(() => system.signalSuccess(), [system, punch]);
 
   return (
     <Dialog isVisible isTitleHidden title={title} onDismiss={onDismiss}>
@@ -72,6 +79,7 @@ export function ConfirmationDialog({ punch, onDismiss }: ConfirmationDialogProps
       {!isOnline && (
         <Notice tone="neutral" icon="cloud-off-outline" message={t('confirmation.offline')} />
       )}
+      <LocationRequest />
       {wasForgotten && <Button label={t('forgot.clockInToday')} onPress={openClockInChoice} />}
       <Button
         isLarge={!wasForgotten}

@@ -9,7 +9,7 @@ import { useAccount } from '../../../hooks/worker/access';
 import type { WorkerDrawerParams } from '../routes';
 import { TodayScreen } from '../today/TodayScreen';
 import { AppBarActions } from './AppBarActions';
-import { SECONDARY_SCREENS } from './lazyScreens';
+import { CLOCK_SCREENS, SECONDARY_SCREENS } from './lazyScreens';
 
 const Drawer = createDrawerNavigator<WorkerDrawerParams>();
 
@@ -59,6 +59,7 @@ export function WorkerDrawer(): ReactElement {
       <Drawer.Screen name="Today" component={TodayScreen} />
       <Drawer.Screen name="Map" component={SECONDARY_SCREENS.Map} />
       <Drawer.Screen name="WorkOrders" component={SECONDARY_SCREENS.WorkOrders} />
+      <Drawer.Screen name="Timesheet" component={CLOCK_SCREENS.Timesheet} />
       <Drawer.Screen name="Expenses" component={SECONDARY_SCREENS.Expenses} />
       <Drawer.Screen name="Settings" component={SECONDARY_SCREENS.Settings} />
     </Drawer.Navigator>

@@ -7,14 +7,16 @@ import { ThemedNavigationContainer } from '../../../components/navigation/Themed
 import { ArrivalListener } from '../arrival/ArrivalListener';
 import { PunchFlowProvider } from '../punch/PunchFlowProvider';
 import type { WorkerStackParams } from '../routes';
-import { SECONDARY_SCREENS } from './lazyScreens';
+import { CLOCK_SCREENS, SECONDARY_SCREENS } from './lazyScreens';
 import { workerLinking } from './linking';
+import { useOfflinePreload } from './useOfflinePreload';
 import { WorkerDrawer } from './WorkerDrawer';
 
 const Stack = createNativeStackNavigator<WorkerStackParams>();
 
 export function WorkerNavigator(): ReactElement {
   const { t } = useTranslation('clock');
+  useOfflinePreload();
   return (
     <ThemedNavigationContainer linking={workerLinking}>
       <PunchFlowProvider>
@@ -27,6 +29,13 @@ export function WorkerNavigator(): ReactElement {
           screenLayout={({ children }) => <ErrorBoundary>{children}</ErrorBoundary>}
         >
           <Stack.Screen name="Home" component={WorkerDrawer} />
+          <Stack.Screen name="ScanQr" component={CLOCK_SCREENS.ScanQr} />
+          <Stack.Screen name="TapNfc" component={CLOCK_SCREENS.TapNfc} />
+          <Stack.Screen name="SelectSite" component={CLOCK_SCREENS.SelectSite} />
+          <Stack.Screen name="ClockOutAway" component={CLOCK_SCREENS.ClockOutAway} />
+          <Stack.Screen name="ForgotClockOut" component={CLOCK_SCREENS.ForgotClockOut} />
+          <Stack.Screen name="TimeEntry" component={CLOCK_SCREENS.TimeEntry} />
+          <Stack.Screen name="SyncQueue" component={CLOCK_SCREENS.SyncQueue} />
           <Stack.Screen name="Arrival" component={SECONDARY_SCREENS.Arrival} />
           <Stack.Screen name="WorkOrder" component={SECONDARY_SCREENS.WorkOrder} />
           <Stack.Screen name="Expense" component={SECONDARY_SCREENS.Expense} />

@@ -1,5 +1,28 @@
 import { createLazyScreen } from '../../../components/navigation/createLazyScreen';
 
+export const CLOCK_SCREENS = {
+  ScanQr: createLazyScreen(async () => (await import('../punch/ScanQrScreen')).ScanQrScreen),
+  TapNfc: createLazyScreen(async () => (await import('../punch/TapNfcScreen')).TapNfcScreen),
+  SelectSite: createLazyScreen(
+    async () => (await import('../punch/SelectSiteScreen')).SelectSiteScreen,
+  ),
+  ClockOutAway: createLazyScreen(
+    async () => (await import('../punch/ClockOutAwayScreen')).ClockOutAwayScreen,
+  ),
+  ForgotClockOut: createLazyScreen(
+    async () => (await import('../punch/ForgotClockOutScreen')).ForgotClockOutScreen,
+  ),
+  Timesheet: createLazyScreen(
+    async () => (await import('../timesheet/TimesheetScreen')).TimesheetScreen,
+  ),
+  TimeEntry: createLazyScreen(
+    async () => (await import('../timesheet/TimeEntryScreen')).TimeEntryScreen,
+  ),
+  SyncQueue: createLazyScreen(
+    async () => (await import('../sync/SyncQueueScreen')).SyncQueueScreen,
+  ),
+};
+
 export const SECONDARY_SCREENS = {
   Arrival: createLazyScreen(async () => (await import('../arrival/ArrivalScreen')).ArrivalScreen),
   WorkOrders: createLazyScreen(

@@ -1,0 +1,34 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Button } from '../../../components/buttons/Button';
+import { EmptyState, type EmptyStateProps } from '../../../components/layouts/EmptyState';
+import { Screen } from '../../../components/layouts/Screen';
+import { useIsOnline } from '../../../hooks/worker/syncStatus';
+import { OtherMethods } from './OtherMethods';
+
+/** Says why a punch screen cannot go on, and offers the other ways to punch. */
+export function PunchProblem({ children, ...props }: EmptyStateProps): ReactElement {
+  return (
+    <Screen>
+      <EmptyState {...props}>
+        {children}
+        <OtherMethods />
+      </EmptyState>
+    </Screen>
+  );
+}
+
+export function UnrecognisedCode({ onRetry }: { onRetry: () => void }): ReactElement {
+  const { t } = useTranslation('clock');
+  const isOnline = useIsOnline();
+  return (
+    <PunchProblem
+      icon="qrcode-remove"
+      tone="error"
+      title={t('code.unknown')}
+      message={t(isOnline ? 'code.unknownHint' : 'code.unknownOfflineHint')}
+    >
+      <Button icon="refresh" label={t('code.scanAgain')} onPress={onRetry} />
+    </PunchProblem>
+  );
+}

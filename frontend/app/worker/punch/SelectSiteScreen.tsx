@@ -1,0 +1,117 @@
+import { checkGeofence, type Site } from '@crewstamp/core';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { FlatList, StyleSheet, View } from 'react-native';
+import { Button } from '../../../components/buttons/Button';
+import { PermissionButton } from '../../../components/buttons/PermissionButton';
+import { SearchField } from '../../../components/forms/SearchField';
+import { EmptyState } from '../../../components/layouts/EmptyState';
+import { LoadingState } from '../../../components/layouts/LoadingState';
+import { MutedText } from '../../../components/layouts/MutedText';
+import { Screen } from '../../../components/layouts/Screen';
+import { SPACING } from '../../../constants/theme';
+import { usePlatform } from '../../../contexts/PlatformContext';
+import { usePunchFlow } from '../../../contexts/PunchFlowContext';
+import { useNearbySites } from '../../../hooks/worker/useNearbySites';
+import { usePermission } from '../../../hooks/worker/usePermission';
+import type { WorkerScreenProps } from '../routes';
+import { PunchProblem } from './PunchProblem';
+import { SiteRow } from './SiteRow';
+
+function SiteList({ route, navigation }: WorkerScreenProps<'SelectSite'>): ReactElement {
+  const { t } = useTranslation(['clock', 'common']);
+  const { punchAtSite } = usePunchFlow();
+  const [searchText, setSearchText] = useState('');
+  const [selectedSiteId, setSelectedSiteId] = useState<string | null>(null);
+  const { sites, failure, retry, getPunchPosition } = useNearbySites(searchText);
+
+  async function selectSite(site: Site): Promise<void> {
+    if (selectedSiteId !== null) return;
+    setSelectedSiteId(site.id);
+    const position = await getPunchPosition(site);
+    // Leaving the screen during the wait for a position cancels the punch.
+    if (position && navigation.isFocused()) {
+      await punchAtSite({ ...route.params, proof: { site, method: 'Manual', position } });
+      // After a refusal for distance the list stays open. Each other outcome continues in its dialog.
+      if (checkGeofence(position, site).isInside) navigation.goBack();
+    }
+    setSelectedSiteId(null);
+  }
+
+  if (failure) {
+    return (
+      <PunchProblem
+        icon="map-marker-off-outline"
+        tone="attention"
+        title={t(`location.${failure}.title`)}
+        message={t(`location.${failure}.message`)}
+      >
+        <Button icon="refresh" label={t('common:retry')} onPress={retry} />
+      </PunchProblem>
+    );
+  }
+  if (!sites) return <LoadingState message={t('location.locating')} />;
+
+  return (
+    <Screen isScrollable={false}>
+      <View style={styles.header}>
+        <SearchField label={t('sites.search')} value={searchText} onChange={setSearchText} />
+        <MutedText>
+          {t(route.params.direction === 'Out' ? 'sites.clockOutHint' : 'sites.clockInHint')}
+        </MutedText>
+      </View>
+      <FlatList
+        data={sites}
+        keyExtractor={({ site }) => site.id}
+        renderItem={({ item }) => (
+          <SiteRow
+            {...item}
+            isLocating={item.site.id === selectedSiteId}
+            onPress={() => selectSite(item.site)}
+          />
+        )}
+        ListEmptyComponent={
+          searchText ? (
+            <EmptyState
+              icon="magnify"
+              title={t('common:noMatches')}
+              message={t('common:noMatchesHint')}
+            />
+          ) : (
+            <EmptyState
+              icon="map-marker-outline"
+              title={t('sites.empty')}
+              message={t('sites.emptyHint')}
+            />
+          )
+        }
+        windowSize={5}
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={styles.list}
+      />
+    </Screen>
+  );
+}
+
+export function SelectSiteScreen(props: WorkerScreenProps<'SelectSite'>): ReactElement {
+  const { t } = useTranslation('clock');
+  const { status, request } = usePermission(usePlatform().locator.permission, {
+    requestOnMount: true,
+  });
+  if (status === null) return <LoadingState message={t('location.locating')} />;
+  if (status === 'Granted') return <SiteList {...props} />;
+  return (
+    <PunchProblem
+      icon="map-marker-off-outline"
+      title={t('location.Denied.title')}
+      message={t('location.Denied.message')}
+    >
+      <PermissionButton label={t('location.allow')} status={status} onRequest={request} />
+    </PunchProblem>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: { gap: SPACING.md, padding: SPACING.lg, paddingBottom: SPACING.md },
+  list: { flexGrow: 1, gap: SPACING.sm, padding: SPACING.lg, paddingTop: 0 },
+});

@@ -1,0 +1,54 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ActivityIndicator, StyleSheet, View } from 'react-native';
+import { Text } from 'react-native-paper';
+import { Icon } from '../../../components/icons/Icon';
+import { Card } from '../../../components/layouts/Card';
+import { MutedText } from '../../../components/layouts/MutedText';
+import { StatusChip } from '../../../components/layouts/StatusChip';
+import { SPACING } from '../../../constants/theme';
+import { useAppTheme } from '../../../hooks/useAppTheme';
+import { useFormat } from '../../../hooks/useFormat';
+import type { RankedSite } from '../../../hooks/worker/useNearbySites';
+
+interface SiteRowProps extends RankedSite {
+  isLocating: boolean;
+  onPress: () => void;
+}
+
+export function SiteRow({
+  site,
+  distanceM,
+  isInside,
+  isLocating,
+  onPress,
+}: SiteRowProps): ReactElement {
+  const { t } = useTranslation('clock');
+  const { colors } = useAppTheme();
+  const { formatDistance } = useFormat();
+  return (
+    <Card onPress={onPress} style={[styles.row, isInside && { borderColor: colors.working }]}>
+      <View style={styles.details}>
+        <View>
+          <Text variant="titleMedium">{site.name}</Text>
+          <MutedText>{site.address}</MutedText>
+        </View>
+        {isInside ? (
+          <StatusChip tone="working" icon="map-marker-check-outline" label={t('sites.here')} />
+        ) : (
+          <StatusChip icon="map-marker-distance" label={formatDistance(distanceM)} />
+        )}
+      </View>
+      {isLocating ? (
+        <ActivityIndicator color={colors.primary} aria-label={t('location.locating')} />
+      ) : (
+        <Icon name="chevron-right" />
+      )}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'center' },
+  details: { flex: 1, gap: SPACING.sm },
+});

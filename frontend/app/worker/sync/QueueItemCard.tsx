@@ -1,0 +1,99 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { Text } from 'react-native-paper';
+import { Button } from '../../../components/buttons/Button';
+import { Card } from '../../../components/layouts/Card';
+import { MutedText } from '../../../components/layouts/MutedText';
+import { Notice } from '../../../components/layouts/Notice';
+import { Row } from '../../../components/layouts/Row';
+import { useFormat } from '../../../hooks/useFormat';
+import { useSiteName, useWorkOrderTitle } from '../../../hooks/worker/clock';
+import { useRejectionText } from '../../../hooks/worker/useRejectionText';
+import type { QueueItem } from '../../../services/sync/queue';
+import type { WorkerNavigation } from '../routes';
+import { SyncStateChip } from './SyncStateChip';
+
+interface QueueItemCardProps {
+  item: QueueItem;
+  onResend: (item: QueueItem) => void;
+  onDiscard: (item: QueueItem) => void;
+}
+
+function useItemText(item: QueueItem): { title: string; detail?: string } {
+  const { t } = useTranslation(['sync', 'time']);
+  const { formatMoney } = useFormat();
+  const change = item.kind === 'Change' ? item.change : null;
+  const siteName = useSiteName(item.kind === 'Punch' ? item.punch.siteId : null);
+  const orderTitle = useWorkOrderTitle(change?.type === 'Progress' ? change.workOrderId : null);
+
+  switch (item.kind) {
+    case 'Punch': {
+      const { type, reason } = item.punch;
+      return {
+        title: t(`time:types.${type}`),
+        detail: reason ? t(`time:reasons.${reason}`) : siteName,
+      };
+    }
+    case 'Change':
+      return {
+        title: t(`items.${item.change.type}`),
+        detail: item.change.type === 'Note' ? item.change.note : orderTitle,
+      };
+    case 'Expense': {
+      const { amountMinor, currency, supplier } = item.body;
+      return {
+        title: t('items.Expense'),
+        detail: `${formatMoney(amountMinor, currency)} · ${supplier}`,
+      };
+    }
+  }
+}
+
+export function QueueItemCard({ item, onResend, onDiscard }: QueueItemCardProps): ReactElement {
+  const { t } = useTranslation('sync');
+  const navigation = useNavigation<WorkerNavigation>();
+  const { formatDateTime } = useFormat();
+  const describeRejection = useRejectionText();
+  const { title, detail } = useItemText(item);
+
+  return (
+    <Card>
+      <View>
+        <Row style={styles.header}>
+          <Text variant="titleMedium">{title}</Text>
+          <SyncStateChip syncState={item.syncState} />
+        </Row>
+        {detail ? <Text variant="bodyMedium">{detail}</Text> : null}
+        <MutedText>{formatDateTime(item.createdAt)}</MutedText>
+      </View>
+      {item.rejection && (
+        <>
+          <Notice tone="error" message={describeRejection(item.rejection)} />
+          {item.kind === 'Punch' && <MutedText>{t('reinstateHint')}</MutedText>}
+          <Row>
+            <Button mode="tonal" label={t('sendAgain')} onPress={() => onResend(item)} />
+            {item.kind === 'Change' && (
+              <Button
+                mode="text"
+                tone="error"
+                label={t('discard')}
+                onPress={() => onDiscard(item)}
+              />
+            )}
+            {item.kind === 'Expense' && (
+              <Button
+                mode="text"
+                label={t('openExpense')}
+                onPress={() => navigation.navigate('Expense', { expenseId: item.id })}
+              />
+            )}
+          </Row>
+        </>
+      )}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({ header: { justifyContent: 'space-between' } });

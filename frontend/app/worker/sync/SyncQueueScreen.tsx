@@ -1,0 +1,76 @@
+import { MINUTE_MS } from '@crewstamp/core';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { FlatList, StyleSheet, View } from 'react-native';
+import { Text } from 'react-native-paper';
+import { Button } from '../../../components/buttons/Button';
+import { IconDisc } from '../../../components/icons/IconDisc';
+import { Card } from '../../../components/layouts/Card';
+import { EmptyState } from '../../../components/layouts/EmptyState';
+import { MutedText } from '../../../components/layouts/MutedText';
+import { Screen } from '../../../components/layouts/Screen';
+import { SPACING } from '../../../constants/theme';
+import { useFormat } from '../../../hooks/useFormat';
+import { useSyncStatus } from '../../../hooks/worker/syncStatus';
+import { useSyncQueue } from '../../../hooks/worker/useSyncQueue';
+import { useCurrentTime } from '../../../hooks/worker/useTimeSelector';
+import { QueueItemCard } from './QueueItemCard';
+import { useSyncSummary } from './useSyncSummary';
+
+function SyncStatusCard(): ReactElement {
+  const { t } = useTranslation('sync');
+  const { formatTimeAgo } = useFormat();
+  const { label, icon, tone } = useSyncSummary();
+  const { lastSyncAt, syncNow } = useSyncQueue();
+  const status = useSyncStatus();
+  const nowMs = useCurrentTime(MINUTE_MS);
+  return (
+    <Card>
+      <View style={styles.summary}>
+        <IconDisc icon={icon} tone={tone} />
+        <View aria-live="polite" style={styles.summaryText}>
+          <Text role="heading" aria-level={2} variant="titleLarge">
+            {label}
+          </Text>
+          {lastSyncAt ? (
+            <MutedText>{t('lastSync', { time: formatTimeAgo(lastSyncAt, nowMs) })}</MutedText>
+          ) : null}
+        </View>
+      </View>
+      {status.activity === 'Offline' && <MutedText>{t('problems.Offline')}</MutedText>}
+      {status.activity === 'Retrying' && <MutedText>{t(`problems.${status.problem}`)}</MutedText>}
+      <Button
+        icon="sync"
+        label={t('syncNow')}
+        isLoading={status.activity === 'Syncing'}
+        onPress={syncNow}
+      />
+    </Card>
+  );
+}
+
+export function SyncQueueScreen(): ReactElement {
+  const { t } = useTranslation('sync');
+  const { items, resend, discard } = useSyncQueue();
+  return (
+    <Screen isScrollable={false}>
+      <FlatList
+        data={items}
+        renderItem={({ item }) => (
+          <QueueItemCard item={item} onResend={resend} onDiscard={discard} />
+        )}
+        ListHeaderComponent={SyncStatusCard}
+        ListEmptyComponent={
+          <EmptyState icon="check-all" title={t('empty')} message={t('emptyHint')} />
+        }
+        contentContainerStyle={styles.list}
+      />
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  list: { flexGrow: 1, gap: SPACING.md, padding: SPACING.lg },
+  summary: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md },
+  summaryText: { flex: 1 },
+});

@@ -1,0 +1,60 @@
+import { isEntrySubmitted, noteSchema, validateInput, type TimeEntry } from '@crewstamp/core';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Keyboard } from 'react-native';
+import { Button } from '../../../components/buttons/Button';
+import { TextField } from '../../../components/forms/TextField';
+import { Card } from '../../../components/layouts/Card';
+import { DetailRow } from '../../../components/layouts/DetailRow';
+import { MutedText } from '../../../components/layouts/MutedText';
+import { UnsavedChangesGuard } from '../../../components/navigation/UnsavedChangesGuard';
+import { useSnackbar } from '../../../contexts/SnackbarContext';
+import { useSaveEntryNote } from '../../../hooks/worker/timesheet';
+
+export function NoteEditor({ entry }: { entry: TimeEntry }): ReactElement {
+  const { t } = useTranslation(['timesheet', 'clock']);
+  const saveNote = useSaveEntryNote(entry.id);
+  const showSnackbar = useSnackbar();
+  const [draft, setDraft] = useState<string | null>(null);
+  const savedText = entry.note ?? '';
+  const text = draft ?? savedText;
+  const note = validateInput(noteSchema, text);
+  const isDirty = text.trim() !== savedText;
+
+  async function submitNote(): Promise<void> {
+    if (!note.isValid) return;
+    // The keyboard would cover the snackbar.
+    Keyboard.dismiss();
+    try {
+      await saveNote(note.value);
+      setDraft(null);
+      showSnackbar(t('noteSaved'));
+    } catch {
+      showSnackbar(t('clock:refusal.notStoredHint'));
+    }
+  }
+
+  if (isEntrySubmitted(entry.status)) {
+    return (
+      <Card>
+        <DetailRow icon="lock-outline" label={t('note')} value={savedText}>
+          <MutedText>{t('noteLocked')}</MutedText>
+        </DetailRow>
+      </Card>
+    );
+  }
+  return (
+    <Card>
+      <TextField
+        multiline
+        label={t('note')}
+        hint={t('noteHint')}
+        value={text}
+        onChange={setDraft}
+        error={note.isValid ? null : note.fields.body}
+      />
+      <Button label={t('saveNote')} isDisabled={!isDirty} onPress={submitNote} />
+      <UnsavedChangesGuard isDirty={isDirty} />
+    </Card>
+  );
+}

@@ -1,0 +1,77 @@
+import { isReviewFlag } from '@crewstamp/core';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Card } from '../../../components/layouts/Card';
+import { DetailRow } from '../../../components/layouts/DetailRow';
+import { EmptyState } from '../../../components/layouts/EmptyState';
+import { MutedText } from '../../../components/layouts/MutedText';
+import { Notice } from '../../../components/layouts/Notice';
+import { PageHeading } from '../../../components/layouts/PageHeading';
+import { Row } from '../../../components/layouts/Row';
+import { Screen } from '../../../components/layouts/Screen';
+import { useFormat } from '../../../hooks/useFormat';
+import { useSiteName, useWorkOrderTitle } from '../../../hooks/worker/clock';
+import { useTimesheetEntry } from '../../../hooks/worker/timesheet';
+import type { TimesheetEntry } from '../../../services/time/timesheet';
+import type { WorkerScreenProps } from '../routes';
+import { EntryChips, needsReview } from './EntryChips';
+import { NoteEditor } from './NoteEditor';
+import { useEntryText } from './useEntryText';
+
+function EntryDetails({ entry }: { entry: TimesheetEntry }): ReactElement {
+  const { t } = useTranslation(['timesheet', 'time']);
+  const { formatDate } = useFormat();
+  const { duration, clockIn, clockOut, clockChange } = useEntryText(entry);
+  const siteName = useSiteName(entry.siteId);
+  const outSiteName = useSiteName(entry.outSiteId);
+  const orderTitle = useWorkOrderTitle(entry.workOrderId);
+  const endedElsewhere = entry.outSiteId !== null && entry.outSiteId !== entry.siteId;
+
+  return (
+    <>
+      <PageHeading title={duration} subtitle={formatDate(entry.startAt, 'long')} />
+      <Row>
+        <EntryChips entry={entry} />
+      </Row>
+      <Card>
+        <DetailRow icon="map-marker-outline" label={t('site')} value={siteName} />
+        {orderTitle ? (
+          <DetailRow icon="clipboard-text-outline" label={t('workOrder')} value={orderTitle} />
+        ) : null}
+        <DetailRow icon="login" label={t('time:types.In')} value={clockIn} />
+        <DetailRow icon="logout" label={t('time:types.Out')} value={clockOut}>
+          {endedElsewhere && <MutedText>{outSiteName}</MutedText>}
+        </DetailRow>
+      </Card>
+      {clockChange ? <Notice icon="update" message={clockChange} /> : null}
+      {entry.flags.map((flag) => (
+        <Notice
+          key={flag}
+          tone={isReviewFlag(flag) && needsReview(entry) ? 'attention' : 'neutral'}
+          title={t(`time:flags.${flag}.label`)}
+          message={t(`time:flags.${flag}.explanation`)}
+        />
+      ))}
+      {needsReview(entry) && <MutedText>{t('reviewHint')}</MutedText>}
+      <NoteEditor entry={entry} />
+    </>
+  );
+}
+
+export function TimeEntryScreen({ route }: WorkerScreenProps<'TimeEntry'>): ReactElement {
+  const { t } = useTranslation('timesheet');
+  const entry = useTimesheetEntry(route.params.entryId);
+  return (
+    <Screen>
+      {entry ? (
+        <EntryDetails entry={entry} />
+      ) : (
+        <EmptyState
+          icon="calendar-clock-outline"
+          title={t('notFound')}
+          message={t('notFoundHint')}
+        />
+      )}
+    </Screen>
+  );
+}

@@ -1,0 +1,57 @@
+import { TIMESHEET_DAY_COUNT } from '@crewstamp/core';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { FlatList, StyleSheet } from 'react-native';
+import { EmptyState } from '../../../components/layouts/EmptyState';
+import { PageHeading } from '../../../components/layouts/PageHeading';
+import { Screen } from '../../../components/layouts/Screen';
+import { SPACING } from '../../../constants/theme';
+import { useFormat } from '../../../hooks/useFormat';
+import { useStartOfToday } from '../../../hooks/worker/clock';
+import { useHasSynced } from '../../../hooks/worker/syncStatus';
+import { useTimesheet } from '../../../hooks/worker/timesheet';
+import { DayRow } from './DayRow';
+
+export function TimesheetScreen(): ReactElement {
+  const { t } = useTranslation(['timesheet', 'sync']);
+  const { formatDuration } = useFormat();
+  const days = useTimesheet();
+  const startOfToday = useStartOfToday();
+  const hasSynced = useHasSynced();
+  const totalMinutes = days.reduce((sum, day) => sum + day.totalMinutes, 0);
+
+  if (days.every((day) => day.entries.length + day.rejectedPunches.length === 0)) {
+    return (
+      <Screen>
+        <EmptyState
+          icon="calendar-clock-outline"
+          title={t('empty')}
+          message={t(hasSynced ? 'emptyHint' : 'sync:firstSyncWaiting')}
+        />
+      </Screen>
+    );
+  }
+  return (
+    <Screen isScrollable={false}>
+      <FlatList
+        tabIndex={0}
+        data={days}
+        keyExtractor={(day) => day.startAt}
+        renderItem={({ item }) => <DayRow day={item} isToday={item.startAt === startOfToday} />}
+        ListHeaderComponent={
+          <PageHeading
+            title={formatDuration(totalMinutes)}
+            subtitle={t('subtitle', { dayCount: TIMESHEET_DAY_COUNT })}
+          />
+        }
+        ListHeaderComponentStyle={styles.heading}
+        contentContainerStyle={styles.list}
+      />
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  heading: { marginBottom: SPACING.sm },
+  list: { gap: SPACING.sm, padding: SPACING.lg },
+});
