@@ -15,7 +15,7 @@ export interface PhotoContent {
   bytes: number;
 }
 
-type ExpenseRow = Omit<StoredExpense, 'photoIds' | 'missingPhotoIds' | 'handedOver'> & {
+export type ExpenseRow = Omit<StoredExpense, 'photoIds' | 'missingPhotoIds' | 'handedOver'> & {
   photoIds: string;
   missingPhotoIds: string;
   handedOver: number;
@@ -23,7 +23,7 @@ type ExpenseRow = Omit<StoredExpense, 'photoIds' | 'missingPhotoIds' | 'handedOv
 
 const SELECT_PHOTO_IDS = `
   SELECT json_group_array(id ORDER BY position) FROM receipt_photos WHERE expense_id = expenses.id`;
-const EXPENSE_COLUMNS = `
+export const EXPENSE_COLUMNS = `
   expenses.id, expenses.company_id AS companyId, user_id AS userId, expenses.client_id AS clientId,
   work_order_id AS workOrderId, supplier, amount_minor AS amountMinor, expenses.currency, date,
   category, kind, paid_by AS paidBy, note, submitted_at AS submittedAt, received_at AS receivedAt,
@@ -31,7 +31,7 @@ const EXPENSE_COLUMNS = `
   decided_at AS decidedAt, (${SELECT_PHOTO_IDS}) AS photoIds,
   (${SELECT_PHOTO_IDS} AND sha256 IS NULL) AS missingPhotoIds`;
 
-function toExpense(row: ExpenseRow): StoredExpense {
+export function toExpense(row: ExpenseRow): StoredExpense {
   return {
     ...row,
     photoIds: JSON.parse(row.photoIds),
