@@ -1,6 +1,6 @@
 import { getActiveRecords, type FieldContext } from '../fieldContext';
 import { deletePhotoFiles, importPhoto, type PhotoImportResult } from '../photos/localPhotos';
-import type { LocalPhoto } from '../store/records';
+import type { LocalExpense, LocalPhoto } from '../store/records';
 import { deleteExpenseDraft, saveExpenseDraft, type ExpenseDraft } from './drafts';
 import { selectExpense } from './expenseViews';
 
@@ -36,19 +36,31 @@ export async function removeReceiptPhoto(
   if (isSaved) await deletePhotoFiles(context, [photo]);
 }
 
-/** Saves `draft` first, because Android may destroy the app while the gallery is open. */
+/** Stores what `recoverPickedPhoto` needs, and returns the record of `draft`. */
+async function savePickTarget(
+  context: FieldContext,
+  draft: ExpenseDraft,
+): Promise<LocalExpense | undefined> {
+  await saveExpenseDraft(context, draft);
+  await context.platform.keyValueStorage.setItem(PICK_TARGET_KEY, draft.id);
+  return getActiveRecords(context).expenses[draft.id];
+}
+
+/** Also saves `draft`, because Android may destroy the app while the gallery is open. */
 export async function pickReceiptPhoto(
   context: FieldContext,
   draft: ExpenseDraft,
 ): Promise<PhotoImportResult | 'Cancelled'> {
   const { keyValueStorage, photoSource } = context.platform;
   const wasStored = selectExpense(getActiveRecords(context), draft.id) !== undefined;
-  await saveExpenseDraft(context, draft);
-  await keyValueStorage.setItem(PICK_TARGET_KEY, draft.id);
-  const savedRecord = getActiveRecords(context).expenses[draft.id];
-
-  const uri = await photoSource.pickFromGallery();
-  const result = uri === null ? 'Cancelled' : await addReceiptPhoto(context, draft, uri);
+  // The write starts first but is not awaited, because Safari opens a picker only during the tap.
+  const [savedRecord, uri] = await Promise.all([
+    savePickTarget(context, draft),
+    // The picker itself rejects a file that it cannot read as an image.
+    photoSource.pickFromGallery().catch(() => undefined),
+  ]);
+  const failure = uri === null ? 'Cancelled' : 'NotAnImage';
+  const result = uri ? await addReceiptPhoto(context, draft, uri) : failure;
 
   await keyValueStorage.multiRemove([PICK_TARGET_KEY]);
   const isUntouched = !wasStored && getActiveRecords(context).expenses[draft.id] === savedRecord;

@@ -17,6 +17,11 @@ import { saveExpenseDraft, type ExpenseDraft } from './drafts';
 /** Any currency with two decimal places. Lets the other rules run while none is chosen. */
 const FALLBACK_CURRENCY = 'USD';
 
+/** A resubmission keeps the time of the first submission, from which the date limits count. */
+export function getSubmittedAt(previous: ExpenseSubmission | null, nowMs: number): string {
+  return previous?.submittedAt ?? formatISO(nowMs);
+}
+
 /**
  * Builds the submission that follows `previous`, or reports the errors of all fields at once. The
  * errors are keyed by the fields of `ExpenseSubmission`.
@@ -35,7 +40,7 @@ export function validateExpense(
     paidBy: fields.kind === 'Invoiceable' ? fields.paidBy : null,
     note: fields.note.trim() || null,
     photoIds: photos.map((photo) => photo.id),
-    submittedAt: previous?.submittedAt ?? formatISO(nowMs),
+    submittedAt: getSubmittedAt(previous, nowMs),
     revision: (previous?.revision ?? 0) + 1,
   };
 
