@@ -29,6 +29,12 @@ function toUploadProgress(missingPhotoIds: string[]): Partial<QueuedSubmission> 
   return { missingPhotoIds, syncState: missingPhotoIds.length > 0 ? 'Pending' : 'Synced' };
 }
 
+function toRejectedSubmission(error: unknown): Partial<QueuedSubmission> {
+  const verdict = toRejectedVerdict(error);
+  // A proxy's refusal leaves open that an earlier attempt reached the server, without its photos.
+  return verdict.rejection?.code === null ? { ...verdict, followsPhotoRefusal: true } : verdict;
+}
+
 export async function pushExpenses(sync: UserSync): Promise<void> {
   for (const expense of listPendingExpenses(sync)) {
     const { body, missingPhotoIds, followsPhotoRefusal } = expense.submission;
@@ -39,7 +45,7 @@ export async function pushExpenses(sync: UserSync): Promise<void> {
         url: '/expenses',
         data: { ...body, followsPhotoRefusal },
       })
-      .then((reply) => toUploadProgress(reply.missingPhotoIds), toRejectedVerdict);
+      .then((reply) => toUploadProgress(reply.missingPhotoIds), toRejectedSubmission);
     await updateSubmission(sync, expense, change);
   }
 }

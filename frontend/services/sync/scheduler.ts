@@ -55,7 +55,8 @@ export function createSyncScheduler(
       failureCount += 1;
       deferral = { fromMs: nowMs, untilMs: nowMs + retryAfterMs };
       store.setState({ syncProblem: toSyncProblem(error) });
-      return Math.max(getRetryDelayMs(failureCount, Math.random()), retryAfterMs);
+      const [randomByte = 0] = platform.system.getRandomBytes(1);
+      return Math.max(getRetryDelayMs(failureCount, randomByte / 256), retryAfterMs);
     }
   }
 

@@ -13,7 +13,7 @@ import { selectEntries } from './entries';
 export type PunchDraft = Omit<PunchInput, 'id' | 'at'>;
 export type ConfirmedPunch = Pick<
   Punch,
-  'type' | 'at' | 'siteId' | 'workOrderId' | 'reason' | 'claimedAt'
+  'id' | 'type' | 'at' | 'siteId' | 'workOrderId' | 'reason' | 'claimedAt'
 >;
 
 export type PunchOutcome =

@@ -1,0 +1,35 @@
+import type { TimeEntry } from '@crewstamp/core';
+import type { ConfirmedPunch } from '../../../frontend/services/time/recordPunches';
+
+export interface ConfirmedExpense {
+  userId: string;
+  /** Unique in a run, so that a copy under another id is found. */
+  supplier: string;
+  amountText: string;
+  photoHashes: string[];
+}
+
+/** What the app has confirmed to its users. It is kept outside the phones, so no fault changes it. */
+export interface Ledger {
+  /** The values are from `getPunchKey`. */
+  punchKeysById: Map<string, string>;
+  /** Each entry as the phone showed it after its clock-out. */
+  closedEntries: TimeEntry[];
+  expensesById: Map<string, ConfirmedExpense>;
+}
+
+/** Identifies a punch by its content, so that a copy under another id is found. */
+export function getPunchKey(userId: string, punch: ConfirmedPunch): string {
+  return [userId, punch.type, punch.claimedAt ?? punch.at, punch.siteId, punch.reason].join(' ');
+}
+
+export function countConfirmedItems({
+  punchKeysById,
+  expensesById,
+}: Ledger): Record<string, number> {
+  return {
+    punches: punchKeysById.size,
+    expenses: expensesById.size,
+    photos: [...expensesById.values()].flatMap(({ photoHashes }) => photoHashes).length,
+  };
+}

@@ -1,0 +1,26 @@
+import { accessActions } from './actions/access';
+import { expenseActions } from './actions/expenses';
+import { noteActions } from './actions/notes';
+import { punchActions } from './actions/punches';
+import { syncActions } from './actions/sync';
+import { clockFaults } from './faults/clocks';
+import { connectivityFaults } from './faults/connectivity';
+import { killFaults } from './faults/kills';
+import { requestFaults } from './faults/requests';
+import { revocationFaults } from './faults/revocations';
+import { storageFaults } from './faults/storage';
+import type { Operation } from './operation';
+
+export const OPERATIONS: Operation[] = [
+  ...accessActions,
+  ...punchActions,
+  ...noteActions,
+  ...expenseActions,
+  ...syncActions,
+  ...requestFaults,
+  ...connectivityFaults,
+  ...killFaults,
+  ...storageFaults,
+  ...clockFaults,
+  ...revocationFaults,
+];

@@ -1,0 +1,92 @@
+import { createApp } from '@crewstamp/backend/app';
+import type { OfficeSite } from '@crewstamp/core/office';
+import { install as installFakeTimers } from '@sinonjs/fake-timers';
+import { createTestCompany, type TestPerson } from '../../support/company';
+import { createJpeg } from '../../support/expenses';
+import { startFakeServer, type FakeServer } from '../../support/fakeServer';
+import type { HttpClient } from '../../support/httpClient';
+import { startLoopbackServer } from '../../support/loopbackServers';
+import { createWorkOrder } from '../../support/workOrders';
+import type { Ledger } from './ledger';
+import { createPhone, type Phone, type PhoneEnvironment } from './phone';
+import { createRandom } from './random';
+
+const PHONE_COUNT = 6;
+const PERSON_COUNT = 12;
+const SITE_COUNT = 3;
+/** Longer than the server's group commit interval, whose timer is simulated too. */
+const COMMIT_DURATION_MS = 20;
+
+/** One company with its server and phones. It replaces the global timers until it is closed. */
+export interface World extends PhoneEnvironment {
+  server: FakeServer;
+  /** Sends an API key, which does not expire. */
+  office: HttpClient;
+  people: TestPerson[];
+  sites: OfficeSite[];
+  phones: Phone[];
+  jpeg: Buffer;
+  ledger: Ledger;
+  violations: string[];
+  advanceTime(durationMs: number): void;
+  close(): Promise<void>;
+}
+
+export async function createWorld(
+  seed: number,
+  modifyPlatform: PhoneEnvironment['modifyPlatform'],
+): Promise<World> {
+  const server = await startFakeServer({ environment: { SMTP_URL: '' } });
+  // Phones bypass the fault proxy: the simulation injects the faults itself.
+  const directServer = await startLoopbackServer(createApp(server.context));
+  const company = await createTestCompany(server);
+  const { http: office } = await company.createApiKey();
+  const people = await Promise.all(
+    Array.from({ length: PERSON_COUNT }, () => company.createPerson()),
+  );
+  const sites = await Promise.all(Array.from({ length: SITE_COUNT }, () => company.createSite()));
+  await Promise.all(people.map((person) => createWorkOrder(server, sites[0]!, person)));
+  const jpeg = await createJpeg({ width: 24, height: 32 });
+
+  const timers = installFakeTimers({
+    now: Date.now(),
+    toFake: ['setTimeout', 'clearTimeout', 'Date'],
+  });
+  function advanceTime(durationMs: number): void {
+    server.clock.advance(durationMs);
+    timers.tick(durationMs);
+  }
+  const { database } = server.context;
+  const { commit } = database;
+  database.commit = (write) => {
+    const result = commit(write);
+    advanceTime(COMMIT_DURATION_MS);
+    return result;
+  };
+
+  const environment: PhoneEnvironment = {
+    serverUrl: directServer.url,
+    serverClock: server.clock,
+    random: createRandom(seed),
+    modifyPlatform,
+  };
+  const phones = Array.from({ length: PHONE_COUNT }, () => createPhone(environment));
+  return {
+    ...environment,
+    server,
+    office,
+    people,
+    sites,
+    phones,
+    jpeg,
+    ledger: { punchKeysById: new Map(), closedEntries: [], expensesById: new Map() },
+    violations: [],
+    advanceTime,
+    async close() {
+      for (const { app } of phones) app.sync.stop();
+      timers.uninstall();
+      await directServer.close();
+      await server.close();
+    },
+  };
+}

@@ -1,0 +1,12 @@
+export interface SuiteOptions {
+  /** The first seed. A suite that needs several counts up from it. */
+  seed: number;
+  operationCount: number;
+  workerCount: number;
+}
+
+export interface FaultSuite {
+  name: string;
+  /** Prints its figures, and resolves to one message per failure. */
+  run(options: SuiteOptions): Promise<string[]>;
+}

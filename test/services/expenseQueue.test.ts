@@ -1,0 +1,50 @@
+import { expect } from 'vitest';
+import { requestDataDeletion } from '../../frontend/services/deletionRequest';
+import { createExpenseDraft } from '../../frontend/services/expenses/expenseOptions';
+import { selectExpenses } from '../../frontend/services/expenses/expenseViews';
+import { addReceiptPhoto } from '../../frontend/services/expenses/receiptPhotos';
+import { submitExpense } from '../../frontend/services/expenses/submission';
+import { createJpeg } from '../support/expenses';
+import { getRecords, reconnectPhone, scanSiteCode, test } from '../support/phoneTest';
+import { encodeDataUri } from '../support/platform/storage';
+
+test.beforeEach(async ({ phone, site }) => {
+  const { clientId } = site;
+  phone.platform.network.goOffline();
+  const { id, fields } = createExpenseDraft(phone);
+  const draft = { id, fields: { ...fields, clientId, amountText: '12.50', supplier: 'City Fuel' } };
+  await addReceiptPhoto(phone, draft, encodeDataUri(await createJpeg()));
+  await submitExpense(phone, draft);
+});
+
+test('punches are pushed first, then changes, expenses and photos', async ({
+  server,
+  phone,
+  site,
+}) => {
+  await requestDataDeletion(phone);
+  await scanSiteCode(phone, 'In', site);
+  server.proxy.requests.length = 0;
+  await reconnectPhone(phone);
+  expect(server.proxy.requests.filter((request) => !request.startsWith('GET'))).toEqual([
+    'POST /punches',
+    'POST /deletion-requests',
+    'POST /expenses',
+    expect.stringMatching(/^PUT .*photos/),
+  ]);
+});
+
+test("a resubmission arrives after a lost reply and a proxy's refusal", async ({
+  server,
+  phone,
+}) => {
+  server.proxy.injectFault('POST /expenses', { type: 'DropReply' }, 1);
+  server.proxy.injectFault('POST /expenses', { type: 'Fail', status: 403 }, 1);
+  await reconnectPhone(phone);
+  await phone.sync.runNow();
+  await submitExpense(phone, selectExpenses(getRecords(phone))[0]!);
+  await phone.sync.runNow();
+  expect(selectExpenses(getRecords(phone))).toMatchObject([
+    { status: 'Submitted', isPending: false, submitted: { revision: 2 } },
+  ]);
+});
