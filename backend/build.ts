@@ -7,7 +7,11 @@ const manifest: { dependencies: Record<string, string> } = JSON.parse(
 
 rmSync('dist', { recursive: true, force: true });
 await build({
-  entryPoints: { main: 'src/main.ts', admin: 'src/commands/admin.ts' },
+  entryPoints: {
+    main: 'src/main.ts',
+    admin: 'src/commands/admin.ts',
+    taskWorker: 'src/services/tasks/executeTask.ts',
+  },
   outdir: 'dist',
   bundle: true,
   platform: 'node',

@@ -3,9 +3,10 @@ import path from 'node:path';
 
 const { resolve: resolveModule } = createRequire(import.meta.url);
 
-// The build copies these directories to the same relative paths in dist/.
+// The build writes these to the same relative paths in dist/.
 export const MIGRATIONS_DIRECTORY = path.join(import.meta.dirname, 'data/migrations');
 export const TEMPLATES_DIRECTORY = path.join(import.meta.dirname, 'views/templates');
+export const TASK_WORKER_FILE = path.join(import.meta.dirname, 'taskWorker.js');
 
 export const FONT_FILES = {
   regular: resolveModule('@expo-google-fonts/nunito/400Regular/Nunito_400Regular.ttf'),

@@ -7,6 +7,7 @@ import { integrationRoutes } from './office/integrations';
 import { liveBoardRoutes } from './office/liveBoard';
 import { peopleRoutes } from './office/people';
 import { privacyRoutes } from './office/privacy';
+import { progressRoutes } from './office/progress';
 import { sessionRoutes } from './office/session';
 import { siteRoutes } from './office/sites';
 import { timeEntryRoutes } from './office/timeEntries';
@@ -43,6 +44,7 @@ export const ROUTES: readonly Route[] = [
   ...siteRoutes,
   ...timeEntryRoutes,
   ...importRoutes,
+  ...progressRoutes,
   ...workOrderRoutes,
   ...liveBoardRoutes,
   ...expenseRoutes,

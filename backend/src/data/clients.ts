@@ -20,11 +20,28 @@ export function findClientBy(
   );
 }
 
+export function findClientName(
+  database: Database,
+  companyId: string,
+  id: string,
+): string | undefined {
+  return database.getRow<Pick<Client, 'name'>>(
+    'SELECT name FROM clients WHERE company_id = @companyId AND id = @id',
+    { companyId, id },
+  )?.name;
+}
+
 export function selectAllClients(database: Database, companyId: string): Client[] {
   return database.getRows(
     'SELECT id, company_id AS companyId, name FROM clients WHERE company_id = @companyId ORDER BY search_text',
     { companyId },
   );
+}
+
+export function selectAllOfficeClients(database: Database, companyId: string): OfficeClient[] {
+  return database.getRows(`SELECT ${CLIENT_COLUMNS} FROM clients WHERE company_id = @companyId`, {
+    companyId,
+  });
 }
 
 export function selectClientsPage(
@@ -48,12 +65,16 @@ export function selectClientsPage(
   );
 }
 
+export function getClientSearchText(client: OfficeClient): string {
+  return buildSearchText(client.name, client.externalRef);
+}
+
 export function saveClient(database: Database, client: OfficeClient): void {
   database.run(
     `INSERT INTO clients (id, company_id, name, external_ref, search_text)
      VALUES (@id, @companyId, @name, @externalRef, @searchText)
      ON CONFLICT (id) DO UPDATE SET name = @name, external_ref = @externalRef, search_text = @searchText`,
-    { ...client, searchText: buildSearchText(client.name, client.externalRef) },
+    { ...client, searchText: getClientSearchText(client) },
   );
   incrementSitesVersion(database, client.companyId);
 }

@@ -5,6 +5,9 @@ import { runMigrations } from './migrate';
 /** Values for a statement's `@name` parameters. Properties that it does not name are ignored. */
 export type SqlParameters = object;
 
+/** The path of a database file, or the content of an in-memory database. */
+export type DatabaseSource = string | Uint8Array;
+
 export interface Database {
   getRow<Row>(sql: string, parameters?: SqlParameters): Row | undefined;
   getRows<Row>(sql: string, parameters?: SqlParameters): Row[];
@@ -13,6 +16,8 @@ export interface Database {
   /** Returns the number of changed rows. Must be called inside `commit`. */
   run(sql: string, parameters?: SqlParameters): number;
   commit: GroupCommitter['commit'];
+  /** Returns what `openSnapshot` needs to read this database from another thread. */
+  getSource(): DatabaseSource;
   close(): void;
 }
 
@@ -33,7 +38,19 @@ export function openDatabase(filePath: string): Database {
   connection.pragma('synchronous = FULL');
   connection.pragma('foreign_keys = ON');
   runMigrations(connection);
+  return wrapConnection(connection);
+}
 
+/** Opens a read-only connection whose queries all see the state at the time of the first one. */
+export function openSnapshot(source: DatabaseSource): Database {
+  const connection = new Sqlite(typeof source === 'string' ? source : Buffer.from(source), {
+    readonly: true,
+  });
+  connection.exec('BEGIN');
+  return wrapConnection(connection);
+}
+
+function wrapConnection(connection: Sqlite.Database): Database {
   const committer = createGroupCommitter(connection);
   const statements = new Map<string, Sqlite.Statement<SqlParameters>>();
 
@@ -55,6 +72,7 @@ export function openDatabase(filePath: string): Database {
       return prepareStatement(sql).run(parameters).changes;
     },
     commit: committer.commit,
+    getSource: () => (connection.memory ? connection.serialize() : connection.name),
     close() {
       committer.flush();
       connection.close();

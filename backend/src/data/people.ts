@@ -27,6 +27,14 @@ export function findPersonBy(
   return row && toPerson(row);
 }
 
+export function selectAllPeople(database: Database, companyId: string): Person[] {
+  return database
+    .getRows<PersonRow>(`SELECT ${PERSON_COLUMNS} FROM users WHERE company_id = @companyId`, {
+      companyId,
+    })
+    .map(toPerson);
+}
+
 export function selectPeoplePage(
   database: Database,
   companyId: string,
@@ -61,6 +69,10 @@ export function listActiveAdministrators(database: Database, companyId: string):
     .map(toPerson);
 }
 
+export function getPersonSearchText(person: Person): string {
+  return buildSearchText(person.displayName, person.email, person.payrollNumber, person.firm);
+}
+
 export function savePerson(database: Database, person: Person): void {
   database.run(
     `INSERT INTO users (id, company_id, display_name, email, role, phone, language, time_zone,
@@ -74,12 +86,7 @@ export function savePerson(database: Database, person: Person): void {
     {
       ...person,
       active: Number(person.active),
-      searchText: buildSearchText(
-        person.displayName,
-        person.email,
-        person.payrollNumber,
-        person.firm,
-      ),
+      searchText: getPersonSearchText(person),
     },
   );
 }

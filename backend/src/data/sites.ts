@@ -64,6 +64,10 @@ export function selectSitesPage(
   );
 }
 
+export function getSiteSearchText(site: OfficeSite): string {
+  return buildSearchText(site.name, site.address, site.externalRef);
+}
+
 /** `now` becomes the deactivation time when `site.active` turns false. */
 export function saveSite(database: Database, site: OfficeSite, now: string): void {
   database.run(
@@ -80,7 +84,7 @@ export function saveSite(database: Database, site: OfficeSite, now: string): voi
       ...site,
       now,
       active: Number(site.active),
-      searchText: buildSearchText(site.name, site.address, site.externalRef),
+      searchText: getSiteSearchText(site),
     },
   );
   incrementSitesVersion(database, site.companyId);

@@ -29,6 +29,18 @@ export function findWorkOrderBy(
   );
 }
 
+export function listWorkOrdersStartingAt(
+  database: Database,
+  assigneeId: string,
+  startAt: string,
+): StoredWorkOrder[] {
+  return database.getRows(
+    `SELECT ${WORK_ORDER_COLUMNS} FROM ${WORK_ORDER_TABLES}
+     WHERE assignee_id = @assigneeId AND start_at = @startAt`,
+    { assigneeId, startAt },
+  );
+}
+
 /** True when the order is assigned to the user, or was before it was given to someone else. */
 export function wasEverAssigned(database: Database, userId: string, workOrderId: string): boolean {
   return Boolean(
@@ -84,6 +96,10 @@ export function getLatestUpdatedAt(database: Database, companyId: string): strin
   );
 }
 
+export function getWorkOrderSearchText(order: Pick<WorkOrder, 'title' | 'externalRef'>): string {
+  return buildSearchText(order.title, order.externalRef);
+}
+
 export function saveWorkOrder(database: Database, order: StoredWorkOrder): void {
   database.run(
     `INSERT INTO work_orders (id, company_id, external_ref, site_id, assignee_id, title, description,
@@ -97,6 +113,6 @@ export function saveWorkOrder(database: Database, order: StoredWorkOrder): void 
        description = @description, contact_notes = @contactNotes, start_at = @startAt,
        end_at = @endAt, status = @status, started_at = @startedAt, completed_at = @completedAt,
        cancelled_at = @cancelledAt, updated_at = @updatedAt, search_text = @searchText`,
-    { ...order, searchText: buildSearchText(order.title, order.externalRef) },
+    { ...order, searchText: getWorkOrderSearchText(order) },
   );
 }

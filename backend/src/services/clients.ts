@@ -7,6 +7,7 @@ import type {
   Page,
 } from '@crewstamp/core/office';
 import { findClientBy, saveClient, selectAllClients, selectClientsPage } from '../data/clients';
+import type { Database } from '../data/database';
 import { recordAuditEvent } from './audit';
 import type { OfficeCaller, PhoneCaller } from './callers';
 import type { ServerContext } from './context';
@@ -30,18 +31,18 @@ export function listClientsForPhone(context: ServerContext, caller: PhoneCaller)
 }
 
 function findByExternalRef(
-  context: ServerContext,
+  database: Database,
   caller: OfficeCaller,
   { externalRef }: NewClient,
 ): OfficeClient | undefined {
   return externalRef
-    ? findClientBy(context.database, caller.companyId, 'external_ref', externalRef)
+    ? findClientBy(database, caller.companyId, 'external_ref', externalRef)
     : undefined;
 }
 
-/** Creates a client, or updates `before`. Must be called inside a commit. */
-export function writeClient(
-  context: ServerContext,
+/** Returns the client that results from applying `input`, or throws if a rule forbids it. Writes nothing. */
+export function buildClient(
+  database: Database,
   caller: OfficeCaller,
   before: OfficeClient | undefined,
   input: NewClient,
@@ -54,7 +55,18 @@ export function writeClient(
     ...before,
     ...input,
   };
-  assertUnique('externalRef', findByExternalRef(context, caller, after), after.id);
+  assertUnique('externalRef', findByExternalRef(database, caller, after), after.id);
+  return after;
+}
+
+/** Creates a client, or updates `before`. Must be called inside a commit. */
+export function writeClient(
+  context: ServerContext,
+  caller: OfficeCaller,
+  before: OfficeClient | undefined,
+  input: NewClient,
+): OfficeClient {
+  const after = buildClient(context.database, caller, before, input);
   saveClient(context.database, after);
   recordAuditEvent(context, caller, {
     subject: { type: 'Client', id: after.id, name: after.name },
@@ -71,7 +83,7 @@ export function upsertClient(
   input: NewClient,
 ): Promise<OfficeClient> {
   return context.database.commit(() =>
-    writeClient(context, caller, findByExternalRef(context, caller, input), input),
+    writeClient(context, caller, findByExternalRef(context.database, caller, input), input),
   );
 }
 

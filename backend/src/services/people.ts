@@ -2,6 +2,7 @@ import type { Language } from '@crewstamp/core';
 import type { NewPerson, Page, PeopleQuery, Person, PersonChange } from '@crewstamp/core/office';
 import { savePasswordHash } from '../data/access/accounts';
 import { deleteSecretsOfUser } from '../data/access/oneTimeSecrets';
+import type { Database } from '../data/database';
 import {
   findPersonBy,
   listActiveAdministrators,
@@ -54,28 +55,32 @@ export function assertMayManage(caller: OfficeCaller, person: Person): void {
   }
 }
 
-function applyAccessChanges(context: ServerContext, before: Person, after: Person): void {
-  if (
-    before.role === 'Admin' &&
-    listActiveAdministrators(context.database, after.companyId).length === 0
-  ) {
-    throw new ApiError('LastAdministrator');
-  }
-  if (!after.active || (before.role === 'Admin') !== (after.role === 'Admin'))
-    revokeCredentials(context, after.id);
+/** Which of a person's credentials a change invalidates: all, or only one-time codes and links. */
+export type Revocation = 'Credentials' | 'OneTimeSecrets';
+
+export function getRevocation(before: Person, after: Person): Revocation | null {
+  if (!after.active || (before.role === 'Admin') !== (after.role === 'Admin')) return 'Credentials';
   // Codes and links may have been sent to the previous address or number.
-  if (before.email !== after.email || before.phone !== after.phone)
-    deleteSecretsOfUser(context.database, after.id);
+  return before.email !== after.email || before.phone !== after.phone ? 'OneTimeSecrets' : null;
 }
 
-/** Creates a person, or updates `before`. Must be called inside a commit. */
-export function writePerson(
+/** Must be called inside a commit. */
+export function applyRevocation(
   context: ServerContext,
+  userId: string,
+  revocation: Revocation | null,
+): void {
+  if (revocation === 'Credentials') revokeCredentials(context, userId);
+  if (revocation === 'OneTimeSecrets') deleteSecretsOfUser(context.database, userId);
+}
+
+/** Returns the person that results from applying `input`, or throws if a rule forbids it. Writes nothing. */
+export function buildPerson(
+  database: Database,
   caller: OfficeCaller,
   before: Person | undefined,
   input: PersonInput,
 ): Person {
-  const { database } = context;
   const { companyId } = caller;
   const after: Person = {
     ...(before ?? { ...PERSON_DEFAULTS, id: createId(), companyId }),
@@ -96,9 +101,26 @@ export function writePerson(
       findPersonBy(database, companyId, 'external_ref', after.externalRef),
       after.id,
     );
+  return after;
+}
 
+/** Creates a person, or updates `before`. Must be called inside a commit. */
+export function writePerson(
+  context: ServerContext,
+  caller: OfficeCaller,
+  before: Person | undefined,
+  input: PersonInput,
+): Person {
+  const { database } = context;
+  const after = buildPerson(database, caller, before, input);
   savePerson(database, after);
-  if (before) applyAccessChanges(context, before, after);
+  if (
+    before?.role === 'Admin' &&
+    listActiveAdministrators(database, caller.companyId).length === 0
+  ) {
+    throw new ApiError('LastAdministrator');
+  }
+  if (before) applyRevocation(context, after.id, getRevocation(before, after));
   recordAuditEvent(context, caller, {
     subject: { type: 'Person', id: after.id, name: after.displayName },
     before,

@@ -7,8 +7,9 @@ import {
   type SiteChange,
   type SitesQuery,
 } from '@crewstamp/core/office';
-import { findClientBy } from '../data/clients';
+import { findClientName } from '../data/clients';
 import { getSitesVersion } from '../data/companies';
+import type { Database } from '../data/database';
 import {
   findSiteBy,
   insertReplacedToken,
@@ -48,24 +49,24 @@ export function getSitesTag(context: ServerContext, { companyId }: PhoneCaller):
 }
 
 function findByExternalRef(
-  context: ServerContext,
+  database: Database,
   caller: OfficeCaller,
   { externalRef }: NewSite,
 ): OfficeSite | undefined {
   return externalRef
-    ? findSiteBy(context.database, caller.companyId, 'external_ref', externalRef)
+    ? findSiteBy(database, caller.companyId, 'external_ref', externalRef)
     : undefined;
 }
 
-/** Creates a site, or updates `before`. Must be called inside a commit. */
-export function writeSite(
-  context: ServerContext,
+/** Returns the site that results from applying `input`, or throws if a rule forbids it. Writes nothing. */
+export function buildSite(
+  database: Database,
   caller: OfficeCaller,
   before: OfficeSite | undefined,
   input: NewSite,
 ): OfficeSite {
-  const client = requireRecord(
-    findClientBy(context.database, caller.companyId, 'id', input.clientId),
+  const clientName = requireRecord(
+    findClientName(database, caller.companyId, input.clientId),
     'clientId',
   );
   const after: OfficeSite = {
@@ -77,9 +78,20 @@ export function writeSite(
     active: true,
     ...before,
     ...input,
-    clientName: client.name,
+    clientName,
   };
-  assertUnique('externalRef', findByExternalRef(context, caller, after), after.id);
+  assertUnique('externalRef', findByExternalRef(database, caller, after), after.id);
+  return after;
+}
+
+/** Creates a site, or updates `before`. Must be called inside a commit. */
+export function writeSite(
+  context: ServerContext,
+  caller: OfficeCaller,
+  before: OfficeSite | undefined,
+  input: NewSite,
+): OfficeSite {
+  const after = buildSite(context.database, caller, before, input);
   saveSite(context.database, after, getNow(context));
   recordAuditEvent(context, caller, {
     subject: { type: 'Site', id: after.id, name: after.name },
@@ -96,7 +108,7 @@ export function upsertSite(
   input: NewSite,
 ): Promise<OfficeSite> {
   return context.database.commit(() =>
-    writeSite(context, caller, findByExternalRef(context, caller, input), input),
+    writeSite(context, caller, findByExternalRef(context.database, caller, input), input),
   );
 }
 

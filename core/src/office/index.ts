@@ -10,6 +10,7 @@ export * from './lists';
 export * from './liveBoard';
 export * from './people';
 export * from './privacy';
+export * from './progress';
 export * from './session';
 export * from './sites';
 export * from './timeEntries';

@@ -7,6 +7,14 @@ import {
 } from '../../data/workOrders';
 import type { ServerContext } from '../context';
 
+/** Returns an `updatedAt` above every one that the company's orders have. */
+export function getNextUpdatedAt(context: ServerContext, companyId: string): string {
+  const latestUpdatedAt = getLatestUpdatedAt(context.database, companyId);
+  return toInstant(
+    Math.max(context.getTime(), latestUpdatedAt ? Date.parse(latestUpdatedAt) + 1 : 0),
+  );
+}
+
 /**
  * Stores an order under a new `updatedAt`, and records its removal from a previous assignee. Every
  * change to an order must pass through here to reach the phones. Must be called inside a commit.
@@ -17,10 +25,7 @@ export function publishWorkOrder(
   order: Omit<StoredWorkOrder, 'updatedAt'>,
 ): StoredWorkOrder {
   const { database } = context;
-  const latestUpdatedAt = getLatestUpdatedAt(database, order.companyId);
-  const updatedAt = toInstant(
-    Math.max(context.getTime(), latestUpdatedAt ? Date.parse(latestUpdatedAt) + 1 : 0),
-  );
+  const updatedAt = getNextUpdatedAt(context, order.companyId);
   const after = { ...order, updatedAt };
   saveWorkOrder(database, after);
   if (before && before.assigneeId !== after.assigneeId) {
