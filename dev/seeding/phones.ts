@@ -11,10 +11,10 @@ export function insertSignedInPhone(
   context: ServerContext,
   person: Person,
   { installId, name }: { installId: string; name: string },
-): TokenSubject {
+): TokenSubject & { deviceId: string } {
   const now = getNow(context);
   const device = buildPendingDevice(context, person.companyId, deriveDeviceCode(installId));
   saveDevice(context.database, { ...device, name, status: 'Registered', registeredAt: now });
   saveDeviceSync(context.database, { deviceId: device.id, userId: person.id, at: now });
-  return startSession(context, person, device.id);
+  return { ...startSession(context, person, device.id), deviceId: device.id };
 }
