@@ -1,6 +1,7 @@
 export * from './audit';
 export * from './clients';
 export * from './company';
+export * from './coordinates';
 export * from './devices';
 export * from './expenses';
 export * from './fields';
