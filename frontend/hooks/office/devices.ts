@@ -10,7 +10,6 @@ import {
 import type { UseQueryResult } from '@tanstack/react-query';
 import { createResourceHooks } from './createResourceHooks';
 import { useOfficeMutation, useOfficeQuery, type Mutation } from './requests';
-import type { ListSource } from './useItemCount';
 
 const PATH = 'devices';
 const JOIN_CODE_PATH = 'join-code';
@@ -19,8 +18,6 @@ export const { useList: useDevices, useSave: useSaveDevice } = createResourceHoo
   Device,
   NewDevice | DeviceChange
 >(PATH, deviceSchema);
-
-export const PENDING_DEVICES: ListSource = { path: PATH, params: { status: 'Pending' } };
 
 export function useStopHandover(): Mutation<Device, string> {
   return useOfficeMutation(deviceSchema, (id) => ({

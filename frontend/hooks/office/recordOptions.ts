@@ -6,9 +6,8 @@ import type { ServerSearch } from '../../components/forms/PickerSheet';
 import type { Option } from '../../components/forms/types';
 import { useOfficeApi } from '../../contexts/OfficeContext';
 import { getRecordPath } from './createResourceHooks';
-import { useOfficeQuery } from './requests';
+import { useOfficeQuery, type ListSource } from './requests';
 import { useDescribeError } from './useDescribeError';
-import type { ListSource } from './useItemCount';
 import { useSearchText } from './useSearchText';
 
 /** A collection whose records a picker offers. */

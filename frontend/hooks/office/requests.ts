@@ -14,6 +14,12 @@ import { saveFile } from '../../services/office/saveFile';
 import { useDescribeError } from './useDescribeError';
 
 export type QueryParams = Record<string, string | number | boolean | undefined>;
+/** A collection below /api/v1, with fixed filters. */
+export interface ListSource {
+  path: string;
+  params?: QueryParams;
+}
+
 export type Mutation<Reply, Input> = UseMutationResult<Reply, Error, Input>;
 export type QueryOptions<Reply> = Pick<
   UseQueryOptions<Reply>,

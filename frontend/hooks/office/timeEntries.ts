@@ -2,12 +2,9 @@ import { acknowledgementSchema, type Acknowledgement } from '@crewstamp/core';
 import { officeRejectedPunchSchema, officeTimeEntrySchema } from '@crewstamp/core/office';
 import { createResourceHooks, getRecordPath } from './createResourceHooks';
 import { useOfficeMutation, type Mutation } from './requests';
-import type { ListSource } from './useItemCount';
 
 const PATH = 'time-entries';
-
-export const ENTRIES_TO_REVIEW: ListSource = { path: PATH, params: { status: 'NeedsReview' } };
-export const REJECTED_PUNCHES: ListSource = { path: 'rejected-punches' };
+const REJECTED_PUNCHES_PATH = 'rejected-punches';
 
 export const { useList: useTimeEntries, useRecord: useTimeEntry } = createResourceHooks(
   PATH,
@@ -15,13 +12,13 @@ export const { useList: useTimeEntries, useRecord: useTimeEntry } = createResour
 );
 
 export const { useList: useRejectedPunches } = createResourceHooks(
-  REJECTED_PUNCHES.path,
+  REJECTED_PUNCHES_PATH,
   officeRejectedPunchSchema,
 );
 
 export function useReinstatePunch(): Mutation<Acknowledgement, string> {
   return useOfficeMutation(acknowledgementSchema, (id) => ({
     method: 'POST',
-    url: `${getRecordPath(REJECTED_PUNCHES.path, id)}/reinstate`,
+    url: `${getRecordPath(REJECTED_PUNCHES_PATH, id)}/reinstate`,
   }));
 }

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Notice } from '../../../components/layouts/Notice';
 import { DecisionCard } from '../../../components/office/DecisionCard';
-import { PENDING_DEVICES, useDevices, useSaveDevice } from '../../../hooks/office/devices';
+import { useDevices, useSaveDevice } from '../../../hooks/office/devices';
 import { useFormat } from '../../../hooks/useFormat';
 
 const MAX_CARD_COUNT = 3;
@@ -13,7 +13,7 @@ export function PendingDevices(): ReactElement | null {
   const { formatTimeAgo } = useFormat();
   const saveDevice = useSaveDevice();
   const { data: page, dataUpdatedAt } = useDevices({
-    ...PENDING_DEVICES.params,
+    status: 'Pending',
     limit: MAX_CARD_COUNT,
   });
   if (!page) return null;

@@ -1,4 +1,3 @@
-import { PENDING_DEVICES } from '../../../hooks/office/devices';
 import type { ListParams } from '../../../hooks/office/listState';
 import type { OfficeSection } from '../shell/section';
 import { DevicesScreen } from './DevicesScreen';
@@ -13,7 +12,7 @@ declare module '../shell/section' {
 
 export const devicesSection: OfficeSection = {
   icon: 'cellphone',
-  badgeSource: PENDING_DEVICES,
+  badgeQueues: ['pendingDevices'],
   rootScreen: {
     name: 'Devices',
     path: 'devices',

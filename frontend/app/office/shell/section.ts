@@ -1,8 +1,8 @@
+import type { DecisionQueue } from '@crewstamp/core/office';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 import type { FlatNamespace, ParseKeys } from 'i18next';
 import type { ComponentType } from 'react';
 import type { IconName } from '../../../components/icons/Icon';
-import type { ListSource } from '../../../hooks/office/useItemCount';
 
 /** Maps route names to their parameters. Each section adds its own by declaration merging. */
 export interface OfficeRoutes {
@@ -35,8 +35,8 @@ export interface OfficeSection {
   rootScreen: OfficeScreen;
   /** These are pushed on top of the root screen. */
   detailScreens: OfficeScreen[];
-  /** The drawer item's badge counts the items of this list. */
-  badgeSource?: ListSource;
+  /** The drawer item's badge shows the sum of these counts. */
+  badgeQueues?: DecisionQueue[];
 }
 
 export interface SectionGroup {

@@ -12,11 +12,11 @@ import { DateRangeFilter } from '../../../components/office/list/DateRangeFilter
 import { OptionFilter, RecordFilter } from '../../../components/office/list/filters';
 import { ResourceList } from '../../../components/office/list/ResourceList';
 import { SPACING } from '../../../constants/theme';
+import { useDecisionCounts } from '../../../hooks/office/decisionCounts';
 import { useListState } from '../../../hooks/office/listState';
 import { PERSON_OPTIONS } from '../../../hooks/office/people';
 import { SITE_OPTIONS } from '../../../hooks/office/sites';
-import { REJECTED_PUNCHES, useTimeEntries } from '../../../hooks/office/timeEntries';
-import { useItemCount } from '../../../hooks/office/useItemCount';
+import { useTimeEntries } from '../../../hooks/office/timeEntries';
 import { useFormat } from '../../../hooks/useFormat';
 import type { OfficeScreenProps } from '../shell/section';
 import { EntryStatusChip, FlagChip } from './entryChips';
@@ -47,7 +47,7 @@ export function TimeEntriesScreen({ navigation }: OfficeScreenProps<'TimeEntries
   const { formatTimeRange, describeClockChange } = useEntryText();
   const list = useListState();
   const query = useTimeEntries(list.queryParams);
-  const hasRejectedPunches = useItemCount(REJECTED_PUNCHES, 1) > 0;
+  const hasRejectedPunches = Boolean(useDecisionCounts().data?.rejectedPunches);
 
   return (
     <Screen width="wide">

@@ -1,4 +1,3 @@
-import { ENTRIES_TO_REVIEW } from '../../../hooks/office/timeEntries';
 import type { ListParams } from '../../../hooks/office/listState';
 import type { OfficeSection } from '../shell/section';
 import { RejectedPunchesScreen } from './RejectedPunchesScreen';
@@ -15,7 +14,7 @@ declare module '../shell/section' {
 
 export const timeEntriesSection: OfficeSection = {
   icon: 'clock-outline',
-  badgeSource: ENTRIES_TO_REVIEW,
+  badgeQueues: ['entriesToReview', 'rejectedPunches'],
   rootScreen: {
     name: 'TimeEntries',
     path: 'time-entries',

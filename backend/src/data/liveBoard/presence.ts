@@ -1,0 +1,96 @@
+import { addToInstant, MAX_BREAK_MS, MAX_ENTRY_DURATION_MS } from '@crewstamp/core';
+import {
+  LATE_THRESHOLD_MS,
+  STALE_SYNC_THRESHOLD_MS,
+  type Page,
+  type Presence,
+  type PresenceQuery,
+} from '@crewstamp/core/office';
+import type { Database, WithIntegerBooleans } from '../database';
+import { selectPage } from '../pagination';
+
+// These two subqueries select the same entry as getClockState does on the phone.
+const OPEN_ENTRY_ROW = `
+  SELECT rowid FROM time_entries INDEXED BY time_entries_open
+  WHERE company_id = @companyId AND user_id = users.id AND end_at IS NULL
+  ORDER BY start_at DESC LIMIT 1`;
+
+const BREAK_ENTRY_ROW = `
+  SELECT iif(out_reason = 'Break', rowid, NULL) FROM time_entries INDEXED BY time_entries_by_user
+  WHERE user_id = users.id AND extent_to >= @earliestBreakAt AND end_at >= @earliestBreakAt
+  ORDER BY end_at DESC LIMIT 1`;
+
+// A clock-in that names no order leaves the order Assigned, so time at its site also counts as arrival.
+const LATE_ORDER_ROW = `
+  SELECT rowid FROM work_orders AS due INDEXED BY work_orders_not_started
+  WHERE assignee_id = users.id AND status = 'Assigned' AND end_at > @now AND start_at < @lateBefore
+    AND (entry.site_id IS NULL OR entry.site_id <> due.site_id)
+    AND NOT EXISTS (
+      SELECT 1 FROM time_entries INDEXED BY time_entries_by_user
+      WHERE user_id = users.id AND extent_to >= due.start_at AND site_id = due.site_id)
+  ORDER BY start_at LIMIT 1`;
+
+const STATUS = `
+  CASE
+    WHEN entry.end_at IS NOT NULL THEN 'OnBreak'
+    WHEN entry.id IS NOT NULL THEN 'Working'
+    WHEN late_order.id IS NOT NULL THEN 'Late'
+    ELSE 'Off'
+  END`;
+
+function toPresence(row: WithIntegerBooleans<Presence>): Presence {
+  return {
+    ...row,
+    isClockOutMissing: Boolean(row.isClockOutMissing),
+    isSyncStale: Boolean(row.isSyncStale),
+  };
+}
+
+/** Lists active workers and subcontractors. Each costs a few index lookups, whatever their history. */
+export function selectPresencePage(
+  database: Database,
+  companyId: string,
+  query: PresenceQuery,
+  now: string,
+): Page<Presence> {
+  return selectPage(
+    database,
+    query,
+    {
+      columns: `
+        users.id, display_name AS displayName, phone, ${STATUS} AS status,
+        coalesce(users.time_zone, (SELECT time_zone FROM companies WHERE id = @companyId)) AS timeZone,
+        coalesce(entry.end_at, entry.start_at, late_order.start_at) AS since,
+        sites.id AS siteId, sites.name AS siteName, late_order.title AS lateOrderTitle,
+        entry.end_at IS NULL AND entry.start_at < @overdueBefore AS isClockOutMissing,
+        last_sync_at AS lastSyncAt, coalesce(last_sync_at < @staleBefore, TRUE) AS isSyncStale`,
+      from: `
+        users INDEXED BY users_by_name
+        LEFT JOIN time_entries AS entry
+          ON entry.rowid = coalesce((${OPEN_ENTRY_ROW}), (${BREAK_ENTRY_ROW}))
+        LEFT JOIN work_orders AS late_order ON late_order.rowid = (${LATE_ORDER_ROW})
+        LEFT JOIN sites ON sites.id = coalesce(entry.site_id, late_order.site_id)
+        LEFT JOIN devices ON devices.rowid = (
+          SELECT rowid FROM devices WHERE last_user_id = users.id ORDER BY last_sync_at DESC LIMIT 1)`,
+      where: [
+        "users.company_id = @companyId AND active AND role <> 'Admin'",
+        query.status && `${STATUS} = @status`,
+        query.siteId && 'coalesce(entry.site_id, late_order.site_id) = @siteId',
+      ],
+      parameters: {
+        companyId,
+        now,
+        status: query.status,
+        siteId: query.siteId,
+        earliestBreakAt: addToInstant(now, -MAX_BREAK_MS),
+        lateBefore: addToInstant(now, -LATE_THRESHOLD_MS),
+        overdueBefore: addToInstant(now, -MAX_ENTRY_DURATION_MS),
+        staleBefore: addToInstant(now, -STALE_SYNC_THRESHOLD_MS),
+      },
+      sortColumn: 'users.search_text',
+      idColumn: 'users.id',
+      searchColumn: 'users.search_text',
+    },
+    toPresence,
+  );
+}

@@ -1,0 +1,79 @@
+import { addToInstant, MAX_ENTRY_DURATION_MS, type TimeRange } from '@crewstamp/core';
+import {
+  MAX_DECISION_COUNT,
+  type DecisionCounts,
+  type SetupProgress,
+} from '@crewstamp/core/office';
+import type { Database } from '../database';
+
+export function selectDecisionCounts(
+  database: Database,
+  companyId: string,
+  now: string,
+): DecisionCounts {
+  const countRows = (table: string, condition = 'TRUE'): number =>
+    database.getValue(
+      `SELECT count(*) FROM (
+         SELECT 1 FROM ${table} WHERE company_id = @companyId AND ${condition} LIMIT @limit)`,
+      {
+        companyId,
+        limit: MAX_DECISION_COUNT,
+        overdueBefore: addToInstant(now, -MAX_ENTRY_DURATION_MS),
+      },
+    );
+
+  return {
+    pendingDevices: countRows('devices', "status = 'Pending'"),
+    entriesToReview: countRows(
+      'time_entries INDEXED BY time_entries_unresolved',
+      "status IN ('Open', 'NeedsReview') AND (status = 'NeedsReview' OR start_at < @overdueBefore)",
+    ),
+    rejectedPunches: countRows('rejected_punches'),
+    submittedExpenses: countRows('expenses', "status = 'Submitted'"),
+    openDeletionRequests: countRows('deletion_requests', "status = 'Open'"),
+  };
+}
+
+export function selectSetupProgress(database: Database, companyId: string): SetupProgress {
+  const hasRows = (table: string, condition = 'TRUE'): boolean =>
+    database.getValue(
+      `SELECT EXISTS (SELECT 1 FROM ${table} WHERE company_id = @companyId AND ${condition})`,
+      { companyId },
+    ) === 1;
+
+  return {
+    hasWorkers: hasRows('users', "role <> 'Admin'"),
+    hasSites: hasRows('sites'),
+    hasDevices: hasRows('devices', "status = 'Registered'"),
+    hasWorkOrders: hasRows('work_orders'),
+    hasTimeEntries: hasRows('time_entries'),
+  };
+}
+
+/**
+ * Sums the entries that start in `range`, of the people whose time zone is `timeZone`. An open entry
+ * counts up to `now`, unless its clock-out is overdue.
+ */
+export function sumWorkedMinutes(
+  database: Database,
+  companyId: string,
+  { range, timeZone, now }: { range: TimeRange; timeZone: string; now: string },
+): number {
+  return database.getValue(
+    `SELECT total(iif(
+       end_at IS NULL AND start_at BETWEEN @overdueBefore AND @now,
+       (unixepoch(@now) - unixepoch(start_at)) / 60,
+       minutes))
+     FROM time_entries AS entry INDEXED BY time_entries_by_start
+     CROSS JOIN users ON users.id = user_id
+     WHERE entry.company_id = @companyId AND start_at >= @from AND start_at < @to
+       AND coalesce(time_zone, (SELECT time_zone FROM companies WHERE id = @companyId)) = @timeZone`,
+    {
+      ...range,
+      companyId,
+      timeZone,
+      now,
+      overdueBefore: addToInstant(now, -MAX_ENTRY_DURATION_MS),
+    },
+  );
+}

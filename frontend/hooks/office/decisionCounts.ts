@@ -1,0 +1,13 @@
+import { decisionCountsSchema, type DecisionCounts } from '@crewstamp/core/office';
+import type { UseQueryResult } from '@tanstack/react-query';
+import { LIST_REFRESH_INTERVAL_MS } from './createResourceHooks';
+import { useOfficeQuery } from './requests';
+
+export function useDecisionCounts(): UseQueryResult<DecisionCounts> {
+  return useOfficeQuery(
+    decisionCountsSchema,
+    'decision-counts',
+    {},
+    { refetchInterval: LIST_REFRESH_INTERVAL_MS },
+  );
+}
