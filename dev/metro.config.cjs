@@ -1,3 +1,4 @@
+/* global __dirname */
 const { getDefaultConfig } = require('expo/metro-config');
 const { resolver } = require('../frontend/metro.config');
 

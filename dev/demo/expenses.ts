@@ -1,5 +1,5 @@
 import { findExpense, saveExpense } from '@crewstamp/backend/data/expenses';
-import { getNow, type ServerContext } from '@crewstamp/backend/services/context';
+import type { ServerContext } from '@crewstamp/backend/services/context';
 import { requireRecord } from '@crewstamp/backend/services/errors';
 import { uploadReceiptPhoto } from '@crewstamp/backend/services/expenses/receiptPhotos';
 import { submitExpense } from '@crewstamp/backend/services/expenses/submission';
@@ -116,19 +116,20 @@ async function submitWithPhoto(
   );
 }
 
-function saveDecision(
+async function saveDecision(
   context: ServerContext,
+  { administrator }: Workday,
   id: string,
   { status, rejectReason }: DemoExpense,
 ): Promise<void> {
   const { database } = context;
-  return database.commit(() =>
-    saveExpense(database, {
-      ...requireRecord(findExpense(database, id)),
-      status,
-      rejectReason: rejectReason ?? null,
-      decidedAt: getNow(context),
-    }),
+  await decideExpense(context, administrator, id, {
+    status: status === 'Rejected' ? 'Rejected' : 'Approved',
+    reason: rejectReason,
+  });
+  if (status !== 'Exported') return;
+  await database.commit(() =>
+    saveExpense(database, { ...requireRecord(findExpense(database, id)), status }),
   );
 }
 
@@ -145,6 +146,6 @@ export function planExpenses(workday: Workday): DemoEvent[] {
   if (expense.status === 'Submitted') return [submission];
   return [
     submission,
-    { atMs: visit.endMs + DAY_MS, run: (context) => saveDecision(context, id, expense) },
+    { atMs: visit.endMs + DAY_MS, run: (context) => saveDecision(context, workday, id, expense) },
   ];
 }

@@ -16,8 +16,8 @@ import { createInboxRouter } from './inboxRouter';
 import { createMetroProxy } from './metroProxy';
 import { startSmtpInbox } from './smtpInbox';
 
-const { METRO_URL, OFFLINE } = process.env;
-if (!METRO_URL) throw new Error('METRO_URL is not set. Start this server with `npm run dev`.');
+const metroUrl = process.env.METRO_URL;
+if (!metroUrl) throw new Error('METRO_URL is not set. Start this server with `npm run dev`.');
 
 const inbox = createInboxRouter();
 const smtpInbox = await startSmtpInbox(inbox.addMessage);
@@ -29,7 +29,7 @@ const settings = readSettings({
 });
 const externalServices = createExternalServices(settings);
 const tileSource =
-  OFFLINE === '1' ? drawnTileSource : addDrawnFallback(externalServices.tileSource);
+  process.env.OFFLINE === '1' ? drawnTileSource : addDrawnFallback(externalServices.tileSource);
 
 deleteOutdatedDemo(settings.dataDirectory);
 const context = createContext(settings, { ...externalServices, tileSource });
@@ -41,7 +41,7 @@ const server = createServer();
 const webApp = Router().use(
   inbox.router,
   createDemoRouter(context, demo),
-  createMetroProxy(server, METRO_URL, settings.publicUrl),
+  createMetroProxy(server, metroUrl, settings.publicUrl),
 );
 server.on('request', createApp(context, webApp));
 await once(server.listen(settings.port, settings.host), 'listening');
