@@ -8,6 +8,7 @@ import { FieldServicesContext, type AppServices } from './contexts/FieldServices
 import { startArrivalService } from './services/arrival';
 import { createFieldServices, startFieldServices } from './services/fieldServices';
 import type { BackgroundHandlers, Platform } from './services/platform/types';
+import { loadPreferences } from './services/preferences';
 
 export interface AppOptions {
   platform: Platform;
@@ -19,7 +20,8 @@ export interface AppOptions {
 function startAppServices(platform: Platform): AppServices {
   const services = createFieldServices(platform);
   startFieldServices(services);
-  return { ...services, arrival: startArrivalService(services) };
+  const arrival = startArrivalService(services, loadPreferences(platform.keyValueStorage));
+  return { ...services, arrival };
 }
 
 /** Starts the services outside React, because the system runs background tasks without any screen. */
@@ -40,7 +42,10 @@ export function startApp({ platform, Camera, Frame = Fragment }: AppOptions): Ba
   registerRootComponent(App);
 
   return {
-    runSync: async () => services?.sync.requestRun(),
+    async runSync() {
+      await services?.sync.requestRun();
+      await services?.arrival.refresh();
+    },
     handleGeofenceEvent: async (event) => services?.arrival.handleGeofenceEvent(event),
   };
 }

@@ -11,6 +11,7 @@ import type {
   WorkOrderProgress,
 } from '@crewstamp/core';
 import type { Versioned } from '../api/client';
+import type { GeofenceRegion } from '../platform/types';
 
 // These types are the stored format. An incompatible change needs a migration in formatVersion.ts.
 
@@ -115,8 +116,32 @@ export function createEmptyRecords(userId: string): UserRecords {
   };
 }
 
+/** A stay inside a site's geofence. */
+export interface SiteVisit {
+  siteId: string;
+  enteredAtMs: number;
+  /** Null while the phone is inside. */
+  exitedAtMs: number | null;
+  isPromptDue: boolean;
+  isNotified: boolean;
+}
+
+/** Auto-detect's memory. It holds no position of the worker, and is emptied at sign-out. */
+export interface ArrivalRecord {
+  /** The sites that are registered with the system. */
+  siteRegions: GeofenceRegion[];
+  isInRefreshRegion: boolean;
+  visits: SiteVisit[];
+  /** The open entry whose site the worker has left. */
+  departedEntryId: string | null;
+}
+
 /** The records that belong to no user. */
 export interface DeviceRecords {
   registration?: { deviceCode: string; status: DeviceStatus };
   clockObservation?: { latestTimeMs: number; hasJumpedBack: boolean };
+  isAutoDetectDisabled?: boolean;
+  arrival?: ArrivalRecord;
+  /** The language of each notification that is shown or scheduled, by its id. */
+  notificationLanguages?: Record<string, string>;
 }

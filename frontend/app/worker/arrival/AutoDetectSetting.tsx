@@ -1,3 +1,34 @@
-export function AutoDetectSetting(): null {
-  return null;
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { PermissionButton } from '../../../components/buttons/PermissionButton';
+import { SwitchRow } from '../../../components/forms/SwitchRow';
+import { Notice } from '../../../components/layouts/Notice';
+import { useAutoDetect } from '../../../hooks/worker/arrival';
+import { AutoDetectOffNotice } from './AutoDetectOffNotice';
+
+export function AutoDetectSetting(): ReactElement {
+  const { t } = useTranslation('arrival');
+  const autoDetect = useAutoDetect();
+  const { notifications } = autoDetect.permissions;
+  const isOn = autoDetect.status === 'On';
+  return (
+    <>
+      <SwitchRow
+        label={t('autoDetect.label')}
+        hint={t(autoDetect.runsInBackground ? 'autoDetect.hint' : 'autoDetect.browserHint')}
+        value={isOn}
+        onChange={isOn ? autoDetect.turnOff : autoDetect.turnOn}
+      />
+      <AutoDetectOffNotice autoDetect={autoDetect} />
+      {isOn && notifications && notifications !== 'Granted' && (
+        <Notice tone="neutral" icon="bell-off-outline" message={t('autoDetect.notificationsOff')}>
+          <PermissionButton
+            label={t('autoDetect.allowNotifications')}
+            status={notifications}
+            onRequest={autoDetect.requestNotifications}
+          />
+        </Notice>
+      )}
+    </>
+  );
 }

@@ -1,0 +1,49 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { Text } from 'react-native-paper';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { Button } from '../../../components/buttons/Button';
+import { IconButton } from '../../../components/buttons/IconButton';
+import { CONTENT_WIDTHS, SPACING } from '../../../constants/theme';
+import { createThemedStyles } from '../../../hooks/useAppTheme';
+
+interface ArrivalPromptProps {
+  siteName: string;
+  onAccept: () => void;
+  onDismiss: () => void;
+}
+
+/** A bar below the screen. It covers no control, since it can appear at any moment. */
+export function ArrivalPrompt({ siteName, onAccept, onDismiss }: ArrivalPromptProps): ReactElement {
+  const { t } = useTranslation(['arrival', 'notifications']);
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  return (
+    <View role="status" aria-live="polite" style={[styles.bar, { paddingBottom: insets.bottom }]}>
+      <View style={styles.content}>
+        <Text variant="titleSmall" numberOfLines={4} style={styles.message}>
+          {t('notifications:arrival.title', { site: siteName })}
+        </Text>
+        <Button label={t('clockIn')} onPress={onAccept} style={styles.acceptButton} />
+        <IconButton icon="close" label={t('notNow')} onPress={onDismiss} />
+      </View>
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles(({ colors }) => ({
+  bar: { alignItems: 'center', backgroundColor: colors.primaryContainer },
+  content: {
+    width: '100%',
+    maxWidth: CONTENT_WIDTHS.regular,
+    flexDirection: 'row',
+    alignItems: 'center',
+    paddingVertical: SPACING.md,
+    paddingLeft: SPACING.lg,
+    paddingRight: SPACING.xs,
+    gap: SPACING.xs,
+  },
+  message: { flex: 1, marginRight: SPACING.sm, color: colors.onPrimaryContainer },
+  acceptButton: { maxWidth: '45%' },
+}));
