@@ -73,7 +73,9 @@ describe('the tile key', () => {
   });
 
   test('ends when the device is revoked', async ({ company, worker, getTile }) => {
-    await readBody(company.http.patch(`/api/v1/devices/${worker.device.id}`, { status: 'Revoked' }));
+    await readBody(
+      company.http.patch(`/api/v1/devices/${worker.device.id}`, { status: 'Revoked' }),
+    );
     expectApiError(await getTile(), 'Unauthenticated');
   });
 

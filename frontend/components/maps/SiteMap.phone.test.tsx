@@ -12,6 +12,8 @@ import type { SiteMapProps } from './types';
 jest.mock('react-native-maps/src/specs/NativeAirMapsModule', () => ({}));
 // The config that a native build embeds.
 jest.mock('expo-constants', () => ({ expoConfig: {} }));
+// The native view, whose methods jest-expo does not provide.
+jest.mock('@expo/dom-webview', () => ({ WebView: 'WebView' }));
 
 const SERVER_URL = 'http://127.0.0.1';
 const SITE = {
@@ -110,7 +112,7 @@ test('only Android replaces the native map when the build has no Google Maps key
 if (Platform.OS === 'android') {
   test('the Leaflet WebView receives the pins and a tile loader', async () => {
     await renderMap({}, false);
-    const { initialProps } = JSON.parse(getNativeView(/WebView/).props.injectedJavaScriptObject);
+    const { initialProps } = getNativeView(/WebView/).props.injectedJavaScriptObject;
     expect(initialProps.props.markers).toMatchObject([{ id: 'site-1', shape: 'pin' }]);
     expect(initialProps.names).toContain('loadTile');
   });

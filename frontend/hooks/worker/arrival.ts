@@ -69,7 +69,10 @@ export function useAutoDetect(): AutoDetect {
 }
 
 export function useArrivalPrompt(): { site: Site | undefined; dismiss: () => Promise<void> } {
-  return { site: useFieldStore(selectPromptSite), dismiss: useFieldServices().arrival.dismissPrompt };
+  return {
+    site: useFieldStore(selectPromptSite),
+    dismiss: useFieldServices().arrival.dismissPrompt,
+  };
 }
 
 export function useActiveSite(siteId: string): Site | undefined {

@@ -29,7 +29,10 @@ export function ArrivalListener(): ReactElement | null {
     () => Boolean(navigation.getState()?.index),
   );
 
-  useEffect(() => notifier.onPress((target) => openTarget(navigation, target)), [notifier, navigation]);
+  useEffect(
+    () => notifier.onPress((target) => openTarget(navigation, target)),
+    [notifier, navigation],
+  );
 
   // A pushed screen is a task in progress, such as a scan or a form.
   if (!site || hasPushedScreen) return null;

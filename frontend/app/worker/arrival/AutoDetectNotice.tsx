@@ -10,7 +10,12 @@ export function AutoDetectNotice(): ReactElement {
   const autoDetect = useAutoDetect();
   return (
     <AutoDetectOffNotice autoDetect={autoDetect}>
-      <Button mode="text" tone="neutral" label={t('autoDetect.keepOff')} onPress={autoDetect.turnOff} />
+      <Button
+        mode="text"
+        tone="neutral"
+        label={t('autoDetect.keepOff')}
+        onPress={autoDetect.turnOff}
+      />
     </AutoDetectOffNotice>
   );
 }

@@ -25,7 +25,9 @@ export function AutoDetectOffNotice({
         tone="neutral"
         icon="map-marker-off-outline"
         title={t('autoDetect.off')}
-        message={t(autoDetect.runsInBackground ? 'autoDetect.needsAlways' : 'autoDetect.needsLocation')}
+        message={t(
+          autoDetect.runsInBackground ? 'autoDetect.needsAlways' : 'autoDetect.needsLocation',
+        )}
       >
         <PermissionButton
           label={t('autoDetect.turnOn')}

@@ -22,7 +22,11 @@ export function MapLegend(): ReactElement {
     >
       {SITE_ASSIGNMENTS.map((assignment) => (
         <Row key={assignment} role="listitem" style={styles.item}>
-          <Icon name="map-marker" size={18} color={tones[ASSIGNMENT_STYLES[assignment].tone].color} />
+          <Icon
+            name="map-marker"
+            size={18}
+            color={tones[ASSIGNMENT_STYLES[assignment].tone].color}
+          />
           <Text variant="labelMedium">{t(`legend.${assignment}`)}</Text>
         </Row>
       ))}

@@ -1,7 +1,7 @@
 import type { DrawerScreenProps } from '@react-navigation/drawer';
 import { useMemo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { ScrollView, View } from 'react-native';
 import { Button } from '../../../components/buttons/Button';
 import { IconButton } from '../../../components/buttons/IconButton';
 import { Notice } from '../../../components/layouts/Notice';
@@ -51,13 +51,13 @@ export function MapScreen({ route }: DrawerScreenProps<WorkerDrawerParams, 'Map'
   return (
     <View role="main" style={styles.screen}>
       {(failure || !isOnline || sites.length === 0) && (
-        <View style={styles.notices}>
+        <ScrollView style={styles.noticeArea} contentContainerStyle={styles.notices}>
           <LocationNotice {...livePosition} />
           {!isOnline && <Notice tone="neutral" icon="cloud-off-outline" message={t('offline')} />}
           {sites.length === 0 && (
             <Notice title={t('clock:sites.empty')} message={t('clock:sites.emptyHint')} />
           )}
-        </View>
+        </ScrollView>
       )}
       <View style={styles.mapArea}>
         {/* Before the map, so that the keyboard reaches them before the pins. */}
@@ -112,6 +112,7 @@ export function MapScreen({ route }: DrawerScreenProps<WorkerDrawerParams, 'Map'
 
 const useStyles = createThemedStyles(({ colors }) => ({
   screen: { flex: 1, backgroundColor: colors.surface },
+  noticeArea: { flexGrow: 0, maxHeight: '45%' },
   notices: { gap: SPACING.sm, padding: SPACING.sm },
   mapArea: { flex: 1 },
   control: {

@@ -13,7 +13,12 @@ interface SiteFinderProps {
 }
 
 /** The sites as a searchable list, nearest first. It is also the way to them without the map. */
-export function SiteFinder({ sites, position, onSelect, onDismiss }: SiteFinderProps): ReactElement {
+export function SiteFinder({
+  sites,
+  position,
+  onSelect,
+  onDismiss,
+}: SiteFinderProps): ReactElement {
   const { t } = useTranslation('map');
   // Rows must not move under the worker's thumb.
   const [initialPosition] = useState(position);

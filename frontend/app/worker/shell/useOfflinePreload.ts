@@ -1,6 +1,7 @@
 import { useEffect } from 'react';
 import { Platform } from 'react-native';
 import { loadAnimationPlayer } from '../../../components/animations/Animation';
+import { SiteMap } from '../../../components/maps/SiteMap';
 import { usePlatform } from '../../../contexts/PlatformContext';
 import { useIsServerReachable } from '../../../hooks/worker/syncStatus';
 import { CLOCK_SCREENS, SECONDARY_SCREENS } from './lazyScreens';
@@ -21,6 +22,7 @@ export function useOfflinePreload(): void {
       // Whatever fails here is fetched again after the next reconnection.
       await Promise.allSettled([preloadScreens(CLOCK_SCREENS), platform.preloadScanner()]);
       await Promise.all([preloadScreens(SECONDARY_SCREENS), loadAnimationPlayer()]);
+      await SiteMap.preload();
     }
     if (Platform.OS === 'web' && isServerReachable) void preloadCode();
   }, [platform, isServerReachable]);

@@ -9,6 +9,8 @@ import { CachedTileLayer } from './CachedTileLayer';
 import { LeafletMarker } from './LeafletMarker';
 import type { LeafletMapProps } from './useLeafletProps';
 
+/** A pin stands above its point, and the controls are at the top. */
+const FIT_TOP_PADDING = 72;
 const WORLD_BOUNDS = toLeafletBounds({ west: -180, south: -90, east: 180, north: 90 });
 
 function toLeafletBounds({ west, south, east, north }: MapBounds): LatLngBoundsLiteral {
@@ -31,7 +33,9 @@ function ViewController({ camera, onMapPress, onViewportChange }: MapRendererPro
     const { lat: north, lng: east } = map.getBounds().getNorthEast();
     onViewportChange({ bounds: { west, south, east, north }, zoom: map.getZoom() });
   });
-  const fitCamera = useEffectEvent(() => map.fitBounds(toLeafletBounds(camera.bounds)));
+  const fitCamera = useEffectEvent(() =>
+    map.fitBounds(toLeafletBounds(camera.bounds), { paddingTopLeft: [0, FIT_TOP_PADDING] }),
+  );
 
   useEffect(() => {
     const container = map.getContainer();
