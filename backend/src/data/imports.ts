@@ -168,10 +168,10 @@ export function upsertEncodedWorkOrders(
   database.run(
     `INSERT INTO work_orders (company_id, id, external_ref, site_id, assignee_id, title, description,
        contact_notes, start_at, end_at, status, started_at, completed_at, cancelled_at, search_text,
-       updated_at)
+       job_id, updated_at)
      SELECT @companyId, value ->> 0, value ->> 1, value ->> 2, value ->> 3, value ->> 4,
        value ->> 5, value ->> 6, value ->> 7, value ->> 8, value ->> 9, value ->> 10, value ->> 11,
-       value ->> 12, value ->> 13,
+       value ->> 12, value ->> 13, value ->> 0,
        strftime('%Y-%m-%dT%H:%M:%fZ', (@firstUpdatedAtMs + key) / 1000.0, 'unixepoch')
      FROM jsonb_each(@json) WHERE true
      ON CONFLICT (id) DO UPDATE SET

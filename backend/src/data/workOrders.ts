@@ -4,17 +4,18 @@ import { buildSearchText } from './pagination';
 
 export interface StoredWorkOrder extends WorkOrder {
   companyId: string;
+  jobId: string;
   startedAt: string | null;
   completedAt: string | null;
 }
 
-const WORK_ORDER_COLUMNS = `
+export const WORK_ORDER_COLUMNS = `
   work_orders.id, work_orders.company_id AS companyId, work_orders.external_ref AS externalRef,
   site_id AS siteId, client_id AS clientId, assignee_id AS assigneeId, title, description,
   contact_notes AS contactNotes, start_at AS startAt, end_at AS endAt, status,
   started_at AS startedAt, completed_at AS completedAt, cancelled_at AS cancelledAt,
-  updated_at AS updatedAt`;
-const WORK_ORDER_TABLES = 'work_orders JOIN sites ON sites.id = site_id';
+  updated_at AS updatedAt, job_id AS jobId`;
+export const WORK_ORDER_TABLES = 'work_orders JOIN sites ON sites.id = site_id';
 
 export function findWorkOrderBy(
   database: Database,
@@ -66,6 +67,17 @@ export function listChangedWorkOrders(
   );
 }
 
+export function listSiteWorkOrders(
+  database: Database,
+  site: { id: string; companyId: string },
+): StoredWorkOrder[] {
+  return database.getRows(
+    `SELECT ${WORK_ORDER_COLUMNS} FROM ${WORK_ORDER_TABLES}
+     WHERE work_orders.company_id = @companyId AND site_id = @id`,
+    site,
+  );
+}
+
 export function listWorkOrderRemovals(
   database: Database,
   userId: string,
@@ -104,10 +116,10 @@ export function saveWorkOrder(database: Database, order: StoredWorkOrder): void 
   database.run(
     `INSERT INTO work_orders (id, company_id, external_ref, site_id, assignee_id, title, description,
        contact_notes, start_at, end_at, status, started_at, completed_at, cancelled_at, updated_at,
-       search_text)
+       search_text, job_id)
      VALUES (@id, @companyId, @externalRef, @siteId, @assigneeId, @title, @description,
        @contactNotes, @startAt, @endAt, @status, @startedAt, @completedAt, @cancelledAt, @updatedAt,
-       @searchText)
+       @searchText, @jobId)
      ON CONFLICT (id) DO UPDATE SET
        external_ref = @externalRef, site_id = @siteId, assignee_id = @assigneeId, title = @title,
        description = @description, contact_notes = @contactNotes, start_at = @startAt,

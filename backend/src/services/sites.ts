@@ -22,6 +22,7 @@ import type { OfficeCaller, PhoneCaller } from './callers';
 import { getNow, type ServerContext } from './context';
 import { assertUnique, requireRecord } from './errors';
 import { createId, createSecret, hashSha256 } from './identifiers';
+import { republishSiteOrders } from './workOrders/versioning';
 
 export function getSite(context: ServerContext, caller: OfficeCaller, id: string): OfficeSite {
   return requireRecord(findSiteBy(context.database, caller.companyId, 'id', id));
@@ -93,6 +94,7 @@ export function writeSite(
 ): OfficeSite {
   const after = buildSite(context.database, caller, before, input);
   saveSite(context.database, after, getNow(context));
+  if (before && before.clientId !== after.clientId) republishSiteOrders(context, after);
   recordAuditEvent(context, caller, {
     subject: { type: 'Site', id: after.id, name: after.name },
     before,

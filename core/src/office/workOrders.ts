@@ -2,13 +2,15 @@ import * as z from 'zod/mini';
 import type { FieldErrors } from '../validation/fieldErrors';
 import {
   createTextSchema,
+  dateSchema,
   idSchema,
   instantSchema,
   nameSchema,
   noteSchema,
 } from '../validation/fields';
-import { WORK_ORDER_STATUSES } from '../workOrders/schemas';
+import { WORK_ORDER_STATUSES, workOrderSchema } from '../workOrders/schemas';
 import { externalRefSchema } from './fields';
+import { listQuerySchema } from './lists';
 
 const MAX_DESCRIPTION_LENGTH = 4000;
 
@@ -27,6 +29,31 @@ export type NewWorkOrder = z.infer<typeof newWorkOrderSchema>;
 
 export const workOrderChangeSchema = z.partial(newWorkOrderSchema);
 export type WorkOrderChange = z.infer<typeof workOrderChangeSchema>;
+
+export const officeWorkOrderSchema = z.extend(workOrderSchema, {
+  /** Shared by the orders of one crew. */
+  jobId: z.string(),
+  /** Shared by the jobs of a weekly repetition. */
+  seriesId: z.nullable(z.string()),
+  startedAt: z.nullable(z.string()),
+  completedAt: z.nullable(z.string()),
+  assigneeName: z.string(),
+  siteName: z.string(),
+  clientName: z.string(),
+});
+export type OfficeWorkOrder = z.infer<typeof officeWorkOrderSchema>;
+
+export const workOrdersQuerySchema = z.extend(listQuerySchema, {
+  assigneeId: z.optional(idSchema),
+  siteId: z.optional(idSchema),
+  status: z.optional(z.enum(WORK_ORDER_STATUSES)),
+  /** True selects Assigned and InProgress; false selects the other statuses. */
+  open: z.optional(z.stringbool()),
+  /** Selects the orders that overlap these dates of the company's time zone, both inclusive. */
+  from: z.optional(dateSchema),
+  to: z.optional(dateSchema),
+});
+export type WorkOrdersQuery = z.infer<typeof workOrdersQuerySchema>;
 
 export function findTimeWindowErrors({
   startAt,

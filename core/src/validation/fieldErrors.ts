@@ -18,6 +18,8 @@ export const FIELD_ERROR_MESSAGES = {
   AlreadyUsed: 'is already in use',
   NotFound: 'does not exist',
   Inactive: 'is deactivated',
+  NotAssignable: 'must be a worker or a subcontractor',
+  AlreadyOnJob: 'is already on this job',
   EndBeforeStart: 'must be after the start',
   InFuture: 'must not be in the future',
   DateTooOld: 'must be at most {limit} days back',

@@ -1,5 +1,7 @@
+import type { WorkOrderStatus } from '@crewstamp/core';
 import { findTimeWindowErrors, type NewWorkOrder } from '@crewstamp/core/office';
 import type { Database } from '../../data/database';
+import { listJobOrders } from '../../data/officeWorkOrders';
 import { findPersonBy } from '../../data/people';
 import { findSiteBy } from '../../data/sites';
 import { findWorkOrderBy, type StoredWorkOrder } from '../../data/workOrders';
@@ -7,6 +9,55 @@ import { ApiError, assertUnique, createFieldError, requireRecord } from '../erro
 import { createId } from '../identifiers';
 
 export type UnpublishedWorkOrder = Omit<StoredWorkOrder, 'updatedAt'>;
+
+type Progress = Pick<StoredWorkOrder, 'status' | 'startedAt' | 'completedAt' | 'cancelledAt'>;
+
+/**
+ * A sender that repeats an earlier status does not undo the worker's progress. To start an order
+ * again, cancel it and then set it to Assigned.
+ */
+function resolveStatus(
+  before: UnpublishedWorkOrder | undefined,
+  input: NewWorkOrder,
+): WorkOrderStatus {
+  const status = input.status ?? before?.status ?? 'Assigned';
+  if (status === 'Cancelled' || status === 'Completed') return status;
+  if (before?.status === 'Completed') return 'Completed';
+  if (before?.status !== 'InProgress') return status;
+  // A new assignee has not started the order yet.
+  return before.assigneeId === input.assigneeId ? 'InProgress' : 'Assigned';
+}
+
+function buildProgress(
+  before: Progress | undefined,
+  status: WorkOrderStatus,
+  now: string,
+): Progress {
+  const { startedAt = null, completedAt = null, cancelledAt = null } = before ?? {};
+  switch (status) {
+    case 'Assigned':
+      return { status, startedAt: null, completedAt: null, cancelledAt: null };
+    case 'InProgress':
+      return { status, startedAt: startedAt ?? now, completedAt: null, cancelledAt: null };
+    case 'Completed':
+      return { status, startedAt, completedAt: completedAt ?? now, cancelledAt: null };
+    case 'Cancelled':
+      return { status, startedAt, completedAt, cancelledAt: cancelledAt ?? now };
+  }
+}
+
+function assertOneOrderPerMember(
+  database: Database,
+  before: UnpublishedWorkOrder,
+  after: UnpublishedWorkOrder,
+): void {
+  const joinsCrew = before.assigneeId !== after.assigneeId || before.status === 'Cancelled';
+  if (!joinsCrew || after.status === 'Cancelled') return;
+  const isMember = listJobOrders(database, after.companyId, after.jobId).some(
+    ({ assigneeId, status }) => assigneeId === after.assigneeId && status !== 'Cancelled',
+  );
+  if (isMember) throw createFieldError('assigneeId', 'AlreadyOnJob');
+}
 
 /** Returns the order that results from applying `input`, or throws if a rule forbids it. Writes nothing. */
 export function buildWorkOrder(
@@ -24,29 +75,28 @@ export function buildWorkOrder(
       'assigneeId',
     );
     if (!assignee.active) throw createFieldError('assigneeId', 'Inactive');
-    if (assignee.role === 'Admin') throw createFieldError('assigneeId', 'Invalid');
+    if (assignee.role === 'Admin') throw createFieldError('assigneeId', 'NotAssignable');
   }
   const fields = findTimeWindowErrors(input);
   if (Object.keys(fields).length > 0) throw new ApiError('InvalidInput', { fields });
 
-  const status = input.status ?? before?.status ?? 'Assigned';
+  const id = createId();
   const after: UnpublishedWorkOrder = {
-    id: createId(),
+    id,
+    jobId: id,
     companyId,
     externalRef: null,
     description: '',
     contactNotes: '',
-    startedAt: null,
     ...before,
     ...input,
     clientId: site.clientId,
-    status,
-    completedAt: status === 'Completed' ? (before?.completedAt ?? now) : null,
-    cancelledAt: status === 'Cancelled' ? (before?.cancelledAt ?? now) : null,
+    ...buildProgress(before, resolveStatus(before, input), now),
   };
   if (after.externalRef) {
     const holder = findWorkOrderBy(database, companyId, 'external_ref', after.externalRef);
     assertUnique('externalRef', holder, after.id);
   }
+  if (before) assertOneOrderPerMember(database, before, after);
   return after;
 }

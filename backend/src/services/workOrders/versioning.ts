@@ -1,6 +1,7 @@
 import { toInstant } from '@crewstamp/core';
 import {
   getLatestUpdatedAt,
+  listSiteWorkOrders,
   saveWorkOrder,
   saveWorkOrderRemoval,
   type StoredWorkOrder,
@@ -18,15 +19,16 @@ export function getNextUpdatedAt(context: ServerContext, companyId: string): str
 /**
  * Stores an order under a new `updatedAt`, and records its removal from a previous assignee. Every
  * change to an order must pass through here to reach the phones. Must be called inside a commit.
+ * An order without a `jobId` is a job of its own.
  */
 export function publishWorkOrder(
   context: ServerContext,
   before: StoredWorkOrder | undefined,
-  order: Omit<StoredWorkOrder, 'updatedAt'>,
+  order: Omit<StoredWorkOrder, 'updatedAt' | 'jobId'> & { jobId?: string },
 ): StoredWorkOrder {
   const { database } = context;
   const updatedAt = getNextUpdatedAt(context, order.companyId);
-  const after = { ...order, updatedAt };
+  const after = { ...order, jobId: order.jobId ?? order.id, updatedAt };
   saveWorkOrder(database, after);
   if (before && before.assigneeId !== after.assigneeId) {
     saveWorkOrderRemoval(database, {
@@ -36,4 +38,14 @@ export function publishWorkOrder(
     });
   }
   return after;
+}
+
+/** An order carries its site's `clientId`, so the phones need the orders again when that changes. */
+export function republishSiteOrders(
+  context: ServerContext,
+  site: { id: string; companyId: string },
+): void {
+  for (const order of listSiteWorkOrders(context.database, site)) {
+    publishWorkOrder(context, order, order);
+  }
 }

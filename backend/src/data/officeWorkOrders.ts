@@ -1,0 +1,84 @@
+import type { TimeRange } from '@crewstamp/core';
+import type { OfficeWorkOrder, Page, WorkOrdersQuery } from '@crewstamp/core/office';
+import type { Database } from './database';
+import { selectPage } from './pagination';
+import { WORK_ORDER_COLUMNS, WORK_ORDER_TABLES, type StoredWorkOrder } from './workOrders';
+
+export type NamedWorkOrder = StoredWorkOrder & OfficeWorkOrder;
+
+const NAMED_COLUMNS = `${WORK_ORDER_COLUMNS}, series_id AS seriesId, display_name AS assigneeName,
+  sites.name AS siteName, clients.name AS clientName`;
+const NAMED_TABLES = `${WORK_ORDER_TABLES}
+  JOIN clients ON clients.id = client_id
+  JOIN users ON users.id = assignee_id
+  LEFT JOIN series_jobs USING (job_id)`;
+
+// The bound on start_at is implied by the one on end_at. It lets the indexes skip older orders.
+const ENDS_AFTER_FROM = `end_at > @from AND start_at >= (
+  SELECT date(unixepoch(@from) - max(unixepoch(end_at) - unixepoch(start_at)), 'unixepoch')
+  FROM work_orders WHERE company_id = @companyId)`;
+
+export function findNamedWorkOrderBy(
+  database: Database,
+  companyId: string,
+  column: 'id' | 'external_ref',
+  value: string,
+): NamedWorkOrder | undefined {
+  return database.getRow(
+    `SELECT ${NAMED_COLUMNS} FROM ${NAMED_TABLES}
+     WHERE work_orders.company_id = @companyId AND work_orders.${column} = @value`,
+    { companyId, value },
+  );
+}
+
+/** `query.from` and `query.to` are instants here, and `to` is exclusive. */
+export function selectWorkOrdersPage(
+  database: Database,
+  companyId: string,
+  query: WorkOrdersQuery,
+): Page<NamedWorkOrder> {
+  return selectPage<NamedWorkOrder>(
+    database,
+    query,
+    {
+      columns: NAMED_COLUMNS,
+      from: NAMED_TABLES,
+      where: [
+        // The unary plus keeps SQLite from preferring the company's index to the assignee's.
+        `${query.assigneeId ? '+' : ''}work_orders.company_id = @companyId`,
+        query.assigneeId && 'assignee_id = @assigneeId',
+        query.siteId && 'site_id = @siteId',
+        query.status && 'status = @status',
+        query.open !== undefined &&
+          `status ${query.open ? 'IN' : 'NOT IN'} ('Assigned', 'InProgress')`,
+        query.from && ENDS_AFTER_FROM,
+        query.to && 'start_at < @to',
+      ],
+      parameters: { ...query, companyId },
+      sortColumn: 'start_at',
+      idColumn: 'work_orders.id',
+      searchColumn:
+        'concat_ws(char(9), work_orders.search_text, users.search_text, sites.search_text, clients.search_text)',
+    },
+    (row) => row,
+  );
+}
+
+/** Lists the orders of a job, and with `includeFollowing` those of its series' later weeks. */
+export function listJobOrders(
+  database: Database,
+  companyId: string,
+  jobId: string,
+  { includeFollowing = false } = {},
+): NamedWorkOrder[] {
+  return database.getRows(
+    `SELECT ${NAMED_COLUMNS} FROM ${NAMED_TABLES}
+     WHERE +work_orders.company_id = @companyId AND job_id IN (
+       SELECT @jobId
+       UNION
+       SELECT later.job_id FROM series_jobs AS first JOIN series_jobs AS later USING (series_id)
+       WHERE @includeFollowing AND first.job_id = @jobId AND later.week_index > first.week_index)
+     ORDER BY week_index, users.search_text`,
+    { companyId, jobId, includeFollowing: Number(includeFollowing) },
+  );
+}
