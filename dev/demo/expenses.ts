@@ -1,6 +1,7 @@
 import { findExpense, saveExpense } from '@crewstamp/backend/data/expenses';
 import type { ServerContext } from '@crewstamp/backend/services/context';
 import { requireRecord } from '@crewstamp/backend/services/errors';
+import { decideExpense } from '@crewstamp/backend/services/expenses/decisions';
 import { uploadReceiptPhoto } from '@crewstamp/backend/services/expenses/receiptPhotos';
 import { submitExpense } from '@crewstamp/backend/services/expenses/submission';
 import { DAY_MS, MINUTE_MS, type Expense } from '@crewstamp/core';
