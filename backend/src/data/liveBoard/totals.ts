@@ -22,12 +22,16 @@ export function selectDecisionCounts(
       },
     );
 
+  const flaggedCount = countRows('time_entries', "status = 'NeedsReview'");
+  // The IN condition is that of the partial index, which SQLite does not infer.
+  const overdueCount = countRows(
+    'time_entries INDEXED BY time_entries_unresolved',
+    "status IN ('Open', 'NeedsReview') AND status = 'Open' AND start_at < @overdueBefore",
+  );
+
   return {
     pendingDevices: countRows('devices', "status = 'Pending'"),
-    entriesToReview: countRows(
-      'time_entries INDEXED BY time_entries_unresolved',
-      "status IN ('Open', 'NeedsReview') AND (status = 'NeedsReview' OR start_at < @overdueBefore)",
-    ),
+    entriesToReview: Math.min(flaggedCount + overdueCount, MAX_DECISION_COUNT),
     rejectedPunches: countRows('rejected_punches'),
     submittedExpenses: countRows('expenses', "status = 'Submitted'"),
     openDeletionRequests: countRows('deletion_requests', "status = 'Open'"),
