@@ -3,6 +3,7 @@ import type { Device, JoinCode, Page } from '@crewstamp/core/office';
 import { expect } from 'vitest';
 import type { TestCompany } from '../support/company';
 import { readBody } from '../support/httpClient';
+import { createPendingDevice } from '../support/pendingDevices';
 import { expectApiError, test } from '../support/serverTest';
 import { createDeviceIdentity } from '../support/signIn';
 import type { TestServer } from '../support/testServer';
@@ -81,4 +82,23 @@ test('neither registering nor joining undoes a revocation', async ({ server, com
 test("a company cannot register another company's device", async ({ company, otherCompany }) => {
   const { code } = await company.createDevice();
   expectApiError(await otherCompany.http.post('/api/v1/devices', { code }), 'Conflict');
+});
+
+test('many devices are approved in one request', async ({ server, company }) => {
+  const devices = [await createPendingDevice(company), await createPendingDevice(company)];
+  await company.http.post('/api/v1/devices/approve', { ids: devices.map(({ id }) => id) });
+  for (const { code } of devices) {
+    expect((await getStatus(server, code)).body).toEqual({ status: 'Registered' });
+  }
+});
+
+test("an approval that names another company's device approves none", async ({
+  server,
+  company,
+  otherCompany,
+}) => {
+  const device = await createPendingDevice(company);
+  const ids = [device.id, (await createPendingDevice(otherCompany)).id];
+  expectApiError(await company.http.post('/api/v1/devices/approve', { ids }), 'NotFound');
+  expect((await getStatus(server, device.code)).body).toEqual({ status: 'Pending' });
 });

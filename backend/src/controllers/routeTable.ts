@@ -6,6 +6,7 @@ import { importRoutes } from './office/imports';
 import { integrationRoutes } from './office/integrations';
 import { liveBoardRoutes } from './office/liveBoard';
 import { peopleRoutes } from './office/people';
+import { posterRoutes } from './office/posters';
 import { privacyRoutes } from './office/privacy';
 import { progressRoutes } from './office/progress';
 import { sessionRoutes } from './office/session';
@@ -42,6 +43,7 @@ export const ROUTES: readonly Route[] = [
   ...deviceRoutes,
   ...clientRoutes,
   ...siteRoutes,
+  ...posterRoutes,
   ...timeEntryRoutes,
   ...importRoutes,
   ...progressRoutes,

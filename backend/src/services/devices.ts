@@ -91,6 +91,19 @@ export function updateDevice(
   );
 }
 
+/** Approves all of `ids`, or none when one of them is unknown or revoked. */
+export function approveDevices(
+  context: ServerContext,
+  caller: OfficeCaller,
+  ids: readonly string[],
+): Promise<void> {
+  return context.database.commit(() => {
+    for (const id of ids) {
+      writeDevice(context, caller, getDevice(context, caller, id), { status: 'Registered' });
+    }
+  });
+}
+
 export function stopHandover(
   context: ServerContext,
   caller: OfficeCaller,

@@ -1,7 +1,7 @@
 import * as z from 'zod/mini';
 import { shortCodeSchema } from '../access/schemas';
-import { nameSchema } from '../validation/fields';
-import { listQuerySchema } from './lists';
+import { idSchema, nameSchema } from '../validation/fields';
+import { listQuerySchema, MAX_PAGE_SIZE } from './lists';
 
 const storedStatusSchema = z.enum(['Pending', 'Registered', 'Revoked']);
 
@@ -13,6 +13,10 @@ export const deviceChangeSchema = z.object({
   name: z.nullish(nameSchema),
 });
 export type DeviceChange = z.infer<typeof deviceChangeSchema>;
+
+export const deviceApprovalSchema = z.object({
+  ids: z.array(idSchema).check(z.minLength(1), z.maxLength(MAX_PAGE_SIZE)),
+});
 
 export const deviceSchema = z.object({
   id: z.string(),

@@ -14,13 +14,15 @@ export const MIN_SITE_RADIUS_M = 50;
 export const MAX_SITE_RADIUS_M = 500;
 export const DEFAULT_SITE_RADIUS_M = 150;
 
+export const sitePinSchema = z.object({ lat: latitudeSchema, lng: longitudeSchema });
+export const siteRadiusSchema = z.int().check(z.gte(MIN_SITE_RADIUS_M), z.lte(MAX_SITE_RADIUS_M));
+
 export const newSiteSchema = z.object({
   clientId: idSchema,
   name: nameSchema,
   address: createRequiredTextSchema(300),
-  lat: latitudeSchema,
-  lng: longitudeSchema,
-  radiusM: z.optional(z.int().check(z.gte(MIN_SITE_RADIUS_M), z.lte(MAX_SITE_RADIUS_M))),
+  ...sitePinSchema.shape,
+  radiusM: z.optional(siteRadiusSchema),
   externalRef: z.nullish(externalRefSchema),
   active: z.optional(z.boolean()),
 });
@@ -42,3 +44,22 @@ export const sitesQuerySchema = z.extend(listQuerySchema, {
   active: z.optional(z.stringbool()),
 });
 export type SitesQuery = z.infer<typeof sitesQuerySchema>;
+
+export const MAX_POSTER_COUNT = 1000;
+
+export const sitePostersQuerySchema = z.extend(
+  z.pick(sitesQuerySchema, { search: true, clientId: true }),
+  {
+    /** Comma-separated. It takes precedence over `search` and `clientId`. */
+    ids: z.optional(
+      z.pipe(
+        z.pipe(
+          z.string(),
+          z.transform((text) => text.split(',')),
+        ),
+        z.array(idSchema).check(z.maxLength(MAX_POSTER_COUNT)),
+      ),
+    ),
+  },
+);
+export type SitePostersQuery = z.infer<typeof sitePostersQuerySchema>;

@@ -1,5 +1,6 @@
 import { idParamsSchema } from '@crewstamp/core';
 import {
+  deviceApprovalSchema,
   deviceChangeSchema,
   deviceSchema,
   devicesQuerySchema,
@@ -8,6 +9,7 @@ import {
 } from '@crewstamp/core/office';
 import * as z from 'zod/mini';
 import {
+  approveDevices,
   createJoinCode,
   findJoinCode,
   getDevice,
@@ -28,6 +30,14 @@ export const deviceRoutes: Route[] = [
     list: { query: devicesQuerySchema, run: listDevices },
     create: { body: newDeviceSchema, run: registerDevice },
     update: { body: deviceChangeSchema, run: updateDevice },
+  }),
+  defineRoute({
+    method: 'post',
+    path: `${API_PREFIX}/devices/approve`,
+    summary: 'Approve many devices, all or none',
+    access: 'office',
+    body: deviceApprovalSchema,
+    handle: ({ context, caller, body }) => approveDevices(context, caller, body.ids),
   }),
   defineRoute({
     method: 'post',
