@@ -11,6 +11,8 @@ interface CardProps {
   /** Makes the card a button. It must then contain no other control. */
   onPress?: () => void;
   accessibilityLabel?: string;
+  /** Set it on a card that toggles, so that screen readers announce its state. */
+  isSelected?: boolean;
   style?: StyleProp<ViewStyle>;
 }
 
@@ -19,6 +21,7 @@ export function Card({
   title,
   onPress,
   accessibilityLabel,
+  isSelected,
   style,
 }: CardProps): ReactElement {
   const styles = useStyles();
@@ -38,6 +41,7 @@ export function Card({
     <Pressable
       role="button"
       aria-label={accessibilityLabel}
+      aria-pressed={isSelected}
       onPress={() => onPress()}
       style={({ pressed }) => [styles.card, style, pressed && styles.pressed]}
     >

@@ -1,5 +1,8 @@
 import type { DecisionQueue } from '@crewstamp/core/office';
-import type { NativeStackScreenProps } from '@react-navigation/native-stack';
+import type {
+  NativeStackNavigationProp,
+  NativeStackScreenProps,
+} from '@react-navigation/native-stack';
 import type { FlatNamespace, ParseKeys } from 'i18next';
 import type { ComponentType } from 'react';
 import type { IconName } from '../../../components/icons/Icon';
@@ -10,6 +13,8 @@ export interface OfficeRoutes {
 }
 
 export type OfficeParamList = Pick<OfficeRoutes, keyof OfficeRoutes>;
+
+export type OfficeNavigation = NativeStackNavigationProp<OfficeParamList>;
 
 export type OfficeScreenProps<Name extends keyof OfficeRoutes> = NativeStackScreenProps<
   OfficeParamList,

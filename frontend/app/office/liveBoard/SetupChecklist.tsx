@@ -1,0 +1,107 @@
+import type { SetupProgress } from '@crewstamp/core/office';
+import { useLinkTo } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { Text } from 'react-native-paper';
+import { Button } from '../../../components/buttons/Button';
+import { IconDisc } from '../../../components/icons/IconDisc';
+import { Card } from '../../../components/layouts/Card';
+import { MutedText } from '../../../components/layouts/MutedText';
+import { PageHeading } from '../../../components/layouts/PageHeading';
+import { Row } from '../../../components/layouts/Row';
+import { Screen } from '../../../components/layouts/Screen';
+import { StatusChip } from '../../../components/layouts/StatusChip';
+import { SPACING } from '../../../constants/theme';
+import { useOfficeSession } from '../../../hooks/office/session';
+
+const STEPS = [
+  {
+    name: 'hasWorkers',
+    icon: 'account-group-outline',
+    actions: [
+      { name: 'importPeople', path: '/office/imports?resource=people' },
+      { name: 'addPerson', path: '/office/people/new' },
+    ],
+  },
+  {
+    name: 'hasSites',
+    icon: 'map-marker-outline',
+    actions: [
+      { name: 'importSites', path: '/office/imports?resource=sites' },
+      { name: 'addSite', path: '/office/sites/new' },
+      { name: 'printPosters', path: '/office/sites' },
+    ],
+  },
+  {
+    name: 'hasDevices',
+    icon: 'cellphone',
+    actions: [
+      { name: 'joinPoster', path: '/office/devices/join' },
+      { name: 'registerDevice', path: '/office/devices/new' },
+    ],
+  },
+  {
+    name: 'hasWorkOrders',
+    icon: 'calendar-month-outline',
+    actions: [
+      { name: 'openSchedule', path: '/office/schedule' },
+      { name: 'importWorkOrders', path: '/office/imports?resource=work-orders' },
+    ],
+  },
+] as const;
+
+/** A company that records time without work orders never completes the last step. */
+export function isSetupComplete(progress: SetupProgress): boolean {
+  return progress.hasTimeEntries || STEPS.every(({ name }) => progress[name]);
+}
+
+export function SetupChecklist({ progress }: { progress: SetupProgress }): ReactElement {
+  const { t } = useTranslation('liveBoard');
+  const { company } = useOfficeSession();
+  const linkTo = useLinkTo();
+  const openSteps = STEPS.filter(({ name }) => !progress[name]);
+  const nextAction = openSteps[0]?.actions[0];
+
+  return (
+    <Screen>
+      <PageHeading
+        title={t('setup.heading', { company: company.name })}
+        subtitle={t('setup.progress', {
+          done: STEPS.length - openSteps.length,
+          total: STEPS.length,
+        })}
+      />
+      {STEPS.map(({ name, icon, actions }, index) => (
+        <Card key={name}>
+          <Row style={styles.header}>
+            <IconDisc icon={icon} tone={progress[name] ? 'working' : 'primary'} />
+            <View style={styles.text}>
+              <Text role="heading" aria-level={3} variant="titleMedium">
+                {t('setup.step', { number: index + 1, title: t(`setup.${name}.title`) })}
+              </Text>
+              <MutedText>{t(`setup.${name}.message`)}</MutedText>
+            </View>
+            {progress[name] && <StatusChip tone="working" icon="check" label={t('setup.done')} />}
+          </Row>
+          <Row>
+            {actions.map((action) => (
+              <Button
+                key={action.name}
+                mode={action === nextAction ? 'contained' : 'tonal'}
+                label={t(`setup.actions.${action.name}`)}
+                isDisabled={action.name === 'printPosters' && !progress.hasSites}
+                onPress={() => linkTo(action.path)}
+              />
+            ))}
+          </Row>
+        </Card>
+      ))}
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: { gap: SPACING.md },
+  text: { flexGrow: 1, flexShrink: 1, flexBasis: 180 },
+});
