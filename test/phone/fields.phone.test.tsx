@@ -4,6 +4,7 @@ import { AppProviders } from '../../frontend/app/AppProviders';
 import { ReasonDialog } from '../../frontend/components/modals/ReasonDialog';
 import { DateField, TimeField } from '../../frontend/components/forms/DateTimeFields';
 import { PickerField } from '../../frontend/components/forms/PickerField';
+import { SwitchRow } from '../../frontend/components/forms/SwitchRow';
 import { createMemoryPlatform } from '../support/memoryPlatform';
 
 function renderWithProviders(element: ReactElement) {
@@ -68,4 +69,11 @@ test('a reason dialog refuses a blank reason', async () => {
   await pressButton('Reject');
   expect(screen.getByText('This is required.')).toBeOnTheScreen();
   expect(onConfirm).not.toHaveBeenCalled();
+});
+
+test('a press on the label of a switch toggles it', async () => {
+  const onChange = jest.fn();
+  renderWithProviders(<SwitchRow label="Reminders" value={false} onChange={onChange} />);
+  fireEvent.press(await screen.findByText('Reminders'));
+  expect(onChange).toHaveBeenCalledWith(true);
 });

@@ -101,7 +101,7 @@ const CONTENT_INDENT = SPACING.md + SPACING.lg;
 
 const useStyles = createThemedStyles(({ colors }) => ({
   drawer: { flex: 1 },
-  brand: { height: APP_BAR_HEIGHT, justifyContent: 'center', paddingLeft: SPACING.xl },
+  brand: { minHeight: APP_BAR_HEIGHT, justifyContent: 'center', paddingLeft: SPACING.xl },
   items: { paddingHorizontal: SPACING.md, paddingVertical: SPACING.xs },
   caption: {
     marginHorizontal: CONTENT_INDENT,

@@ -1,4 +1,4 @@
-import { useState, type ReactElement } from 'react';
+import { useState, type ReactElement, type ReactNode } from 'react';
 import { useAction } from '../../hooks/office/useAction';
 import { Button, type ButtonProps } from '../buttons/Button';
 import { ConfirmDialog } from '../modals/ConfirmDialog';
@@ -9,6 +9,8 @@ interface ConfirmButtonProps extends Omit<ButtonProps, 'onPress'> {
   message: string;
   /** The dialog stays open and shows the error when this rejects. */
   onConfirm: () => Promise<unknown>;
+  /** Shown in the dialog, below `message`. */
+  children?: ReactNode;
 }
 
 /** A button that asks before it acts. */
@@ -16,6 +18,7 @@ export function ConfirmButton({
   question,
   message,
   onConfirm,
+  children,
   ...buttonProps
 }: ConfirmButtonProps): ReactElement {
   const [isOpen, setIsOpen] = useState(false);
@@ -43,7 +46,9 @@ export function ConfirmButton({
         errorMessage={action.errorMessage}
         onConfirm={action.runAction}
         onDismiss={() => setIsOpen(false)}
-      />
+      >
+        {children}
+      </ConfirmDialog>
     </>
   );
 }

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StatusChip } from '../layouts/StatusChip';
 import { ConfirmButton } from './ConfirmButton';
@@ -34,6 +34,8 @@ interface ActivationButtonProps {
   /** Says what the change will do. */
   message: string;
   onChange: (isActive: boolean) => Promise<unknown>;
+  /** Shown in the dialog, below `message`. */
+  children?: ReactNode;
 }
 
 /** Deactivates or reactivates a record, after asking. */
@@ -42,6 +44,7 @@ export function ActivationButton({
   isActive,
   message,
   onChange,
+  children,
 }: ActivationButtonProps): ReactElement {
   const { t } = useTranslation('office');
   const action = isActive ? 'deactivate' : 'reactivate';
@@ -53,6 +56,8 @@ export function ActivationButton({
       question={t(`${action}.question`, { name })}
       message={message}
       onConfirm={() => onChange(!isActive)}
-    />
+    >
+      {children}
+    </ConfirmButton>
   );
 }

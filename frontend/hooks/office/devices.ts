@@ -1,4 +1,4 @@
-import { defaultToNull } from '@crewstamp/core';
+import { acknowledgementSchema, defaultToNull, type Acknowledgement } from '@crewstamp/core';
 import {
   deviceSchema,
   joinCodeSchema,
@@ -8,8 +8,9 @@ import {
   type NewDevice,
 } from '@crewstamp/core/office';
 import type { UseQueryResult } from '@tanstack/react-query';
+import { useTranslation } from 'react-i18next';
 import { createResourceHooks } from './createResourceHooks';
-import { useOfficeMutation, useOfficeQuery, type Mutation } from './requests';
+import { useDownload, useOfficeMutation, useOfficeQuery, type Mutation } from './requests';
 
 const PATH = 'devices';
 const JOIN_CODE_PATH = 'join-code';
@@ -18,6 +19,14 @@ export const { useList: useDevices, useSave: useSaveDevice } = createResourceHoo
   Device,
   NewDevice | DeviceChange
 >(PATH, deviceSchema);
+
+export function useApproveDevices(): Mutation<Acknowledgement, string[]> {
+  return useOfficeMutation(acknowledgementSchema, (ids) => ({
+    method: 'POST',
+    url: `${PATH}/approve`,
+    data: { ids },
+  }));
+}
 
 export function useStopHandover(): Mutation<Device, string> {
   return useOfficeMutation(deviceSchema, (id) => ({
@@ -33,4 +42,12 @@ export function useJoinCode(): UseQueryResult<JoinCode | null> {
 
 export function useCreateJoinCode(): Mutation<JoinCode, void> {
   return useOfficeMutation(joinCodeSchema, () => ({ method: 'POST', url: JOIN_CODE_PATH }));
+}
+
+export function useDownloadJoinPoster(): Mutation<void, void> {
+  const { t } = useTranslation('devices');
+  return useDownload(() => ({
+    url: `${JOIN_CODE_PATH}/poster`,
+    fileName: `${t('join.title')}.pdf`,
+  }));
 }

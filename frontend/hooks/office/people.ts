@@ -7,7 +7,7 @@ import {
 } from '@crewstamp/core/office';
 import { createResourceHooks } from './createResourceHooks';
 import type { OptionSource } from './recordOptions';
-import { useOfficeMutation, type Mutation } from './requests';
+import { useDownload, useOfficeMutation, type Mutation } from './requests';
 
 const PATH = 'people';
 
@@ -32,5 +32,13 @@ export function useInvitePerson(id: string): Mutation<Invitation, { sendEmail: b
     method: 'POST',
     url: `${PATH}/${id}/invitation`,
     data,
+  }));
+}
+
+export function useDownloadInvitationLetter(): Mutation<void, Person> {
+  return useDownload(({ id, displayName }) => ({
+    method: 'POST',
+    url: `${PATH}/${id}/invitation-letter`,
+    fileName: `${displayName}.pdf`,
   }));
 }

@@ -14,10 +14,18 @@ import { useSearchText } from './useSearchText';
 export interface OptionSource<Item> extends ListSource {
   schema: Schema<Item>;
   toOption: (item: Item) => Option;
+  /** Hides the few records that `params` cannot exclude. */
+  isOffered?: (item: Item) => boolean;
 }
 
 /** Returns the props with which a picker searches and pages through `source`. */
-export function useRecordOptions<Item>({ path, params, schema, toOption }: OptionSource<Item>): {
+export function useRecordOptions<Item>({
+  path,
+  params,
+  schema,
+  toOption,
+  isOffered = () => true,
+}: OptionSource<Item>): {
   options: Option[];
   serverSearch: ServerSearch;
 } {
@@ -39,7 +47,7 @@ export function useRecordOptions<Item>({ path, params, schema, toOption }: Optio
   });
 
   return {
-    options: query.data?.pages.flatMap((page) => page.items.map(toOption)) ?? [],
+    options: query.data?.pages.flatMap((page) => page.items.filter(isOffered).map(toOption)) ?? [],
     serverSearch: {
       text,
       onChangeText,

@@ -11,7 +11,7 @@ import type { AxiosRequestConfig } from 'axios';
 import { useOfficeApi } from '../../contexts/OfficeContext';
 import { useSnackbar } from '../../contexts/SnackbarContext';
 import { saveFile } from '../../services/office/saveFile';
-import { useDescribeError } from './useDescribeError';
+import { useDescribeError, type ErrorMessages } from './useDescribeError';
 
 export type QueryParams = Record<string, string | number | boolean | undefined>;
 /** A collection below /api/v1, with fixed filters. */
@@ -54,13 +54,14 @@ export function useOfficeMutation<Reply, Input = void>(
   });
 }
 
-/** Saves the reply as `fileName`. A failure shows a snackbar. */
+/** Saves the reply as `fileName`. A failure shows a snackbar, with the text of `errorMessages` if any. */
 export function useDownload<Input = void>(
   createRequest: (input: Input) => AxiosRequestConfig & { fileName: string },
+  errorMessages?: ErrorMessages,
 ): Mutation<void, Input> {
   const api = useOfficeApi();
   const showSnackbar = useSnackbar();
-  const describeError = useDescribeError();
+  const describeError = useDescribeError(errorMessages);
   return useMutation({
     mutationFn: async (input: Input) => {
       const { fileName, ...config } = createRequest(input);

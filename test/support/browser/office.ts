@@ -1,3 +1,4 @@
+import { readFile } from 'node:fs/promises';
 import { expect, type Locator, type Page } from '@playwright/test';
 import type { TestCompany } from '../company';
 
@@ -23,4 +24,17 @@ export async function openOffice(page: Page, company: TestCompany, path = ''): P
 
 export async function openSection(page: Page, name: string): Promise<void> {
   await page.getByRole('navigation').getByRole('button', { name }).click();
+}
+
+/** Presses the button `name`, and then the button of the same name in its dialog. */
+export async function confirmAction(page: Page, name: string): Promise<void> {
+  await getButton(page, name).click();
+  await getButton(page.getByRole('dialog'), name).click();
+}
+
+export async function expectPdfDownload(page: Page, buttonName: string): Promise<void> {
+  const downloadEvent = page.waitForEvent('download');
+  await getButton(page, buttonName).click();
+  const download = await downloadEvent;
+  expect(await readFile(await download.path(), 'latin1')).toMatch(/^%PDF-/);
 }

@@ -7,6 +7,7 @@ interface ScanningReader {
 declare global {
   interface Window {
     scanningNfcReaders: Set<ScanningReader>;
+    writtenNfcText?: string;
   }
 }
 
@@ -17,6 +18,10 @@ export async function installWebNfc(page: Page): Promise<void> {
       async scan({ signal }: { signal: AbortSignal }) {
         window.scanningNfcReaders.add(this);
         signal.addEventListener('abort', () => window.scanningNfcReaders.delete(this));
+      }
+
+      async write(text: string) {
+        window.writtenNfcText = text;
       }
 
       onreading() {}

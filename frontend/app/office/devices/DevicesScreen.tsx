@@ -1,4 +1,4 @@
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../../components/buttons/Button';
 import { PageHeading } from '../../../components/layouts/PageHeading';
@@ -12,7 +12,6 @@ import { useOfficeSession } from '../../../hooks/office/session';
 import { useFormat } from '../../../hooks/useFormat';
 import type { OfficeScreenProps } from '../shell/section';
 import { ApproveDevicesButton, DeviceActions } from './deviceActions';
-import { JoinCodeDialog } from './JoinCodeDialog';
 import { PendingDevices } from './PendingDevices';
 
 const STATUSES = ['Pending', 'Registered', 'Revoked'] as const;
@@ -24,7 +23,6 @@ export function DevicesScreen({ navigation }: OfficeScreenProps<'Devices'>): Rea
   const { company } = useOfficeSession();
   const list = useListState();
   const query = useDevices(list.queryParams);
-  const [isJoinCodeVisible, setIsJoinCodeVisible] = useState(false);
 
   return (
     <Screen width="wide">
@@ -37,7 +35,7 @@ export function DevicesScreen({ navigation }: OfficeScreenProps<'Devices'>): Rea
               mode="tonal"
               icon="qrcode"
               label={t('join.title')}
-              onPress={() => setIsJoinCodeVisible(true)}
+              onPress={() => navigation.navigate('JoinCode')}
             />
             <Button
               icon="plus"
@@ -90,7 +88,6 @@ export function DevicesScreen({ navigation }: OfficeScreenProps<'Devices'>): Rea
         )}
         emptyState={{ icon: 'cellphone', title: t('empty.title'), message: t('empty.message') }}
       />
-      {isJoinCodeVisible && <JoinCodeDialog onDismiss={() => setIsJoinCodeVisible(false)} />}
     </Screen>
   );
 }

@@ -2,7 +2,7 @@ import type { Device } from '@crewstamp/core/office';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ConfirmButton } from '../../../components/office/ConfirmButton';
-import { useSaveDevice, useStopHandover } from '../../../hooks/office/devices';
+import { useApproveDevices, useSaveDevice, useStopHandover } from '../../../hooks/office/devices';
 
 export function DeviceActions({ device }: { device: Device }): ReactElement | null {
   const { t } = useTranslation('devices');
@@ -48,15 +48,11 @@ export function ApproveDevicesButton({
   onApproved,
 }: ApproveDevicesButtonProps): ReactElement {
   const { t } = useTranslation('devices');
-  const saveDevice = useSaveDevice();
+  const approval = useApproveDevices();
   const pendingDevices = devices.filter((device) => device.status === 'Pending');
 
   async function approveDevices(): Promise<void> {
-    await Promise.all(
-      pendingDevices.map(({ id }) =>
-        saveDevice.mutateAsync({ id, data: { status: 'Registered' } }),
-      ),
-    );
+    await approval.mutateAsync(pendingDevices.map(({ id }) => id));
     onApproved();
   }
 

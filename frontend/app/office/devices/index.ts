@@ -1,12 +1,14 @@
 import type { ListParams } from '../../../hooks/office/listState';
 import type { OfficeSection } from '../shell/section';
 import { DevicesScreen } from './DevicesScreen';
+import { JoinCodeScreen } from './JoinCodeScreen';
 import { NewDeviceScreen } from './NewDeviceScreen';
 
 declare module '../shell/section' {
   interface OfficeRoutes {
     Devices: ListParams | undefined;
     NewDevice: undefined;
+    JoinCode: undefined;
   }
 }
 
@@ -20,6 +22,12 @@ export const devicesSection: OfficeSection = {
     component: DevicesScreen,
   },
   detailScreens: [
+    {
+      name: 'JoinCode',
+      path: 'devices/join',
+      titleKey: 'devices:join.title',
+      component: JoinCodeScreen,
+    },
     {
       name: 'NewDevice',
       path: 'devices/new',

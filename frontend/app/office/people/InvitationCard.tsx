@@ -1,23 +1,19 @@
 import type { Person } from '@crewstamp/core/office';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Text } from 'react-native-paper';
 import { Button } from '../../../components/buttons/Button';
 import { Card } from '../../../components/layouts/Card';
 import { MutedText } from '../../../components/layouts/MutedText';
 import { Notice } from '../../../components/layouts/Notice';
 import { Row } from '../../../components/layouts/Row';
-import { CopyButton } from '../../../components/office/CopyButton';
-import { RADIUS, SPACING } from '../../../constants/theme';
-import { useInvitePerson } from '../../../hooks/office/people';
+import { CopyableText } from '../../../components/office/CopyableText';
+import { useDownloadInvitationLetter, useInvitePerson } from '../../../hooks/office/people';
 import { useOfficeSession } from '../../../hooks/office/session';
 import { useDescribeError } from '../../../hooks/office/useDescribeError';
-import { createThemedStyles } from '../../../hooks/useAppTheme';
 import { useFormat } from '../../../hooks/useFormat';
 
 export function InvitationCard({ person }: { person: Person }): ReactElement {
   const { t } = useTranslation('people');
-  const styles = useStyles();
   const { formatDateTime } = useFormat();
   const { canSendEmail, company } = useOfficeSession();
   const describeError = useDescribeError();
@@ -28,6 +24,7 @@ export function InvitationCard({ person }: { person: Person }): ReactElement {
     isPending,
     error,
   } = useInvitePerson(person.id);
+  const downloadLetter = useDownloadInvitationLetter();
   const wasEmailRequested = variables?.sendEmail === true;
   const name = person.displayName;
 
@@ -54,6 +51,13 @@ export function InvitationCard({ person }: { person: Person }): ReactElement {
           isLoading={isPending && !wasEmailRequested}
           onPress={() => invitePerson({ sendEmail: false })}
         />
+        <Button
+          mode="outlined"
+          icon="printer-outline"
+          label={t('invitation.print')}
+          isLoading={downloadLetter.isPending}
+          onPress={() => downloadLetter.mutate(person)}
+        />
       </Row>
       {error && <Notice tone="error" message={describeError(error)} />}
       {invitation && (
@@ -64,12 +68,7 @@ export function InvitationCard({ person }: { person: Person }): ReactElement {
           {wasEmailRequested && !invitation.emailSent && (
             <Notice tone="attention" message={t('invitation.emailFailed')} />
           )}
-          <Row>
-            <Text selectable variant="bodyMedium" style={styles.link}>
-              {invitation.setupUrl}
-            </Text>
-            <CopyButton label={t('invitation.copyLink')} text={invitation.setupUrl} />
-          </Row>
+          <CopyableText text={invitation.setupUrl} copyLabel={t('invitation.copyLink')} />
           <MutedText>
             {t('invitation.expiry', {
               time: formatDateTime(invitation.expiresAt, company.timeZone),
@@ -80,15 +79,3 @@ export function InvitationCard({ person }: { person: Person }): ReactElement {
     </Card>
   );
 }
-
-const useStyles = createThemedStyles(({ colors }) => ({
-  link: {
-    flexGrow: 1,
-    flexShrink: 1,
-    flexBasis: 280,
-    minWidth: 0,
-    padding: SPACING.md,
-    borderRadius: RADIUS.sm,
-    backgroundColor: colors.surfaceVariant,
-  },
-}));

@@ -1,7 +1,9 @@
 import { ROLES } from '@crewstamp/core';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { Text } from 'react-native-paper';
 import { Button } from '../../../components/buttons/Button';
+import { MutedText } from '../../../components/layouts/MutedText';
 import { PageHeading } from '../../../components/layouts/PageHeading';
 import { Screen } from '../../../components/layouts/Screen';
 import { ActiveFilter } from '../../../components/office/activeStatus';
@@ -48,7 +50,15 @@ export function PeopleScreen({ navigation }: OfficeScreenProps<'People'>): React
           getDescription: (person) => person.email,
         }}
         columns={[
-          { title: t('fields.role'), renderCell: (person) => t(`common:roles.${person.role}`) },
+          {
+            title: t('fields.role'),
+            renderCell: ({ role, firm }) => (
+              <>
+                <Text variant="bodyMedium">{t(`common:roles.${role}`)}</Text>
+                {firm ? <MutedText variant="bodySmall">{firm}</MutedText> : null}
+              </>
+            ),
+          },
           { title: t('fields.phone'), renderCell: (person) => person.phone },
           { title: t('fields.payrollNumber'), renderCell: (person) => person.payrollNumber },
           {

@@ -15,6 +15,7 @@ import { LANGUAGE_NAMES } from '../../../constants/preferences';
 import { usePerson, useSavePerson } from '../../../hooks/office/people';
 import type { OfficeScreenProps } from '../shell/section';
 import { InvitationCard } from './InvitationCard';
+import { OpenOrders } from './OpenOrders';
 import { PersonStatusChip } from './PersonStatusChip';
 
 function PersonDetails({ person }: { person: Person }): ReactElement {
@@ -86,7 +87,13 @@ export function PersonScreen({ navigation, route }: OfficeScreenProps<'Person'>)
             />
             {isErased && <Notice message={t('erased')} />}
             <PersonDetails person={person} />
-            {person.active && <InvitationCard person={person} />}
+            {person.active ? (
+              <InvitationCard person={person} />
+            ) : (
+              <Card title={t('orders.title')}>
+                <OpenOrders person={person} />
+              </Card>
+            )}
             {!isErased && (
               <Row>
                 <ActivationButton
@@ -94,7 +101,9 @@ export function PersonScreen({ navigation, route }: OfficeScreenProps<'Person'>)
                   isActive={person.active}
                   message={person.active ? t('deactivateMessage') : t('reactivateMessage')}
                   onChange={(active) => savePerson.mutateAsync({ id, data: { active } })}
-                />
+                >
+                  {person.active && person.role !== 'Admin' && <OpenOrders person={person} />}
+                </ActivationButton>
               </Row>
             )}
           </Screen>

@@ -1,16 +1,9 @@
-import {
-  DEFAULT_SITE_RADIUS_M,
-  MAX_SITE_RADIUS_M,
-  MIN_SITE_RADIUS_M,
-  newSiteSchema,
-  type OfficeSite,
-} from '@crewstamp/core/office';
+import { DEFAULT_SITE_RADIUS_M, newSiteSchema, type OfficeSite } from '@crewstamp/core/office';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../../components/buttons/Button';
 import { TextField } from '../../../components/forms/TextField';
 import { FieldColumns, Fieldset } from '../../../components/layouts/Fieldset';
-import { MutedText } from '../../../components/layouts/MutedText';
 import { Notice } from '../../../components/layouts/Notice';
 import { ExternalRefField } from '../../../components/office/form/ExternalRefField';
 import { FormFrame } from '../../../components/office/form/FormFrame';
@@ -21,6 +14,7 @@ import { parseDecimal, parseOptionalText } from '../../../hooks/office/formValue
 import { useSaveSite, useSite } from '../../../hooks/office/sites';
 import { useOfficeForm } from '../../../hooks/office/useOfficeForm';
 import type { OfficeScreenProps } from '../shell/section';
+import { LocationFields } from './LocationFields';
 
 interface SiteFormProps {
   site?: OfficeSite;
@@ -77,17 +71,10 @@ function SiteForm({ site, notice, onSaved }: SiteFormProps): ReactElement {
         {site && <ExternalRefField {...getFieldProps('externalRef')} />}
       </Fieldset>
       <Fieldset legend={t('location')}>
-        <MutedText>{t('hints.location')}</MutedText>
-        {/* These use the text keyboard, because the decimal keypad of iOS has no minus sign. */}
-        <FieldColumns>
-          <TextField {...getFieldProps('lat')} label={t('fields.lat')} hint={t('hints.lat')} />
-          <TextField {...getFieldProps('lng')} label={t('fields.lng')} hint={t('hints.lng')} />
-        </FieldColumns>
-        <TextField
-          {...getFieldProps('radiusM')}
-          label={t('fields.radiusM')}
-          hint={t('hints.radiusM', { min: MIN_SITE_RADIUS_M, max: MAX_SITE_RADIUS_M })}
-          inputMode="numeric"
+        <LocationFields
+          lat={getFieldProps('lat')}
+          lng={getFieldProps('lng')}
+          radiusM={getFieldProps('radiusM')}
         />
       </Fieldset>
     </FormFrame>

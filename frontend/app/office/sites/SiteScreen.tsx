@@ -1,3 +1,4 @@
+import { formatSiteCode } from '@crewstamp/core';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -8,16 +9,20 @@ import { PageHeading } from '../../../components/layouts/PageHeading';
 import { Row } from '../../../components/layouts/Row';
 import { Screen } from '../../../components/layouts/Screen';
 import { ActivationButton, ActiveChip } from '../../../components/office/activeStatus';
+import { ConfirmButton } from '../../../components/office/ConfirmButton';
 import { QueryView } from '../../../components/office/QueryView';
 import { SPACING } from '../../../constants/theme';
-import { useSaveSite, useSite } from '../../../hooks/office/sites';
+import { useReplaceSiteToken, useSaveSite, useSite } from '../../../hooks/office/sites';
 import type { OfficeScreenProps } from '../shell/section';
+import { GeofenceMap } from './GeofenceMap';
+import { NfcTagCard } from './NfcTagCard';
 import { SiteCodeCard } from './SiteCodeCard';
 
 export function SiteScreen({ navigation, route }: OfficeScreenProps<'Site'>): ReactElement {
   const { t } = useTranslation(['sites', 'office', 'common']);
   const { id } = route.params;
   const saveSite = useSaveSite();
+  const replaceToken = useReplaceSiteToken(id);
 
   return (
     <QueryView query={useSite(id)}>
@@ -70,12 +75,25 @@ export function SiteScreen({ navigation, route }: OfficeScreenProps<'Site'>): Re
                   />
                 ) : null}
               </Card>
+              <GeofenceMap
+                geofence={site}
+                focus={{ key: [site.lat, site.lng, site.radiusM].join(), areas: [site] }}
+              />
             </View>
             <View style={styles.column}>
               <SiteCodeCard site={site} />
+              <NfcTagCard key={site.siteToken} siteCode={formatSiteCode(site.siteToken)} />
             </View>
           </Row>
           <Row>
+            <ConfirmButton
+              mode="outlined"
+              tone="error"
+              label={t('replace.label')}
+              question={t('replace.question', { name: site.name })}
+              message={t('replace.message')}
+              onConfirm={replaceToken.mutateAsync}
+            />
             <ActivationButton
               name={site.name}
               isActive={site.active}
@@ -91,5 +109,5 @@ export function SiteScreen({ navigation, route }: OfficeScreenProps<'Site'>): Re
 
 const styles = StyleSheet.create({
   columns: { alignItems: 'flex-start', gap: SPACING.lg },
-  column: { flexGrow: 1, flexShrink: 1, flexBasis: 280 },
+  column: { flexGrow: 1, flexShrink: 1, flexBasis: 280, gap: SPACING.lg },
 });

@@ -10,11 +10,13 @@ import { CLIENT_OPTIONS } from '../../../hooks/office/clients';
 import { useListState } from '../../../hooks/office/listState';
 import { useSites } from '../../../hooks/office/sites';
 import type { OfficeScreenProps } from '../shell/section';
+import { PrintPostersButton } from './PrintPostersButton';
 
 export function SitesScreen({ navigation }: OfficeScreenProps<'Sites'>): ReactElement {
   const { t } = useTranslation(['sites', 'office', 'common']);
   const list = useListState();
   const query = useSites(list.queryParams);
+  const { search, clientId, active } = list.queryParams;
 
   return (
     <Screen width="wide">
@@ -22,7 +24,15 @@ export function SitesScreen({ navigation }: OfficeScreenProps<'Sites'>): ReactEl
         title={t('heading')}
         subtitle={t('subtitle')}
         actions={
-          <Button icon="plus" label={t('add')} onPress={() => navigation.navigate('NewSite')} />
+          <>
+            <PrintPostersButton
+              mode="tonal"
+              label={search || clientId ? t('posters.matching') : t('posters.all')}
+              params={{ search, clientId }}
+              isDisabled={!query.data?.items.length || active === 'false'}
+            />
+            <Button icon="plus" label={t('add')} onPress={() => navigation.navigate('NewSite')} />
+          </>
         }
       />
       <ResourceList
@@ -54,6 +64,12 @@ export function SitesScreen({ navigation }: OfficeScreenProps<'Sites'>): ReactEl
           },
         ]}
         onOpen={({ id }) => navigation.navigate('Site', { id })}
+        renderBulkActions={(sites) => (
+          <PrintPostersButton
+            label={t('posters.selected')}
+            params={{ ids: sites.map(({ id }) => id).join(',') }}
+          />
+        )}
         emptyState={{
           icon: 'map-marker-outline',
           title: t('empty.title'),

@@ -1,0 +1,36 @@
+import type { ReactElement } from 'react';
+import { Text } from 'react-native-paper';
+import { RADIUS, SPACING } from '../../constants/theme';
+import { createThemedStyles } from '../../hooks/useAppTheme';
+import { Row } from '../layouts/Row';
+import { CopyButton } from './CopyButton';
+
+export function CopyableText({
+  text,
+  copyLabel,
+}: {
+  text: string;
+  copyLabel: string;
+}): ReactElement {
+  const styles = useStyles();
+  return (
+    <Row>
+      <Text selectable variant="bodyMedium" style={styles.text}>
+        {text}
+      </Text>
+      <CopyButton label={copyLabel} text={text} />
+    </Row>
+  );
+}
+
+const useStyles = createThemedStyles(({ colors }) => ({
+  text: {
+    flexGrow: 1,
+    flexShrink: 1,
+    flexBasis: 280,
+    minWidth: 0,
+    padding: SPACING.md,
+    borderRadius: RADIUS.sm,
+    backgroundColor: colors.surfaceVariant,
+  },
+}));

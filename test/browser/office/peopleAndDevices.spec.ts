@@ -1,0 +1,74 @@
+import { HOUR_MS } from '@crewstamp/core';
+import { expect } from '@playwright/test';
+import { expectAccessible } from '../../support/browser/accessibility';
+import { test } from '../../support/browser/browserTest';
+import {
+  confirmAction,
+  expectPdfDownload,
+  getButton,
+  openOffice,
+} from '../../support/browser/office';
+import { readBody } from '../../support/httpClient';
+import { createPendingDevice } from '../../support/pendingDevices';
+
+test('deactivation offers to reassign the open orders', async ({ page, company, site, server }) => {
+  const person = await company.createPerson();
+  const successor = await company.createPerson({ displayName: 'Tom Weber' });
+  await readBody(
+    company.http.post('/api/v1/work-orders', {
+      siteId: site.id,
+      assigneeId: person.id,
+      title: 'Move the archive',
+      startAt: server.clock.getInstant(),
+      endAt: server.clock.getInstant(HOUR_MS),
+    }),
+  );
+  await openOffice(page, company, `people/${person.id}`);
+  await getButton(page, 'Deactivate').click();
+  await expect(page.getByRole('checkbox', { name: 'Move the archive' })).toBeChecked();
+  await expectAccessible(page);
+  await page.getByRole('button', { name: 'Reassign to' }).click();
+  await page.getByRole('radio', { name: 'Tom Weber' }).click();
+  await getButton(page, 'Reassign 1 order').click();
+  await expect(page.getByText('Maria Silva has no open work orders.')).toBeVisible();
+  expect(await readBody(company.http.get('/api/v1/work-orders'))).toMatchObject({
+    items: [{ assigneeId: successor.id }],
+  });
+});
+
+test('the last administrator is told why they cannot be deactivated', async ({ page, company }) => {
+  await openOffice(page, company, `people/${company.administrator.id}`);
+  await confirmAction(page, 'Deactivate');
+  await expect(page.getByRole('alert')).toContainText('Your company needs an administrator.');
+});
+
+test('a new join code is printed as a poster', async ({ page, company }) => {
+  await openOffice(page, company, 'devices/join');
+  await getButton(page, 'Create join code').click();
+  await expectPdfDownload(page, 'Print join poster');
+  await expectAccessible(page);
+});
+
+test('one device is rejected and the others are approved together', async ({ page, company }) => {
+  for (const name of ['Van 1', 'Van 2', 'Stranger']) await createPendingDevice(company, name);
+  await openOffice(page, company, 'devices');
+  await getButton(page.getByRole('group', { name: 'Stranger' }), 'Reject').click();
+  await getButton(page.getByRole('dialog'), 'Reject').click();
+  await expect(page.getByRole('row', { name: 'Stranger' })).toContainText('Revoked');
+  await page.getByRole('checkbox', { name: 'Select all on this page' }).click();
+  await expectAccessible(page);
+  await confirmAction(page, 'Approve selected');
+  await expect(page.getByRole('row', { name: 'Van' })).toHaveText([/Registered/, /Registered/]);
+});
+
+test("a revoked device's hand-over is stopped", async ({ page, company }) => {
+  const { device } = await company.createWorker();
+  await openOffice(page, company, 'devices');
+  await confirmAction(page, 'Revoke');
+  await confirmAction(page, 'Stop hand-over');
+  await expect(getButton(page, 'Stop hand-over')).toHaveCount(0);
+  expect(await readBody(company.http.get(`/api/v1/devices/${device.id}`))).toMatchObject({
+    status: 'Revoked',
+    canHandOver: false,
+  });
+});
