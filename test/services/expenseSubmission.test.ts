@@ -177,10 +177,13 @@ describe('a second phone', () => {
     await submitAndSync(phone, draft);
     await secondPhone.sync.runNow();
     const { id, localPath } = listExpenses(secondPhone)[0]!.photos[0]!;
-    const source = await loadPhoto(secondPhone, localPath, `/expenses/${draft.id}/photos/${id}`);
-    expect((await server.http.get(source.uri, source.headers)).headers['content-type']).toBe(
-      'image/jpeg',
+    const { source } = await loadPhoto(
+      secondPhone,
+      localPath,
+      `/expenses/${draft.id}/photos/${id}`,
     );
+    const { uri, headers } = [source].flat()[0]!;
+    expect((await server.http.get(uri!, headers)).headers['content-type']).toBe('image/jpeg');
   });
 
   test("supersedes the first phone's revision", async ({ company, phone, secondPhone, draft }) => {

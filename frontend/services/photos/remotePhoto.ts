@@ -1,11 +1,12 @@
 import type { Platform } from '../platform/types';
-import type { ImageSource } from './types';
+import type { LoadedImage } from './types';
 
 /** The native image loader sends the header and caches the file. */
 export async function loadRemotePhoto(
   { serverUrl }: Platform,
   path: string,
   token: string,
-): Promise<ImageSource> {
-  return { uri: serverUrl + path, headers: { Authorization: `Bearer ${token}` } };
+): Promise<LoadedImage> {
+  // On Android, Image passes `headers` on only when `source` is an array.
+  return { source: [{ uri: serverUrl + path, headers: { Authorization: `Bearer ${token}` } }] };
 }

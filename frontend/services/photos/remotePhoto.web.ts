@@ -1,16 +1,16 @@
 import type { Platform } from '../platform/types';
-import type { ImageSource } from './types';
+import { createBlobSource } from './blobSource';
+import type { LoadedImage } from './types';
 
 /** An `<img>` cannot send a header, so the photo is fetched first. */
 export async function loadRemotePhoto(
   { httpClient }: Platform,
   path: string,
   token: string,
-): Promise<ImageSource> {
+): Promise<LoadedImage> {
   const response = await httpClient.get<Blob>(path, {
     headers: { Authorization: `Bearer ${token}` },
     responseType: 'blob',
   });
-  const uri = URL.createObjectURL(response.data);
-  return { uri, release: () => URL.revokeObjectURL(uri) };
+  return createBlobSource(response.data);
 }

@@ -1,6 +1,7 @@
-export interface ImageSource {
-  uri: string;
-  headers?: Record<string, string>;
-  /** Frees the memory behind `uri`. Call it when the image is no longer displayed. */
+import type { ImageURISource } from 'react-native';
+
+export interface LoadedImage {
+  source: ImageURISource | ImageURISource[];
+  /** Frees the memory behind `source`. Call it when the image is no longer displayed. */
   release?: () => void;
 }

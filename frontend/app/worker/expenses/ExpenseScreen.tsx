@@ -1,3 +1,126 @@
-export function ExpenseScreen(): null {
-  return null;
+import { useEffect, useRef, useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Keyboard, StyleSheet, View, type ScrollView } from 'react-native';
+import { Button } from '../../../components/buttons/Button';
+import { Notice } from '../../../components/layouts/Notice';
+import { Row } from '../../../components/layouts/Row';
+import { Screen } from '../../../components/layouts/Screen';
+import { ConfirmDialog } from '../../../components/modals/ConfirmDialog';
+import { UnsavedChangesGuard } from '../../../components/navigation/UnsavedChangesGuard';
+import { useOfferedJobs } from '../../../hooks/worker/expenses';
+import { useExpenseEditor } from '../../../hooks/worker/useExpenseEditor';
+import type { WorkerScreenProps } from '../routes';
+import { ExpenseSummary } from './ExpenseSummary';
+import { JOB_FIELD_NAMES, JobFields } from './JobFields';
+import { PurchaseFields } from './PurchaseFields';
+import { ReceiptFields } from './ReceiptFields';
+
+function DeleteDraftButton({ onDelete }: { onDelete: () => void }): ReactElement {
+  const { t } = useTranslation('expenses');
+  const [isConfirming, setIsConfirming] = useState(false);
+  return (
+    <>
+      <Button
+        mode="text"
+        tone="error"
+        icon="trash-can-outline"
+        label={t('delete.label')}
+        onPress={() => setIsConfirming(true)}
+      />
+      <ConfirmDialog
+        isVisible={isConfirming}
+        title={t('delete.question')}
+        message={t('delete.message')}
+        confirmLabel={t('delete.confirm')}
+        tone="error"
+        onDismiss={() => setIsConfirming(false)}
+        onConfirm={() => {
+          setIsConfirming(false);
+          onDelete();
+        }}
+      />
+    </>
+  );
 }
+
+export function ExpenseScreen({ route, navigation }: WorkerScreenProps<'Expense'>): ReactElement {
+  const { t } = useTranslation(['expenses', 'common']);
+  const editor = useExpenseEditor(route.params?.expenseId, route.params?.workOrderId);
+  const { stored, isLocked, saveErrorMessage } = editor;
+  const hasNoClient = useOfferedJobs().clients.length === 0 && editor.fields.clientId === null;
+  const scrollRef = useRef<ScrollView>(null);
+  const jobFieldsOffset = useRef(0);
+  const [isFinished, setIsFinished] = useState(false);
+
+  // Puts the id in a browser's URL, so that a reload opens the same expense.
+  const storedId = stored?.id;
+  useEffect(() => {
+    if (storedId) navigation.setParams({ expenseId: storedId });
+  }, [navigation, storedId]);
+
+  // Leaves after a render, so that the guard has seen the successful write.
+  useEffect(() => {
+    if (isFinished) navigation.goBack();
+  }, [navigation, isFinished]);
+
+  async function submitExpense(): Promise<void> {
+    Keyboard.dismiss();
+    const invalidFields = Object.keys(await editor.submit());
+    const hasOnlyJobErrors =
+      invalidFields.length > 0 && invalidFields.every((name) => JOB_FIELD_NAMES.includes(name));
+    scrollRef.current?.scrollTo({ y: hasOnlyJobErrors ? jobFieldsOffset.current : 0 });
+  }
+
+  const editorActions = (
+    <>
+      {saveErrorMessage ? <Notice tone="error" message={saveErrorMessage} /> : null}
+      <Row>
+        <Button
+          mode="outlined"
+          label={t('saveDraft')}
+          style={styles.action}
+          onPress={() => editor.saveDraft().then(setIsFinished)}
+        />
+        <Button
+          label={t('submit')}
+          isDisabled={editor.photoStatus === 'Importing'}
+          style={styles.action}
+          onPress={submitExpense}
+        />
+      </Row>
+    </>
+  );
+
+  return (
+    <Screen
+      scrollRef={scrollRef}
+      footer={
+        isLocked ? (
+          <Button label={t('common:done')} onPress={() => setIsFinished(true)} />
+        ) : (
+          editorActions
+        )
+      }
+    >
+      {stored && <ExpenseSummary expense={stored} />}
+      {hasNoClient && <Notice tone="attention" message={t('noClients')} />}
+      <ReceiptFields editor={editor} />
+      <PurchaseFields editor={editor} />
+      <View
+        onLayout={({ nativeEvent }) => {
+          jobFieldsOffset.current = nativeEvent.layout.y;
+        }}
+      >
+        <JobFields editor={editor} />
+      </View>
+      {stored?.status === 'Draft' && (
+        <DeleteDraftButton onDelete={() => editor.deleteDraft().then(setIsFinished)} />
+      )}
+      <UnsavedChangesGuard isDirty={saveErrorMessage !== null} />
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  action: { flexGrow: 1, minWidth: '45%' },
+});

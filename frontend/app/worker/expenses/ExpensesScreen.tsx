@@ -1,3 +1,44 @@
-export function ExpensesScreen(): null {
-  return null;
+import { useNavigation } from '@react-navigation/native';
+import { useCallback, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { FlatList, StyleSheet } from 'react-native';
+import { Button } from '../../../components/buttons/Button';
+import { EmptyState } from '../../../components/layouts/EmptyState';
+import { Screen } from '../../../components/layouts/Screen';
+import { SPACING } from '../../../constants/theme';
+import { useExpenses, usePickedPhotoRecovery } from '../../../hooks/worker/expenses';
+import type { WorkerNavigation } from '../routes';
+import { ExpenseRow } from './ExpenseRow';
+
+export function ExpensesScreen(): ReactElement {
+  const { t } = useTranslation('expenses');
+  const navigation = useNavigation<WorkerNavigation>();
+  const expenses = useExpenses();
+  const openEditor = useCallback(
+    (expenseId?: string) => navigation.navigate('Expense', { expenseId }),
+    [navigation],
+  );
+  usePickedPhotoRecovery(openEditor);
+
+  return (
+    <Screen
+      isScrollable={false}
+      footer={<Button icon="plus" label={t('new')} onPress={openEditor} />}
+    >
+      <FlatList
+        data={expenses}
+        // Each mounted row holds a decoded photo.
+        windowSize={5}
+        renderItem={({ item }) => <ExpenseRow expense={item} />}
+        contentContainerStyle={styles.list}
+        ListEmptyComponent={
+          <EmptyState icon="receipt-text-outline" title={t('empty')} message={t('emptyHint')} />
+        }
+      />
+    </Screen>
+  );
 }
+
+const styles = StyleSheet.create({
+  list: { flexGrow: 1, gap: SPACING.sm, padding: SPACING.lg },
+});

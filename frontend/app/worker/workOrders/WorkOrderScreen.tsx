@@ -1,3 +1,123 @@
-export function WorkOrderScreen(): null {
-  return null;
+import { isWorkOrderOpen, type WorkOrder } from '@crewstamp/core';
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { Button } from '../../../components/buttons/Button';
+import { Card } from '../../../components/layouts/Card';
+import { DetailRow } from '../../../components/layouts/DetailRow';
+import { EmptyState } from '../../../components/layouts/EmptyState';
+import { MutedText } from '../../../components/layouts/MutedText';
+import { Notice } from '../../../components/layouts/Notice';
+import { PageHeading } from '../../../components/layouts/PageHeading';
+import { Row } from '../../../components/layouts/Row';
+import { Screen } from '../../../components/layouts/Screen';
+import { SPACING } from '../../../constants/theme';
+import { usePunchFlow } from '../../../contexts/PunchFlowContext';
+import { useClockState } from '../../../hooks/worker/clock';
+import { useClientName, useWorkOrders, useWorkOrderSite } from '../../../hooks/worker/workOrders';
+import type { WorkerNavigation, WorkerScreenProps } from '../routes';
+import { CompleteButton } from './CompleteButton';
+import { useWindowText } from './useWindowText';
+import { WorkOrderStatusChip } from './WorkOrderStatusChip';
+
+function WorkOrderDetails({ order }: { order: WorkOrder }): ReactElement {
+  const { t } = useTranslation('workOrders');
+  const navigation = useNavigation<WorkerNavigation>();
+  const site = useWorkOrderSite(order);
+  const windowText = useWindowText(order);
+  const clientName = useClientName(order.clientId);
+  const optionalRows = [
+    { icon: 'domain', label: t('client'), value: clientName },
+    { icon: 'text', label: t('description'), value: order.description },
+    { icon: 'account-outline', label: t('contactNotes'), value: order.contactNotes },
+    { icon: 'pound', label: t('reference'), value: order.externalRef },
+  ] as const;
+
+  function showOnMap(): void {
+    navigation.navigate('Home', { screen: 'Map', params: { siteId: order.siteId } }, { pop: true });
+  }
+
+  return (
+    <Card style={styles.details}>
+      <DetailRow icon="clock-outline" label={t('window')} value={windowText} />
+      {site && (
+        <DetailRow icon="map-marker-outline" label={t('site')} value={site.name}>
+          <MutedText selectable>{site.address}</MutedText>
+          <Button
+            mode="tonal"
+            icon="map-outline"
+            label={t('showOnMap')}
+            style={styles.mapButton}
+            onPress={showOnMap}
+          />
+        </DetailRow>
+      )}
+      {optionalRows.map(({ value, ...row }) =>
+        value ? <DetailRow key={row.icon} {...row} value={value} /> : null,
+      )}
+    </Card>
+  );
 }
+
+export function WorkOrderScreen({
+  route,
+  navigation,
+}: WorkerScreenProps<'WorkOrder'>): ReactElement {
+  const { t } = useTranslation('workOrders');
+  const { workOrderId } = route.params;
+  const { openClockInChoice } = usePunchFlow();
+  const clockState = useClockState();
+  const order = useWorkOrders().find(({ id }) => id === workOrderId);
+
+  if (!order) {
+    return (
+      <Screen>
+        <EmptyState icon="clipboard-text-outline" title={t('missing')} message={t('missingHint')} />
+      </Screen>
+    );
+  }
+
+  const isCurrentJob =
+    clockState.status === 'ClockedIn' && clockState.entry.workOrderId === workOrderId;
+  const actions = (
+    <Row>
+      <CompleteButton
+        workOrderId={workOrderId}
+        mode={isCurrentJob ? 'contained' : 'outlined'}
+        style={styles.action}
+      />
+      {!isCurrentJob && (
+        <Button
+          icon="play"
+          label={t('start')}
+          style={styles.action}
+          onPress={() => openClockInChoice({ workOrderId })}
+        />
+      )}
+    </Row>
+  );
+
+  return (
+    <Screen footer={isWorkOrderOpen(order) && actions}>
+      <PageHeading title={order.title} actions={<WorkOrderStatusChip status={order.status} />} />
+      {order.status === 'Cancelled' && <Notice tone="attention" message={t('cancelledNotice')} />}
+      {isCurrentJob && (
+        <Notice tone="working" icon="timer-outline" message={t('clockedInNotice')} />
+      )}
+      <WorkOrderDetails order={order} />
+      <Button
+        mode="outlined"
+        icon="receipt-text-plus-outline"
+        label={t('addExpense')}
+        onPress={() => navigation.navigate('Expense', { workOrderId })}
+      />
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  details: { gap: SPACING.lg },
+  mapButton: { alignSelf: 'flex-start', marginTop: SPACING.sm },
+  action: { flexGrow: 1, minWidth: '45%' },
+});

@@ -1,0 +1,37 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ExpenseStatusChip } from '../../../components/expenses/ExpenseStatusChip';
+import { Notice } from '../../../components/layouts/Notice';
+import { PageHeading } from '../../../components/layouts/PageHeading';
+import { useFormat } from '../../../hooks/useFormat';
+import type { ExpenseView } from '../../../services/expenses/expenseViews';
+import { useAmountText, useRejectReason } from './expenseText';
+
+/** Says where a submitted expense stands. */
+export function ExpenseSummary({ expense }: { expense: ExpenseView }): ReactElement | null {
+  const { t } = useTranslation('expenses');
+  const { formatCalendarDate } = useFormat();
+  const { status, fields, isPending } = expense;
+  const amountText = useAmountText(fields);
+  const rejectReason = useRejectReason(expense);
+
+  if (status === 'Draft') return null;
+  if (status === 'Rejected')
+    return <Notice tone="error" title={t('notices.rejected')} message={rejectReason ?? ''} />;
+
+  return (
+    <>
+      <PageHeading
+        title={amountText}
+        subtitle={`${fields.supplier} · ${formatCalendarDate(fields.date)}`}
+        actions={<ExpenseStatusChip status={status} />}
+      />
+      {isPending && (
+        <Notice tone="attention" icon="cloud-upload-outline" message={t('notices.pending')} />
+      )}
+      {!isPending && status === 'Submitted' && (
+        <Notice icon="lock-outline" message={t('notices.received')} />
+      )}
+    </>
+  );
+}

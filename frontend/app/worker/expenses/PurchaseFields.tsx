@@ -1,0 +1,121 @@
+import { CURRENCY_CODES, EXPENSE_CATEGORIES, normalizeForSearch } from '@crewstamp/core';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ScrollView, StyleSheet, View } from 'react-native';
+import { Button } from '../../../components/buttons/Button';
+import { ChoiceChips } from '../../../components/forms/ChoiceChips';
+import { DateField } from '../../../components/forms/DateTimeFields';
+import { PickerField } from '../../../components/forms/PickerField';
+import { TextField } from '../../../components/forms/TextField';
+import { FieldColumns, Fieldset } from '../../../components/layouts/Fieldset';
+import { Row } from '../../../components/layouts/Row';
+import { SPACING } from '../../../constants/theme';
+import { useRecentSuppliers } from '../../../hooks/worker/expenses';
+import type { ExpenseEditor } from '../../../hooks/worker/useExpenseEditor';
+import { CATEGORY_ICONS } from './categoryIcons';
+
+const MAX_SUGGESTION_COUNT = 5;
+const CURRENCY_OPTIONS = CURRENCY_CODES.map((code) => ({ value: code, label: code }));
+
+/** Recent suppliers that match the typed text. Choosing one also sets its last category. */
+function SupplierSuggestions({ editor }: { editor: ExpenseEditor }): ReactElement | null {
+  const typedText = editor.fields.supplier;
+  const matches = useRecentSuppliers().filter(
+    ({ supplier }) =>
+      supplier !== typedText &&
+      normalizeForSearch(supplier).includes(normalizeForSearch(typedText)),
+  );
+  if (matches.length === 0) return null;
+
+  return (
+    <ScrollView
+      horizontal
+      keyboardShouldPersistTaps="handled"
+      contentContainerStyle={styles.suggestions}
+    >
+      {matches.slice(0, MAX_SUGGESTION_COUNT).map((match) => (
+        <Button
+          key={match.supplier}
+          mode="tonal"
+          tone="neutral"
+          icon="history"
+          label={match.supplier}
+          onPress={() => editor.changeFields(match)}
+        />
+      ))}
+    </ScrollView>
+  );
+}
+
+export function PurchaseFields({ editor }: { editor: ExpenseEditor }): ReactElement {
+  const { t } = useTranslation('expenses');
+  const { fields, errors, isLocked, changeFields } = editor;
+
+  return (
+    <Fieldset legend={t('sections.purchase')}>
+      <Row style={styles.money}>
+        <View style={styles.amount}>
+          <TextField
+            label={t('fields.amount')}
+            inputMode="decimal"
+            returnKeyType="done"
+            value={fields.amountText}
+            error={errors.amountMinor}
+            isDisabled={isLocked}
+            onChange={(amountText) => changeFields({ amountText })}
+          />
+        </View>
+        <View style={styles.currency}>
+          <PickerField
+            label={t('fields.currency')}
+            options={CURRENCY_OPTIONS}
+            value={fields.currency}
+            error={errors.currency}
+            isDisabled={isLocked}
+            onChange={(currency) => changeFields({ currency })}
+          />
+        </View>
+      </Row>
+      <FieldColumns>
+        <View>
+          <TextField
+            label={t('fields.supplier')}
+            autoCapitalize="words"
+            autoCorrect={false}
+            value={fields.supplier}
+            error={errors.supplier}
+            isDisabled={isLocked}
+            onChange={(supplier) => changeFields({ supplier })}
+          />
+          {!isLocked && <SupplierSuggestions editor={editor} />}
+        </View>
+        <DateField
+          {...editor.dateRange}
+          label={t('fields.date')}
+          value={fields.date}
+          error={errors.date}
+          isDisabled={isLocked}
+          onChange={(date) => changeFields({ date })}
+        />
+      </FieldColumns>
+      <ChoiceChips
+        label={t('fields.category')}
+        options={EXPENSE_CATEGORIES.map((value) => ({
+          value,
+          label: t(`categories.${value}`),
+          icon: CATEGORY_ICONS[value],
+        }))}
+        value={fields.category}
+        isDisabled={isLocked}
+        onChange={(category) => changeFields({ category })}
+      />
+    </Fieldset>
+  );
+}
+
+const styles = StyleSheet.create({
+  money: { alignItems: 'flex-start', rowGap: SPACING.lg },
+  amount: { flexGrow: 3, flexShrink: 1, flexBasis: 120 },
+  currency: { flexGrow: 1, minWidth: 112 },
+  suggestions: { gap: SPACING.sm, paddingTop: SPACING.sm },
+});

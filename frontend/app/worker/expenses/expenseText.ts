@@ -1,0 +1,19 @@
+import { isCurrencyCode, parseAmount } from '@crewstamp/core';
+import { useFormat } from '../../../hooks/useFormat';
+import { useRejectionText } from '../../../hooks/worker/useRejectionText';
+import type { ExpenseView } from '../../../services/expenses/expenseViews';
+import type { ExpenseFields } from '../../../services/store/records';
+
+/** Returns an empty string while a draft has no valid amount. */
+export function useAmountText({ amountText, currency }: ExpenseFields): string {
+  const { formatMoney } = useFormat();
+  if (!isCurrencyCode(currency)) return '';
+  const amount = parseAmount(amountText, currency);
+  return 'error' in amount ? '' : formatMoney(amount.amountMinor, currency);
+}
+
+/** Returns why the office or the server rejected the expense, or null when neither did. */
+export function useRejectReason({ rejection, rejectReason }: ExpenseView): string | null {
+  const describeRejection = useRejectionText();
+  return rejection ? describeRejection(rejection) : rejectReason;
+}

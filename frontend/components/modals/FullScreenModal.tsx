@@ -1,0 +1,60 @@
+import type { ReactElement, ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Modal, View } from 'react-native';
+import { Text } from 'react-native-paper';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { APP_BAR_HEIGHT, SPACING } from '../../constants/theme';
+import { createThemedStyles } from '../../hooks/useAppTheme';
+import { IconButton } from '../buttons/IconButton';
+
+interface FullScreenModalProps {
+  title: string;
+  onDismiss: () => void;
+  /** Icon buttons in the `onShell` tone. */
+  actions?: ReactNode;
+  children: ReactNode;
+}
+
+/** Covers the window, with its own app bar. It is visible while mounted. */
+export function FullScreenModal({
+  title,
+  onDismiss,
+  actions,
+  children,
+}: FullScreenModalProps): ReactElement {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  return (
+    <Modal
+      statusBarTranslucent
+      navigationBarTranslucent
+      aria-label={title}
+      onRequestClose={onDismiss}
+    >
+      <View style={[styles.shell, { paddingTop: insets.top }]}>
+        <View style={styles.bar}>
+          <IconButton icon="close" tone="onShell" label={t('close')} onPress={onDismiss} />
+          <Text role="heading" aria-level={2} variant="titleLarge" style={styles.title}>
+            {title}
+          </Text>
+          {actions}
+        </View>
+        <View style={[styles.body, { paddingBottom: insets.bottom }]}>{children}</View>
+      </View>
+    </Modal>
+  );
+}
+
+const useStyles = createThemedStyles(({ colors }) => ({
+  shell: { flex: 1, backgroundColor: colors.shell },
+  bar: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.xs,
+    minHeight: APP_BAR_HEIGHT,
+    paddingHorizontal: SPACING.xs,
+  },
+  title: { flex: 1, color: colors.onShell },
+  body: { flex: 1, backgroundColor: colors.background },
+}));

@@ -1,0 +1,112 @@
+import {
+  addCalendarDays,
+  isExpenseEditable,
+  MAX_EXPENSE_AGE_DAYS,
+  MINUTE_MS,
+  type FieldErrors,
+} from '@crewstamp/core';
+import { useState } from 'react';
+import { useFieldServices } from '../../contexts/FieldServicesContext';
+import {
+  deleteExpenseDraft,
+  saveExpenseDraft,
+  type ExpenseDraft,
+} from '../../services/expenses/drafts';
+import { createExpenseDraft } from '../../services/expenses/expenseOptions';
+import { selectExpense, type ExpenseView } from '../../services/expenses/expenseViews';
+import {
+  addReceiptPhoto,
+  pickReceiptPhoto,
+  removeReceiptPhoto,
+} from '../../services/expenses/receiptPhotos';
+import { getSubmittedAt, submitExpense, validateExpense } from '../../services/expenses/submission';
+import { getActiveRecords } from '../../services/fieldContext';
+import type { PhotoImportResult } from '../../services/photos/localPhotos';
+import type { ExpenseFields, LocalPhoto } from '../../services/store/records';
+import { useRecords } from './useFieldStore';
+import { useStorageWrite } from './useStorageWrite';
+import { useCurrentTime } from './useTimeSelector';
+
+type PhotoStatus = PhotoImportResult | 'Cancelled' | 'Importing' | 'Idle';
+
+/** No promise rejects. A boolean result says whether the write succeeded. */
+export interface ExpenseEditor extends ExpenseDraft {
+  /** Undefined until a new expense is first changed. */
+  stored: ExpenseView | undefined;
+  photos: LocalPhoto[];
+  photoStatus: PhotoStatus;
+  isLocked: boolean;
+  dateRange: { min: string; max: string };
+  /** Empty until the first attempt to submit. */
+  errors: FieldErrors;
+  saveErrorMessage: string | null;
+  changeFields(change: Partial<ExpenseFields>): void;
+  addPhoto(uri: string): Promise<void>;
+  pickPhoto(): Promise<void>;
+  removePhoto(photo: LocalPhoto): Promise<boolean>;
+  saveDraft(): Promise<boolean>;
+  deleteDraft(): Promise<boolean>;
+  submit(): Promise<FieldErrors>;
+}
+
+/** Edits the expense `expenseId`, or a new one. Every change is saved at once. */
+export function useExpenseEditor(expenseId?: string, workOrderId?: string): ExpenseEditor {
+  const services = useFieldServices();
+  const nowMs = useCurrentTime(MINUTE_MS);
+  const { runWrite, errorMessage } = useStorageWrite();
+  const [{ id, fields: initialFields }] = useState<ExpenseDraft>(
+    () =>
+      selectExpense(getActiveRecords(services), expenseId ?? '') ??
+      createExpenseDraft(services, workOrderId),
+  );
+  const stored = useRecords((records) => selectExpense(records, id));
+  // Kept apart from the store, so that typing never waits for a write and survives a failed one.
+  const [editedFields, setEditedFields] = useState<ExpenseFields>();
+  const [photoStatus, setPhotoStatus] = useState<PhotoStatus>('Idle');
+  const [hasTriedSubmit, setHasTriedSubmit] = useState(false);
+
+  const isLocked = !isExpenseEditable(stored?.status ?? 'Draft');
+  const storedFields = stored?.fields ?? initialFields;
+  const draft = { id, fields: isLocked ? storedFields : (editedFields ?? storedFields) };
+  const photos = stored?.photos ?? [];
+  const previous = stored?.submitted ?? null;
+  const validation =
+    hasTriedSubmit && !isLocked ? validateExpense({ ...draft, photos }, previous, nowMs) : null;
+  const latestDate = getSubmittedAt(previous, nowMs).slice(0, 10);
+
+  async function trackPhotoImport(importPhoto: () => Promise<PhotoStatus>): Promise<void> {
+    setPhotoStatus('Importing');
+    const isSaved = await runWrite(async () => setPhotoStatus(await importPhoto()));
+    if (!isSaved) setPhotoStatus('Idle');
+  }
+
+  return {
+    ...draft,
+    stored,
+    photos,
+    photoStatus,
+    isLocked,
+    dateRange: { min: addCalendarDays(latestDate, -MAX_EXPENSE_AGE_DAYS), max: latestDate },
+    errors: validation?.isValid === false ? validation.fields : {},
+    saveErrorMessage: errorMessage,
+    changeFields(change) {
+      const fields = { ...draft.fields, ...change };
+      setEditedFields(fields);
+      void runWrite(() => saveExpenseDraft(services, { id, fields }));
+    },
+    addPhoto: (uri) => trackPhotoImport(() => addReceiptPhoto(services, draft, uri)),
+    pickPhoto: () => trackPhotoImport(() => pickReceiptPhoto(services, draft)),
+    removePhoto: (photo) => runWrite(() => removeReceiptPhoto(services, draft, photo)),
+    saveDraft: () => runWrite(() => saveExpenseDraft(services, draft)),
+    deleteDraft: () => runWrite(() => deleteExpenseDraft(services, id)),
+    async submit() {
+      let errors: FieldErrors = {};
+      setHasTriedSubmit(true);
+      setPhotoStatus('Idle');
+      await runWrite(async () => {
+        errors = await submitExpense(services, draft);
+      });
+      return errors;
+    },
+  };
+}
