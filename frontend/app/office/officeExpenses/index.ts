@@ -1,3 +1,38 @@
+import type { ListParams } from '../../../hooks/office/listState';
 import type { OfficeSection } from '../shell/section';
+import { AllExpensesScreen } from './AllExpensesScreen';
+import { ExpenseQueueScreen } from './ExpenseQueueScreen';
+import { OfficeExpenseScreen } from './OfficeExpenseScreen';
 
-export const officeExpensesSection: OfficeSection | null = null;
+declare module '../shell/section' {
+  interface OfficeRoutes {
+    ExpenseQueue: ListParams | undefined;
+    AllExpenses: ListParams | undefined;
+    OfficeExpense: { id: string };
+  }
+}
+
+export const officeExpensesSection: OfficeSection | null = {
+  icon: 'receipt-text-outline',
+  badgeQueues: ['submittedExpenses'],
+  rootScreen: {
+    name: 'ExpenseQueue',
+    path: 'expenses',
+    titleKey: 'officeExpenses:title',
+    component: ExpenseQueueScreen,
+  },
+  detailScreens: [
+    {
+      name: 'AllExpenses',
+      path: 'expenses/all',
+      titleKey: 'officeExpenses:all.title',
+      component: AllExpensesScreen,
+    },
+    {
+      name: 'OfficeExpense',
+      path: 'expenses/:id',
+      titleKey: 'officeExpenses:expense',
+      component: OfficeExpenseScreen,
+    },
+  ],
+};

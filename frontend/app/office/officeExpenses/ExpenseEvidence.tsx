@@ -1,0 +1,86 @@
+import type { OfficeExpense } from '@crewstamp/core/office';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { DetailRow } from '../../../components/layouts/DetailRow';
+import { Row } from '../../../components/layouts/Row';
+import { PhotoButton } from '../../../components/photos/PhotoButton';
+import { SPACING } from '../../../constants/theme';
+import { useOfficeReceiptPhoto } from '../../../hooks/office/expenses';
+import { useOfficeSession } from '../../../hooks/office/session';
+import { useFormat } from '../../../hooks/useFormat';
+import { ExpenseWarnings } from './expenseWarnings';
+
+const RECEIPT_WIDTH = 208;
+
+interface ReceiptProps {
+  expenseId: string;
+  photoId: string;
+  index: number;
+}
+
+function Receipt({ expenseId, photoId, index }: ReceiptProps): ReactElement {
+  const { t } = useTranslation('expenses');
+  return (
+    <PhotoButton
+      title={t('photos.title', { number: index + 1 })}
+      image={useOfficeReceiptPhoto(expenseId, photoId)}
+      resizeMode="contain"
+      style={index === 0 ? styles.firstReceipt : styles.otherReceipt}
+    />
+  );
+}
+
+/** The receipt photos beside the fields and warnings of `expense`. */
+export function ExpenseEvidence({ expense }: { expense: OfficeExpense }): ReactElement {
+  const { t } = useTranslation(['expenses', 'officeExpenses']);
+  const { formatCalendarDate, formatDateTime } = useFormat();
+  const { timeZone } = useOfficeSession().company;
+  const photoIds = expense.photoIds.filter((id) => !expense.missingPhotoIds.includes(id));
+  const details = [
+    { label: t('fields.date'), value: formatCalendarDate(expense.date) },
+    { label: t('fields.category'), value: t(`categories.${expense.category}`) },
+    { label: t('fields.client'), value: expense.clientName },
+    { label: t('officeExpenses:workOrder'), value: expense.workOrderTitle },
+    { label: t('fields.kind'), value: t(`kinds.${expense.kind}`) },
+    {
+      label: t('officeExpenses:paidBy'),
+      value: expense.paidBy === 'Company' ? t('payers.Company') : expense.userName,
+    },
+    { label: t('officeExpenses:received'), value: formatDateTime(expense.receivedAt, timeZone) },
+  ];
+
+  return (
+    <Row style={styles.layout}>
+      {photoIds.length > 0 && (
+        <Row style={styles.receipts}>
+          {photoIds.map((photoId, index) => (
+            <Receipt key={photoId} expenseId={expense.id} photoId={photoId} index={index} />
+          ))}
+        </Row>
+      )}
+      <View style={styles.fields}>
+        <Row style={styles.layout}>
+          {details.map(({ label, value }) =>
+            value ? (
+              <View key={label} style={styles.detail}>
+                <DetailRow label={label} value={value} />
+              </View>
+            ) : null,
+          )}
+        </Row>
+        {expense.note ? <DetailRow label={t('officeExpenses:note')} value={expense.note} /> : null}
+        <ExpenseWarnings expense={expense} />
+      </View>
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  layout: { alignItems: 'flex-start', gap: SPACING.lg },
+  receipts: { width: RECEIPT_WIDTH, gap: SPACING.sm },
+  firstReceipt: { width: RECEIPT_WIDTH, aspectRatio: 3 / 4 },
+  otherReceipt: { width: (RECEIPT_WIDTH - SPACING.sm) / 2, aspectRatio: 1 },
+  fields: { flexGrow: 1, flexShrink: 1, flexBasis: 220, gap: SPACING.md },
+  detail: { width: 176 },
+});
