@@ -45,7 +45,7 @@ export type ValidationResult<Value> =
   { isValid: true; value: Value } | { isValid: false; fields: FieldErrors };
 
 /** A schema selects a specific code by using it as the message of a check. */
-function isFieldErrorCode(message: string): message is FieldErrorCode {
+export function isFieldErrorCode(message: string): message is FieldErrorCode {
   return message in FIELD_ERROR_MESSAGES;
 }
 

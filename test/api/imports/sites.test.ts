@@ -17,6 +17,8 @@ test.for([
   ['empty rows', `\n${HEADER}\n,,,,\n\n${ROW}\n \n`],
   ['a title above the header', `Site\nExported on Friday, April 3, 2026\n\n${SEMICOLON_CSV}`],
   ['a repeated header', `${HEADER}\n${ROW}\n${HEADER}`],
+  ['a rule and a total row', `${HEADER}\n${ROW}\n---\nTotal,,,-23.55,-46.633`],
+  ['exponents', `${HEADER}\n${ROW.replace('-23.55', '-2.355E+01')}`],
   ['hemispheres', `${HEADER}\nDepot,Şükrü AŞ,"Rua A, 1",23.55° S,46.633 W`],
   [
     'one coordinates column',

@@ -30,8 +30,8 @@ function chooseDelimiter(resource: ImportResource, sample: string): string | und
 }
 
 export function readCsv(resource: ImportResource, file: Buffer): SheetRow[] {
-  // UTF-16 without a byte-order mark can be valid UTF-8, but it is full of zero bytes.
-  if (!isUtf8(file) || file.includes(0)) throw new ImportError('NotUtf8');
+  // UTF-16 without a byte-order mark can be valid UTF-8, but its first character has a zero byte.
+  if (!isUtf8(file) || file.subarray(0, 2).includes(0)) throw new ImportError('NotUtf8');
   const text = new TextDecoder().decode(file).replace(/\r\n?/g, '\n');
 
   const rows: SheetRow[] = [];

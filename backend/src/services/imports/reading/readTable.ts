@@ -17,6 +17,8 @@ import { assertRowLimit } from './sheetRows';
 /** A zip archive, and the container of .xls files and of encrypted workbooks. */
 const WORKBOOK_SIGNATURES = ['504b0304', 'd0cf11e0'];
 
+const TOTAL_LABEL_PATTERN = /^((grand )?totals?|sum|suma|soma|summe|gesamt|gesamtergebnis):?$/i;
+
 /** The text of a row's mapped cells. An empty cell is absent. */
 export type RowValues = Partial<Record<ImportField, string>>;
 
@@ -39,6 +41,16 @@ function parseColumnsOption(resource: ImportResource, option: string): (ImportFi
       fields: { columns: { code: 'Invalid' } },
     });
   });
+}
+
+/** True for a label such as "Total" followed by nothing but numbers. The label alone could be a name. */
+function isTotalRow(cells: readonly string[]): boolean {
+  const [label = '', ...sums] = cells.filter(Boolean);
+  return (
+    TOTAL_LABEL_PATTERN.test(label) &&
+    sums.length > 0 &&
+    sums.every((sum) => /^-?[\d.,: ]+$/.test(sum))
+  );
 }
 
 function getRowValues(columns: readonly ImportColumn[], cells: readonly string[]): RowValues {
@@ -67,6 +79,7 @@ export async function readTable(
   const dataRows = rows
     .slice(headerIndex + 1)
     .filter(({ cells }) => cells.some((cell, index) => cell !== headers[index]));
+  if (isTotalRow(dataRows.at(-1)?.cells ?? [])) dataRows.pop();
   assertRowLimit(dataRows.length);
 
   const fields = options.columns

@@ -1,3 +1,4 @@
+import { stripVTControlCharacters } from 'node:util';
 import { MAX_IMPORT_ROWS } from '@crewstamp/core';
 import { ImportError } from '../errors';
 import { HEADER_SEARCH_ROW_COUNT } from '../headers';
@@ -17,7 +18,7 @@ export interface SheetRow {
 function cleanCell(text: string): string {
   return (
     text &&
-    text
+    stripVTControlCharacters(text)
       .replace(INVISIBLE_CHARACTERS, '')
       .replace(/[\u00a0\u202f]/g, ' ')
       .trim()
@@ -30,12 +31,12 @@ export function assertRowLimit(dataRowCount: number): void {
     throw new ImportError('TooManyRows', { limit: MAX_IMPORT_ROWS });
 }
 
-/** Appends a row to `rows` unless it is empty. Throws as soon as a limit is certain to be exceeded. */
+/** Appends a row to `rows` unless it is empty or a rule such as `---`. Throws past a limit. */
 export function appendRow(rows: SheetRow[], rowNumber: number, texts: readonly string[]): void {
   if (texts.findLastIndex(Boolean) >= MAX_COLUMN_COUNT) {
     throw new ImportError('TooManyColumns', { limit: MAX_COLUMN_COUNT });
   }
   const cells = texts.slice(0, MAX_COLUMN_COUNT).map(cleanCell);
-  if (cells.some(Boolean)) rows.push({ rowNumber, cells });
+  if (cells.some((cell) => /[\p{L}\p{N}]/u.test(cell))) rows.push({ rowNumber, cells });
   assertRowLimit(rows.length - HEADER_SEARCH_ROW_COUNT);
 }

@@ -1,4 +1,4 @@
-import { normalizeForSearch } from '@crewstamp/core';
+import { addCalendarDays, normalizeForSearch } from '@crewstamp/core';
 import type { DateOrder } from '@crewstamp/core/office';
 import { isExists } from 'date-fns/isExists';
 import { ImportError } from '../errors';
@@ -27,6 +27,9 @@ const TIME_PATTERN = new RegExp(
 );
 const YEAR_FIRST_PATTERN = /^(\d{4})(?:[-/.](\d{1,2})[-/.](\d{1,2})|(\d\d)(\d\d))$/;
 const YEAR_LAST_PATTERN = /^(\d{1,2})([-/.]) ?(\d{1,2})\2 ?(\d{4}|\d\d)$/;
+/** A date cell that lost its format shows the days since `EXCEL_EPOCH`. This range is 2009 to 2064. */
+const EXCEL_SERIAL_PATTERN = /^([45]\d{4})(?:[.,](\d+))?$/;
+const EXCEL_EPOCH = '1899-12-30';
 const FILLER_WORDS = [
   'de',
   'del',
@@ -129,6 +132,13 @@ function splitDateTime(cell: string): { dateText: string; timeGroups?: Record<st
 }
 
 export function parseDateTime(cell: string, dateOrder: DateOrder | undefined): DateTimeParts {
+  const [, dayCount, fraction] = EXCEL_SERIAL_PATTERN.exec(cell) ?? [];
+  if (dayCount) {
+    return {
+      date: addCalendarDays(EXCEL_EPOCH, Number(dayCount)),
+      secondOfDay: fraction ? Math.round(Number(`0.${fraction}`) * 24 * 60) * 60 : undefined,
+    };
+  }
   const { dateText, timeGroups } = splitDateTime(cell);
   // Without a date, "08:00-12:00" is a range and not a time with an offset.
   const isTimeOfDay = timeGroups && !timeGroups.sign;

@@ -1,7 +1,7 @@
 import type { Coordinates } from '@crewstamp/core';
 import { ImportError } from '../errors';
 
-const DECIMAL = String.raw`\d{1,9}(?:[.,]\d{1,20})?`;
+const DECIMAL = String.raw`\d{1,9}(?:[.,]\d{1,20})?(?:e[-+]?\d{1,2})?`;
 const METERS_PATTERN = new RegExp(`^(${DECIMAL}) ?m?$`, 'i');
 /** Degrees have a sign or a hemisphere, never both. */
 const DEGREES_PATTERNS = {
@@ -13,7 +13,7 @@ const PAIR_PATTERN =
   /^\(?([-−+]?\d{1,3}[.,]\d+°?(?: ?[NS])?)[,;/\s]+([-−+]?\d{1,3}[.,]\d+°?(?: ?[EW])?)\)?$/i;
 
 function parseMagnitude(text: string): number {
-  return Number(text.replace(/[^\d.,]/g, '').replace(',', '.'));
+  return Number.parseFloat(text.replace(/^\D/, '').replace(',', '.'));
 }
 
 export function parseMeters(text: string): number {
@@ -23,7 +23,7 @@ export function parseMeters(text: string): number {
 
 export function parseDegrees(text: string, axis: keyof Coordinates): number {
   if (!DEGREES_PATTERNS[axis].test(text)) throw new ImportError('UnreadableNumber');
-  return /[-−SW]/i.test(text) ? -parseMagnitude(text) : parseMagnitude(text);
+  return /^[-−]|[SW]$/i.test(text) ? -parseMagnitude(text) : parseMagnitude(text);
 }
 
 /** Reads one axis of a latitude and a longitude that share a cell. */

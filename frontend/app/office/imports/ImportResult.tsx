@@ -1,0 +1,54 @@
+import { IMPORT_RESOURCES, type ImportReport, type ImportResource } from '@crewstamp/core/office';
+import { useLinkTo } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { Button } from '../../../components/buttons/Button';
+import { EmptyState } from '../../../components/layouts/EmptyState';
+import { Row } from '../../../components/layouts/Row';
+import { Screen } from '../../../components/layouts/Screen';
+import { ImportCounts } from './ImportCounts';
+
+const LIST_PATHS: Record<ImportResource, string> = {
+  people: '/office/people',
+  clients: '/office/clients',
+  sites: '/office/sites',
+  'work-orders': '/office/schedule',
+};
+
+interface ImportResultProps {
+  resource: ImportResource;
+  report: ImportReport;
+  onContinue: (resource: ImportResource) => void;
+}
+
+export function ImportResult({ resource, report, onContinue }: ImportResultProps): ReactElement {
+  const { t } = useTranslation('imports');
+  const linkTo = useLinkTo();
+  const nextResource = IMPORT_RESOURCES[IMPORT_RESOURCES.indexOf(resource) + 1] ?? resource;
+  return (
+    <Screen>
+      <EmptyState
+        icon="check"
+        tone="working"
+        title={t(`resources.${resource}.done`)}
+        message={t(`resources.${resource}.doneHint`)}
+      >
+        <ImportCounts report={report} />
+        <Row style={styles.actions}>
+          <Button
+            mode="outlined"
+            label={t(`resources.${resource}.view`)}
+            onPress={() => linkTo(LIST_PATHS[resource])}
+          />
+          <Button
+            label={t(`resources.${resource}.continue`)}
+            onPress={() => onContinue(nextResource)}
+          />
+        </Row>
+      </EmptyState>
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({ actions: { justifyContent: 'center' } });

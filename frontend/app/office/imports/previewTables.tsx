@@ -1,0 +1,98 @@
+import type { ImportPreviewRow, ImportReport } from '@crewstamp/core/office';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { MutedText } from '../../../components/layouts/MutedText';
+import { Notice } from '../../../components/layouts/Notice';
+import { StatusChip } from '../../../components/layouts/StatusChip';
+import { ItemCards } from '../../../components/office/list/ItemCards';
+import { ItemTable } from '../../../components/office/list/ItemTable';
+import { useOfficeSession } from '../../../hooks/office/session';
+import { useBreakpoint } from '../../../hooks/useBreakpoint';
+import { useFormat } from '../../../hooks/useFormat';
+import { ACTION_CHIPS } from './ImportCounts';
+import { useDescribeImportError } from './useDescribeImportError';
+
+function TruncationNote({
+  shownCount,
+  totalCount,
+}: {
+  shownCount: number;
+  totalCount: number;
+}): ReactElement | null {
+  const { t } = useTranslation('imports');
+  const { formatNumber } = useFormat();
+  if (shownCount === totalCount) return null;
+  return (
+    <MutedText>{t('truncated', { shown: shownCount, total: formatNumber(totalCount) })}</MutedText>
+  );
+}
+
+export function ErrorTable({ report }: { report: ImportReport }): ReactElement {
+  const { t } = useTranslation('imports');
+  const describeImportError = useDescribeImportError();
+  const Items = useBreakpoint('desktop') ? ItemTable : ItemCards;
+  if (report.errors.every(({ row }) => row === undefined)) {
+    return <Notice tone="error" message={report.errors.map(describeImportError).join('\n')} />;
+  }
+  return (
+    <>
+      <Notice tone="error" message={t('problems.hint')} />
+      <Items
+        items={report.errors.map((error, index) => ({ ...error, id: String(index) }))}
+        nameColumn={{
+          title: t('problems.location'),
+          getName: ({ row }) => t('problems.row', { row }),
+          getDescription: ({ column, field }) => column ?? (field ? t(`fields.${field}`) : null),
+        }}
+        columns={[
+          { title: t('problems.value'), flex: 1.5, renderCell: ({ value }) => value ?? null },
+          { title: t('problems.problem'), flex: 3, renderCell: describeImportError },
+        ]}
+      />
+      <TruncationNote shownCount={report.errors.length} totalCount={report.errorCount} />
+    </>
+  );
+}
+
+export function RowTable({ report }: { report: ImportReport }): ReactElement {
+  const { t } = useTranslation('imports');
+  const { formatDateTime } = useFormat();
+  const { timeZone } = useOfficeSession().company;
+  const Items = useBreakpoint('desktop') ? ItemTable : ItemCards;
+  const rowCount = report.created + report.updated;
+
+  function describeRow({ details, startAt, endAt }: ImportPreviewRow): string {
+    const timeWindow = [startAt, endAt].flatMap((instant) =>
+      instant ? formatDateTime(instant, timeZone) : [],
+    );
+    return `${details.join(' · ')}\n${timeWindow.join(' – ')}`.trim();
+  }
+
+  return (
+    <>
+      <Notice
+        tone="working"
+        message={t(report.unchanged === rowCount ? 'preview.noChanges' : 'preview.ready')}
+      />
+      <Items
+        items={report.preview.map((row) => ({ ...row, id: String(row.row) }))}
+        nameColumn={{
+          title: t('preview.record'),
+          flex: 3,
+          getName: ({ name }) => name,
+          getDescription: describeRow,
+        }}
+        columns={[
+          {
+            title: t('preview.action'),
+            isNumeric: true,
+            renderCell: ({ action }) => (
+              <StatusChip {...ACTION_CHIPS[action]} label={t(`actions.${action}`)} />
+            ),
+          },
+        ]}
+      />
+      <TruncationNote shownCount={report.preview.length} totalCount={rowCount} />
+    </>
+  );
+}
