@@ -10,12 +10,20 @@ import { createExternalServices } from './services/external';
 import { readSettings } from './settings';
 
 const SHUTDOWN_TIMEOUT_MS = 10 * SECOND_MS;
+/**
+ * Longer than the idle timeout of clients and proxies. With Node's 5 s, the timer can fire just after
+ * a long commit and reset a connection whose next request is still unread.
+ */
+const KEEP_ALIVE_TIMEOUT_MS = 130 * SECOND_MS;
 const WEB_BUILD_DIRECTORY = path.join(import.meta.dirname, '../../frontend/dist');
 
 async function runServer(): Promise<void> {
   const settings = readSettings(process.env);
   const context = createContext(settings, createExternalServices(settings));
-  const server = createServer(createApp(context, createWebAppRouter(WEB_BUILD_DIRECTORY)));
+  const server = createServer(
+    { keepAliveTimeout: KEEP_ALIVE_TIMEOUT_MS },
+    createApp(context, createWebAppRouter(WEB_BUILD_DIRECTORY)),
+  );
   await once(server.listen(settings.port, settings.host), 'listening');
   const stopBackgroundJobs = startBackgroundJobs(context);
   context.logger.info({ address: server.address(), publicUrl: settings.publicUrl }, 'listening');

@@ -1,6 +1,6 @@
+import { createRecordId } from '@crewstamp/core';
 import { progressSchema, type Progress } from '@crewstamp/core/office';
 import { usePlatform } from '../../contexts/PlatformContext';
-import { createRecordId } from '@crewstamp/core';
 import { useOfficeQuery } from './requests';
 
 const POLL_INTERVAL_MS = 400;

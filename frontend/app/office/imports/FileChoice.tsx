@@ -40,7 +40,13 @@ export function FileChoice({ flow }: { flow: ImportFlow }): ReactElement {
   return (
     <>
       <div onDragOver={handleDrag} onDragLeave={handleDrag} onDrop={handleDrag}>
-        <Row style={[styles.dropZone, isDragging && styles.activeDropZone]}>
+        <Row
+          style={[
+            styles.dropZone,
+            !upload && styles.emptyDropZone,
+            isDragging && styles.activeDropZone,
+          ]}
+        >
           <IconDisc icon={upload ? 'file-table-outline' : 'tray-arrow-up'} />
           <View style={styles.text}>
             <Text variant="titleMedium">{upload?.fileName ?? t('file.drop')}</Text>
@@ -96,6 +102,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
     borderColor: colors.outline,
     backgroundColor: colors.surface,
   },
+  emptyDropZone: { paddingVertical: 2 * SPACING.xl },
   activeDropZone: { borderColor: colors.primary, backgroundColor: colors.primaryContainer },
   text: { flexGrow: 1, flexShrink: 1, flexBasis: 160 },
 }));

@@ -24,7 +24,7 @@ export function ResourceChoice(props: Omit<FieldProps<ImportResource>, 'label'>)
         {TEMPLATE_FORMATS.map((format) => (
           <Button
             key={format}
-            mode="text"
+            mode="outlined"
             icon="download"
             label={t(`template.${format}`)}
             isLoading={download.isPending && download.variables === format}

@@ -42,7 +42,8 @@ export function ErrorTable({ report }: { report: ImportReport }): ReactElement {
         nameColumn={{
           title: t('problems.location'),
           getName: ({ row }) => t('problems.row', { row }),
-          getDescription: ({ column, field }) => column ?? (field ? t(`fields.${field}`) : null),
+          getDescription: ({ column, field }) =>
+            field ? t('problems.column', { name: column || t(`fields.${field}`) }) : null,
         }}
         columns={[
           { title: t('problems.value'), flex: 1.5, renderCell: ({ value }) => value ?? null },

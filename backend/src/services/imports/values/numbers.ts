@@ -1,34 +1,26 @@
 import type { Coordinates } from '@crewstamp/core';
+import { parseAngle, parseCoordinates } from '@crewstamp/core/office';
 import { ImportError } from '../errors';
 
-const DECIMAL = String.raw`\d{1,9}(?:[.,]\d{1,20})?(?:e[-+]?\d{1,2})?`;
-const METERS_PATTERN = new RegExp(`^(${DECIMAL}) ?m?$`, 'i');
-/** Degrees have a sign or a hemisphere, never both. */
-const DEGREES_PATTERNS = {
-  lat: new RegExp(`^(?:[-−+]?${DECIMAL}°?|${DECIMAL}°? ?[NS])$`, 'i'),
-  lng: new RegExp(`^(?:[-−+]?${DECIMAL}°?|${DECIMAL}°? ?[EW])$`, 'i'),
-};
-// Both numbers need decimals, because "52,52" is one number and not a pair.
-const PAIR_PATTERN =
-  /^\(?([-−+]?\d{1,3}[.,]\d+°?(?: ?[NS])?)[,;/\s]+([-−+]?\d{1,3}[.,]\d+°?(?: ?[EW])?)\)?$/i;
+const DECIMAL_PATTERN = /^[-+]?\d+([.,]\d+)?(e[-+]?\d+)?$/i;
 
-function parseMagnitude(text: string): number {
-  return Number.parseFloat(text.replace(/^\D/, '').replace(',', '.'));
+function parseNumber(text: string): number {
+  if (!DECIMAL_PATTERN.test(text)) throw new ImportError('UnreadableNumber');
+  return Number(text.replace(',', '.'));
 }
 
 export function parseMeters(text: string): number {
-  if (!METERS_PATTERN.test(text)) throw new ImportError('UnreadableNumber');
-  return parseMagnitude(text);
+  return parseNumber(text.replace(/ ?m$/i, ''));
 }
 
 export function parseDegrees(text: string, axis: keyof Coordinates): number {
-  if (!DEGREES_PATTERNS[axis].test(text)) throw new ImportError('UnreadableNumber');
-  return /^[-−]|[SW]$/i.test(text) ? -parseMagnitude(text) : parseMagnitude(text);
+  // A spreadsheet can also write degrees with an exponent.
+  return parseAngle(text, axis) ?? parseNumber(text);
 }
 
 /** Reads one axis of a latitude and a longitude that share a cell. */
 export function parseCoordinatePair(text: string, axis: keyof Coordinates): number {
-  const degrees = PAIR_PATTERN.exec(text)?.[axis === 'lat' ? 1 : 2];
-  if (!degrees) throw new ImportError('UnreadableCoordinates');
-  return parseDegrees(degrees, axis);
+  const coordinates = parseCoordinates(text);
+  if (!coordinates) throw new ImportError('UnreadableCoordinates');
+  return coordinates[axis];
 }
