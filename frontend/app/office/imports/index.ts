@@ -8,7 +8,7 @@ declare module '../shell/section' {
   }
 }
 
-export const importsSection: OfficeSection = {
+export const importsSection: OfficeSection | null = {
   icon: 'file-import-outline',
   rootScreen: {
     name: 'Imports',
