@@ -89,6 +89,8 @@ export function LeafletMap(props: LeafletMapProps): ReactElement {
         attributionControl={false}
         zoomControl={false}
         trackResize={false}
+        // Leaflet 1.9 throws from a timer when the map is removed during an animated zoom.
+        zoomAnimation={false}
       >
         <ViewController {...props} />
         <CachedTileLayer key={props.tileLayerKey} loadTile={props.loadTile} />
