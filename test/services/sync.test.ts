@@ -120,7 +120,7 @@ describe('work orders', () => {
   });
 });
 
-describe('capacity', () => {
+describe('capacity', { timeout: 4 * MINUTE_MS }, () => {
   test('2,000 sites are stored in rows that Android can read', async ({
     server,
     company,

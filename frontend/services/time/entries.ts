@@ -28,7 +28,11 @@ export const selectEntries = createRecordsSelector(
         .filter((change) => change.type === 'Note')
         .map(({ entryId, note }) => [entryId, note]),
     );
-    return overlayPunches(userId, serverState?.entries ?? [], punches).map((entry) =>
+    const serverEntries = serverState?.entries ?? [];
+    // The overlay derives every entry again, from fewer punches than the server has.
+    const entries =
+      punches.length === 0 ? serverEntries : overlayPunches(userId, serverEntries, punches);
+    return entries.map((entry) =>
       notes.has(entry.id) && !isEntrySubmitted(entry.status)
         ? { ...entry, note: notes.get(entry.id) || null }
         : entry,

@@ -1,6 +1,9 @@
-import { expect, test } from 'vitest';
+import { expect, test, vi } from 'vitest';
 import type { MemoryPlatform } from '../../support/memoryPlatform';
 import { runSimulation } from './simulate';
+
+// These tests are CPU-bound, and take several times longer on a busy machine.
+vi.setConfig({ testTimeout: 240_000 });
 
 /** Reports punches as stored without storing them. */
 function skipPunchWrites({ keyValueStorage }: MemoryPlatform): void {

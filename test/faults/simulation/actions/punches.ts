@@ -1,4 +1,4 @@
-import { formatSiteCode, HOUR_MS, type ClockState } from '@crewstamp/core';
+import { findOpenEntry, formatSiteCode, type ClockState } from '@crewstamp/core';
 import { selectActiveSites, selectSitesById } from '../../../../frontend/services/store/selectors';
 import { selectClockState, selectEntries } from '../../../../frontend/services/time/entries';
 import {
@@ -133,7 +133,10 @@ export const punchActions: Operation[] = [
     name: 'report a forgotten clock-out',
     weight: 2,
     isEnabled: isClockedIn,
-    punch: ({ app, clock }, { random }) =>
-      clockOutForgotten(app, clock.getInstant(-random.getInteger(1, HOUR_MS))),
+    punch(phone, { random }) {
+      const { startAt } = findOpenEntry(selectEntries(getRecords(phone)))!;
+      const elapsedMs = Math.max(0, phone.clock.getTime() - Date.parse(startAt));
+      return clockOutForgotten(phone.app, phone.clock.getInstant(-random.getInteger(0, elapsedMs)));
+    },
   }),
 ];
