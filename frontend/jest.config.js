@@ -10,6 +10,8 @@ const UNTRANSPILED_PACKAGES = [
   'color',
   'supercluster',
   'kdbush',
+  'p-limit',
+  'yocto-queue',
 ];
 
 // Hoisted libraries must load the same React as the app.

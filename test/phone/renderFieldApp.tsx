@@ -1,0 +1,49 @@
+import { configure, fireEvent, render, screen, waitFor } from '@testing-library/react-native';
+import { AppProviders } from '../../frontend/app/AppProviders';
+import { FieldApp } from '../../frontend/app/FieldApp';
+import { DeviceCamera } from '../../frontend/components/camera/DeviceCamera';
+import { FieldServicesContext } from '../../frontend/contexts/FieldServicesContext';
+import { startArrivalService } from '../../frontend/services/arrival';
+import { createFieldServices, startFieldServices } from '../../frontend/services/fieldServices';
+import type { TestCompany } from '../support/company';
+import type { MemoryPlatform } from '../support/memoryPlatform';
+
+// Jest transforms each lazily loaded screen when it is first opened.
+configure({ asyncUtilTimeout: 30_000 });
+
+let stopServices: (() => void) | undefined;
+afterEach(() => stopServices?.());
+
+export function renderFieldApp(platform: MemoryPlatform): void {
+  const services = createFieldServices(platform);
+  stopServices = startFieldServices(services);
+  render(
+    <FieldServicesContext value={{ ...services, arrival: startArrivalService(services) }}>
+      <AppProviders platform={platform} Camera={DeviceCamera}>
+        <FieldApp />
+      </AppProviders>
+    </FieldServicesContext>,
+  );
+}
+
+export async function pressButton(name: string | RegExp): Promise<void> {
+  fireEvent.press(await screen.findByRole('button', { name }));
+}
+
+/** Reports `text` from expo-camera's native view. */
+export async function readQrCode(text: string): Promise<void> {
+  const nativeView = await waitFor(() => screen.UNSAFE_getByProps({ barcodeScannerEnabled: true }));
+  fireEvent(nativeView, 'barcodeScanned', { nativeEvent: { type: 'qr', data: text } });
+}
+
+/** Signs a new worker in on a registered device, and waits for the first sync. */
+export async function renderSignedIn(
+  platform: MemoryPlatform,
+  company: TestCompany,
+): Promise<void> {
+  platform.signInBrowser.credentials = await company.createPerson();
+  await platform.secretStorage.setItem('installId', (await company.createDevice()).installId);
+  renderFieldApp(platform);
+  await pressButton('Sign in');
+  await screen.findByLabelText('Sync: All synced');
+}
