@@ -1,6 +1,6 @@
 import { formatSiteCode, HOUR_MS } from '@crewstamp/core';
 import type { OfficeSite } from '@crewstamp/core/office';
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 import { createTestCompany, type TestCompany } from '../support/company';
 import { createMemoryPlatform, type MemoryPlatform } from '../support/memoryPlatform';
 import { startServerProcess, type ServerProcess } from '../support/serverProcess';

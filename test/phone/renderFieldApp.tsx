@@ -17,8 +17,9 @@ afterEach(() => stopServices?.());
 export function renderFieldApp(platform: MemoryPlatform): void {
   const services = createFieldServices(platform);
   stopServices = startFieldServices(services);
+  const arrival = startArrivalService(services, Promise.resolve());
   render(
-    <FieldServicesContext value={{ ...services, arrival: startArrivalService(services) }}>
+    <FieldServicesContext value={{ ...services, arrival }}>
       <AppProviders platform={platform} Camera={DeviceCamera}>
         <FieldApp />
       </AppProviders>

@@ -1,6 +1,6 @@
-import { useState, type ReactElement } from 'react';
+import { useEffect, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { BackHandler, Platform, View } from 'react-native';
 import { Text } from 'react-native-paper';
 import { Button } from '../../components/buttons/Button';
 import { HeroLayout } from '../../components/layouts/HeroLayout';
@@ -29,8 +29,18 @@ export function ActivationScreen(): ReactElement {
   const { icon, tone } = STATUS_APPEARANCES[status];
   const [isJoining, setIsJoining] = useState(false);
   const hero = { headline: t('headline'), tagline: t('tagline') };
+  const isJoinFormVisible = isJoining && status === 'Unregistered';
 
-  if (isJoining && status === 'Unregistered') {
+  useEffect(() => {
+    if (Platform.OS !== 'android' || !isJoinFormVisible) return;
+    const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
+      setIsJoining(false);
+      return true;
+    });
+    return () => subscription.remove();
+  }, [isJoinFormVisible]);
+
+  if (isJoinFormVisible) {
     return (
       <HeroLayout {...hero} icon="account-group-outline" title={t('join.title')}>
         <JoinForm />

@@ -1,6 +1,6 @@
-import type { ReactElement } from 'react';
+import { useEffect, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Linking, StyleSheet } from 'react-native';
+import { Linking, Platform, StyleSheet } from 'react-native';
 import { Text } from 'react-native-paper';
 import { Button } from '../../components/buttons/Button';
 import { HeroLayout } from '../../components/layouts/HeroLayout';
@@ -24,6 +24,11 @@ export function SignInScreen(): ReactElement {
   const { code, unsentCount } = useDevice();
   const { startSignIn, isSigningIn, notice } = useSignIn();
   const isOnline = useIsOnline();
+
+  useEffect(() => {
+    // Signing in leads to Today, not to the screen that the previous user left in the URL.
+    if (Platform.OS === 'web') window.history.replaceState(null, '', '/app');
+  }, []);
 
   return (
     <HeroLayout

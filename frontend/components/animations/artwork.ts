@@ -5,7 +5,7 @@ import type { AnimationObject } from 'lottie-react-native';
 
 const CANVAS_SIZE = 200;
 const FRAME_RATE = 60;
-const RAY_ANGLES_DEG = [-56, -28, 0, 28, 56, 124, 152, 180, 208, 236];
+const RAY_ANGLES_DEG = [-42, -24, -6, 12, 30, 138, 156, 174, 192, 210];
 
 type FrameRange = readonly [start: number, end: number];
 
@@ -76,7 +76,7 @@ export function createStampBurst(color: string): AnimationObject {
     const path = {
       c: false,
       v: [
-        [62, 0],
+        [72, 0],
         [97, 0],
       ],
       i: [

@@ -27,7 +27,8 @@ export function useSiteCodePunch(method: 'QR' | 'NFC', params: PunchParams): Sit
     if (hasRead.current) return;
     hasRead.current = true;
     setPhase('Checking');
-    const code = await recogniseSiteCode(services, texts);
+    // It rejects when the session ends during the site refresh.
+    const code = await recogniseSiteCode(services, texts).catch(() => null);
     if (!code) return setPhase('Unrecognised');
     await punchAtSite({ ...params, proof: { ...code, method } });
     if (navigation.isFocused()) navigation.goBack();

@@ -8,6 +8,7 @@ import {
   openDrawerScreen,
   openSignedIn,
 } from '../../support/browser/fieldApp';
+import { installWebNfc } from '../../support/browser/webNfc';
 import { closeConfirmation, createOpenEntry, expectServerEntries } from './clockSteps';
 
 test.use({ timezoneId: 'UTC' });
@@ -105,4 +106,29 @@ test('a note on a timesheet entry reaches the server', async ({
   await getButton(page, 'Save note').click();
 
   await expectServerEntries(worker, [{ note: 'Waited for the lift' }]);
+});
+
+test('the running total restarts at midnight', async ({ company, site, phonePage: page }) => {
+  const worker = await company.createWorker();
+  await createOpenEntry(worker, site, HOUR_MS);
+  await openSignedIn(page, worker);
+
+  await page.clock.setFixedTime(new Date().setUTCHours(24, 5, 0, 0));
+
+  await expect(page.getByRole('timer')).toHaveText('0:05:00');
+});
+
+test('every clock action fits a 320 by 568 screen', async ({ company, phonePage: page }) => {
+  const worker = await company.createWorker();
+  const site = await company.createSite({
+    name: 'Mill Lane Apartments and Offices, Block C, Rear Entrance',
+  });
+  await createOpenEntry(worker, site, HOUR_MS);
+  await installWebNfc(page);
+  await page.setViewportSize({ width: 320, height: 568 });
+
+  await openSignedIn(page, worker);
+
+  for (const name of ['Scan QR', 'Tap NFC', 'Start break', 'Clock out away from site'])
+    await expect(getButton(page, name)).toBeInViewport({ ratio: 1 });
 });

@@ -29,7 +29,7 @@ function Stamp({ punch }: { punch: ConfirmedPunch }): ReactElement {
   const color = punch.type === 'In' ? colors.working : outColor;
   return (
     <View style={styles.stampArea}>
-      <Animation name="StampBurst" color={color} size={200} />
+      <Animation name="StampBurst" color={color} size={220} />
       <View style={[styles.stamp, { borderColor: color, backgroundColor: colors.surface }]}>
         <Text
           variant="headlineLarge"

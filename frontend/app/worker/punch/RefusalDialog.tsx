@@ -1,15 +1,21 @@
-import type { ReactElement } from 'react';
+import { MINUTE_MS } from '@crewstamp/core';
+import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Text } from 'react-native-paper';
 import { Button } from '../../../components/buttons/Button';
 import { IconDisc } from '../../../components/icons/IconDisc';
 import { MutedText } from '../../../components/layouts/MutedText';
 import { Dialog } from '../../../components/modals/Dialog';
+import { usePlatform } from '../../../contexts/PlatformContext';
 import { usePunchFlow } from '../../../contexts/PunchFlowContext';
 import { useFormat } from '../../../hooks/useFormat';
 import { useSiteName } from '../../../hooks/worker/clock';
+import { useTimeSelector } from '../../../hooks/worker/useTimeSelector';
 import type { SitePunchRequest } from '../../../services/time/punchActions';
 import type { PunchOutcome } from '../../../services/time/recordPunches';
+
+/** After this, the code or position of a refused punch no longer shows that the worker is there. */
+const PROOF_LIFETIME_MS = 2 * MINUTE_MS;
 
 export type PunchRefusal = Exclude<PunchOutcome, { result: 'Recorded' }> | { result: 'NotStored' };
 
@@ -79,8 +85,12 @@ function OtherSiteChoices({ request }: { request: SitePunchRequest }): ReactElem
 export function RefusalDialog({ refusal, request, onDismiss }: RefusalDialogProps): ReactElement {
   const { t } = useTranslation();
   const { title, message } = useRefusalText(refusal, request);
-  const isAtOtherSite =
+  const { clock } = usePlatform();
+  const [refusedAtMs] = useState(() => clock.getTime());
+  const isProofFresh = useTimeSelector((nowMs) => nowMs - refusedAtMs < PROOF_LIFETIME_MS);
+  const hasChoices =
     request &&
+    isProofFresh &&
     refusal.result === 'AlreadyClockedIn' &&
     refusal.entry.siteId !== request.proof.site.id;
   return (
@@ -93,10 +103,10 @@ export function RefusalDialog({ refusal, request, onDismiss }: RefusalDialogProp
         {title}
       </Text>
       {message ? <MutedText variant="bodyLarge">{message}</MutedText> : null}
-      {isAtOtherSite && <OtherSiteChoices request={request} />}
+      {hasChoices && <OtherSiteChoices request={request} />}
       <Button
-        mode={isAtOtherSite ? 'text' : 'contained'}
-        label={t(isAtOtherSite ? 'cancel' : 'close')}
+        mode={hasChoices ? 'text' : 'contained'}
+        label={t(hasChoices ? 'cancel' : 'close')}
         onPress={onDismiss}
       />
     </Dialog>

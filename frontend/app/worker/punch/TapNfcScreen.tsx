@@ -20,12 +20,13 @@ import { PunchProblem, UnrecognisedCode } from './PunchProblem';
 const ARTWORK_SIZE = 240;
 
 interface TagPromptProps {
+  hint: string;
   /** `texts` is null when the read failed or the user closed the system's sheet. */
   onResult: (texts: string[] | null) => void;
 }
 
 /** Waits for one tag while it is mounted. */
-function TagPrompt({ onResult }: TagPromptProps): ReactElement {
+function TagPrompt({ hint, onResult }: TagPromptProps): ReactElement {
   const { t } = useTranslation('clock');
   const { colors } = useAppTheme();
   const { nfcReader } = usePlatform();
@@ -54,7 +55,7 @@ function TagPrompt({ onResult }: TagPromptProps): ReactElement {
           {prompt}
         </Text>
         <MutedText variant="bodyLarge" style={styles.centered}>
-          {t('nfc.hint')}
+          {hint}
         </MutedText>
       </View>
     </Screen>
@@ -90,7 +91,12 @@ export function TapNfcScreen({ route }: WorkerScreenProps<'TapNfc'>): ReactEleme
       </PunchProblem>
     );
   }
-  return <TagPrompt onResult={(texts) => (texts ? handleRead(texts) : setHasFailed(true))} />;
+  return (
+    <TagPrompt
+      hint={t(route.params.direction === 'Out' ? 'nfc.clockOutHint' : 'nfc.clockInHint')}
+      onResult={(texts) => (texts ? handleRead(texts) : setHasFailed(true))}
+    />
+  );
 }
 
 const styles = StyleSheet.create({

@@ -61,7 +61,8 @@ export function StatusCard({ state }: { state: ClockState }): ReactElement {
   const { formatDate } = useFormat();
   const startOfToday = useStartOfToday();
   const site = useSiteName(state.status === 'Off' ? null : state.entry.siteId);
-  const titleVariant = useBreakpoint('regular') ? 'titleLarge' : 'titleMedium';
+  const isNarrow = !useBreakpoint('regular');
+  const titleVariant = isNarrow && state.status === 'ClockedIn' ? 'titleMedium' : 'titleLarge';
 
   return (
     <View style={styles.card}>
@@ -72,7 +73,7 @@ export function StatusCard({ state }: { state: ClockState }): ReactElement {
             role="heading"
             aria-level={2}
             variant={titleVariant}
-            numberOfLines={3}
+            numberOfLines={isNarrow ? 2 : 3}
             style={styles.title}
           >
             {t(`statuses.${state.status}`, { site })}
