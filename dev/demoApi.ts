@@ -29,4 +29,5 @@ export interface DemoDescription {
   sites: DemoSite[];
   /** The site of the test worker's first order. */
   defaultSiteId: string;
+  serverProcessId: number;
 }

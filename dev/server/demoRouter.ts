@@ -31,6 +31,7 @@ export function createDemoRouter(
       logins: TEST_LOGINS,
       sites,
       defaultSiteId: siteIds.dockHouse,
+      serverProcessId: process.pid,
     } satisfies DemoDescription);
   });
   router.post(DEV_PATHS.devices, json(), async (request, response) => {

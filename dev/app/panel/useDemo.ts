@@ -19,10 +19,15 @@ function refreshSelectedSite({ sites, defaultSiteId }: DemoDescription): void {
 export function useDemo(): DemoDescription | null {
   const [demo, setDemo] = useState<DemoDescription | null>(null);
   useEffect(() => {
+    let serverProcessId: number | undefined;
+
     async function loadDemo(): Promise<void> {
       // The request fails while the server restarts. The next one follows.
       const response = await axios.get<DemoDescription>(DEV_PATHS.demo).catch(() => null);
       if (!response) return;
+      // A restart of the server closes the hot-reload socket, which Metro's client does not reopen.
+      serverProcessId ??= response.data.serverProcessId;
+      if (serverProcessId !== response.data.serverProcessId) window.location.reload();
       refreshSelectedSite(response.data);
       setDemo(response.data);
     }
