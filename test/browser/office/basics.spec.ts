@@ -1,7 +1,13 @@
 import { expect } from '@playwright/test';
 import { expectAccessible } from '../../support/browser/accessibility';
 import { test } from '../../support/browser/browserTest';
-import { fillFields, getButton, openOffice, openSection } from '../../support/browser/office';
+import {
+  expectPdfDownload,
+  fillFields,
+  getButton,
+  openOffice,
+  openSection,
+} from '../../support/browser/office';
 import { buildInPunch, buildOutPunch, moveNorth } from '../../support/punches';
 import { createDeviceIdentity } from '../../support/signIn';
 import { takeMessage } from '../../support/waitUntil';

@@ -1,4 +1,3 @@
-import { useLinkTo } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -8,6 +7,7 @@ import { ListRow } from '../../../components/lists/ListRow';
 import { CountBadge } from '../../../components/navigation/CountBadge';
 import { QueryView } from '../../../components/office/QueryView';
 import { useDecisionCounts } from '../../../hooks/office/decisionCounts';
+import { useOpenPath } from '../../../hooks/office/useOpenPath';
 
 const QUEUES = [
   {
@@ -27,7 +27,7 @@ const QUEUES = [
 
 export function DecisionsCard(): ReactElement {
   const { t } = useTranslation('liveBoard');
-  const linkTo = useLinkTo();
+  const openPath = useOpenPath();
 
   return (
     <Card title={t('decisions.title')}>
@@ -43,7 +43,7 @@ export function DecisionsCard(): ReactElement {
                   icon={icon}
                   label={t(`decisions.${name}`)}
                   right={<CountBadge count={counts[name]} />}
-                  onPress={() => linkTo(path)}
+                  onPress={() => openPath(path)}
                 />
               ))}
             </View>

@@ -1,5 +1,4 @@
 import type { SetupProgress } from '@crewstamp/core/office';
-import { useLinkTo } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -14,6 +13,7 @@ import { Screen } from '../../../components/layouts/Screen';
 import { StatusChip } from '../../../components/layouts/StatusChip';
 import { SPACING } from '../../../constants/theme';
 import { useOfficeSession } from '../../../hooks/office/session';
+import { useOpenPath } from '../../../hooks/office/useOpenPath';
 
 const STEPS = [
   {
@@ -59,7 +59,7 @@ export function isSetupComplete(progress: SetupProgress): boolean {
 export function SetupChecklist({ progress }: { progress: SetupProgress }): ReactElement {
   const { t } = useTranslation('liveBoard');
   const { company } = useOfficeSession();
-  const linkTo = useLinkTo();
+  const openPath = useOpenPath();
   const openSteps = STEPS.filter(({ name }) => !progress[name]);
   const nextAction = openSteps[0]?.actions[0];
 
@@ -91,7 +91,7 @@ export function SetupChecklist({ progress }: { progress: SetupProgress }): React
                 mode={action === nextAction ? 'contained' : 'tonal'}
                 label={t(`setup.actions.${action.name}`)}
                 isDisabled={action.name === 'printPosters' && !progress.hasSites}
-                onPress={() => linkTo(action.path)}
+                onPress={() => openPath(action.path)}
               />
             ))}
           </Row>

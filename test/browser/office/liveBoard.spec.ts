@@ -1,0 +1,57 @@
+import { HOUR_MS, MINUTE_MS } from '@crewstamp/core';
+import { expect } from '@playwright/test';
+import { expectAccessible } from '../../support/browser/accessibility';
+import { test } from '../../support/browser/browserTest';
+import { getButton, openOffice } from '../../support/browser/office';
+import { createPendingDevice } from '../../support/pendingDevices';
+import { buildInPunch, buildOutPunch } from '../../support/punches';
+
+test('a new company sees a checklist that leads to a form and back', async ({ page, company }) => {
+  await company.createSite();
+  await openOffice(page, company);
+  await expect(page.getByText('1 of 4 steps done.')).toBeVisible();
+  await expectAccessible(page);
+  await getButton(page, 'Add person').click();
+  await expect(page).toHaveURL('/office/people/new');
+  await page.goBack();
+  await expect(page.getByText('1 of 4 steps done.')).toBeVisible();
+});
+
+test('a pin on the map filters the list by its site', async ({ page, company, site, server }) => {
+  const worker = await company.createWorker();
+  await company.createPerson({ displayName: 'Tom Weber' });
+  await worker.sendPunches([buildInPunch(site, server.clock.getInstant(-HOUR_MS))]);
+  await openOffice(page, company);
+  await expect(page.getByRole('row')).toHaveText([
+    /Person/,
+    /Maria Silva.*Working/,
+    /Tom Weber.*Off/,
+  ]);
+  await page.getByRole('img', { name: 'Harbour Depot. Working: 1.' }).click();
+  await expect(page.getByRole('row')).toHaveText([/Person/, /Maria Silva/]);
+  await expectAccessible(page);
+});
+
+test('the board refreshes by itself', async ({ page, company, site, server }) => {
+  const worker = await company.createWorker();
+  const inPunch = buildInPunch(site, server.clock.getInstant(-HOUR_MS));
+  await worker.sendPunches([inPunch]);
+  await page.clock.install();
+  await openOffice(page, company);
+  await expect(page.getByRole('row', { name: worker.displayName })).toContainText('Working');
+  await worker.sendPunches([buildOutPunch(inPunch, server.clock.getInstant())]);
+  await page.clock.fastForward(MINUTE_MS);
+  await expect(page.getByRole('row', { name: worker.displayName })).toContainText('Off');
+  await expect(getButton(page, 'Working: 0')).toBeVisible();
+});
+
+test('a count of open decisions leads to its queue', async ({ page, company, site, server }) => {
+  const worker = await company.createWorker();
+  await worker.sendPunches([buildInPunch(site, server.clock.getInstant())]);
+  await createPendingDevice(company);
+  await openOffice(page, company);
+  await expect(getButton(page, 'Devices, 1 waiting')).toBeVisible();
+  await getButton(page, 'Devices asking to join 1').click();
+  await getButton(page, 'Approve').click();
+  await expect(getButton(page, 'Devices')).toBeVisible();
+});
