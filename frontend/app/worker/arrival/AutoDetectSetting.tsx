@@ -11,6 +11,8 @@ export function AutoDetectSetting(): ReactElement {
   const autoDetect = useAutoDetect();
   const { notifications } = autoDetect.permissions;
   const isOn = autoDetect.status === 'On';
+  // A browser shows the prompt in the page, so its settings are not worth a visit.
+  const isBlockedInBrowser = notifications === 'Blocked' && !autoDetect.runsInBackground;
   return (
     <>
       <SwitchRow
@@ -20,7 +22,7 @@ export function AutoDetectSetting(): ReactElement {
         onChange={isOn ? autoDetect.turnOff : autoDetect.turnOn}
       />
       <AutoDetectOffNotice autoDetect={autoDetect} />
-      {isOn && notifications && notifications !== 'Granted' && (
+      {isOn && notifications && notifications !== 'Granted' && !isBlockedInBrowser && (
         <Notice tone="neutral" icon="bell-off-outline" message={t('autoDetect.notificationsOff')}>
           <PermissionButton
             label={t('autoDetect.allowNotifications')}
