@@ -29,5 +29,5 @@ const GROUPS = [
 /** The drawer, from top to bottom. /office opens the first section. */
 export const SECTION_GROUPS: SectionGroup[] = GROUPS.map(({ headingKey, sections }) => ({
   headingKey,
-  sections: sections.filter((section) => section !== null),
+  sections: sections.flatMap((section) => section ?? []),
 })).filter(({ sections }) => sections.length > 0);

@@ -1,14 +1,14 @@
 import { createContext, useContext, useId, type ReactElement, type Ref } from 'react';
 import { StyleSheet, View, type TextInput as NativeTextInput } from 'react-native';
 import { TextInput, type TextInputProps } from 'react-native-paper';
-import { RADIUS } from '../../constants/theme';
+import { DISABLED_OPACITY, RADIUS } from '../../constants/theme';
 import { useBackgroundColor } from '../../contexts/BackgroundContext';
 import { FieldMessage } from './FieldMessage';
 import type { FieldProps } from './types';
 
 type InputProps = Omit<
   TextInputProps,
-  keyof FieldProps<string> | 'onChangeText' | 'disabled' | 'mode' | 'style' | 'ref'
+  keyof FieldProps<string> | 'onChangeText' | 'disabled' | 'editable' | 'mode' | 'style' | 'ref'
 >;
 
 export interface TextFieldProps extends FieldProps<string>, InputProps {
@@ -31,7 +31,7 @@ export function TextField({
   const messageId = useId();
   const backgroundColor = useBackgroundColor();
   return (
-    <View aria-disabled={isDisabled}>
+    <View aria-disabled={isDisabled} style={isDisabled && styles.disabled}>
       <TextInput
         onSubmitEditing={submitForm}
         {...inputProps}
@@ -42,7 +42,7 @@ export function TextField({
         aria-describedby={error || hint ? messageId : undefined}
         onChangeText={onChange}
         error={Boolean(error)}
-        disabled={isDisabled}
+        editable={!isDisabled}
         style={{ backgroundColor }}
         contentStyle={inputProps.multiline && styles.multiline}
         outlineStyle={styles.outline}
@@ -55,4 +55,5 @@ export function TextField({
 const styles = StyleSheet.create({
   outline: { borderRadius: RADIUS.sm },
   multiline: { minHeight: 96 },
+  disabled: { opacity: DISABLED_OPACITY },
 });

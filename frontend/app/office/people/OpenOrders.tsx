@@ -19,7 +19,7 @@ export function OpenOrders({ person }: { person: Person }): ReactElement {
   const { t } = useTranslation('people');
   const { formatDateTime } = useFormat();
   const { company } = useOfficeSession();
-  const describeError = useDescribeError();
+  const describeError = useDescribeError({ InvalidInput: t('orders.refused') });
   const reassignment = useReassignOrders();
   const [assigneeId, setAssigneeId] = useState<string | null>(null);
   const [selection, setSelection] = useState<Record<string, boolean>>({});
