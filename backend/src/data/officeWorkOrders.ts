@@ -5,16 +5,18 @@ import { selectPage } from './pagination';
 import { WORK_ORDER_COLUMNS, WORK_ORDER_TABLES, type StoredWorkOrder } from './workOrders';
 
 export type NamedWorkOrder = StoredWorkOrder & OfficeWorkOrder;
+export type JobOrder = NamedWorkOrder & { weekIndex: number };
 
-const NAMED_COLUMNS = `${WORK_ORDER_COLUMNS}, series_id AS seriesId, display_name AS assigneeName,
+export const IS_OPEN = "status IN ('Assigned', 'InProgress')";
+export const NAMED_COLUMNS = `${WORK_ORDER_COLUMNS}, series_id AS seriesId, display_name AS assigneeName,
   sites.name AS siteName, clients.name AS clientName`;
-const NAMED_TABLES = `${WORK_ORDER_TABLES}
+export const NAMED_TABLES = `${WORK_ORDER_TABLES}
   JOIN clients ON clients.id = client_id
   JOIN users ON users.id = assignee_id
   LEFT JOIN series_jobs USING (job_id)`;
 
 // The bound on start_at is implied by the one on end_at. It lets the indexes skip older orders.
-const ENDS_AFTER_FROM = `end_at > @from AND start_at >= (
+export const ENDS_AFTER_FROM = `end_at > @from AND start_at >= (
   SELECT date(unixepoch(@from) - max(unixepoch(end_at) - unixepoch(start_at)), 'unixepoch')
   FROM work_orders WHERE company_id = @companyId)`;
 
@@ -49,8 +51,7 @@ export function selectWorkOrdersPage(
         query.assigneeId && 'assignee_id = @assigneeId',
         query.siteId && 'site_id = @siteId',
         query.status && 'status = @status',
-        query.open !== undefined &&
-          `status ${query.open ? 'IN' : 'NOT IN'} ('Assigned', 'InProgress')`,
+        query.open !== undefined && (query.open ? IS_OPEN : `NOT ${IS_OPEN}`),
         query.from && ENDS_AFTER_FROM,
         query.to && 'start_at < @to',
       ],
@@ -70,9 +71,9 @@ export function listJobOrders(
   companyId: string,
   jobId: string,
   { includeFollowing = false } = {},
-): NamedWorkOrder[] {
+): JobOrder[] {
   return database.getRows(
-    `SELECT ${NAMED_COLUMNS} FROM ${NAMED_TABLES}
+    `SELECT ${NAMED_COLUMNS}, coalesce(week_index, 0) AS weekIndex FROM ${NAMED_TABLES}
      WHERE +work_orders.company_id = @companyId AND job_id IN (
        SELECT @jobId
        UNION

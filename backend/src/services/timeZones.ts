@@ -1,40 +1,7 @@
-import { addCalendarDays, MINUTE_MS, toInstant, type TimeRange } from '@crewstamp/core';
-import { TZDate, tzOffset } from '@date-fns/tz';
-
-export function getUtcOffsetMinutes(instant: string, timeZone: string): number {
-  return tzOffset(timeZone, new Date(instant));
-}
-
-/** Returns the wall-clock time of `instant` in `timeZone` as `YYYY-MM-DDTHH:mm`. */
-export function getLocalDateTime(instant: string, timeZone: string): string {
-  return toInstant(Date.parse(instant) + getUtcOffsetMinutes(instant, timeZone) * MINUTE_MS).slice(
-    0,
-    16,
-  );
-}
-
-export function getLocalDate(instant: string, timeZone: string): string {
-  return getLocalDateTime(instant, timeZone).slice(0, 10);
-}
-
-/** Returns the instant at which clocks in `timeZone` show `date` (`YYYY-MM-DD`) and `time` (`HH:mm`). */
-export function getInstantOfLocalTime(date: string, time: string, timeZone: string): string {
-  const fields = new Date(`${date}T${time}Z`);
-  const zonedDate = new TZDate(
-    fields.getUTCFullYear(),
-    fields.getUTCMonth(),
-    fields.getUTCDate(),
-    fields.getUTCHours(),
-    fields.getUTCMinutes(),
-    timeZone,
-  );
-  return toInstant(zonedDate.getTime());
-}
-
-/** Returns the instants from the start of `firstDate` to the end of `lastDate`; `to` is exclusive. */
-export function getRangeOfDates(firstDate: string, lastDate: string, timeZone: string): TimeRange {
-  return {
-    from: getInstantOfLocalTime(firstDate, '00:00', timeZone),
-    to: getInstantOfLocalTime(addCalendarDays(lastDate, 1), '00:00', timeZone),
-  };
-}
+export {
+  getInstantOfLocalTime,
+  getLocalDate,
+  getLocalDateTime,
+  getRangeOfDates,
+  getUtcOffsetMinutes,
+} from '@crewstamp/core/office';

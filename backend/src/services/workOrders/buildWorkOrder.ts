@@ -46,6 +46,18 @@ function buildProgress(
   }
 }
 
+/** Throws an error for `field` unless the person is active and not an administrator. */
+export function assertAssignable(
+  database: Database,
+  companyId: string,
+  personId: string,
+  field: string,
+): void {
+  const person = requireRecord(findPersonBy(database, companyId, 'id', personId), field);
+  if (!person.active) throw createFieldError(field, 'Inactive');
+  if (person.role === 'Admin') throw createFieldError(field, 'NotAssignable');
+}
+
 function assertOneOrderPerMember(
   database: Database,
   before: UnpublishedWorkOrder,
@@ -70,12 +82,7 @@ export function buildWorkOrder(
   const site = requireRecord(findSiteBy(database, companyId, 'id', input.siteId), 'siteId');
   if (site.id !== before?.siteId && !site.active) throw createFieldError('siteId', 'Inactive');
   if (input.assigneeId !== before?.assigneeId) {
-    const assignee = requireRecord(
-      findPersonBy(database, companyId, 'id', input.assigneeId),
-      'assigneeId',
-    );
-    if (!assignee.active) throw createFieldError('assigneeId', 'Inactive');
-    if (assignee.role === 'Admin') throw createFieldError('assigneeId', 'NotAssignable');
+    assertAssignable(database, companyId, input.assigneeId, 'assigneeId');
   }
   const fields = findTimeWindowErrors(input);
   if (Object.keys(fields).length > 0) throw new ApiError('InvalidInput', { fields });

@@ -1,0 +1,81 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { MutedText } from '../../../../components/layouts/MutedText';
+import { RADIUS, SPACING } from '../../../../constants/theme';
+import { createThemedStyles } from '../../../../hooks/useAppTheme';
+import { BoardCell } from './BoardCell';
+import { DayLabel, PersonLabel } from './labels';
+import type { BoardProps } from './types';
+import { useOrderDrag } from './useOrderDrag';
+
+export function WeekBoard({ rows, days, ...actions }: BoardProps): ReactElement {
+  const { t } = useTranslation('schedule');
+  const styles = useStyles();
+  const { startDrag, dropOrder, scopeDialog } = useOrderDrag();
+
+  return (
+    <View style={styles.frame}>
+      {/* Unlike `hidden`, `clip` rounds the corners without disabling the sticky header. */}
+      <div
+        role="table"
+        aria-label={t('title')}
+        style={{ overflow: 'clip', borderRadius: 'inherit' }}
+      >
+        <div role="rowgroup" style={{ position: 'sticky', top: 0, zIndex: 1 }}>
+          <View role="row" style={styles.header}>
+            <View role="columnheader" style={[styles.personColumn, styles.personHeader]}>
+              <MutedText variant="labelLarge">{t('board.person')}</MutedText>
+            </View>
+            {days.map((day) => (
+              <View
+                key={day.date}
+                role="columnheader"
+                aria-current={day.isToday && 'date'}
+                style={styles.dayHeader}
+              >
+                <DayLabel day={day} />
+              </View>
+            ))}
+          </View>
+        </div>
+        {rows.map((row) => (
+          <View key={row.id} role="row" style={styles.row}>
+            <View role="rowheader" style={styles.personColumn}>
+              <PersonLabel row={row} />
+            </View>
+            {days.map((day) => (
+              <BoardCell
+                key={day.date}
+                {...actions}
+                row={row}
+                day={day}
+                onDragStart={(order) => startDrag(order, day.date)}
+                onDrop={() => dropOrder(row, day.date)}
+              />
+            ))}
+          </View>
+        ))}
+      </div>
+      {scopeDialog}
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles(({ colors }) => ({
+  frame: {
+    borderWidth: 1,
+    borderColor: colors.outlineVariant,
+    borderRadius: RADIUS.md,
+    backgroundColor: colors.surface,
+  },
+  header: {
+    flexDirection: 'row',
+    backgroundColor: colors.surface,
+    boxShadow: `0 1px 0 ${colors.outlineVariant}`,
+  },
+  row: { flexDirection: 'row', borderTopWidth: 1, borderColor: colors.outlineVariant },
+  personColumn: { width: '15%', padding: SPACING.md },
+  personHeader: { justifyContent: 'center' },
+  dayHeader: { flex: 1, paddingVertical: SPACING.sm },
+}));

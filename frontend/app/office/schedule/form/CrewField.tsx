@@ -1,0 +1,82 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { Text } from 'react-native-paper';
+import { IconButton } from '../../../../components/buttons/IconButton';
+import { PickerField } from '../../../../components/forms/PickerField';
+import type { FieldProps } from '../../../../components/forms/types';
+import { Row } from '../../../../components/layouts/Row';
+import { RADIUS, SPACING } from '../../../../constants/theme';
+import { PERSON_OPTIONS } from '../../../../hooks/office/people';
+import { useRecordLabel, useRecordOptions } from '../../../../hooks/office/recordOptions';
+import { ASSIGNEE_OPTIONS } from '../../../../hooks/office/schedule';
+import { createThemedStyles } from '../../../../hooks/useAppTheme';
+
+function MemberChip({ id, onRemove }: { id: string; onRemove: () => void }): ReactElement {
+  const { t } = useTranslation('schedule');
+  const styles = useStyles();
+  const name = useRecordLabel(PERSON_OPTIONS, id) ?? '…';
+  return (
+    <View style={styles.chip}>
+      <Text variant="labelLarge" style={styles.name}>
+        {name}
+      </Text>
+      <IconButton icon="close" label={t('form.removeMember', { name })} onPress={onRemove} />
+    </View>
+  );
+}
+
+export function CrewField({
+  value: memberIds,
+  onChange,
+  error,
+}: Omit<FieldProps<string[]>, 'label'>): ReactElement {
+  const { t } = useTranslation('schedule');
+  const { options, serverSearch } = useRecordOptions(ASSIGNEE_OPTIONS);
+  return (
+    <>
+      {memberIds.length > 0 && (
+        <Row>
+          {memberIds.map((id) => (
+            <MemberChip
+              key={id}
+              id={id}
+              onRemove={() => onChange(memberIds.filter((memberId) => memberId !== id))}
+            />
+          ))}
+        </Row>
+      )}
+      <PickerField
+        label={t('form.addMember')}
+        hint={t('form.crewHint')}
+        error={error}
+        value={null}
+        options={options.filter(({ value }) => !memberIds.includes(value))}
+        serverSearch={serverSearch}
+        onChange={(id) => onChange([...memberIds, id])}
+      />
+    </>
+  );
+}
+
+/** Offers only people who can take an order, but also names a deactivated assignee. */
+export function AssigneeField(props: Omit<FieldProps<string>, 'label'>): ReactElement {
+  const { t } = useTranslation('schedule');
+  const optionProps = useRecordOptions(ASSIGNEE_OPTIONS);
+  const valueLabel = useRecordLabel(PERSON_OPTIONS, props.value);
+  return (
+    <PickerField {...props} {...optionProps} label={t('form.assignee')} valueLabel={valueLabel} />
+  );
+}
+
+const useStyles = createThemedStyles(({ colors }) => ({
+  chip: {
+    maxWidth: '100%',
+    flexDirection: 'row',
+    alignItems: 'center',
+    paddingLeft: SPACING.lg,
+    borderRadius: RADIUS.pill,
+    backgroundColor: colors.primaryContainer,
+  },
+  name: { flexShrink: 1, color: colors.onPrimaryContainer },
+}));

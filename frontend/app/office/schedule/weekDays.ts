@@ -1,0 +1,25 @@
+import { addCalendarDays, dateSchema, validateInput, type TimeRange } from '@crewstamp/core';
+import { DAYS_PER_WEEK, getRangeOfDates } from '@crewstamp/core/office';
+
+export interface Day extends TimeRange {
+  date: string;
+  isToday: boolean;
+}
+
+/** Returns undefined unless `text`, which comes from the URL, is a valid date. */
+export function parseDateParam(text: string | undefined): string | undefined {
+  return validateInput(dateSchema, text).isValid ? text : undefined;
+}
+
+/** Returns the Monday on or before `date`. */
+export function getWeekStart(date: string): string {
+  const daysSinceMonday = (new Date(date).getUTCDay() + 6) % DAYS_PER_WEEK;
+  return addCalendarDays(date, -daysSinceMonday);
+}
+
+export function listWeekDays(weekStart: string, today: string, timeZone: string): Day[] {
+  return Array.from({ length: DAYS_PER_WEEK }, (_, dayIndex) => {
+    const date = addCalendarDays(weekStart, dayIndex);
+    return { date, isToday: date === today, ...getRangeOfDates(date, date, timeZone) };
+  });
+}
