@@ -1,0 +1,19 @@
+import type { WorkOrderDelta } from '@crewstamp/core';
+import type { TestPerson, TestWorker } from '../../support/company';
+import { readBody } from '../../support/httpClient';
+import { createScheduleClient, type ScheduleClient } from '../../support/schedule';
+import { test as serverTest } from '../../support/serverTest';
+
+/** `colleague` sorts before `worker` by name. */
+export const test = serverTest.extend<{ schedule: ScheduleClient; colleague: TestPerson }>({
+  schedule: async ({ company, site, worker }, provide) =>
+    provide(createScheduleClient(company, site, worker)),
+  colleague: async ({ company }, provide) =>
+    provide(await company.createPerson({ displayName: 'Jörg Brandt' })),
+});
+
+export function getDelta(worker: TestWorker, since?: string): Promise<WorkOrderDelta> {
+  return readBody(
+    worker.http.get<WorkOrderDelta>(since ? `/workorders?since=${since}` : '/workorders'),
+  );
+}
