@@ -1,4 +1,3 @@
-import type { TimeRange } from '@crewstamp/core';
 import type { OfficeWorkOrder, Page, WorkOrdersQuery } from '@crewstamp/core/office';
 import type { Database } from './database';
 import { selectPage } from './pagination';
@@ -19,6 +18,15 @@ export const NAMED_TABLES = `${WORK_ORDER_TABLES}
 export const ENDS_AFTER_FROM = `end_at > @from AND start_at >= (
   SELECT date(unixepoch(@from) - max(unixepoch(end_at) - unixepoch(start_at)), 'unixepoch')
   FROM work_orders WHERE company_id = @companyId)`;
+
+// The subqueries run once, so an order that does not match is skipped before its joins.
+const MATCHES_SEARCH = `instr(work_orders.search_text, @search)
+  OR assignee_id IN (
+    SELECT id FROM users WHERE company_id = @companyId AND instr(search_text, @search))
+  OR site_id IN (
+    SELECT sites.id FROM sites JOIN clients ON clients.id = client_id
+    WHERE sites.company_id = @companyId
+      AND (instr(sites.search_text, @search) OR instr(clients.search_text, @search)))`;
 
 export function findNamedWorkOrderBy(
   database: Database,
@@ -54,12 +62,11 @@ export function selectWorkOrdersPage(
         query.open !== undefined && (query.open ? IS_OPEN : `NOT ${IS_OPEN}`),
         query.from && ENDS_AFTER_FROM,
         query.to && 'start_at < @to',
+        query.search && MATCHES_SEARCH,
       ],
       parameters: { ...query, companyId },
       sortColumn: 'start_at',
       idColumn: 'work_orders.id',
-      searchColumn:
-        'concat_ws(char(9), work_orders.search_text, users.search_text, sites.search_text, clients.search_text)',
     },
     (row) => row,
   );

@@ -8,6 +8,7 @@ import { Card } from '../../../../components/layouts/Card';
 import { RADIUS, SPACING } from '../../../../constants/theme';
 import { createThemedStyles } from '../../../../hooks/useAppTheme';
 import { useFormat } from '../../../../hooks/useFormat';
+import type { Day } from '../weekDays';
 import { DayLabel, PersonLabel } from './labels';
 import { OrderCard } from './OrderCard';
 import type { BoardProps } from './types';
@@ -17,16 +18,47 @@ interface DayListProps extends BoardProps {
   onSelectDate: (date: string) => void;
 }
 
+/** Lists the people who have orders on `day` first. */
+function PeopleCards({
+  rows,
+  day,
+  onOpen,
+  onPlan,
+}: Omit<BoardProps, 'days'> & { day: Day }): ReactElement[] {
+  const { t } = useTranslation('schedule');
+  const styles = useStyles();
+  const date = useFormat().formatCalendarDate(day.date, 'long');
+  const dayRows = rows
+    .map((row) => ({ ...row, orders: row.orders.filter((order) => isScheduledWithin(order, day)) }))
+    .sort((first, second) => Math.sign(second.orders.length) - Math.sign(first.orders.length));
+
+  return dayRows.map((row) => (
+    <Card key={row.id} style={styles.card}>
+      <View style={styles.person}>
+        <PersonLabel row={row} />
+        {row.active && (
+          <IconButton
+            icon="plus"
+            tone="primary"
+            label={t('planFor', { name: row.displayName, date })}
+            onPress={() => onPlan({ assigneeId: row.id, date: day.date })}
+          />
+        )}
+      </View>
+      {row.orders.map((order) => (
+        <OrderCard key={order.id} order={order} day={day} onOpen={onOpen} />
+      ))}
+    </Card>
+  ));
+}
+
 /** The schedule on a narrow screen: one day of the week at a time. */
 export function DayList({
-  rows,
   days,
   selectedDate,
   onSelectDate,
-  onOpen,
-  onPlan,
+  ...boardProps
 }: DayListProps): ReactElement {
-  const { t } = useTranslation('schedule');
   const { formatCalendarDate } = useFormat();
   const styles = useStyles();
   const selectedDay = days.find(({ date }) => date === selectedDate);
@@ -47,30 +79,7 @@ export function DayList({
           </TouchableRipple>
         ))}
       </View>
-      {selectedDay &&
-        rows.map((row) => (
-          <Card key={row.id} style={styles.card}>
-            <View style={styles.person}>
-              <PersonLabel row={row} />
-              {row.active && (
-                <IconButton
-                  icon="plus"
-                  tone="primary"
-                  label={t('planFor', {
-                    name: row.displayName,
-                    date: formatCalendarDate(selectedDate, 'long'),
-                  })}
-                  onPress={() => onPlan({ assigneeId: row.id, date: selectedDate })}
-                />
-              )}
-            </View>
-            {row.orders
-              .filter((order) => isScheduledWithin(order, selectedDay))
-              .map((order) => (
-                <OrderCard key={order.id} order={order} day={selectedDay} onOpen={onOpen} />
-              ))}
-          </Card>
-        ))}
+      {selectedDay && <PeopleCards {...boardProps} day={selectedDay} />}
     </>
   );
 }

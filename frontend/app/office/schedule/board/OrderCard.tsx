@@ -63,8 +63,8 @@ export function OrderCard({ order, day, isDense, onOpen }: OrderCardProps): Reac
         styles.card,
         isDense && styles.denseCard,
         { backgroundColor: container, borderColor: accentColor },
-        startsEarlier && styles.openStart,
-        endsLater && styles.openEnd,
+        isDense && startsEarlier && styles.openStart,
+        isDense && endsLater && styles.openEnd,
       ]}
     >
       <View>
@@ -92,6 +92,7 @@ export function OrderCard({ order, day, isDense, onOpen }: OrderCardProps): Reac
 
 const styles = StyleSheet.create({
   card: {
+    width: '100%',
     paddingVertical: SPACING.sm,
     paddingHorizontal: SPACING.md,
     borderRadius: RADIUS.sm,

@@ -12,7 +12,7 @@ import { useScopedChange, type ChangeScope } from '../../../../hooks/office/sche
 import { useOfficeSession } from '../../../../hooks/office/session';
 import { useFormat } from '../../../../hooks/useFormat';
 import { ScopeDialog } from '../changeScope';
-import { useDescribeOrderError } from '../useDescribeOrderError';
+import { useDescribeOrderError } from '../../../../hooks/office/useDescribeOrderError';
 
 interface Move {
   order: ScheduledOrder;

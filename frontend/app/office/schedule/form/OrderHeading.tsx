@@ -14,7 +14,7 @@ import {
 } from '../../../../hooks/office/schedule';
 import { ScopeDialog, type ScopeContext } from '../changeScope';
 import { OrderStatusChip, useFormatTimeWindow } from '../orderDisplay';
-import { useDescribeOrderError } from '../useDescribeOrderError';
+import { useDescribeOrderError } from '../../../../hooks/office/useDescribeOrderError';
 
 interface OrderHeadingProps {
   order: OfficeWorkOrder;

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
-import { useDescribeError } from '../../../hooks/office/useDescribeError';
-import { OfficeApiError } from '../../../services/office/officeApi';
+import { useDescribeError } from './useDescribeError';
+import { OfficeApiError } from '../../services/office/officeApi';
 
 /** Like `useDescribeError`, for actions that have no field beside which a field error could appear. */
 export function useDescribeOrderError(): (error: unknown) => string {
