@@ -14,7 +14,7 @@ declare module '../shell/section' {
   }
 }
 
-export const scheduleSection: OfficeSection = {
+export const scheduleSection: OfficeSection | null = {
   icon: 'calendar-month-outline',
   rootScreen: {
     name: 'Schedule',

@@ -16,8 +16,8 @@ export const STATUS_STYLES: Record<WorkOrderStatus, { tone: Tone; icon: IconName
 };
 
 export function OrderStatusChip({ status }: { status: WorkOrderStatus }): ReactElement {
-  const { t } = useTranslation('schedule');
-  return <StatusChip {...STATUS_STYLES[status]} label={t(`statuses.${status}`)} />;
+  const { t } = useTranslation(['schedule', 'workOrders']);
+  return <StatusChip {...STATUS_STYLES[status]} label={t(`workOrders:statuses.${status}`)} />;
 }
 
 /** Returns a function that formats a window in the company's time zone: "Mon, Jan 4, 08:00 – 16:00". */

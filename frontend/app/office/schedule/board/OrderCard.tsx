@@ -24,7 +24,7 @@ interface OrderCardProps {
 
 /** Shows the part of `order` that falls on `day`. */
 export function OrderCard({ order, day, isDense, onOpen }: OrderCardProps): ReactElement {
-  const { t } = useTranslation('schedule');
+  const { t } = useTranslation(['schedule', 'workOrders']);
   const { formatTime } = useFormat();
   const { timeZone } = useOfficeSession().company;
   const { tone, icon } = order.isDoubleBooked ? DOUBLE_BOOKED_STYLE : STATUS_STYLES[order.status];
@@ -39,7 +39,9 @@ export function OrderCard({ order, day, isDense, onOpen }: OrderCardProps): Reac
     return endsLater ? t('board.from', { time: start }) : t('range', { start, end });
   }
 
-  const statusLabel = order.isDoubleBooked ? t('doubleBooked') : t(`statuses.${order.status}`);
+  const statusLabel = order.isDoubleBooked
+    ? t('doubleBooked')
+    : t(`workOrders:statuses.${order.status}`);
   const hasCrew = order.crewSize > 1;
   const labelParts = [
     order.title,
