@@ -28,6 +28,12 @@ const NAME_JOINS = `
   CROSS JOIN users ON users.id = expenses.user_id
   CROSS JOIN clients ON clients.id = expenses.client_id
   LEFT JOIN work_orders ON work_orders.id = expenses.work_order_id`;
+// Reads only indexed columns, so an expense that does not match costs no join and no row lookup.
+const MATCHES_SEARCH = `instr(expenses.search_text, @search)
+  OR expenses.user_id IN
+    (SELECT id FROM users WHERE company_id = @companyId AND instr(search_text, @search))
+  OR expenses.client_id IN
+    (SELECT id FROM clients WHERE company_id = @companyId AND instr(search_text, @search))`;
 
 function getPossibleDuplicate(row: OfficeExpenseRow): OfficeExpense['possibleDuplicate'] {
   if (row.samePhotoId) return { id: row.samePhotoId, reason: 'SamePhoto' };
@@ -76,12 +82,12 @@ export function selectExpensesPage(
         query.clientId && 'expenses.client_id = @clientId',
         query.from && 'expenses.date >= @from',
         query.to && 'expenses.date <= @to',
+        query.search && MATCHES_SEARCH,
       ],
       parameters: { ...query, companyId },
       sortColumn: 'expenses.date',
       idColumn: 'expenses.id',
       defaultOrder: 'desc',
-      searchColumn: "concat_ws(' ', expenses.search_text, users.search_text, clients.search_text)",
     },
     toOfficeExpense,
   );
