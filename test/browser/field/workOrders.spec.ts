@@ -9,6 +9,7 @@ import {
   openSignedIn,
   waitForSync,
 } from '../../support/browser/fieldApp';
+import { goOfflineAfterPreload } from './clockSteps';
 
 test('an order is started and completed offline', async ({ phonePage: page, company, site }) => {
   const worker = await company.createWorker();
@@ -17,8 +18,7 @@ test('an order is started and completed offline', async ({ phonePage: page, comp
   await page.getByRole('button', { name: order.title }).click();
   await expect(getButton(page, 'Start')).toBeVisible();
   await expectAccessible(page);
-  await page.waitForLoadState('networkidle');
-  await page.context().setOffline(true);
+  await goOfflineAfterPreload(page);
 
   async function punchBySiteChoice() {
     await page.getByRole('dialog').getByRole('button', { name: 'Select site' }).click();
