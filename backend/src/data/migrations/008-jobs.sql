@@ -12,8 +12,6 @@ CREATE TABLE series_jobs (
 
 CREATE INDEX work_orders_by_job ON work_orders (job_id);
 CREATE INDEX work_orders_list ON work_orders (company_id, start_at, id);
-CREATE INDEX work_orders_list_open ON work_orders (company_id, start_at, id)
-  WHERE status IN ('Assigned', 'InProgress');
 CREATE INDEX work_orders_list_by_status ON work_orders (company_id, status, start_at, id);
 CREATE INDEX work_orders_list_by_site ON work_orders (company_id, site_id, start_at, id);
 -- The longest duration gives a query for overlapping orders its lower bound on start_at.

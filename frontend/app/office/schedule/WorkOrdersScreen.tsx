@@ -15,13 +15,13 @@ import type { OfficeScreenProps } from '../shell/section';
 import { OrderStatusChip, useFormatTimeWindow } from './orderDisplay';
 
 export function WorkOrdersScreen({ navigation }: OfficeScreenProps<'WorkOrders'>): ReactElement {
-  const { t } = useTranslation(['schedule', 'office']);
+  const { t } = useTranslation(['schedule', 'office', 'workOrders']);
   const formatTimeWindow = useFormatTimeWindow();
   const list = useListState();
   const query = useWorkOrders(list.queryParams);
   const statusOptions = WORK_ORDER_STATUSES.map((value) => ({
     value,
-    label: t(`statuses.${value}`),
+    label: t(`workOrders:statuses.${value}`),
   }));
 
   return (
