@@ -50,6 +50,7 @@ test('Acceptance check 2: Registered device', async ({ company, phonePage: page 
 
   await waitForSync(page);
   await expect(getHeading(page, 'Off')).toBeVisible();
+  await expect(page.getByText('No work orders today')).toBeVisible();
   await expectAccessible(page);
 });
 

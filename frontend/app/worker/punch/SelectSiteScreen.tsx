@@ -1,5 +1,5 @@
 import { checkGeofence, type Site } from '@crewstamp/core';
-import { useState, type ReactElement } from 'react';
+import { useRef, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList, StyleSheet, View } from 'react-native';
 import { Button } from '../../../components/buttons/Button';
@@ -22,12 +22,13 @@ function SiteList({ route, navigation }: WorkerScreenProps<'SelectSite'>): React
   const { t } = useTranslation(['clock', 'common']);
   const { punchAtSite } = usePunchFlow();
   const [searchText, setSearchText] = useState('');
-  const [selectedSiteId, setSelectedSiteId] = useState<string | null>(null);
+  // A ref, so that a tap does not re-render the list ahead of the confirmation.
+  const isPunching = useRef(false);
   const { sites, failure, retry, getPunchPosition } = useNearbySites(searchText);
 
   async function selectSite(site: Site): Promise<void> {
-    if (selectedSiteId !== null) return;
-    setSelectedSiteId(site.id);
+    if (isPunching.current) return;
+    isPunching.current = true;
     const position = await getPunchPosition(site);
     // Leaving the screen during the wait for a position cancels the punch.
     if (position && navigation.isFocused()) {
@@ -35,7 +36,7 @@ function SiteList({ route, navigation }: WorkerScreenProps<'SelectSite'>): React
       // After a refusal for distance the list stays open. Each other outcome continues in its dialog.
       if (checkGeofence(position, site).isInside) navigation.goBack();
     }
-    setSelectedSiteId(null);
+    isPunching.current = false;
   }
 
   if (failure) {
@@ -63,13 +64,7 @@ function SiteList({ route, navigation }: WorkerScreenProps<'SelectSite'>): React
       <FlatList
         data={sites}
         keyExtractor={({ site }) => site.id}
-        renderItem={({ item }) => (
-          <SiteRow
-            {...item}
-            isLocating={item.site.id === selectedSiteId}
-            onPress={() => selectSite(item.site)}
-          />
-        )}
+        renderItem={({ item }) => <SiteRow {...item} onSelect={selectSite} />}
         ListEmptyComponent={
           searchText ? (
             <EmptyState

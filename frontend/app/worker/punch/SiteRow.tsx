@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import { Text } from 'react-native-paper';
@@ -12,22 +12,23 @@ import { useFormat } from '../../../hooks/useFormat';
 import type { RankedSite } from '../../../hooks/worker/useNearbySites';
 
 interface SiteRowProps extends RankedSite {
-  isLocating: boolean;
-  onPress: () => void;
+  onSelect: (site: RankedSite['site']) => Promise<void>;
 }
 
-export function SiteRow({
-  site,
-  distanceM,
-  isInside,
-  isLocating,
-  onPress,
-}: SiteRowProps): ReactElement {
+export function SiteRow({ site, distanceM, isInside, onSelect }: SiteRowProps): ReactElement {
   const { t } = useTranslation('clock');
   const { colors } = useAppTheme();
   const { formatDistance } = useFormat();
+  const [isLocating, setIsLocating] = useState(false);
+
+  async function handlePress(): Promise<void> {
+    setIsLocating(true);
+    await onSelect(site);
+    setIsLocating(false);
+  }
+
   return (
-    <Card onPress={onPress} style={[styles.row, isInside && { borderColor: colors.working }]}>
+    <Card onPress={handlePress} style={[styles.row, isInside && { borderColor: colors.working }]}>
       <View style={styles.details}>
         <View>
           <Text variant="titleMedium">{site.name}</Text>
