@@ -7,6 +7,8 @@ export const AUDIT_SUBJECT_TYPES = [
   'Site',
   'WorkOrder',
   'Punch',
+  'TimeEntry',
+  'CorrectionRequest',
   'Expense',
   'DeletionRequest',
   'Import',
@@ -28,6 +30,9 @@ export const AUDIT_ACTIONS = [
   'TokenReplaced',
   'HandoverStopped',
   'Reinstated',
+  'Dismissed',
+  'Amended',
+  'Voided',
   'Exported',
 ] as const;
 export type AuditAction = (typeof AUDIT_ACTIONS)[number];

@@ -33,7 +33,9 @@ function findPrecedingPunch(
   // An older punch affects neither a break nor the merge.
   const earliestAt = toInstant(Date.parse(at) - MAX_BREAK_MS);
   const recentPunches = entries
-    .filter((entry) => (entry.endAt ?? entry.startAt) >= earliestAt)
+    .filter(
+      (entry) => entry.correction !== 'Voided' && (entry.endAt ?? entry.startAt) >= earliestAt,
+    )
     .flatMap(getEntryPunches)
     .filter((punch) => punch.at >= earliestAt && punch.at <= at);
   return sortPunches(recentPunches).at(-1);
@@ -72,7 +74,8 @@ export function sumWorkedMs(
   nowMs: number,
 ): number {
   let totalMs = 0;
-  for (const { startAt, endAt } of entries) {
+  for (const { startAt, endAt, correction } of entries) {
+    if (correction === 'Voided') continue;
     const endMs = endAt === null ? nowMs : Date.parse(endAt);
     const durationMs = Math.max(0, endMs - Math.max(Date.parse(startAt), sinceMs));
     totalMs += endAt === null ? durationMs : durationMs - (durationMs % MINUTE_MS);

@@ -1,6 +1,13 @@
-import { addToInstant, getElapsedMs, MINUTE_MS } from '../durations';
+import { getElapsedMs, MINUTE_MS } from '../durations';
 import { compareStrings } from '../text';
+import {
+  applyCorrections,
+  createPunchlessEntry,
+  type PunchTime,
+  type RecordedCorrection,
+} from './corrections';
 import type { DerivedEntry } from './entrySchemas';
+import { countEntryMinutes, getOccupiedEnd } from './entryTimes';
 import { addFlags, MAX_ENTRY_DURATION_MS } from './flags';
 import { mergePunches, type CountedPunch, type PunchGroup } from './merge';
 
@@ -19,16 +26,32 @@ export interface EntryWithExtent extends DerivedEntry {
   extent: TimeRange;
 }
 
+interface EntrySources {
+  /** Every id that the entry has or can have had: its own, and those of all its punches. */
+  aliasIds: string[];
+  /** Merged punches included. */
+  punches: CountedPunch[];
+  /** The times that the punches state, one for each group of merged punches. */
+  punchTimes: PunchTime[];
+  /** Oldest first. */
+  corrections: RecordedCorrection[];
+}
+
+interface EntryDraft extends EntrySources {
+  /** Without its corrections. */
+  entry: DerivedEntry;
+}
+
+export interface EntryTrace extends EntrySources {
+  entry: EntryWithExtent;
+}
+
 interface Pairing {
   /** The In, or the Out when its In is missing. */
   first: PunchGroup;
   /** Every Out that names the In, in time order. */
   outs: PunchGroup[];
   isUnexplainedResume: boolean;
-}
-
-export function countEntryMinutes(startAt: string, endAt: string): number {
-  return Math.max(0, Math.floor(getElapsedMs(startAt, endAt) / MINUTE_MS));
 }
 
 /** Returns the smallest range that holds all instants. */
@@ -78,12 +101,7 @@ function pairGroups(groups: readonly PunchGroup[]): Pairing[] {
   return pairings;
 }
 
-/** An open entry counts as 16 hours long, or it would overlap every later entry. */
-function getOccupiedEnd(entry: Pick<DerivedEntry, 'startAt' | 'endAt'>): string {
-  return entry.endAt ?? addToInstant(entry.startAt, MAX_ENTRY_DURATION_MS);
-}
-
-function buildEntry({ first, outs, isUnexplainedResume }: Pairing): EntryWithExtent {
+function buildEntry({ first, outs, isUnexplainedResume }: Pairing): DerivedEntry {
   const inPunch = first.kept.type === 'In' ? first.kept : undefined;
   const outPunch = outs[0]?.kept;
   const startAt = first.kept.claimedAt ?? first.kept.at;
@@ -113,11 +131,34 @@ function buildEntry({ first, outs, isUnexplainedResume }: Pairing): EntryWithExt
       Overlap: outs.length > 1,
       SelfReported: isUnexplainedResume,
     }),
-    extent: getCoveringRange(startAt, [
-      getOccupiedEnd({ startAt, endAt }),
-      ...punches.map(({ at }) => at),
-    ]),
+    correction: null,
   };
+}
+
+function toDraft(pairing: Pairing): EntryDraft {
+  const groups = [...new Set([pairing.first, ...pairing.outs])];
+  const punches = groups.flatMap(({ members }) => members);
+  return {
+    entry: buildEntry(pairing),
+    aliasIds: punches.map(({ id }) => id),
+    punches,
+    punchTimes: groups.map(({ kept }) => ({ type: kept.type, at: kept.claimedAt ?? kept.at })),
+    corrections: [],
+  };
+}
+
+function createAddedDraft(correction: RecordedCorrection): EntryDraft {
+  const entry = createPunchlessEntry(correction);
+  return { entry, aliasIds: [entry.id], punches: [], punchTimes: [], corrections: [] };
+}
+
+function toTrace(draft: EntryDraft): EntryTrace {
+  const entry = applyCorrections(draft.entry, draft.punchTimes, draft.corrections);
+  const extent = getCoveringRange(entry.startAt, [
+    getOccupiedEnd(entry),
+    ...draft.punches.map(({ at }) => at),
+  ]);
+  return { ...draft, entry: { ...entry, extent } };
 }
 
 /** `entries` must be sorted by `startAt`. Entries that only touch do not overlap. */
@@ -138,13 +179,35 @@ export function compareEntries(left: DerivedEntry, right: DerivedEntry): number 
   return compareStrings(left.startAt, right.startAt) || compareStrings(left.id, right.id);
 }
 
-/** Derives one person's entries, oldest first. Order and repetition of `punches` have no effect. */
-export function deriveEntries(punches: readonly CountedPunch[]): EntryWithExtent[] {
-  const entries = pairGroups(mergePunches(punches)).map(buildEntry).sort(compareEntries);
-  const overlappingIds = findOverlappingIds(entries);
-  return entries.map((entry) =>
-    overlappingIds.has(entry.id)
-      ? { ...entry, flags: addFlags(entry.flags, { Overlap: true }) }
-      : entry,
-  );
+/**
+ * Pairs one person's punches, applies the corrections, and then finds overlaps. Returns the entries
+ * oldest first. Neither the order of the arguments' items nor repeated punches have an effect.
+ */
+export function traceEntries(
+  punches: readonly CountedPunch[],
+  corrections: readonly RecordedCorrection[],
+): EntryTrace[] {
+  const drafts = [
+    ...pairGroups(mergePunches(punches)).map(toDraft),
+    ...corrections.filter(({ kind }) => kind === 'Added').map(createAddedDraft),
+  ];
+  for (const correction of [...corrections].sort((left, right) => left.sequence - right.sequence)) {
+    const draft = drafts.find(({ aliasIds }) => aliasIds.includes(correction.entryId));
+    draft?.corrections.push(correction);
+  }
+
+  const traces = drafts.map(toTrace).sort((left, right) => compareEntries(left.entry, right.entry));
+  const overlappingIds = findOverlappingIds(traces.map(({ entry }) => entry));
+  for (const { entry } of traces) {
+    if (overlappingIds.has(entry.id)) entry.flags = addFlags(entry.flags, { Overlap: true });
+  }
+  return traces;
+}
+
+/** Returns the entries of `traceEntries` without their sources. */
+export function deriveEntries(
+  punches: readonly CountedPunch[],
+  corrections: readonly RecordedCorrection[] = [],
+): EntryWithExtent[] {
+  return traceEntries(punches, corrections).map(({ entry }) => entry);
 }

@@ -1,5 +1,5 @@
 import * as z from 'zod/mini';
-import { noteSchema } from '../validation/fields';
+import { defaultToNull, noteSchema } from '../validation/fields';
 import { PUNCH_METHODS, PUNCH_REASONS } from './punchSchemas';
 
 export const ENTRY_FLAGS = [
@@ -14,24 +14,35 @@ export const ENTRY_FLAGS = [
   'Overlap',
   'SelfReported',
   'HandedOver',
+  'CorrectionConflict',
+  'ChangedAfterApproval',
 ] as const;
 export type EntryFlag = (typeof ENTRY_FLAGS)[number];
 
-export const ENTRY_STATUSES = ['Open', 'Closed', 'NeedsReview', 'Approved', 'Exported'] as const;
+export const ENTRY_STATUSES = [
+  'Open',
+  'Closed',
+  'NeedsReview',
+  'Approved',
+  'Exported',
+  'Voided',
+] as const;
 export type EntryStatus = (typeof ENTRY_STATUSES)[number];
+
+export const CORRECTION_KINDS = ['Added', 'Amended', 'Voided'] as const;
 
 export const TIMESHEET_DAY_COUNT = 14;
 
-/** The part of a time entry that follows from punches alone. */
+/** The part of a time entry that follows from punches and corrections. */
 const derivedEntrySchema = z.object({
-  /** The id of the In, or of the Out while the In is missing. */
+  /** The id of the In, or of the Out while the In is missing. An added entry has its own. */
   id: z.string(),
   inPunchId: z.nullable(z.string()),
   outPunchId: z.nullable(z.string()),
   /** Equals `endAt` while the In is missing. */
   startAt: z.string(),
   endAt: z.nullable(z.string()),
-  /** 0 while the entry is open. */
+  /** 0 while the entry is open or voided. */
   minutes: z.number(),
   siteId: z.nullable(z.string()),
   outSiteId: z.nullable(z.string()),
@@ -42,6 +53,8 @@ const derivedEntrySchema = z.object({
   outReason: z.nullable(z.enum(PUNCH_REASONS)),
   note: z.nullable(z.string()),
   flags: z.array(z.enum(ENTRY_FLAGS)),
+  /** The kind of the correction that is in effect. */
+  correction: defaultToNull(z.enum(CORRECTION_KINDS)),
 });
 export type DerivedEntry = z.infer<typeof derivedEntrySchema>;
 

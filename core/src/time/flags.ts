@@ -27,7 +27,10 @@ export function getCurrentFlags(
 }
 
 /** The status of an entry that the office has not approved. */
-export function getUnapprovedStatus(entry: Pick<DerivedEntry, 'endAt' | 'flags'>): EntryStatus {
+export function getUnapprovedStatus(
+  entry: Pick<DerivedEntry, 'endAt' | 'flags' | 'correction'>,
+): EntryStatus {
+  if (entry.correction === 'Voided') return 'Voided';
   if (entry.flags.some(isReviewFlag)) return 'NeedsReview';
   return entry.endAt === null ? 'Open' : 'Closed';
 }

@@ -40,11 +40,8 @@ export function getEntryPunches(entry: DerivedEntry): CountedPunch[] {
   return punches;
 }
 
-/**
- * Returns the server's entries with `localPunches` laid on top, oldest first. Entries do not show
- * merged punches, so only those that a new punch opens or closes are derived again.
- */
-export function overlayPunches(
+/** Entries do not show merged punches, so only those that a new punch opens or closes are derived again. */
+function overlayUncorrectedEntries(
   userId: string,
   serverEntries: readonly TimeEntry[],
   localPunches: readonly Punch[],
@@ -85,5 +82,28 @@ export function overlayPunches(
   );
 
   const unchangedEntries = serverEntries.filter(({ id }) => !replacedEntryIds.has(id));
-  return [...unchangedEntries, ...changedEntries].sort(compareEntries);
+  return [...unchangedEntries, ...changedEntries];
+}
+
+/**
+ * Returns the server's entries with `localPunches` laid on top, oldest first. A corrected entry stays
+ * as the server sent it, because only the server can weigh a punch against a correction.
+ */
+export function overlayPunches(
+  userId: string,
+  serverEntries: readonly TimeEntry[],
+  localPunches: readonly Punch[],
+): TimeEntry[] {
+  const correctedEntries = serverEntries.filter(({ correction }) => correction);
+  const correctedPunchIds = new Set<string | null>(
+    correctedEntries.flatMap(getEntryPunches).map(({ id }) => id),
+  );
+  const otherEntries = overlayUncorrectedEntries(
+    userId,
+    serverEntries.filter(({ correction }) => !correction),
+    localPunches.filter(
+      ({ id, inPunchId }) => !correctedPunchIds.has(id) && !correctedPunchIds.has(inPunchId),
+    ),
+  );
+  return [...correctedEntries, ...otherEntries].sort(compareEntries);
 }

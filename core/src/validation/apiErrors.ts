@@ -18,6 +18,7 @@ export const API_ERRORS = {
   InvalidTransition: [409, 'The current status of the record does not permit this change.'],
   LastAdministrator: [409, 'A company must keep at least one active administrator.'],
   EntryLocked: [409, 'The time entry has been approved or exported.'],
+  OverlapsApprovedTime: [409, 'The time entry overlaps approved time of the same person.'],
   ExpenseLocked: [409, 'Only a rejected expense can be submitted again.'],
   PhotosMissing: [409, 'The photos of the expense have not all arrived.'],
   PayloadTooLarge: [413, 'The request exceeds a size limit.'],

@@ -22,6 +22,8 @@ export const FIELD_ERROR_MESSAGES = {
   AlreadyOnJob: 'is already on this job',
   EndBeforeStart: 'must be after the start',
   InFuture: 'must not be in the future',
+  OverlapsTime: 'overlaps another time entry of this person',
+  DurationTooLong: 'must be at most {limit} hours after the start',
   DateTooOld: 'must be at most {limit} days back',
   AmountAmbiguous: 'could mean two amounts',
   AmountOutOfRange: 'must be between 0.01 and 99,999.99',

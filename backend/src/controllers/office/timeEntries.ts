@@ -1,11 +1,19 @@
 import { idParamsSchema } from '@crewstamp/core';
 import {
+  batchEntryApprovalSchema,
   createPageSchema,
+  decisionResultsSchema,
+  entryAmendmentSchema,
+  entryApprovalSchema,
+  entryVoidSchema,
   listQuerySchema,
+  newTimeEntrySchema,
   officeRejectedPunchSchema,
   officeTimeEntrySchema,
   timeEntriesQuerySchema,
 } from '@crewstamp/core/office';
+import { approveTimeEntries, approveTimeEntry } from '../../services/time/approval';
+import { addTimeEntry, amendTimeEntry, voidTimeEntry } from '../../services/time/corrections';
 import { getTimeEntry, listTimeEntries } from '../../services/time/entries';
 import { listRejectedPunches, reinstatePunch } from '../../services/time/rejectedPunches';
 import { API_PREFIX, defineRoute, type Route } from '../route';
@@ -18,6 +26,39 @@ export const timeEntryRoutes: Route[] = [
     itemSchema: officeTimeEntrySchema,
     get: getTimeEntry,
     list: { query: timeEntriesQuerySchema, run: listTimeEntries },
+    create: { body: newTimeEntrySchema, run: addTimeEntry },
+    update: { body: entryApprovalSchema, run: approveTimeEntry },
+  }),
+  defineRoute({
+    method: 'post',
+    path: `${API_PREFIX}/time-entries/approvals`,
+    summary: 'Approve several time entries',
+    access: 'office',
+    body: batchEntryApprovalSchema,
+    reply: decisionResultsSchema,
+    handle: async ({ context, caller, body }) => ({
+      results: await approveTimeEntries(context, caller, body.entries),
+    }),
+  }),
+  defineRoute({
+    method: 'post',
+    path: `${API_PREFIX}/time-entries/:id/amend`,
+    summary: 'Correct the times or the site of a time entry, and approve it',
+    access: 'office',
+    params: idParamsSchema,
+    body: entryAmendmentSchema,
+    reply: officeTimeEntrySchema,
+    handle: ({ context, caller, params, body }) => amendTimeEntry(context, caller, params.id, body),
+  }),
+  defineRoute({
+    method: 'post',
+    path: `${API_PREFIX}/time-entries/:id/void`,
+    summary: 'Void a time entry',
+    access: 'office',
+    params: idParamsSchema,
+    body: entryVoidSchema,
+    reply: officeTimeEntrySchema,
+    handle: ({ context, caller, params, body }) => voidTimeEntry(context, caller, params.id, body),
   }),
   defineRoute({
     method: 'get',

@@ -1,21 +1,29 @@
 import {
+  APPROVED_FIELDS,
   getCurrentFlags,
   getUnapprovedStatus,
   MAX_ENTRY_DURATION_MS,
   toInstant,
   type TimeEntry,
 } from '@crewstamp/core';
-import type { OfficeTimeEntry, Page, TimeEntriesQuery } from '@crewstamp/core/office';
+import type { OfficeTimeEntry, Page, SeenEntry, TimeEntriesQuery } from '@crewstamp/core/office';
 import { listTimeZones } from '../../data/companies';
 import type { StoredEntry } from '../../data/time/entries';
 import { findNamedEntry, selectEntriesPage, type NamedEntry } from '../../data/time/officeEntries';
 import type { OfficeCaller } from '../callers';
 import type { ServerContext } from '../context';
-import { requireRecord } from '../errors';
+import { ApiError, requireRecord } from '../errors';
+import { hashSha256 } from '../identifiers';
 import { getLocalDate, getRangeOfDates, getUtcOffsetMinutes } from '../timeZones';
 
 const EARLIEST_DATE = '1899-01-01';
 const LATEST_DATE = '3000-12-31';
+const VERSION_LENGTH = 16;
+
+export function getEntryVersion(entry: StoredEntry): string {
+  const values = [APPROVED_FIELDS.map((field) => entry[field]), entry.flags, entry.correction];
+  return hashSha256(JSON.stringify(values)).slice(0, VERSION_LENGTH);
+}
 
 export function toTimeEntry({ extent, ...entry }: StoredEntry, nowMs: number): TimeEntry {
   const flags = getCurrentFlags(entry, nowMs);
@@ -30,12 +38,28 @@ export function toOfficeTimeEntry(entry: NamedEntry, nowMs: number): OfficeTimeE
     userName,
     siteName,
     timeZone,
+    version: getEntryVersion(entry),
     workDate: getLocalDate(startAt, timeZone),
     clockChangeMinutes:
       endAt === null
         ? 0
         : getUtcOffsetMinutes(endAt, timeZone) - getUtcOffsetMinutes(startAt, timeZone),
   };
+}
+
+/** Throws a 409 when the entry has changed since the caller saw `version`. */
+export function requireSeenEntry(
+  { database }: ServerContext,
+  { companyId }: OfficeCaller,
+  { id, version }: SeenEntry,
+): NamedEntry {
+  const entry = requireRecord(findNamedEntry(database, companyId, id));
+  if (version !== undefined && version !== getEntryVersion(entry)) {
+    throw new ApiError('InvalidTransition', {
+      message: `version is ${version}, but the entry is at version ${getEntryVersion(entry)}.`,
+    });
+  }
+  return entry;
 }
 
 export function getTimeEntry(

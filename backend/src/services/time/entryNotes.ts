@@ -1,29 +1,10 @@
-import { getCoveringRange, isEntrySubmitted, mergePunches } from '@crewstamp/core';
-import type { Database } from '../../data/database';
-import { listEntriesByExtent, type StoredEntry } from '../../data/time/entries';
-import { findPunchSummary, listPunchesInRange, savePunchNote } from '../../data/time/punches';
+import { isEntrySubmitted } from '@crewstamp/core';
+import { findEntry } from '../../data/time/entries';
+import { findPunchSummary, savePunchNote } from '../../data/time/punches';
 import type { PhoneCaller } from '../callers';
 import type { ServerContext } from '../context';
 import { ApiError, requireRecord } from '../errors';
-import { updateEntries } from './entryUpdates';
-
-/** A phone can know an entry by the id of a punch that has since been merged or paired. */
-function findEntryOfPunch(
-  database: Database,
-  userId: string,
-  punchId: string,
-): StoredEntry | undefined {
-  const punch = findPunchSummary(database, punchId);
-  if (punch?.userId !== userId) return undefined;
-  const entries = listEntriesByExtent(database, userId, { from: punch.at, to: punch.at });
-  const range = getCoveringRange(
-    punch.at,
-    entries.map(({ extent }) => extent.from),
-  );
-  const groups = mergePunches(listPunchesInRange(database, userId, range));
-  const keptId = groups.find(({ members }) => members.some(({ id }) => id === punchId))?.kept.id;
-  return entries.find(({ id, outPunchId }) => id === keptId || outPunchId === keptId);
-}
+import { findEntryTrace, updateEntries } from './entryUpdates';
 
 export function setEntryNote(
   { database }: ServerContext,
@@ -32,9 +13,10 @@ export function setEntryNote(
   note: string,
 ): Promise<void> {
   return database.commit(() => {
-    const entry = requireRecord(findEntryOfPunch(database, caller.userId, entryId));
+    const trace = requireRecord(findEntryTrace(database, caller.userId, entryId));
+    const entry = requireRecord(findEntry(database, caller.userId, trace.entry.id));
     if ((entry.note ?? '') === note) return;
-    if (isEntrySubmitted(entry.status)) throw new ApiError('EntryLocked');
+    if (isEntrySubmitted(entry.status) || entry.correction) throw new ApiError('EntryLocked');
     savePunchNote(database, entry.id, note, caller.isHandover);
     updateEntries(database, caller, [requireRecord(findPunchSummary(database, entry.id))]);
   });

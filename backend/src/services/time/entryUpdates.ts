@@ -1,22 +1,34 @@
 import { isDeepStrictEqual } from 'node:util';
 import {
+  addFlags,
   addToInstant,
-  deriveEntries,
   getCoveringRange,
   getUnapprovedStatus,
+  isEntrySubmitted,
+  keepsApproval,
   MAX_BREAK_MS,
+  traceEntries,
   type CountedPunch,
+  type EntryTrace,
   type EntryWithExtent,
   type TimeRange,
 } from '@crewstamp/core';
 import type { Database } from '../../data/database';
+import { hasApprovedTime } from '../../data/time/approvedTime';
+import { listCorrectionsOfEntries } from '../../data/time/corrections';
 import {
   deleteEntry,
+  findEntry,
   listEntriesByExtent,
   saveEntry,
   type StoredEntry,
 } from '../../data/time/entries';
 import { listLinkedPunchTimes, listPunchesInRange } from '../../data/time/punches';
+
+interface EntryOwner {
+  companyId: string;
+  userId: string;
+}
 
 function widenRange(range: TimeRange, entries: readonly EntryWithExtent[]): TimeRange {
   return getCoveringRange(range.from, [
@@ -25,60 +37,93 @@ function widenRange(range: TimeRange, entries: readonly EntryWithExtent[]): Time
   ]);
 }
 
-/** Widens `range` until it holds every entry that a punch inside it can affect, and derives those. */
-function deriveAffectedEntries(
+/** Widens `range` until it holds every entry that a change inside it can affect, and derives those. */
+function traceAffectedEntries(
   database: Database,
   userId: string,
   range: TimeRange,
-): { storedEntries: StoredEntry[]; derivedEntries: EntryWithExtent[] } {
+  addedEntryIds: readonly string[] = [],
+): { storedEntries: StoredEntry[]; traces: EntryTrace[] } {
   const storedEntries = listEntriesByExtent(database, userId, {
     from: addToInstant(range.from, -MAX_BREAK_MS),
     to: addToInstant(range.to, MAX_BREAK_MS),
   });
   const storedRange = widenRange(range, storedEntries);
   if (!isDeepStrictEqual(storedRange, range))
-    return deriveAffectedEntries(database, userId, storedRange);
+    return traceAffectedEntries(database, userId, storedRange, addedEntryIds);
 
+  const punches = listPunchesInRange(database, userId, range);
+  const entryIds = [...punches, ...storedEntries].map(({ id }) => id).concat(addedEntryIds);
+  const traces = traceEntries(punches, listCorrectionsOfEntries(database, entryIds));
   // An entry that is now open extends past its punches, and can overlap later entries.
-  const derivedEntries = deriveEntries(listPunchesInRange(database, userId, range));
-  const derivedRange = widenRange(range, derivedEntries);
+  const derivedRange = widenRange(
+    range,
+    traces.map(({ entry }) => entry),
+  );
   if (!isDeepStrictEqual(derivedRange, range))
-    return deriveAffectedEntries(database, userId, derivedRange);
-  return { storedEntries, derivedEntries };
+    return traceAffectedEntries(database, userId, derivedRange, addedEntryIds);
+  return { storedEntries, traces };
+}
+
+/** Finds the entry that has the id `entryId`, or had it before a late punch was merged or paired. */
+export function findEntryTrace(
+  database: Database,
+  userId: string,
+  entryId: string,
+): EntryTrace | undefined {
+  const at =
+    findEntry(database, userId, entryId)?.startAt ??
+    listLinkedPunchTimes(database, userId, entryId)[0];
+  if (at === undefined) return undefined;
+  const { traces } = traceAffectedEntries(database, userId, { from: at, to: at });
+  return traces.find(({ aliasIds }) => aliasIds.includes(entryId));
+}
+
+function resolveStatus(
+  database: Database,
+  { entry, aliasIds }: EntryTrace,
+  storedEntry: StoredEntry | undefined,
+): Pick<StoredEntry, 'status' | 'flags'> {
+  if (storedEntry && isEntrySubmitted(storedEntry.status) && keepsApproval(storedEntry, entry))
+    return { status: storedEntry.status, flags: entry.flags };
+  const flags = addFlags(entry.flags, {
+    ChangedAfterApproval: hasApprovedTime(database, aliasIds),
+  });
+  return { status: getUnapprovedStatus({ ...entry, flags }), flags };
 }
 
 /**
- * Derives the entries around `changedPunches` again and stores those that differ. The result equals
- * a derivation over the person's whole history. Must be called inside a commit.
+ * Derives the entries around `range` again and stores those that differ. The result equals a
+ * derivation over the person's whole history. `addedEntryIds` names entries that have no punches
+ * and are not stored yet. Must be called inside a commit.
  */
+export function updateEntriesInRange(
+  database: Database,
+  { companyId, userId }: EntryOwner,
+  range: TimeRange,
+  addedEntryIds: readonly string[] = [],
+): void {
+  const { storedEntries, traces } = traceAffectedEntries(database, userId, range, addedEntryIds);
+  const obsoleteEntries = new Map(storedEntries.map((entry) => [entry.id, entry]));
+  for (const trace of traces) {
+    const storedEntry = obsoleteEntries.get(trace.entry.id);
+    const entry = { ...trace.entry, userId, ...resolveStatus(database, trace, storedEntry) };
+    if (!isDeepStrictEqual(entry, storedEntry)) saveEntry(database, companyId, entry);
+    obsoleteEntries.delete(entry.id);
+  }
+  for (const id of obsoleteEntries.keys()) deleteEntry(database, id);
+}
+
+/** Updates the entries that `changedPunches` can affect. Must be called inside a commit. */
 export function updateEntries(
   database: Database,
-  { companyId, userId }: { companyId: string; userId: string },
+  owner: EntryOwner,
   changedPunches: readonly Pick<CountedPunch, 'id' | 'inPunchId'>[],
 ): void {
   const inPunchIds = new Set(changedPunches.map((punch) => punch.inPunchId ?? punch.id));
   const [firstTime, ...otherTimes] = [...inPunchIds].flatMap((id) =>
-    listLinkedPunchTimes(database, userId, id),
+    listLinkedPunchTimes(database, owner.userId, id),
   );
-  if (firstTime === undefined) return;
-
-  const { storedEntries, derivedEntries } = deriveAffectedEntries(
-    database,
-    userId,
-    getCoveringRange(firstTime, otherTimes),
-  );
-  const obsoleteEntries = new Map(storedEntries.map((entry) => [entry.id, entry]));
-  for (const derivedEntry of derivedEntries) {
-    const entry: StoredEntry = {
-      ...derivedEntry,
-      userId,
-      status: getUnapprovedStatus(derivedEntry),
-    };
-    const storedEntry = obsoleteEntries.get(entry.id);
-    // The status is not compared, so that an unchanged entry keeps its approval.
-    const isUnchanged = isDeepStrictEqual(entry, { ...storedEntry, status: entry.status });
-    if (!isUnchanged) saveEntry(database, companyId, entry);
-    obsoleteEntries.delete(entry.id);
-  }
-  for (const id of obsoleteEntries.keys()) deleteEntry(database, id);
+  if (firstTime !== undefined)
+    updateEntriesInRange(database, owner, getCoveringRange(firstTime, otherTimes));
 }

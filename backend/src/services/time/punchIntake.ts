@@ -17,6 +17,7 @@ import {
 } from '@crewstamp/core';
 import type { Database } from '../../data/database';
 import { findPunchSiteById, findPunchSiteByToken } from '../../data/sites';
+import { listCorrectionsOfEntries } from '../../data/time/corrections';
 import { findPunchSummary, insertPunch, type StoredPunch } from '../../data/time/punches';
 import { deleteRejectedPunch, saveRejectedPunch } from '../../data/time/rejectedPunches';
 import { wasEverAssigned } from '../../data/workOrders';
@@ -95,7 +96,8 @@ function receiveValidPunch(context: ServerContext, intake: Intake, punch: Punch)
   const existingPunch = findPunchSummary(database, id);
   if (existingPunch?.userId === caller.userId)
     return { result: { id, syncState: 'Synced', serverAt: existingPunch.serverAt } };
-  if (existingPunch)
+  // An entry that the office added has corrections under an id that is not a punch's.
+  if (existingPunch || listCorrectionsOfEntries(database, [id]).length > 0)
     return {
       result: {
         id,

@@ -9,6 +9,7 @@ const STATUS_TONES = {
   Open: 'working',
   Closed: 'neutral',
   NeedsReview: 'error',
+  Voided: 'neutral',
   Approved: 'primary',
   Exported: 'primary',
 } as const;
