@@ -1,0 +1,53 @@
+import { PassThrough } from 'node:stream';
+import { buffer } from 'node:stream/consumers';
+import { setImmediate as yieldToEventLoop } from 'node:timers/promises';
+import type { Cell as ExcelCell } from 'exceljs';
+import type { Cell, Table } from './table';
+
+const COLUMN_WIDTH = 20;
+const ROWS_PER_YIELD = 20;
+
+export interface Sheet extends Table {
+  name: string;
+}
+
+function toExcelCell(cell: NonNullable<Cell>): Partial<Pick<ExcelCell, 'value' | 'numFmt'>> {
+  if (typeof cell !== 'object') return { value: cell };
+  // Excel's dates have no time zone, and the library writes a Date's UTC fields.
+  if ('date' in cell) return { value: new Date(cell.date), numFmt: 'yyyy-mm-dd' };
+  if ('localDateTime' in cell)
+    return { value: new Date(`${cell.localDateTime}Z`), numFmt: 'yyyy-mm-dd hh:mm' };
+  const [, fraction = ''] = cell.decimal.split('.');
+  return { value: Number(cell.decimal), numFmt: (0).toFixed(fraction.length) };
+}
+
+/** Writes an .xlsx file with real numbers and dates. Rows are compressed as they are read. */
+export async function writeWorkbook(sheets: readonly Sheet[]): Promise<Buffer> {
+  // Imported on demand, because the library is large and most threads never need it.
+  const { default: ExcelJS } = await import('exceljs');
+  const stream = new PassThrough();
+  const content = buffer(stream);
+  const workbook = new ExcelJS.stream.xlsx.WorkbookWriter({
+    stream,
+    useStyles: true,
+    useSharedStrings: true,
+  });
+
+  for (const { name, header, rows } of sheets) {
+    const worksheet = workbook.addWorksheet(name, { views: [{ state: 'frozen', ySplit: 1 }] });
+    worksheet.columns = header.map((title) => ({ header: title, width: COLUMN_WIDTH }));
+    worksheet.getRow(1).font = { bold: true };
+    for (const cells of rows) {
+      const row = worksheet.addRow([]);
+      for (const [index, cell] of cells.entries()) {
+        if (cell !== null) Object.assign(row.getCell(index + 1), toExcelCell(cell));
+      }
+      row.commit();
+      // The writer has no backpressure, so the compressor needs turns to drain it.
+      if (row.number % ROWS_PER_YIELD === 0) await yieldToEventLoop();
+    }
+    worksheet.commit();
+  }
+  await workbook.commit();
+  return content;
+}
