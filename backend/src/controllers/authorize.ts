@@ -5,14 +5,14 @@ import { ApiError } from '../services/errors';
 import { consumeRateLimit } from '../services/rateLimits';
 import type { Route } from './route';
 
-function isPermitted(caller: BearerCaller, { access, method }: Route): boolean {
+function isPermitted(caller: BearerCaller, { access, method, revealsSecret }: Route): boolean {
   switch (caller.type) {
     case 'Phone':
       return access === 'upload' || (access === 'phone' && !caller.isHandover);
     case 'Administrator':
       return access === 'office' || access === 'administrator';
     case 'ApiKey':
-      return access === 'office' && (method === 'get' || !caller.isReadOnly);
+      return access === 'office' && (!caller.isReadOnly || (method === 'get' && !revealsSecret));
   }
 }
 

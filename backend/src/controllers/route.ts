@@ -38,6 +38,8 @@ export interface Route<
   path: string;
   summary: string;
   access: RouteAccess;
+  /** The reply holds a code or URL that permits writing, so a read-only key is refused. */
+  revealsSecret?: boolean;
   params?: Schema<Params>;
   query?: Schema<Query>;
   body?: Schema<Body>;

@@ -1,18 +1,9 @@
+import type { AuditEvent, AuditEventsQuery, Page } from '@crewstamp/core/office';
 import type { Database } from './database';
-import { buildSearchText } from './pagination';
+import { buildSearchText, selectPage } from './pagination';
 
-export interface StoredAuditEvent {
-  id: string;
+export interface StoredAuditEvent extends AuditEvent {
   companyId: string;
-  at: string;
-  actorType: 'Administrator' | 'ApiKey' | 'Operator';
-  actorId: string | null;
-  actorName: string;
-  action: string;
-  subjectType: string;
-  subjectId: string;
-  subjectName: string;
-  changes: Record<string, { before: unknown; after: unknown }>;
 }
 
 export function insertAuditEvent(database: Database, event: StoredAuditEvent): void {
@@ -26,5 +17,35 @@ export function insertAuditEvent(database: Database, event: StoredAuditEvent): v
       changes: JSON.stringify(event.changes),
       searchText: buildSearchText(event.subjectName, event.actorName),
     },
+  );
+}
+
+/** `query.from` and `query.to` are instants here, and `to` is exclusive. */
+export function selectAuditEventsPage(
+  database: Database,
+  companyId: string,
+  query: AuditEventsQuery,
+): Page<AuditEvent> {
+  return selectPage<Omit<AuditEvent, 'changes'> & { changes: string }, AuditEvent>(
+    database,
+    query,
+    {
+      columns: `id, at, actor_type AS actorType, actor_id AS actorId, actor_name AS actorName, action,
+        subject_type AS subjectType, subject_id AS subjectId, subject_name AS subjectName, changes`,
+      from: query.subjectId ? 'audit_events INDEXED BY audit_events_by_subject' : 'audit_events',
+      where: [
+        'company_id = @companyId',
+        query.subjectType && 'subject_type = @subjectType',
+        query.subjectId && 'subject_id = @subjectId',
+        query.from && 'at >= @from',
+        query.to && 'at < @to',
+      ],
+      parameters: { ...query, companyId },
+      sortColumn: 'at',
+      idColumn: 'id',
+      defaultOrder: 'desc',
+      searchColumn: 'search_text',
+    },
+    (row) => ({ ...row, changes: JSON.parse(row.changes) }),
   );
 }

@@ -1,8 +1,12 @@
 import { setTimeout as sleep } from 'node:timers/promises';
-import { HOUR_MS, MINUTE_MS } from '@crewstamp/core';
+import { HOUR_MS, MINUTE_MS, SECOND_MS } from '@crewstamp/core';
 import { deleteExpiredSecrets } from '../data/access/oneTimeSecrets';
 import { getNow, type ServerContext } from './context';
 import { pruneTileFiles } from './external/tileFiles';
+import { sendQueuedMail } from './mailOutbox';
+import { enforceRetention } from './privacy/retention';
+import { pruneDeliveryLog } from './webhooks/deliveries';
+import { runWebhookDispatcher } from './webhooks/dispatcher';
 
 export interface BackgroundJob {
   name: string;
@@ -23,6 +27,10 @@ const BACKGROUND_JOBS: BackgroundJob[] = [
     intervalMs: 10 * MINUTE_MS,
     run: (context) => pruneTileFiles(context.settings.dataDirectory),
   },
+  { name: 'send queued mail', intervalMs: 2 * SECOND_MS, run: sendQueuedMail },
+  { name: 'dispatch webhooks', intervalMs: 5 * SECOND_MS, run: runWebhookDispatcher },
+  { name: 'prune the webhook delivery log', intervalMs: HOUR_MS, run: pruneDeliveryLog },
+  { name: 'enforce retention', intervalMs: HOUR_MS, run: enforceRetention },
 ];
 
 async function repeatJob(

@@ -24,8 +24,14 @@ import { assertUnique, requireRecord } from './errors';
 import { createId, createSecret, hashSha256 } from './identifiers';
 import { republishSiteOrders } from './workOrders/versioning';
 
+/** A site's token proves presence in a punch, so a read-only key does not get it. */
+function redactSiteToken(caller: OfficeCaller, site: OfficeSite): OfficeSite {
+  return caller.type === 'ApiKey' && caller.isReadOnly ? { ...site, siteToken: '' } : site;
+}
+
 export function getSite(context: ServerContext, caller: OfficeCaller, id: string): OfficeSite {
-  return requireRecord(findSiteBy(context.database, caller.companyId, 'id', id));
+  const site = requireRecord(findSiteBy(context.database, caller.companyId, 'id', id));
+  return redactSiteToken(caller, site);
 }
 
 export function listSites(
@@ -33,7 +39,8 @@ export function listSites(
   caller: OfficeCaller,
   query: SitesQuery,
 ): Page<OfficeSite> {
-  return selectSitesPage(context.database, caller.companyId, query);
+  const page = selectSitesPage(context.database, caller.companyId, query);
+  return { ...page, items: page.items.map((site) => redactSiteToken(caller, site)) };
 }
 
 /** Includes inactive sites, whose names a timesheet still shows. */

@@ -1,1 +1,3 @@
-export {};
+export * from './apiKeys';
+export * from './changes';
+export * from './webhooks';

@@ -53,6 +53,7 @@ export const deviceRoutes: Route[] = [
     path: `${API_PREFIX}/join-code`,
     summary: "Get the company's join code, or null when it has no valid one",
     access: 'office',
+    revealsSecret: true,
     reply: z.nullable(joinCodeSchema),
     handle: ({ context, caller }) => findJoinCode(context, caller),
   }),

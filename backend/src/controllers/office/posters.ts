@@ -18,6 +18,7 @@ export const posterRoutes: Route[] = [
     path: `${API_PREFIX}/sites/:id/poster`,
     summary: "Download a site's QR poster",
     access: 'office',
+    revealsSecret: true,
     params: idParamsSchema,
     produces: 'application/pdf',
     async handle({ context, caller, params, request, response }) {
@@ -31,6 +32,7 @@ export const posterRoutes: Route[] = [
     path: `${API_PREFIX}/site-posters`,
     summary: 'Download the QR posters of the sites in ids, or of all active sites that match',
     access: 'office',
+    revealsSecret: true,
     query: sitePostersQuerySchema,
     produces: 'application/pdf',
     async handle({ context, caller, query, request, response }) {
@@ -46,6 +48,7 @@ export const posterRoutes: Route[] = [
     path: `${API_PREFIX}/join-code/poster`,
     summary: "Download a poster of the company's join code",
     access: 'office',
+    revealsSecret: true,
     produces: 'application/pdf',
     async handle({ context, caller, request, response }) {
       const poster = getJoinPoster(context, caller, getRequestLanguage(request));

@@ -1,2 +1,3 @@
 export { default as access } from './access.json';
 export { default as posters } from './posters.json';
+export { default as privacy } from './privacy.json';

@@ -5,7 +5,7 @@ import type { AdministratorCaller, ApiKeyCaller, PhoneCaller } from '../callers'
 import type { ServerContext } from '../context';
 import { ApiError } from '../errors';
 import { hashSha256 } from '../identifiers';
-import { API_KEY_PREFIX } from './apiKeys';
+import { API_KEY_PREFIX, recordApiKeyUse } from './apiKeys';
 import { verifyToken } from './tokens';
 
 export type BearerCaller = PhoneCaller | AdministratorCaller | ApiKeyCaller;
@@ -13,6 +13,7 @@ export type BearerCaller = PhoneCaller | AdministratorCaller | ApiKeyCaller;
 function authenticateApiKey(context: ServerContext, key: string): ApiKeyCaller {
   const apiKey = findActiveApiKey(context.database, hashSha256(key));
   if (!apiKey) throw new ApiError('Unauthenticated');
+  recordApiKeyUse(context, apiKey);
   const { id, companyId, name, access } = apiKey;
   return { type: 'ApiKey', id, companyId, name, isReadOnly: access === 'ReadOnly' };
 }

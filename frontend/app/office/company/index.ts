@@ -1,3 +1,19 @@
 import type { OfficeSection } from '../shell/section';
+import { CompanyScreen } from './CompanyScreen';
 
-export const companySection: OfficeSection | null = null;
+declare module '../shell/section' {
+  interface OfficeRoutes {
+    Company: undefined;
+  }
+}
+
+export const companySection: OfficeSection = {
+  icon: 'domain',
+  rootScreen: {
+    name: 'Company',
+    path: 'company',
+    titleKey: 'company:title',
+    component: CompanyScreen,
+  },
+  detailScreens: [],
+};

@@ -9,6 +9,7 @@ import { PageHeading } from '../../../components/layouts/PageHeading';
 import { Row } from '../../../components/layouts/Row';
 import { Screen } from '../../../components/layouts/Screen';
 import { ActivationButton } from '../../../components/office/activeStatus';
+import { ExportPersonButton } from '../../../components/office/ExportPersonButton';
 import { formatTimeZone } from '../../../components/office/form/TimeZoneField';
 import { QueryView } from '../../../components/office/QueryView';
 import { LANGUAGE_NAMES } from '../../../constants/preferences';
@@ -94,8 +95,8 @@ export function PersonScreen({ navigation, route }: OfficeScreenProps<'Person'>)
                 <OpenOrders person={person} />
               </Card>
             )}
-            {!isErased && (
-              <Row>
+            <Row>
+              {!isErased && (
                 <ActivationButton
                   name={person.displayName}
                   isActive={person.active}
@@ -104,8 +105,9 @@ export function PersonScreen({ navigation, route }: OfficeScreenProps<'Person'>)
                 >
                   {person.active && person.role !== 'Admin' && <OpenOrders person={person} />}
                 </ActivationButton>
-              </Row>
-            )}
+              )}
+              <ExportPersonButton person={person} />
+            </Row>
           </Screen>
         );
       }}

@@ -1,0 +1,19 @@
+import type { AuditEvent, AuditEventsQuery, Page } from '@crewstamp/core/office';
+import { selectAuditEventsPage } from '../data/auditEvents';
+import type { OfficeCaller } from './callers';
+import { getCompany } from './companies';
+import type { ServerContext } from './context';
+import { getRangeOfDates } from './timeZones';
+
+export function listAuditEvents(
+  context: ServerContext,
+  caller: OfficeCaller,
+  { from, to, ...query }: AuditEventsQuery,
+): Page<AuditEvent> {
+  const { timeZone } = getCompany(context, caller);
+  return selectAuditEventsPage(context.database, caller.companyId, {
+    ...query,
+    from: from && getRangeOfDates(from, from, timeZone).from,
+    to: to && getRangeOfDates(to, to, timeZone).to,
+  });
+}

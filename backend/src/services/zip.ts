@@ -1,0 +1,23 @@
+import { Zip, ZipPassThrough } from 'fflate';
+
+export interface ZipEntry {
+  name: string;
+  readContent(): Promise<Uint8Array>;
+}
+
+/** Holds one entry in memory at a time. Nothing is compressed, since that would block the event loop. */
+export async function* streamZip(entries: readonly ZipEntry[]): AsyncIterable<Uint8Array> {
+  const chunks: Uint8Array[] = [];
+  const zip = new Zip((error, chunk) => {
+    if (error) throw error;
+    chunks.push(chunk);
+  });
+  for (const entry of entries) {
+    const file = new ZipPassThrough(entry.name);
+    zip.add(file);
+    file.push(await entry.readContent(), true);
+    yield* chunks.splice(0);
+  }
+  zip.end();
+  yield* chunks;
+}

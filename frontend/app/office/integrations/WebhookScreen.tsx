@@ -1,0 +1,71 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Button } from '../../../components/buttons/Button';
+import { Notice } from '../../../components/layouts/Notice';
+import { PageHeading } from '../../../components/layouts/PageHeading';
+import { Screen } from '../../../components/layouts/Screen';
+import { ConfirmButton } from '../../../components/office/ConfirmButton';
+import { QueryView } from '../../../components/office/QueryView';
+import { useAction } from '../../../hooks/office/useAction';
+import { useDeleteWebhook, useSendTestEvent, useWebhook } from '../../../hooks/office/webhooks';
+import type { OfficeScreenProps } from '../shell/section';
+import { DeliveryLog } from './DeliveryLog';
+
+export function WebhookScreen({ navigation, route }: OfficeScreenProps<'Webhook'>): ReactElement {
+  const { t } = useTranslation(['integrations', 'office']);
+  const { id } = route.params;
+  const deletion = useDeleteWebhook();
+  const testEvent = useAction(useSendTestEvent().mutateAsync);
+
+  async function deleteWebhook(): Promise<void> {
+    await deletion.mutateAsync(id);
+    navigation.goBack();
+  }
+
+  return (
+    <QueryView query={useWebhook(id)}>
+      {({ url, active }) => (
+        <Screen width="wide">
+          <PageHeading
+            title={new URL(url).host}
+            subtitle={url}
+            actions={
+              <>
+                <ConfirmButton
+                  mode="text"
+                  tone="error"
+                  label={t('webhooks.delete.label')}
+                  question={t('webhooks.delete.question')}
+                  message={t('webhooks.delete.message')}
+                  onConfirm={deleteWebhook}
+                />
+                <Button
+                  mode="tonal"
+                  icon="pencil-outline"
+                  label={t('office:edit')}
+                  onPress={() => navigation.navigate('EditWebhook', { id })}
+                />
+                <Button
+                  icon="send-outline"
+                  label={t('webhooks.sendTest')}
+                  isDisabled={!active}
+                  isLoading={testEvent.isRunning}
+                  onPress={() => testEvent.runAction(id)}
+                />
+              </>
+            }
+          />
+          {testEvent.errorMessage ? <Notice tone="error" message={testEvent.errorMessage} /> : null}
+          {!active && (
+            <Notice
+              tone="attention"
+              title={t('webhooks.paused')}
+              message={t('webhooks.pausedHint')}
+            />
+          )}
+          <DeliveryLog webhookId={id} />
+        </Screen>
+      )}
+    </QueryView>
+  );
+}

@@ -1,0 +1,70 @@
+import { MAX_WEBHOOK_COUNT, type Webhook } from '@crewstamp/core/office';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Button } from '../../../components/buttons/Button';
+import { PageHeading } from '../../../components/layouts/PageHeading';
+import { Screen } from '../../../components/layouts/Screen';
+import { StatusChip } from '../../../components/layouts/StatusChip';
+import { ResourceList } from '../../../components/office/list/ResourceList';
+import { useListState } from '../../../hooks/office/listState';
+import { useWebhooks } from '../../../hooks/office/webhooks';
+import type { OfficeScreenProps } from '../shell/section';
+
+function WebhookStatusChip({ webhook }: { webhook: Webhook }): ReactElement {
+  const { t } = useTranslation(['integrations', 'office']);
+  if (!webhook.active) return <StatusChip label={t('webhooks.paused')} />;
+  if (webhook.failing) return <StatusChip tone="error" label={t('webhooks.failing')} />;
+  return <StatusChip tone="working" label={t('office:active')} />;
+}
+
+export function WebhooksScreen({ navigation }: OfficeScreenProps<'Webhooks'>): ReactElement {
+  const { t } = useTranslation(['integrations', 'office']);
+  const list = useListState();
+  const query = useWebhooks(list.queryParams);
+  const isAtLimit = query.data?.items.length === MAX_WEBHOOK_COUNT;
+
+  return (
+    <Screen width="wide">
+      <PageHeading
+        title={t('webhooks.heading')}
+        subtitle={t(isAtLimit ? 'webhooks.limitReached' : 'webhooks.subtitle')}
+        actions={
+          <Button
+            icon="plus"
+            label={t('webhooks.add')}
+            isDisabled={isAtLimit}
+            onPress={() => navigation.navigate('NewWebhook')}
+          />
+        }
+      />
+      <ResourceList
+        list={list}
+        query={query}
+        searchLabel={t('webhooks.search')}
+        nameColumn={{
+          title: t('webhooks.url'),
+          flex: 3,
+          getName: ({ url }) => new URL(url).host,
+          getDescription: ({ url }) => url,
+        }}
+        columns={[
+          {
+            title: t('webhooks.sends'),
+            flex: 2.5,
+            renderCell: ({ types }) => types.map((type) => t(`webhooks.types.${type}`)).join(', '),
+          },
+          {
+            title: t('office:status'),
+            renderCell: (webhook) => <WebhookStatusChip webhook={webhook} />,
+          },
+        ]}
+        onOpen={({ id }) => navigation.navigate('Webhook', { id })}
+        emptyState={{
+          icon: 'webhook',
+          title: t('webhooks.empty'),
+          message: t('webhooks.description'),
+        }}
+      />
+    </Screen>
+  );
+}

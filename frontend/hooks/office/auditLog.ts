@@ -1,0 +1,32 @@
+import { auditEventSchema, type AuditEvent } from '@crewstamp/core/office';
+import { useTranslation } from 'react-i18next';
+import { LANGUAGE_NAMES } from '../../constants/preferences';
+import {
+  describeChanges,
+  type AuditVocabulary,
+  type FieldChangeText,
+} from '../../services/office/auditText';
+import { useFormat } from '../useFormat';
+import { createResourceHooks } from './createResourceHooks';
+import { useOfficeSession } from './session';
+
+export const { useList: useAuditEvents } = createResourceHooks('audit-events', auditEventSchema);
+
+export function useDescribeChanges(): (changes: AuditEvent['changes']) => FieldChangeText[] {
+  const { t } = useTranslation(['auditLog', 'common']);
+  const formatter = useFormat();
+  const { timeZone } = useOfficeSession().company;
+  const vocabulary: AuditVocabulary = {
+    fieldLabels: t('fields', { returnObjects: true }),
+    valueLabels: {
+      ...LANGUAGE_NAMES,
+      ...t('common:roles', { returnObjects: true }),
+      ...t('values', { returnObjects: true }),
+    },
+    emptyLabel: t('common:noSelection'),
+    referenceLabel: t('reference'),
+    formatter,
+    timeZone,
+  };
+  return (changes) => describeChanges(changes, vocabulary);
+}
