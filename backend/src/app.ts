@@ -3,6 +3,7 @@ import express, { type Express, type RequestHandler } from 'express';
 import helmet from 'helmet';
 import { createErrorHandler } from './controllers/errorHandler';
 import { mountRoutes } from './controllers/mountRoutes';
+import { createRequestLogger } from './controllers/requestLog';
 import { ROUTES } from './controllers/routeTable';
 import type { ServerContext } from './services/context';
 import { ApiError } from './services/errors';
@@ -33,6 +34,7 @@ export function createApp(context: ServerContext, webApp?: RequestHandler): Expr
   app.set('trust proxy', context.settings.trustProxy);
   app.disable('etag');
   app.disable('x-powered-by');
+  app.use(createRequestLogger(context.logger));
   app.use(createSecurityHeaders(context.settings.publicUrl));
   mountRoutes(app, context, ROUTES);
   if (webApp) app.use(webApp);

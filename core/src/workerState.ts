@@ -13,6 +13,15 @@ export const deletionRequestSchema = z.object({
 });
 export type DeletionRequest = z.infer<typeof deletionRequestSchema>;
 
+const punchReceiptSchema = z.object({
+  punchId: z.string(),
+  /** Counts the company's punches from 1, without gaps. */
+  number: z.number(),
+  /** 64 hexadecimal digits. */
+  hash: z.string(),
+});
+export type PunchReceipt = z.infer<typeof punchReceiptSchema>;
+
 /** The reply of `GET /me/state`. */
 export const workerStateSchema = z.object({
   profile: z.object({
@@ -26,6 +35,8 @@ export const workerStateSchema = z.object({
   openEntry: z.nullable(timeEntrySchema),
   /** The last 14 days and every open entry, oldest first. */
   entries: z.array(timeEntrySchema),
+  /** Of the punches of `entries`. Absent from a state that an earlier release stored. */
+  punchReceipts: z.optional(z.array(punchReceiptSchema)),
   rejectedPunches: z.array(rejectedPunchSchema),
   expenses: z.array(expenseSchema),
   deletionRequest: z.nullable(deletionRequestSchema),

@@ -21,6 +21,7 @@ export interface ServerProcessOptions extends ServerOptions {
 
 export interface ServerProcess extends TestServer {
   logLines: string[];
+  getProcessId(): number;
   /** Runs an `admin` command and resolves to its JSON output. Rejects with `code` and `stderr`. */
   runAdminCommand<Output>(args: string[]): Promise<Output>;
   /** Resolves to the exit code, which is null when the signal ended the process. */
@@ -79,6 +80,7 @@ export async function startServerProcess(
     ...infrastructure,
     clock: systemClock,
     logLines,
+    getProcessId: () => child.pid!,
     start,
     stop,
     runAdminCommand,

@@ -1,9 +1,15 @@
 import { readSettings } from '../settings';
+import { backupCommand, restoreCommand } from './backup';
 import type { Command } from './command';
 import { createApiKeyCommand } from './createApiKey';
 import { createCompanyCommand } from './createCompany';
 
-const COMMANDS: Command[] = [createCompanyCommand, createApiKeyCommand];
+const COMMANDS: Command[] = [
+  createCompanyCommand,
+  createApiKeyCommand,
+  backupCommand,
+  restoreCommand,
+];
 
 async function runCommand([commandName, ...args]: string[]): Promise<void> {
   const command = COMMANDS.find(({ name }) => name === commandName);

@@ -11,6 +11,8 @@ export type DatabaseSource = string | Uint8Array;
 export interface Database {
   getRow<Row>(sql: string, parameters?: SqlParameters): Row | undefined;
   getRows<Row>(sql: string, parameters?: SqlParameters): Row[];
+  /** Reads one row at a time. The connection cannot write until the iteration ends. */
+  iterateRows<Row>(sql: string, parameters?: SqlParameters): Iterable<Row>;
   /** Returns the first column of the first row of a query that always yields a row. */
   getValue<Value>(sql: string, parameters?: SqlParameters): Value;
   /** Returns the number of changed rows. Must be called inside `commit`. */
@@ -31,14 +33,21 @@ export function isTransientDatabaseError(error: unknown): boolean {
   return error instanceof Sqlite.SqliteError && /^SQLITE_(BUSY|LOCKED|FULL|IOERR)/.test(error.code);
 }
 
-export function openDatabase(filePath: string): Database {
+/** `migrateData` runs in the transaction of a schema upgrade, for changes that SQL cannot make. */
+export function openDatabase(
+  filePath: string,
+  migrateData?: (database: Database, previousVersion: number) => void,
+): Database {
   const connection = new Sqlite(filePath);
   connection.pragma('journal_mode = WAL');
   // With NORMAL, the default in WAL mode, a power cut can lose acknowledged commits.
   connection.pragma('synchronous = FULL');
   connection.pragma('foreign_keys = ON');
-  runMigrations(connection);
-  return wrapConnection(connection);
+  const database = wrapConnection(connection);
+  runMigrations(connection, (previousVersion) => migrateData?.(database, previousVersion));
+  // SQLite would wait for a lock by blocking the event loop. `commit` retries on a timer instead.
+  connection.pragma('busy_timeout = 0');
+  return database;
 }
 
 /** Opens a read-only connection whose queries all see the state at the time of the first one. */
@@ -64,6 +73,8 @@ function wrapConnection(connection: Sqlite.Database): Database {
     getRow: <Row>(sql: string, parameters = {}) =>
       prepareStatement(sql).get(parameters) as Row | undefined,
     getRows: <Row>(sql: string, parameters = {}) => prepareStatement(sql).all(parameters) as Row[],
+    iterateRows: <Row>(sql: string, parameters = {}) =>
+      prepareStatement(sql).iterate(parameters) as Iterable<Row>,
     getValue: <Value>(sql: string, parameters = {}) =>
       prepareStatement(sql).pluck().get(parameters) as Value,
     run(sql, parameters = {}) {

@@ -1,11 +1,14 @@
-import type Sqlite from 'better-sqlite3';
+import Sqlite from 'better-sqlite3';
 
 const MIN_COMMIT_INTERVAL_MS = 5;
+/** How long a write waits for another process to release the write lock. */
+const LOCK_TIMEOUT_MS = 2000;
 
 export interface GroupCommitter {
   /**
    * Runs the synchronous `write` atomically, and resolves once it is on disk. Writes that arrive
-   * together share one transaction and one fsync; one that throws is rolled back alone.
+   * together share one transaction and one fsync; one that throws is rolled back alone. Rejects with
+   * SQLITE_BUSY when the database stays locked for `LOCK_TIMEOUT_MS`.
    */
   commit<Result>(write: () => Result): Promise<Result>;
   flush(): void;
@@ -15,6 +18,12 @@ interface QueuedWrite {
   write(): unknown;
   resolve(result: unknown): void;
   reject(error: unknown): void;
+  lockDeadline: number;
+}
+
+/** In WAL mode only BEGIN IMMEDIATE raises this, so no write of the transaction has run. */
+function isBusyError(error: unknown): boolean {
+  return error instanceof Sqlite.SqliteError && error.code.startsWith('SQLITE_BUSY');
 }
 
 export function createGroupCommitter(connection: Sqlite.Database): GroupCommitter {
@@ -44,9 +53,13 @@ export function createGroupCommitter(connection: Sqlite.Database): GroupCommitte
     try {
       for (const settle of runInTransaction.immediate(writes)) settle();
     } catch (error) {
-      for (const { reject } of writes) reject(error);
+      for (const write of writes) {
+        if (isBusyError(error) && performance.now() < write.lockDeadline) queue.push(write);
+        else write.reject(error);
+      }
     }
     lastCommitTime = performance.now();
+    if (queue.length > 0) scheduleFlush();
   }
 
   function scheduleFlush(): void {
@@ -59,7 +72,7 @@ export function createGroupCommitter(connection: Sqlite.Database): GroupCommitte
     commit: (write) =>
       new Promise((resolve, reject) => {
         if (queue.length === 0) scheduleFlush();
-        queue.push({ write, resolve, reject });
+        queue.push({ write, resolve, reject, lockDeadline: performance.now() + LOCK_TIMEOUT_MS });
       }),
     flush,
   };

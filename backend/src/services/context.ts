@@ -5,8 +5,9 @@ import { toInstant } from '@crewstamp/core';
 import { pino, type Logger } from 'pino';
 import { openDatabase, type Database } from '../data/database';
 import type { Settings } from '../settings';
-import { loadSigningKey } from './access/signingKey';
+import { DATABASE_FILE_NAME, readOrCreateKey } from './dataDirectory';
 import type { ExternalServices } from './external';
+import { backfillReceipts } from './proof/punchReceipts';
 import { createRateLimiters, type RateLimiters } from './rateLimits';
 
 /** What every service function receives as its first argument. */
@@ -14,6 +15,7 @@ export interface ServerContext extends ExternalServices {
   settings: Settings;
   database: Database;
   signingKey: KeyObject;
+  receiptKey: KeyObject;
   rateLimiters: RateLimiters;
   logger: Logger;
 }
@@ -21,14 +23,18 @@ export interface ServerContext extends ExternalServices {
 export function createContext(
   settings: Settings,
   externalServices: ExternalServices,
-  databasePath = path.join(settings.dataDirectory, 'crewstamp.sqlite'),
+  databasePath = path.join(settings.dataDirectory, DATABASE_FILE_NAME),
 ): ServerContext {
   mkdirSync(settings.dataDirectory, { recursive: true, mode: 0o700 });
+  const receiptKey = readOrCreateKey(settings.dataDirectory, 'receipt');
   return {
     ...externalServices,
     settings,
-    database: openDatabase(databasePath),
-    signingKey: loadSigningKey(settings.dataDirectory),
+    database: openDatabase(databasePath, (database, previousVersion) =>
+      backfillReceipts({ database, receiptKey }, previousVersion),
+    ),
+    signingKey: readOrCreateKey(settings.dataDirectory, 'signing'),
+    receiptKey,
     rateLimiters: createRateLimiters(),
     logger: pino({ level: settings.logLevel }),
   };

@@ -8,7 +8,7 @@ function isDiskFullError(error: unknown): boolean {
   return (
     error instanceof Error &&
     'code' in error &&
-    (error.code === 'ENOSPC' || error.code === 'EDQUOT')
+    (error.code === 'ENOSPC' || error.code === 'EDQUOT' || error.code === 'EFBIG')
   );
 }
 

@@ -10,6 +10,7 @@ import {
 import { findOpenDeletionRequest } from '../data/deletionRequests';
 import { saveDeviceSync } from '../data/devices';
 import { listRecentExpenses } from '../data/expenses';
+import { listReceiptsOfEntries } from '../data/proof/punchReceipts';
 import { listRecentAndOpenEntries } from '../data/time/entries';
 import { listRejectedPunchesOfUser } from '../data/time/rejectedPunches';
 import { createTileKey, signToken } from './access/tokens';
@@ -56,6 +57,7 @@ export async function getWorkerState(
     company: getCompany(context, caller),
     openEntry: findOpenEntry(entries) ?? null,
     entries,
+    punchReceipts: listReceiptsOfEntries(database, entries),
     rejectedPunches: listRejectedPunchesOfUser(database, userId, timesheetStart),
     expenses: listRecentExpenses(database, userId, expensesStart),
     deletionRequest: findOpenDeletionRequest(database, userId) ?? null,

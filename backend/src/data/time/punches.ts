@@ -29,15 +29,19 @@ export function findPunchSummary(
   );
 }
 
-export function insertPunch(database: Database, punch: StoredPunch): void {
+export function insertPunch(
+  database: Database,
+  punch: StoredPunch,
+  { number, hash }: { number: number; hash: Buffer },
+): void {
   database.run(
     `INSERT INTO punches (id, company_id, user_id, device_id, type, method, reason, at, claimed_at,
        server_at, site_id, work_order_id, in_punch_id, lat, lng, accuracy_m, distance_m, radius_m,
-       note, flags)
+       note, flags, receipt_number, receipt_hash)
      VALUES (@id, @companyId, @userId, @deviceId, @type, @method, @reason, @at, @claimedAt,
        @serverAt, @siteId, @workOrderId, @inPunchId, @lat, @lng, @accuracyM, @distanceM, @radiusM,
-       @note, @flags)`,
-    { ...punch, flags: JSON.stringify(punch.flags) },
+       @note, @flags, @number, @hash)`,
+    { ...punch, flags: JSON.stringify(punch.flags), number, hash },
   );
 }
 

@@ -24,6 +24,7 @@ import { wasEverAssigned } from '../../data/workOrders';
 import type { PhoneCaller } from '../callers';
 import { getNow, type ServerContext } from '../context';
 import { ApiError } from '../errors';
+import { issueReceipt } from '../proof/punchReceipts';
 import { writeProgress } from '../workOrders/phoneOrders';
 import { updateEntries } from './entryUpdates';
 
@@ -41,7 +42,7 @@ interface PunchOutcome {
 
 /** The only way by which a punch comes to count. Must be followed by `updateEntries` in the same commit. */
 export function acceptPunch(context: ServerContext, punch: StoredPunch): void {
-  insertPunch(context.database, punch);
+  insertPunch(context.database, punch, issueReceipt(context, punch));
   deleteRejectedPunch(context.database, punch.userId, punch.id);
   if (punch.type === 'In' && punch.workOrderId) {
     writeProgress(context, punch, punch.workOrderId, { status: 'InProgress', at: punch.at });
