@@ -7,8 +7,12 @@ export type NamedWorkOrder = StoredWorkOrder & OfficeWorkOrder;
 export type JobOrder = NamedWorkOrder & { weekIndex: number };
 
 export const IS_OPEN = "status IN ('Assigned', 'InProgress')";
+const LEAD_ID = `(
+  SELECT user_id FROM job_leads JOIN work_orders AS led USING (job_id)
+  WHERE job_leads.job_id = work_orders.job_id AND replaced_at IS NULL
+    AND +led.assignee_id = user_id AND led.status <> 'Cancelled')`;
 export const NAMED_COLUMNS = `${WORK_ORDER_COLUMNS}, series_id AS seriesId, display_name AS assigneeName,
-  sites.name AS siteName, clients.name AS clientName`;
+  sites.name AS siteName, clients.name AS clientName, ${LEAD_ID} AS leadId`;
 export const NAMED_TABLES = `${WORK_ORDER_TABLES}
   JOIN clients ON clients.id = client_id
   JOIN users ON users.id = assignee_id

@@ -17,6 +17,7 @@ import type { OfficeCaller, PhoneCaller } from './callers';
 import type { ServerContext } from './context';
 import { ApiError, assertUnique, requireRecord } from './errors';
 import { createId } from './identifiers';
+import { republishCrewOrders } from './workOrders/versioning';
 
 type PersonInput = Partial<Person> & Pick<Person, 'displayName' | 'email' | 'role'>;
 
@@ -120,6 +121,7 @@ export function writePerson(
   ) {
     throw new ApiError('LastAdministrator');
   }
+  if (before && before.displayName !== after.displayName) republishCrewOrders(context, after);
   if (before) applyRevocation(context, after.id, getRevocation(before, after));
   recordAuditEvent(context, caller, {
     subject: { type: 'Person', id: after.id, name: after.displayName },

@@ -38,7 +38,11 @@ const crewSchema = z.array(idSchema).check(
 const weekCountSchema = z.int().check(z.gte(1), z.lte(MAX_WEEK_COUNT));
 const jobFieldsSchema = z.extend(
   z.omit(newWorkOrderSchema, { assigneeId: true, status: true, externalRef: true }),
-  { assigneeIds: crewSchema },
+  {
+    assigneeIds: crewSchema,
+    /** Must be on the crew. Null leaves the job without a lead. */
+    leadId: z.nullish(idSchema),
+  },
 );
 
 export const newJobSchema = z.extend(jobFieldsSchema, {

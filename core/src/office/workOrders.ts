@@ -9,7 +9,7 @@ import {
   noteSchema,
 } from '../validation/fields';
 import { WORK_ORDER_STATUSES, workOrderSchema } from '../workOrders/schemas';
-import { externalRefSchema } from './fields';
+import { externalRefSchema, phoneSchema } from './fields';
 import { listQuerySchema } from './lists';
 
 const MAX_DESCRIPTION_LENGTH = 4000;
@@ -22,6 +22,7 @@ export const newWorkOrderSchema = z.object({
   endAt: instantSchema,
   description: z.optional(createTextSchema(MAX_DESCRIPTION_LENGTH)),
   contactNotes: z.optional(noteSchema),
+  contactPhone: z.nullish(phoneSchema),
   status: z.optional(z.enum(WORK_ORDER_STATUSES)),
   externalRef: z.nullish(externalRefSchema),
 });
@@ -30,9 +31,11 @@ export type NewWorkOrder = z.infer<typeof newWorkOrderSchema>;
 export const workOrderChangeSchema = z.partial(newWorkOrderSchema);
 export type WorkOrderChange = z.infer<typeof workOrderChangeSchema>;
 
-export const officeWorkOrderSchema = z.extend(workOrderSchema, {
+export const officeWorkOrderSchema = z.extend(z.omit(workOrderSchema, { crew: true }), {
   /** Shared by the orders of one crew. */
   jobId: z.string(),
+  /** The member who may clock the job's crew in and out. */
+  leadId: z.nullable(z.string()),
   /** Shared by the jobs of a weekly repetition. */
   seriesId: z.nullable(z.string()),
   startedAt: z.nullable(z.string()),

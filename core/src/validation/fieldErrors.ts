@@ -20,6 +20,7 @@ export const FIELD_ERROR_MESSAGES = {
   Inactive: 'is deactivated',
   NotAssignable: 'must be a worker or a subcontractor',
   AlreadyOnJob: 'is already on this job',
+  NotOnJob: 'must be on the crew of this job',
   EndBeforeStart: 'must be after the start',
   InFuture: 'must not be in the future',
   OverlapsTime: 'overlaps another time entry of this person',

@@ -4,6 +4,14 @@ import { instantSchema } from '../validation/fields';
 export const WORK_ORDER_STATUSES = ['Assigned', 'InProgress', 'Completed', 'Cancelled'] as const;
 export type WorkOrderStatus = (typeof WORK_ORDER_STATUSES)[number];
 
+const crewMemberSchema = z.object({
+  userId: z.string(),
+  workOrderId: z.string(),
+  name: z.string(),
+  isLead: z.boolean(),
+});
+export type CrewMember = z.infer<typeof crewMemberSchema>;
+
 export const workOrderSchema = z.object({
   id: z.string(),
   externalRef: z.nullable(z.string()),
@@ -13,6 +21,9 @@ export const workOrderSchema = z.object({
   title: z.string(),
   description: z.string(),
   contactNotes: z.string(),
+  contactPhone: z.nullish(z.string()),
+  /** Everyone on the job by name, the assignee included. Absent when nobody else is on it. */
+  crew: z.optional(z.array(crewMemberSchema)),
   startAt: z.string(),
   endAt: z.string(),
   status: z.enum(WORK_ORDER_STATUSES),

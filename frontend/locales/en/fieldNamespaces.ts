@@ -3,6 +3,7 @@ import arrival from './arrival.json';
 import camera from './camera.json';
 import clock from './clock.json';
 import common from './common.json';
+import crew from './crew.json';
 import errors from './errors.json';
 import expenses from './expenses.json';
 import map from './map.json';
@@ -19,6 +20,7 @@ export default {
   camera,
   clock,
   common,
+  crew,
   errors,
   expenses,
   map,

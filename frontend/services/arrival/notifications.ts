@@ -8,6 +8,7 @@ import { selectSitesById } from '../store/selectors';
 import { selectQueueItems } from '../sync/queue';
 import { isPending } from '../sync/userSync';
 import { selectEntries } from '../time/entries';
+import { showOrderNotices } from '../workOrders/orderNotices';
 import { selectArrivalRecord } from './arrivalRecord';
 import { claimNotification, dismissPrompts, selectPromptSite } from './visits';
 
@@ -86,4 +87,5 @@ export async function reconcileNotifications(context: FieldContext): Promise<voi
   if (!shallow(languages, previousLanguages)) {
     await recordStore.writeDeviceRecord('notificationLanguages', languages);
   }
+  await showOrderNotices(context);
 }

@@ -76,6 +76,12 @@ export interface LocalExpense {
   submission: QueuedSubmission | null;
 }
 
+/** A change to an order that a sync brought, until its notification has been shown. */
+export interface OrderNotice {
+  kind: 'NewToday' | 'NewTomorrow' | 'Moved' | 'Cancelled' | 'Removed';
+  orderTitle: string;
+}
+
 /** Part of a long list. Android cannot read a row of more than about 2 MB. */
 export interface ListChunk<Item> extends Versioned<Item[]> {
   chunkCount: number;
@@ -87,6 +93,8 @@ export interface Collections {
   changes: QueuedChange;
   expenses: LocalExpense;
   workOrders: WorkOrder;
+  /** Keyed by the order's id. */
+  orderNotices: OrderNotice;
   sites: ListChunk<Site>;
   clients: ListChunk<Client>;
 
@@ -108,6 +116,7 @@ export function createEmptyRecords(userId: string): UserRecords {
     changes: {},
     expenses: {},
     workOrders: {},
+    orderNotices: {},
     sites: {},
     clients: {},
     serverState: {},

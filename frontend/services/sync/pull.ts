@@ -11,6 +11,7 @@ import { getNow } from '../fieldContext';
 import type { CollectionName, Queued, UserRecords } from '../store/records';
 import { toDeletions } from '../store/recordStore';
 import { selectServerState } from '../store/selectors';
+import { findOrderNotices } from '../workOrders/orderNotices';
 import { pullClients, pullSites } from './pullLists';
 import type { UserSync } from './userSync';
 import { waitForAll } from './tasks';
@@ -57,13 +58,20 @@ async function pullState(sync: UserSync): Promise<void> {
   }
 }
 
-async function pullWorkOrders({ api, recordStore, userId }: UserSync): Promise<void> {
+async function pullWorkOrders({ api, platform, recordStore, userId }: UserSync): Promise<void> {
   const since = recordStore.getRecords(userId).workOrdersSince.current;
   const delta = await api.requestJson(workOrderDeltaSchema, {
     url: '/workorders',
     params: { since },
   });
   if (delta.nextSince === since) return;
+
+  // On a first sync every order would count as new.
+  if (since !== undefined) {
+    await recordStore.writeBestEffort(userId, 'orderNotices', () =>
+      findOrderNotices(recordStore.getRecords(userId).workOrders, delta, platform.clock.getTime()),
+    );
+  }
 
   // Measured from the server's time, so that a wrong clock on the phone deletes nothing.
   const expiredBefore = addToInstant(delta.nextSince, -RETENTION_MS);

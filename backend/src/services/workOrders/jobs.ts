@@ -17,6 +17,7 @@ import type { ServerContext } from '../context';
 import { ApiError, requireRecord } from '../errors';
 import { createId } from '../identifiers';
 import { assertAssignable } from './buildWorkOrder';
+import { assertLeadOnCrew, writeJobLead } from './crews';
 import { writeWorkOrder, writeWorkOrderChange } from './officeOrders';
 
 interface CrewChange {
@@ -39,13 +40,14 @@ export function getJob(context: ServerContext, { companyId }: OfficeCaller, id: 
 export function createJob(
   context: ServerContext,
   caller: OfficeCaller,
-  { assigneeIds, weekCount, ...fields }: NewJob,
+  { assigneeIds, leadId, weekCount, ...fields }: NewJob,
 ): Promise<Job> {
   const { database } = context;
   const limit = Math.floor(MAX_ORDERS_PER_SERIES / assigneeIds.length);
   if (weekCount > limit) {
     throw new ApiError('InvalidInput', { fields: { weekCount: { code: 'TooLarge', limit } } });
   }
+  assertLeadOnCrew(leadId, assigneeIds);
 
   return database.commit(() => {
     const { timeZone } = getCompany(context, caller);
@@ -59,6 +61,7 @@ export function createJob(
       for (const assigneeId of assigneeIds) {
         writeWorkOrder(context, caller, undefined, { ...fields, ...window, assigneeId, jobId });
       }
+      if (leadId) writeJobLead(context, caller, { jobId, title: fields.title }, leadId);
     }
     return getJob(context, caller, firstJobId);
   });
@@ -86,8 +89,19 @@ function writeWeekChange(
     );
   }
 
-  const { jobId, siteId, title, description, contactNotes, startAt, endAt } = template;
-  const fields = { jobId, siteId, title, description, contactNotes, startAt, endAt, ...change };
+  const { jobId, siteId, title, description, contactNotes, contactPhone, startAt, endAt } =
+    template;
+  const fields = {
+    jobId,
+    siteId,
+    title,
+    description,
+    contactNotes,
+    contactPhone,
+    startAt,
+    endAt,
+    ...change,
+  };
   for (const assigneeId of newMemberIds) {
     writeWorkOrder(context, caller, undefined, { ...fields, assigneeId });
   }
@@ -101,7 +115,7 @@ export function updateJob(
   context: ServerContext,
   caller: OfficeCaller,
   id: string,
-  { includeFollowing, assigneeIds, startAt, endAt, ...fields }: JobChange,
+  { includeFollowing, assigneeIds, leadId, startAt, endAt, ...fields }: JobChange,
 ): Promise<Job> {
   const { database } = context;
   return database.commit(() => {
@@ -119,6 +133,7 @@ export function updateJob(
 
     const memberIds = listMemberIds(firstWeek.orders);
     const crewIds = assigneeIds ?? memberIds;
+    assertLeadOnCrew(leadId, crewIds);
     const addedIds = crewIds.filter((crewId) => !memberIds.includes(crewId));
     const removedIds = memberIds.filter((memberId) => !crewIds.includes(memberId));
     const limit = Math.floor(MAX_ORDERS_PER_SERIES / weeks.length);
@@ -137,6 +152,7 @@ export function updateJob(
       const dayCount = (week.template.weekIndex - firstWeek.template.weekIndex) * DAYS_PER_WEEK;
       const window = startAt || endAt ? shiftTimeWindow(firstWindow, dayCount, timeZone) : {};
       writeWeekChange(context, caller, week, { ...fields, ...window, addedIds, removedIds });
+      if (leadId !== undefined) writeJobLead(context, caller, week.template, leadId);
     }
     return getJob(context, caller, id);
   });

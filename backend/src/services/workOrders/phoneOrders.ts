@@ -17,6 +17,7 @@ import {
 import type { PhoneCaller } from '../callers';
 import type { ServerContext } from '../context';
 import { ApiError } from '../errors';
+import { attachCrew } from './crews';
 import { publishWorkOrder } from './versioning';
 
 const EPOCH = toInstant(0);
@@ -36,7 +37,7 @@ export function getWorkOrderDelta(
     ...removals.map(({ removedAt }) => removedAt),
   ];
   return {
-    items,
+    items: items.map((order) => attachCrew(context.database, order)),
     removedIds: removals.map(({ id }) => id),
     nextSince: getCoveringRange(since, changeTimes).to,
   };

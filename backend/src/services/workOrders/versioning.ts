@@ -1,4 +1,5 @@
 import { toInstant } from '@crewstamp/core';
+import { listCrewMembers, listCrewOrderIds, saveOrderUpdatedAt } from '../../data/crews';
 import {
   getLatestUpdatedAt,
   listSiteWorkOrders,
@@ -6,7 +7,7 @@ import {
   saveWorkOrderRemoval,
   type StoredWorkOrder,
 } from '../../data/workOrders';
-import type { ServerContext } from '../context';
+import { getNow, type ServerContext } from '../context';
 
 /** Returns an `updatedAt` above every one that the company's orders have. */
 export function getNextUpdatedAt(context: ServerContext, companyId: string): string {
@@ -14,6 +15,30 @@ export function getNextUpdatedAt(context: ServerContext, companyId: string): str
   return toInstant(
     Math.max(context.getTime(), latestUpdatedAt ? Date.parse(latestUpdatedAt) + 1 : 0),
   );
+}
+
+/** Puts unchanged orders into the next delta, because each is sent with its crew. */
+export function republishOrders(
+  context: ServerContext,
+  companyId: string,
+  orderIds: readonly string[],
+): void {
+  for (const id of orderIds) {
+    saveOrderUpdatedAt(context.database, id, getNextUpdatedAt(context, companyId));
+  }
+}
+
+/** Sends a person's new name to the phones of their current and future crews. */
+export function republishCrewOrders(
+  context: ServerContext,
+  person: { id: string; companyId: string },
+): void {
+  const orderIds = listCrewOrderIds(context.database, person.id, getNow(context));
+  republishOrders(context, person.companyId, orderIds);
+}
+
+function getMemberId(order: StoredWorkOrder | undefined): string | undefined {
+  return order?.status === 'Cancelled' ? undefined : order?.assigneeId;
 }
 
 /**
@@ -36,6 +61,12 @@ export function publishWorkOrder(
       workOrderId: order.id,
       removedAt: updatedAt,
     });
+  }
+  if (getMemberId(before) !== getMemberId(after)) {
+    const otherOrderIds = listCrewMembers(database, after.jobId)
+      .map(({ workOrderId }) => workOrderId)
+      .filter((id) => id !== after.id);
+    republishOrders(context, after.companyId, otherOrderIds);
   }
   return after;
 }

@@ -43,12 +43,14 @@ export function OrderCard({ order, day, isDense, onOpen }: OrderCardProps): Reac
     ? t('doubleBooked')
     : t(`workOrders:statuses.${order.status}`);
   const hasCrew = order.crewSize > 1;
+  const isLead = hasCrew && order.leadId === order.assigneeId;
   const labelParts = [
     order.title,
     formatTimes(),
     order.siteName,
     statusLabel,
     hasCrew && t('board.crewSize', { total: order.crewSize }),
+    isLead && t('board.lead'),
     order.seriesId && t('board.weekly'),
   ];
   const detailProps = {
@@ -81,6 +83,12 @@ export function OrderCard({ order, day, isDense, onOpen }: OrderCardProps): Reac
           {hasCrew && <Icon name="account-multiple" size={ICON_SIZE} color={color} />}
           {order.seriesId ? <Icon name="repeat" size={ICON_SIZE} color={color} /> : null}
         </View>
+        {isLead && (
+          <View style={styles.line}>
+            <Icon name="star" size={ICON_SIZE} color={color} />
+            <Text {...detailProps}>{t('board.lead')}</Text>
+          </View>
+        )}
         {(order.isDoubleBooked || order.status !== 'Assigned') && (
           <View style={styles.line}>
             <Icon name={icon} size={ICON_SIZE} color={color} />

@@ -12,15 +12,34 @@ import { useRecordLabel, useRecordOptions } from '../../../../hooks/office/recor
 import { ASSIGNEE_OPTIONS } from '../../../../hooks/office/schedule';
 import { createThemedStyles } from '../../../../hooks/useAppTheme';
 
-function MemberChip({ id, onRemove }: { id: string; onRemove: () => void }): ReactElement {
+interface MemberChipProps {
+  id: string;
+  isLead: boolean;
+  /** Omitted for a person who works alone. */
+  onToggleLead?: () => void;
+  onRemove: () => void;
+}
+
+interface CrewFieldProps extends Omit<FieldProps<string[]>, 'label'> {
+  lead: Omit<FieldProps<string | null>, 'label'>;
+}
+
+function MemberChip({ id, isLead, onToggleLead, onRemove }: MemberChipProps): ReactElement {
   const { t } = useTranslation('schedule');
   const styles = useStyles();
   const name = useRecordLabel(PERSON_OPTIONS, id) ?? '…';
   return (
     <View style={styles.chip}>
       <Text variant="labelLarge" style={styles.name}>
-        {name}
+        {isLead ? t('form.leadName', { name }) : name}
       </Text>
+      {onToggleLead && (
+        <IconButton
+          icon={isLead ? 'star' : 'star-outline'}
+          label={t(isLead ? 'form.removeLead' : 'form.makeLead', { name })}
+          onPress={onToggleLead}
+        />
+      )}
       <IconButton icon="close" label={t('form.removeMember', { name })} onPress={onRemove} />
     </View>
   );
@@ -30,9 +49,12 @@ export function CrewField({
   value: memberIds,
   onChange,
   error,
-}: Omit<FieldProps<string[]>, 'label'>): ReactElement {
+  lead,
+}: CrewFieldProps): ReactElement {
   const { t } = useTranslation('schedule');
   const { options, serverSearch } = useRecordOptions(ASSIGNEE_OPTIONS);
+  const hasCrew = memberIds.length > 1;
+  const toggleLead = (id: string): void => lead.onChange(id === lead.value ? null : id);
   return (
     <>
       {memberIds.length > 0 && (
@@ -41,6 +63,8 @@ export function CrewField({
             <MemberChip
               key={id}
               id={id}
+              isLead={hasCrew && id === lead.value}
+              onToggleLead={hasCrew ? () => toggleLead(id) : undefined}
               onRemove={() => onChange(memberIds.filter((memberId) => memberId !== id))}
             />
           ))}
@@ -48,8 +72,8 @@ export function CrewField({
       )}
       <PickerField
         label={t('form.addMember')}
-        hint={t('form.crewHint')}
-        error={error}
+        hint={t(hasCrew ? 'form.leadHint' : 'form.crewHint')}
+        error={error ?? lead.error}
         value={null}
         options={options.filter(({ value }) => !memberIds.includes(value))}
         serverSearch={serverSearch}

@@ -113,7 +113,7 @@ function JobForm({ initialValues, existing, onClose }: JobFormProps): ReactEleme
         {scope === 'Order' ? (
           <AssigneeField {...getFieldProps('assigneeId')} />
         ) : (
-          <CrewField {...getFieldProps('assigneeIds')} />
+          <CrewField {...getFieldProps('assigneeIds')} lead={getFieldProps('leadId')} />
         )}
       </Fieldset>
       <Fieldset legend={t('form.notes')}>
@@ -123,6 +123,13 @@ function JobForm({ initialValues, existing, onClose }: JobFormProps): ReactEleme
           label={t('form.contactNotes')}
           hint={t('form.contactNotesHint')}
           multiline
+        />
+        <TextField
+          {...getFieldProps('contactPhone')}
+          label={t('form.contactPhone')}
+          hint={t('form.contactPhoneHint')}
+          inputMode="tel"
+          autoComplete="off"
         />
       </Fieldset>
     </FormFrame>

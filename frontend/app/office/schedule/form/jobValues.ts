@@ -30,8 +30,10 @@ export interface JobValues extends TimeValues {
   /** Replaces `assigneeIds` when the scope is `Order`. */
   assigneeId: string;
   assigneeIds: string[];
+  leadId: string | null;
   description: string;
   contactNotes: string;
+  contactPhone: string;
 }
 
 export function getEndDate({ startDate, startAt, endAt, endDate }: TimeValues): string {
@@ -64,6 +66,8 @@ export function createJobValues(startDate: string, assigneeIds: string[]): JobVa
     assigneeIds,
     description: '',
     contactNotes: '',
+    contactPhone: '',
+    leadId: null,
   };
 }
 
@@ -82,6 +86,8 @@ export function readOrderValues(
     assigneeId,
     description,
     contactNotes,
+    contactPhone: order.contactPhone ?? '',
+    leadId: order.leadId,
     startAt: getLocalTime(order.startAt, timeZone),
     endAt: getLocalTime(order.endAt, timeZone),
   };
@@ -103,6 +109,8 @@ export function toJobInput(values: JobValues, timeZone: string): Record<keyof Ne
     ...values,
     ...toTimeWindow(values, timeZone),
     assigneeIds: getAssigneeIds(values),
+    leadId: values.assigneeIds.find((id) => id === values.leadId) ?? null,
+    contactPhone: values.contactPhone.trim() || null,
     weekCount: values.repeat === 'weekly' ? parseDecimal(values.weekCount) : 1,
   };
 }
@@ -111,9 +119,17 @@ export function toJobInput(values: JobValues, timeZone: string): Record<keyof Ne
 export function getJobChange(before: Record<keyof NewJob, unknown>, after: NewJob): JobChange {
   const isEdited = (name: keyof NewJob): boolean =>
     JSON.stringify(before[name]) !== JSON.stringify(after[name]);
-  const names = (['title', 'siteId', 'assigneeIds', 'description', 'contactNotes'] as const).filter(
-    isEdited,
-  );
+  const names = (
+    [
+      'title',
+      'siteId',
+      'assigneeIds',
+      'leadId',
+      'description',
+      'contactNotes',
+      'contactPhone',
+    ] as const
+  ).filter(isEdited);
   const { startAt, endAt } = after;
   return {
     ...Object.fromEntries(names.map((name) => [name, after[name]])),
