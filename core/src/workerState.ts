@@ -2,6 +2,7 @@ import * as z from 'zod/mini';
 import { ROLES } from './access/schemas';
 import { expenseSchema } from './expenses/schemas';
 import { LANGUAGES } from './languages';
+import { correctionRequestSchema, correctionSchema } from './time/correctionSchemas';
 import { timeEntrySchema } from './time/entrySchemas';
 import { rejectedPunchSchema } from './time/punchSchemas';
 
@@ -38,6 +39,9 @@ export const workerStateSchema = z.object({
   /** Of the punches of `entries`. Absent from a state that an earlier release stored. */
   punchReceipts: z.optional(z.array(punchReceiptSchema)),
   rejectedPunches: z.array(rejectedPunchSchema),
+  /** Those made in the last 90 days, oldest first. Their entries can be older. */
+  corrections: z.array(correctionSchema),
+  correctionRequests: z.array(correctionRequestSchema),
   expenses: z.array(expenseSchema),
   deletionRequest: z.nullable(deletionRequestSchema),
   tileKey: z.string(),

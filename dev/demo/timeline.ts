@@ -10,6 +10,7 @@ import {
 } from 'date-fns';
 import { deriveId } from '../seeding/random';
 import type { DemoRecords } from './company';
+import { CORRECTION_REQUESTS, planCorrectionRequests } from './correctionRequests';
 import { EXPENSES, planExpenses } from './expenses';
 import { CREW_KEYS, TEST_LOGIN_KEYS, type CrewKey } from './people';
 import { INCIDENTS, planPunches } from './punches';
@@ -20,7 +21,7 @@ import { ORDER_LEAD_DAY_COUNT, planWorkOrders } from './workOrders';
 export const HISTORY_DAY_COUNT = 14;
 
 /** What a person does on a workday. A new subject adds its planner here. */
-const ACTIVITY_PLANNERS = [planPunches, planExpenses];
+const ACTIVITY_PLANNERS = [planPunches, planCorrectionRequests, planExpenses];
 
 export interface Timeline extends DemoRecords {
   seededAtMs: number;
@@ -31,8 +32,11 @@ export interface Timeline extends DemoRecords {
 function isWorking(crewKey: CrewKey, day: Date, dayOffset: number): boolean {
   if (dayOffset === 0 || (dayOffset > 0 && TEST_LOGIN_KEYS.includes(crewKey))) return true;
   return (
-    Boolean(INCIDENTS[crewKey]?.[dayOffset] ?? EXPENSES[crewKey]?.[dayOffset]) ||
-    !isDayOff(crewKey, day)
+    Boolean(
+      INCIDENTS[crewKey]?.[dayOffset] ??
+      CORRECTION_REQUESTS[crewKey]?.[dayOffset] ??
+      EXPENSES[crewKey]?.[dayOffset],
+    ) || !isDayOff(crewKey, day)
   );
 }
 

@@ -3,6 +3,7 @@ import { HOUR_MS } from '@crewstamp/core';
 import type { AuditEvent, Page } from '@crewstamp/core/office';
 import { expect } from 'vitest';
 import { SITE_DEFAULTS, type TestCompany } from '../support/company';
+import { buildCorrectedTime, sendCorrectionRequest } from '../support/corrections';
 import { buildExpense } from '../support/expenses';
 import { START_INSTANT } from '../support/fakeServer';
 import { readBody } from '../support/httpClient';
@@ -152,6 +153,22 @@ test('every mutating office route records an event', async ({ server, company, s
   });
   await callRoute('post', 'time-entries/approvals', {
     body: { entries: [{ id: await createEntry(-48 * HOUR_MS) }] },
+  });
+
+  const missedTime = buildCorrectedTime(site, '08:00', '09:00');
+  const decision = { action: 'Reject', reason: 'Day off' };
+  await callRoute('post', 'review-items/decision', {
+    body: {
+      item: { kind: 'Request', id: await sendCorrectionRequest(worker, missedTime) },
+      decision,
+    },
+  });
+  await callRoute('post', 'review-items/decisions', {
+    body: { items: [{ kind: 'Entry', id: await createEntry(-72 * HOUR_MS) }], decision },
+  });
+  await callRoute('post', 'correction-requests/:id/amend', {
+    id: await sendCorrectionRequest(worker, missedTime),
+    body: missedTime,
   });
 
   const expense = await submitWithPhotos(worker, buildExpense(site.clientId, START_INSTANT));

@@ -216,6 +216,7 @@ test('each kind of open decision is counted', async ({ server, company, site, wo
     pendingDevices: 1,
     entriesToReview: 1,
     rejectedPunches: 1,
+    correctionRequests: 0,
     submittedExpenses: 1,
     openDeletionRequests: 1,
   });

@@ -9,6 +9,7 @@ import { peopleRoutes } from './office/people';
 import { posterRoutes } from './office/posters';
 import { privacyRoutes } from './office/privacy';
 import { progressRoutes } from './office/progress';
+import { reviewRoutes } from './office/review';
 import { sessionRoutes } from './office/session';
 import { siteRoutes } from './office/sites';
 import { timeEntryRoutes } from './office/timeEntries';
@@ -45,6 +46,7 @@ export const ROUTES: readonly Route[] = [
   ...siteRoutes,
   ...posterRoutes,
   ...timeEntryRoutes,
+  ...reviewRoutes,
   ...importRoutes,
   ...progressRoutes,
   ...workOrderRoutes,

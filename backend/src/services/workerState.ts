@@ -1,4 +1,5 @@
 import {
+  CORRECTION_HISTORY_DAY_COUNT,
   DAY_MS,
   MAX_EXPENSE_AGE_DAYS,
   MINUTE_MS,
@@ -11,6 +12,8 @@ import { findOpenDeletionRequest } from '../data/deletionRequests';
 import { saveDeviceSync } from '../data/devices';
 import { listRecentExpenses } from '../data/expenses';
 import { listReceiptsOfEntries } from '../data/proof/punchReceipts';
+import { listCorrectionRequestsOfUser } from '../data/time/correctionRequests';
+import { listCorrectionsOfUser } from '../data/time/corrections';
 import { listRecentAndOpenEntries } from '../data/time/entries';
 import { listRejectedPunchesOfUser } from '../data/time/rejectedPunches';
 import { createTileKey, signToken } from './access/tokens';
@@ -46,6 +49,7 @@ export async function getWorkerState(
   const { userId } = caller;
   const nowMs = context.getTime();
   const timesheetStart = toInstant(nowMs - TIMESHEET_DAY_COUNT * DAY_MS);
+  const historyStart = toInstant(nowMs - CORRECTION_HISTORY_DAY_COUNT * DAY_MS);
   const expensesStart = toInstant(nowMs - MAX_EXPENSE_AGE_DAYS * DAY_MS);
   const entries = listRecentAndOpenEntries(database, caller, timesheetStart).map((entry) =>
     toTimeEntry(entry, nowMs),
@@ -59,6 +63,8 @@ export async function getWorkerState(
     entries,
     punchReceipts: listReceiptsOfEntries(database, entries),
     rejectedPunches: listRejectedPunchesOfUser(database, userId, timesheetStart),
+    corrections: listCorrectionsOfUser(database, userId, historyStart),
+    correctionRequests: listCorrectionRequestsOfUser(database, userId, historyStart),
     expenses: listRecentExpenses(database, userId, expensesStart),
     deletionRequest: findOpenDeletionRequest(database, userId) ?? null,
     tileKey: createTileKey(context, caller.sessionId),

@@ -13,6 +13,7 @@ export * from './people';
 export * from './privacy';
 export * from './progress';
 export * from './schedule';
+export * from './review';
 export * from './session';
 export * from './sites';
 export * from './timeEntries';

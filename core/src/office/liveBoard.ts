@@ -72,6 +72,7 @@ export const decisionCountsSchema = z.object({
   pendingDevices: z.number(),
   entriesToReview: z.number(),
   rejectedPunches: z.number(),
+  correctionRequests: z.number(),
   submittedExpenses: z.number(),
   openDeletionRequests: z.number(),
 });

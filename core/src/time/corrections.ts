@@ -1,6 +1,7 @@
 import { getElapsedMs, HOUR_MS } from '../durations';
 import type { FieldErrors } from '../validation/fieldErrors';
 import type { CorrectedTime, Correction } from './correctionSchemas';
+import type { TimeRange } from './entries';
 import type { DerivedEntry, EntryFlag } from './entrySchemas';
 import { countEntryMinutes, getOccupiedEnd } from './entryTimes';
 import { addFlags } from './flags';
@@ -97,6 +98,12 @@ export function applyCorrections(
   };
 }
 
+/** An entry and a range that only touch do not overlap. */
+export function overlapsRange(entry: DerivedEntry, { from, to }: TimeRange): boolean {
+  const occupiedEnd = getOccupiedEnd(entry);
+  return from < to && entry.startAt < occupiedEnd && entry.startAt < to && from < occupiedEnd;
+}
+
 /** Returns null for valid times. `otherEntries` must not hold the entry that is being corrected. */
 export function findCorrectionErrors(
   { startAt, endAt }: Pick<CorrectedTime, 'startAt' | 'endAt'>,
@@ -109,10 +116,9 @@ export function findCorrectionErrors(
   if (getElapsedMs(startAt, endAt) > MAX_CORRECTED_HOURS * HOUR_MS)
     return { endAt: { code: 'DurationTooLong', limit: MAX_CORRECTED_HOURS } };
 
-  const overlappedEntry = otherEntries.find((entry) => {
-    const occupiedEnd = getOccupiedEnd(entry);
-    return entry.startAt < occupiedEnd && entry.startAt < endAt && startAt < occupiedEnd;
-  });
+  const overlappedEntry = otherEntries.find((entry) =>
+    overlapsRange(entry, { from: startAt, to: endAt }),
+  );
   if (!overlappedEntry) return null;
   return { [overlappedEntry.startAt <= startAt ? 'startAt' : 'endAt']: { code: 'OverlapsTime' } };
 }

@@ -8,6 +8,7 @@ import { integrationsSection } from './integrations';
 import { liveBoardSection } from './liveBoard';
 import { officeExpensesSection } from './officeExpenses';
 import { peopleSection } from './people';
+import { reviewSection } from './review';
 import { scheduleSection } from './schedule';
 import { sitesSection } from './sites';
 import { timeEntriesSection } from './timeEntries';
@@ -15,7 +16,10 @@ import type { SectionGroup } from './shell/section';
 
 const GROUPS = [
   { headingKey: undefined, sections: [liveBoardSection, scheduleSection] },
-  { headingKey: 'office:groups.records', sections: [timeEntriesSection, officeExpensesSection] },
+  {
+    headingKey: 'office:groups.records',
+    sections: [reviewSection, timeEntriesSection, officeExpensesSection],
+  },
   {
     headingKey: 'office:groups.directory',
     sections: [peopleSection, devicesSection, clientsSection, sitesSection, importsSection],

@@ -1,5 +1,6 @@
 import type { NavigationProp, NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
+import type { ReportParams } from '../../hooks/worker/corrections';
 import type { SitePunchRequest } from '../../services/time/punchActions';
 
 /** The direction is fixed when a punch screen opens. */
@@ -22,6 +23,8 @@ export type WorkerStackParams = {
   ClockOutAway: undefined;
   ForgotClockOut: undefined;
   TimeEntry: { entryId: string };
+  ReportTime: ReportParams | undefined;
+  Corrections: undefined;
   Arrival: { siteId: string };
   SyncQueue: undefined;
   WorkOrder: { workOrderId: string };

@@ -15,6 +15,8 @@ import { ConfirmDialog } from '../modals/ConfirmDialog';
 import { ReasonDialog } from '../modals/ReasonDialog';
 
 interface Rejection {
+  /** Defaults to "Reject". */
+  label?: string;
   question: string;
   message?: string;
   /** Pass true when the server stores no reason. `onReject` then gets an empty string. */
@@ -34,9 +36,19 @@ interface DecisionCardProps {
   onApprove?: () => Promise<unknown>;
   /** There is no Reject button when this is omitted. */
   rejection?: Rejection;
+  /** Buttons between Reject and Approve. */
+  otherActions?: ReactNode;
+  /** Shown before the icon, such as a checkbox that selects the card. */
+  headerControl?: ReactNode;
 }
 
-function RejectButton({ question, message, isReasonOmitted, onReject }: Rejection): ReactElement {
+export function RejectButton({
+  label,
+  question,
+  message,
+  isReasonOmitted,
+  onReject,
+}: Rejection): ReactElement {
   const { t } = useTranslation('office');
   const [isOpen, setIsOpen] = useState(false);
   const action = useAction(async (reason: string) => {
@@ -50,7 +62,7 @@ function RejectButton({ question, message, isReasonOmitted, onReject }: Rejectio
       <Button
         mode="outlined"
         tone="error"
-        label={t('reject')}
+        label={label ?? t('reject')}
         onPress={() => {
           action.clearError();
           setIsOpen(true);
@@ -60,7 +72,7 @@ function RejectButton({ question, message, isReasonOmitted, onReject }: Rejectio
         isVisible={isOpen}
         title={question}
         message={message}
-        confirmLabel={t('reject')}
+        confirmLabel={label ?? t('reject')}
         tone="error"
         isLoading={action.isRunning}
         errorMessage={action.errorMessage}
@@ -80,6 +92,8 @@ export function DecisionCard({
   approveLabel,
   onApprove,
   rejection,
+  otherActions,
+  headerControl,
 }: DecisionCardProps): ReactElement {
   const { t } = useTranslation('office');
   const approval = useAction(async () => onApprove?.());
@@ -90,6 +104,7 @@ export function DecisionCard({
         <Row style={styles.layout}>
           <View style={styles.request}>
             <View style={styles.header}>
+              {headerControl}
               <IconDisc icon={icon} />
               <View style={styles.headerText}>
                 <Text variant="titleMedium">{title}</Text>
@@ -98,8 +113,9 @@ export function DecisionCard({
             </View>
             {children}
           </View>
-          <Row>
+          <Row style={styles.actions}>
             {rejection && <RejectButton {...rejection} />}
+            {otherActions}
             <Button
               tone="working"
               icon="check"
@@ -120,5 +136,6 @@ const styles = StyleSheet.create({
   layout: { alignItems: 'flex-end', justifyContent: 'flex-end', gap: SPACING.md },
   request: { flexGrow: 1, flexShrink: 1, flexBasis: 320, gap: SPACING.md },
   header: { minHeight: 48, flexDirection: 'row', alignItems: 'center', gap: SPACING.md },
+  actions: { flexShrink: 1, justifyContent: 'flex-end' },
   headerText: { flex: 1 },
 });

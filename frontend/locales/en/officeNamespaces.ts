@@ -9,6 +9,7 @@ import liveBoard from './liveBoard.json';
 import office from './office.json';
 import officeExpenses from './officeExpenses.json';
 import people from './people.json';
+import review from './review.json';
 import schedule from './schedule.json';
 import sites from './sites.json';
 import timeEntries from './timeEntries.json';
@@ -25,6 +26,7 @@ export default {
   office,
   officeExpenses,
   people,
+  review,
   schedule,
   sites,
   timeEntries,

@@ -1,5 +1,6 @@
 import type {
   Client,
+  CorrectionRequestInput,
   DeviceStatus,
   ExpenseSubmission,
   FieldErrors,
@@ -36,6 +37,7 @@ export interface QueuedPunch extends Queued {
 export type Change =
   | { type: 'Note'; entryId: string; note: string }
   | ({ type: 'Progress'; workOrderId: string } & WorkOrderProgress)
+  | { type: 'CorrectionRequest'; request: CorrectionRequestInput }
   | { type: 'DeletionRequest' };
 
 export interface QueuedChange extends Queued {

@@ -24,6 +24,12 @@ function sendChange(api: ApiClient, { id, change }: QueuedChange): Promise<unkno
         url: `/workorders/${change.workOrderId}/status`,
         data: { status: change.status, at: change.at },
       });
+    case 'CorrectionRequest':
+      return api.requestJson(acknowledgementSchema, {
+        method: 'PUT',
+        url: `/correction-requests/${id}`,
+        data: change.request,
+      });
     case 'DeletionRequest':
       return api.requestJson(deletionRequestSchema, {
         method: 'POST',

@@ -16,6 +16,8 @@ export interface Ledger {
   /** Each entry as the phone showed it after its clock-out. */
   closedEntries: TimeEntry[];
   expensesById: Map<string, ConfirmedExpense>;
+  /** The reason of each correction request, which is unique in a run. */
+  correctionReasons: string[];
 }
 
 /** Identifies a punch by its content, so that a copy under another id is found. */

@@ -1,4 +1,5 @@
 import { accessActions } from './actions/access';
+import { correctionRequestActions } from './actions/correctionRequests';
 import { expenseActions } from './actions/expenses';
 import { noteActions } from './actions/notes';
 import { punchActions } from './actions/punches';
@@ -15,6 +16,7 @@ export const OPERATIONS: Operation[] = [
   ...accessActions,
   ...punchActions,
   ...noteActions,
+  ...correctionRequestActions,
   ...expenseActions,
   ...syncActions,
   ...requestFaults,

@@ -2,6 +2,7 @@ import { createHash } from 'node:crypto';
 import { setImmediate as flushMicrotasks } from 'node:timers/promises';
 import { inspect } from 'node:util';
 import { SECOND_MS } from '@crewstamp/core';
+import { checkCorrectionRequests } from './checks/correctionRequests';
 import { checkExpenses } from './checks/expenses';
 import { checkMinutes } from './checks/minutes';
 import { checkPunches } from './checks/punches';
@@ -12,7 +13,7 @@ import { recoverFromFaults, signInOnEveryPhone } from './recovery';
 import { createWorld, type World } from './world';
 
 const MAX_STEP_DURATION_MS = 10 * SECOND_MS;
-const DELIVERY_CHECKS = [checkPunches, checkExpenses];
+const DELIVERY_CHECKS = [checkPunches, checkCorrectionRequests, checkExpenses];
 
 export interface SimulationOptions extends Pick<PhoneEnvironment, 'modifyPlatform'> {
   seed: number;

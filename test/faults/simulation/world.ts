@@ -79,7 +79,12 @@ export async function createWorld(
     sites,
     phones,
     jpeg,
-    ledger: { punchKeysById: new Map(), closedEntries: [], expensesById: new Map() },
+    ledger: {
+      punchKeysById: new Map(),
+      closedEntries: [],
+      correctionReasons: [],
+      expensesById: new Map(),
+    },
     violations: [],
     advanceTime,
     async close() {

@@ -5,6 +5,7 @@ import {
   decisionResultsSchema,
   entryAmendmentSchema,
   entryApprovalSchema,
+  entryHistorySchema,
   entryVoidSchema,
   listQuerySchema,
   newTimeEntrySchema,
@@ -15,6 +16,7 @@ import {
 import { approveTimeEntries, approveTimeEntry } from '../../services/time/approval';
 import { addTimeEntry, amendTimeEntry, voidTimeEntry } from '../../services/time/corrections';
 import { getTimeEntry, listTimeEntries } from '../../services/time/entries';
+import { getEntryHistory } from '../../services/time/evidence';
 import { listRejectedPunches, reinstatePunch } from '../../services/time/rejectedPunches';
 import { API_PREFIX, defineRoute, type Route } from '../route';
 import { defineResourceRoutes } from './resourceRoutes';
@@ -28,6 +30,15 @@ export const timeEntryRoutes: Route[] = [
     list: { query: timeEntriesQuerySchema, run: listTimeEntries },
     create: { body: newTimeEntrySchema, run: addTimeEntry },
     update: { body: entryApprovalSchema, run: approveTimeEntry },
+  }),
+  defineRoute({
+    method: 'get',
+    path: `${API_PREFIX}/time-entries/:id/history`,
+    summary: 'List the punches and corrections of a time entry',
+    access: 'office',
+    params: idParamsSchema,
+    reply: entryHistorySchema,
+    handle: ({ context, caller, params }) => getEntryHistory(context, caller, params.id),
   }),
   defineRoute({
     method: 'post',

@@ -1,9 +1,11 @@
 import {
+  correctionRequestInputSchema,
   entryNoteSchema,
   idParamsSchema,
   punchBatchReplySchema,
   punchBatchSchema,
 } from '@crewstamp/core';
+import { submitCorrectionRequest } from '../../services/time/correctionRequests';
 import { setEntryNote } from '../../services/time/entryNotes';
 import { receivePunches } from '../../services/time/punchIntake';
 import { defineRoute, type Route } from '../route';
@@ -29,5 +31,15 @@ export const timeRoutes: Route[] = [
     body: entryNoteSchema,
     handle: ({ context, caller, params, body }) =>
       setEntryNote(context, caller, params.id, body.note),
+  }),
+  defineRoute({
+    method: 'put',
+    path: '/correction-requests/:id',
+    summary: 'Report missed or wrong time',
+    access: 'upload',
+    params: idParamsSchema,
+    body: correctionRequestInputSchema,
+    handle: ({ context, caller, params, body }) =>
+      submitCorrectionRequest(context, caller, params.id, body),
   }),
 ];

@@ -18,6 +18,7 @@ const OPEN_ENTRY_ROW = `
 const BREAK_ENTRY_ROW = `
   SELECT iif(out_reason = 'Break', rowid, NULL) FROM time_entries INDEXED BY time_entries_by_user
   WHERE user_id = users.id AND extent_to >= @earliestBreakAt AND end_at >= @earliestBreakAt
+    AND correction IS NOT 'Voided'
   ORDER BY end_at DESC LIMIT 1`;
 
 // A clock-in that names no order leaves the order Assigned, so time at its site also counts as arrival.

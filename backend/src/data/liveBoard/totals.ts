@@ -32,7 +32,8 @@ export function selectDecisionCounts(
   return {
     pendingDevices: countRows('devices', "status = 'Pending'"),
     entriesToReview: Math.min(flaggedCount + overdueCount, MAX_DECISION_COUNT),
-    rejectedPunches: countRows('rejected_punches'),
+    rejectedPunches: countRows('rejected_punches', 'dismiss_reason IS NULL'),
+    correctionRequests: countRows('correction_requests', "status = 'Open'"),
     submittedExpenses: countRows('expenses', "status = 'Submitted'"),
     openDeletionRequests: countRows('deletion_requests', "status = 'Open'"),
   };

@@ -36,6 +36,17 @@ export function deleteRejectedPunch(database: Database, userId: string, id: stri
   database.run('DELETE FROM rejected_punches WHERE id = @id AND user_id = @userId', { id, userId });
 }
 
+export function saveDismissal(
+  database: Database,
+  { id, userId }: PartialPunch,
+  reason: string,
+): void {
+  database.run(
+    'UPDATE rejected_punches SET dismiss_reason = @reason WHERE id = @id AND user_id = @userId',
+    { id, userId, reason },
+  );
+}
+
 export function findRejection(
   database: Database,
   companyId: string,
@@ -70,6 +81,7 @@ export function selectRejectedPunchesPage(
     query,
     {
       columns: `${REJECTED_PUNCH_COLUMNS}, user_id AS userId, display_name AS userName,
+        dismiss_reason AS dismissReason,
         sites.name AS siteName, coalesce(users.time_zone, companies.time_zone) AS timeZone`,
       from: `rejected_punches AS rejected
         JOIN users ON users.id = user_id

@@ -12,6 +12,7 @@ import type {
   OfficeTimeEntry,
   SeenEntry,
 } from '@crewstamp/core/office';
+import type { Database } from '../../data/database';
 import { findPunchSiteById } from '../../data/sites';
 import { withdrawApprovedTime } from '../../data/time/approvedTime';
 import { insertCorrection } from '../../data/time/corrections';
@@ -34,6 +35,23 @@ interface CorrectionDraft extends Pick<Correction, 'entryId' | 'kind' | 'after' 
 
 function getTimes({ startAt, endAt, siteId }: EntryTimes): EntryTimes {
   return { startAt, endAt, siteId };
+}
+
+/** Throws a field error unless `time` can replace the entry `entryId`, or be added without one. */
+export function assertValidTime(
+  database: Database,
+  time: CorrectedTime & { companyId: string; userId: string },
+  entryId: string | undefined,
+  nowMs: number,
+): void {
+  requireRecord(findPunchSiteById(database, time.companyId, time.siteId), 'siteId');
+  const entries = listEntriesByExtent(database, time.userId, {
+    from: time.startAt,
+    to: time.endAt,
+  });
+  const otherEntries = entries.filter(({ id }) => id !== entryId);
+  const fields = findCorrectionErrors(time, otherEntries, nowMs);
+  if (fields) throw new ApiError('InvalidInput', { fields });
 }
 
 function appendCorrection(
@@ -78,12 +96,7 @@ export function correctTime(
   const entryId = trace?.entry.id ?? createId();
   const range = { from: time.startAt, to: time.endAt };
 
-  requireRecord(findPunchSiteById(database, companyId, time.siteId), 'siteId');
-  const otherEntries = listEntriesByExtent(database, userId, range).filter(
-    ({ id }) => id !== entryId,
-  );
-  const fields = findCorrectionErrors(time, otherEntries, context.getTime());
-  if (fields) throw new ApiError('InvalidInput', { fields });
+  assertValidTime(database, { ...time, companyId }, entryId, context.getTime());
 
   const kind = trace ? 'Amended' : 'Added';
   appendCorrection(context, caller, {

@@ -13,9 +13,10 @@ const QUEUES = [
   {
     name: 'entriesToReview',
     icon: 'clock-outline',
-    path: '/office/time-entries?status=NeedsReview',
+    path: '/office/review?kind=Entry',
   },
-  { name: 'rejectedPunches', icon: 'alert-outline', path: '/office/time-entries/rejected' },
+  { name: 'rejectedPunches', icon: 'alert-outline', path: '/office/review?kind=Punch' },
+  { name: 'correctionRequests', icon: 'clock-edit-outline', path: '/office/review?kind=Request' },
   { name: 'submittedExpenses', icon: 'receipt-text-outline', path: '/office/expenses' },
   { name: 'pendingDevices', icon: 'cellphone', path: '/office/devices?status=Pending' },
   {

@@ -1,6 +1,7 @@
 import type { OfficeRejectedPunch } from '@crewstamp/core/office';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { DetailRow } from '../../../components/layouts/DetailRow';
 import { Notice } from '../../../components/layouts/Notice';
 import { PageHeading } from '../../../components/layouts/PageHeading';
 import { Screen } from '../../../components/layouts/Screen';
@@ -48,6 +49,9 @@ function RejectedPunchCard({ punch }: { punch: OfficeRejectedPunch }): ReactElem
       onApprove={canReinstate ? reinstatePunch : undefined}
     >
       <Notice tone="attention" message={reasonParts.filter(Boolean).join(' ')} />
+      {punch.dismissReason ? (
+        <DetailRow label={t('rejected.dismissed')} value={punch.dismissReason} />
+      ) : null}
     </DecisionCard>
   );
 }

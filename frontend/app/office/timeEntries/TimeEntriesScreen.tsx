@@ -11,8 +11,8 @@ import { Screen } from '../../../components/layouts/Screen';
 import { DateRangeFilter } from '../../../components/office/list/DateRangeFilter';
 import { OptionFilter, RecordFilter } from '../../../components/office/list/filters';
 import { ResourceList } from '../../../components/office/list/ResourceList';
+import { CorrectionChip } from '../../../components/time/CorrectionChip';
 import { SPACING } from '../../../constants/theme';
-import { useDecisionCounts } from '../../../hooks/office/decisionCounts';
 import { useListState } from '../../../hooks/office/listState';
 import { PERSON_OPTIONS } from '../../../hooks/office/people';
 import { SITE_OPTIONS } from '../../../hooks/office/sites';
@@ -41,13 +41,15 @@ function TimeEntryFilters(): ReactElement {
   );
 }
 
-export function TimeEntriesScreen({ navigation }: OfficeScreenProps<'TimeEntries'>): ReactElement {
+export function TimeEntriesScreen({
+  navigation,
+  route,
+}: OfficeScreenProps<'TimeEntries'>): ReactElement {
   const { t } = useTranslation(['timeEntries', 'office']);
   const { formatCalendarDate, formatDuration } = useFormat();
   const { formatTimeRange, describeClockChange } = useEntryText();
   const list = useListState();
   const query = useTimeEntries(list.queryParams);
-  const hasRejectedPunches = Boolean(useDecisionCounts().data?.rejectedPunches);
 
   return (
     <Screen width="wide">
@@ -55,15 +57,11 @@ export function TimeEntriesScreen({ navigation }: OfficeScreenProps<'TimeEntries
         title={t('heading')}
         subtitle={t('subtitle')}
         actions={
-          hasRejectedPunches && (
-            <Button
-              mode="tonal"
-              tone="attention"
-              icon="alert-outline"
-              label={t('rejected.title')}
-              onPress={() => navigation.navigate('RejectedPunches')}
-            />
-          )
+          <Button
+            icon="plus"
+            label={t('add.action')}
+            onPress={() => navigation.navigate('NewTimeEntry', { userId: route.params?.userId })}
+          />
         }
       />
       <ResourceList
@@ -106,6 +104,7 @@ export function TimeEntriesScreen({ navigation }: OfficeScreenProps<'TimeEntries
             renderCell: (entry) => (
               <Row style={styles.chips}>
                 <EntryStatusChip status={entry.status} />
+                <CorrectionChip correction={entry.correction} />
                 {entry.flags.map((flag) => (
                   <FlagChip key={flag} flag={flag} />
                 ))}

@@ -1,48 +1,100 @@
-import type { PunchMethod, PunchReason, PunchType } from '@crewstamp/core';
+import type { OfficeTimeEntry } from '@crewstamp/core/office';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { Button } from '../../../components/buttons/Button';
 import { Card } from '../../../components/layouts/Card';
 import { DetailRow } from '../../../components/layouts/DetailRow';
 import { MutedText } from '../../../components/layouts/MutedText';
+import { Notice } from '../../../components/layouts/Notice';
 import { PageHeading } from '../../../components/layouts/PageHeading';
+import { Row } from '../../../components/layouts/Row';
 import { Screen } from '../../../components/layouts/Screen';
+import { RejectButton } from '../../../components/office/DecisionCard';
 import { formatTimeZone } from '../../../components/office/form/TimeZoneField';
 import { QueryView } from '../../../components/office/QueryView';
-import { useTimeEntry } from '../../../hooks/office/timeEntries';
+import { CorrectionCard } from '../../../components/time/CorrectionCard';
+import { useEntryActions, useEntryHistory, useTimeEntry } from '../../../hooks/office/timeEntries';
+import { useAction } from '../../../hooks/office/useAction';
 import { useFormat } from '../../../hooks/useFormat';
 import type { OfficeScreenProps } from '../shell/section';
+import { AmendButton } from './AmendButton';
 import { EntryStatusChip, FlagExplanations } from './entryChips';
-import { isStartMissing, useEntryText } from './useEntryText';
+import { PunchEvidenceList } from './PunchEvidenceList';
+import { useEntryText } from './useEntryText';
 
-interface PunchRowProps {
-  type: PunchType;
-  at: string | null;
-  timeZone: string;
-  method: PunchMethod | null;
-  reason: PunchReason | null;
+interface EntryProps {
+  entry: OfficeTimeEntry;
 }
 
-function PunchRow({ type, at, timeZone, method, reason }: PunchRowProps): ReactElement {
-  const { t } = useTranslation(['time', 'timeEntries']);
-  const { formatDateTime } = useFormat();
-  const parts = [
-    at ? formatDateTime(at, timeZone) : t('timeEntries:notRecorded'),
-    method && t(`methods.${method}`),
-    reason && t(`reasons.${reason}`),
-  ];
+function EntryActions({ entry }: EntryProps): ReactElement {
+  const { t } = useTranslation(['timeEntries', 'office']);
+  const { approveEntry, amendEntry, voidEntry } = useEntryActions();
+  const approval = useAction(() => approveEntry(entry));
+  const canApprove =
+    entry.endAt !== null && (entry.status === 'Closed' || entry.status === 'NeedsReview');
+
   return (
-    <DetailRow
-      icon={type === 'In' ? 'login' : 'logout'}
-      label={t(`types.${type}`)}
-      value={parts.filter(Boolean).join(' · ')}
-    />
+    <>
+      <Row>
+        {entry.status !== 'Voided' && (
+          <RejectButton
+            label={t('void.action')}
+            question={t('void.question')}
+            message={t('void.message')}
+            onReject={(reason) => voidEntry(entry, reason)}
+          />
+        )}
+        <AmendButton
+          userName={entry.userName}
+          timeZone={entry.timeZone}
+          initial={entry}
+          onAmend={(time) => amendEntry(entry, time)}
+        />
+        {canApprove && (
+          <Button
+            tone="working"
+            icon="check"
+            label={t('office:approve')}
+            isLoading={approval.isRunning}
+            onPress={approval.runAction}
+          />
+        )}
+      </Row>
+      {approval.errorMessage ? <Notice tone="error" message={approval.errorMessage} /> : null}
+      {entry.exported && <MutedText>{t('exportedHint')}</MutedText>}
+    </>
+  );
+}
+
+function EntryHistory({ entry: { id, timeZone } }: EntryProps): ReactElement {
+  const { t } = useTranslation('timeEntries');
+  return (
+    <QueryView query={useEntryHistory(id)}>
+      {({ punches, corrections, siteNames }) => (
+        <>
+          {[...corrections].reverse().map((correction) => (
+            <CorrectionCard
+              key={correction.id}
+              correction={correction}
+              getSiteName={(siteId) => siteNames[siteId]}
+              timeZone={timeZone}
+            />
+          ))}
+          {punches.length > 0 && (
+            <Card title={t('evidence.title')}>
+              <PunchEvidenceList punches={punches} timeZone={timeZone} />
+            </Card>
+          )}
+        </>
+      )}
+    </QueryView>
   );
 }
 
 export function TimeEntryScreen({ route }: OfficeScreenProps<'TimeEntry'>): ReactElement {
   const { t } = useTranslation('timeEntries');
   const { formatCalendarDate, formatDuration } = useFormat();
-  const { describeClockChange } = useEntryText();
+  const { formatTimeRange, describeClockChange } = useEntryText();
 
   return (
     <QueryView query={useTimeEntry(route.params.id)}>
@@ -57,20 +109,9 @@ export function TimeEntryScreen({ route }: OfficeScreenProps<'TimeEntry'>): Reac
             {entry.siteName ? (
               <DetailRow icon="map-marker-outline" label={t('site')} value={entry.siteName} />
             ) : null}
-            <PunchRow
-              type="In"
-              at={isStartMissing(entry) ? null : entry.startAt}
-              timeZone={entry.timeZone}
-              method={entry.inMethod}
-              reason={entry.inReason}
-            />
-            <PunchRow
-              type="Out"
-              at={entry.endAt}
-              timeZone={entry.timeZone}
-              method={entry.outMethod}
-              reason={entry.outReason}
-            />
+            <DetailRow icon="clock-outline" label={t('time')} value={formatTimeRange(entry)}>
+              <MutedText>{t('zoneHint', { zone: formatTimeZone(entry.timeZone) })}</MutedText>
+            </DetailRow>
             {entry.endAt ? (
               <DetailRow
                 icon="timer-outline"
@@ -82,16 +123,17 @@ export function TimeEntryScreen({ route }: OfficeScreenProps<'TimeEntry'>): Reac
                 )}
               </DetailRow>
             ) : null}
-            <DetailRow icon="earth" label={t('timeZone')} value={formatTimeZone(entry.timeZone)} />
             {entry.note ? (
               <DetailRow icon="note-text-outline" label={t('note')} value={entry.note} />
             ) : null}
+            <EntryActions entry={entry} />
           </Card>
           {entry.flags.length > 0 && (
             <Card title={t('flags')}>
               <FlagExplanations flags={entry.flags} />
             </Card>
           )}
+          <EntryHistory entry={entry} />
         </Screen>
       )}
     </QueryView>

@@ -1,5 +1,6 @@
 import type { ListParams } from '../../../hooks/office/listState';
 import type { OfficeSection } from '../shell/section';
+import { NewTimeEntryScreen } from './NewTimeEntryScreen';
 import { RejectedPunchesScreen } from './RejectedPunchesScreen';
 import { TimeEntriesScreen } from './TimeEntriesScreen';
 import { TimeEntryScreen } from './TimeEntryScreen';
@@ -8,13 +9,13 @@ declare module '../shell/section' {
   interface OfficeRoutes {
     TimeEntries: ListParams | undefined;
     RejectedPunches: ListParams | undefined;
+    NewTimeEntry: { userId?: string } | undefined;
     TimeEntry: { id: string };
   }
 }
 
 export const timeEntriesSection: OfficeSection = {
   icon: 'clock-outline',
-  badgeQueues: ['entriesToReview', 'rejectedPunches'],
   rootScreen: {
     name: 'TimeEntries',
     path: 'time-entries',
@@ -22,6 +23,12 @@ export const timeEntriesSection: OfficeSection = {
     component: TimeEntriesScreen,
   },
   detailScreens: [
+    {
+      name: 'NewTimeEntry',
+      path: 'time-entries/new',
+      titleKey: 'timeEntries:add.action',
+      component: NewTimeEntryScreen,
+    },
     {
       name: 'RejectedPunches',
       path: 'time-entries/rejected',

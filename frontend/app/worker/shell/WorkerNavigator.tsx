@@ -35,6 +35,8 @@ export function WorkerNavigator(): ReactElement {
           <Stack.Screen name="ClockOutAway" component={CLOCK_SCREENS.ClockOutAway} />
           <Stack.Screen name="ForgotClockOut" component={CLOCK_SCREENS.ForgotClockOut} />
           <Stack.Screen name="TimeEntry" component={CLOCK_SCREENS.TimeEntry} />
+          <Stack.Screen name="ReportTime" component={SECONDARY_SCREENS.ReportTime} />
+          <Stack.Screen name="Corrections" component={SECONDARY_SCREENS.Corrections} />
           <Stack.Screen name="SyncQueue" component={CLOCK_SCREENS.SyncQueue} />
           <Stack.Screen name="Arrival" component={SECONDARY_SCREENS.Arrival} />
           <Stack.Screen name="WorkOrder" component={SECONDARY_SCREENS.WorkOrder} />

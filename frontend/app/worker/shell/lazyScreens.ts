@@ -35,6 +35,12 @@ export const SECONDARY_SCREENS = {
     async () => (await import('../expenses/ExpensesScreen')).ExpensesScreen,
   ),
   Expense: createLazyScreen(async () => (await import('../expenses/ExpenseScreen')).ExpenseScreen),
+  ReportTime: createLazyScreen(
+    async () => (await import('../timesheet/ReportTimeScreen')).ReportTimeScreen,
+  ),
+  Corrections: createLazyScreen(
+    async () => (await import('../timesheet/CorrectionsScreen')).CorrectionsScreen,
+  ),
   Settings: createLazyScreen(
     async () => (await import('../settings/SettingsScreen')).SettingsScreen,
   ),

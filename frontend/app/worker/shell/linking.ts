@@ -31,6 +31,8 @@ export const workerLinking: LinkingOptions<WorkerStackParams> = {
       ClockOutAway: 'clock-out-away',
       ForgotClockOut: 'forgot-clock-out',
       TimeEntry: 'timesheet/:entryId',
+      ReportTime: 'report-time',
+      Corrections: 'corrections',
       Arrival: 'arrival/:siteId',
       SyncQueue: 'sync',
       WorkOrder: 'work-orders/:workOrderId',

@@ -7,7 +7,7 @@ import { Icon } from '../../../components/icons/Icon';
 import { MutedText } from '../../../components/layouts/MutedText';
 import { Row } from '../../../components/layouts/Row';
 import { StatusChip } from '../../../components/layouts/StatusChip';
-import { RADIUS, SPACING } from '../../../constants/theme';
+import { RADIUS, SPACING, type Tone } from '../../../constants/theme';
 import { createThemedStyles } from '../../../hooks/useAppTheme';
 import { useFormat } from '../../../hooks/useFormat';
 import { useSiteName, useWorkOrderTitle } from '../../../hooks/worker/clock';
@@ -21,6 +21,11 @@ import type { WorkerNavigation } from '../routes';
 import { SyncStateChip } from '../sync/SyncStateChip';
 import { EntryChips, needsReview } from './EntryChips';
 import { useEntryText } from './useEntryText';
+
+function getTimeTone({ status, endAt }: TimesheetEntry): Tone {
+  if (status === 'Voided') return 'neutral';
+  return endAt === null ? 'working' : 'primary';
+}
 
 function EntryItem({ entry }: { entry: TimesheetEntry }): ReactElement {
   const styles = useStyles();
@@ -36,7 +41,7 @@ function EntryItem({ entry }: { entry: TimesheetEntry }): ReactElement {
       <View style={styles.item}>
         <View style={styles.itemDetails}>
           <Row>
-            <StatusChip tone={entry.endAt === null ? 'working' : 'primary'} label={timeRange} />
+            <StatusChip tone={getTimeTone(entry)} label={timeRange} />
             <MutedText variant="labelMedium">{duration}</MutedText>
           </Row>
           <View>

@@ -2,19 +2,22 @@ import { isEntrySubmitted, isReviewFlag } from '@crewstamp/core';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StatusChip } from '../../../components/layouts/StatusChip';
+import { CorrectionChip } from '../../../components/time/CorrectionChip';
 import type { TimesheetEntry } from '../../../services/time/timesheet';
 import { SyncStateChip } from '../sync/SyncStateChip';
 
 export function needsReview({ status, flags }: TimesheetEntry): boolean {
-  return !isEntrySubmitted(status) && flags.some(isReviewFlag);
+  return status !== 'Voided' && !isEntrySubmitted(status) && flags.some(isReviewFlag);
 }
 
 /** The sync state, and the office's approval or the flags that it has yet to review. */
 export function EntryChips({ entry }: { entry: TimesheetEntry }): ReactElement {
   const { t } = useTranslation('time');
+  if (entry.status === 'Voided') return <StatusChip icon="cancel" label={t('statuses.Voided')} />;
   return (
     <>
       <SyncStateChip syncState={entry.syncState} />
+      <CorrectionChip correction={entry.correction} />
       {isEntrySubmitted(entry.status) ? (
         <StatusChip tone="working" icon="check" label={t(`statuses.${entry.status}`)} />
       ) : (

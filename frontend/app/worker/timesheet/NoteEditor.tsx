@@ -34,11 +34,11 @@ export function NoteEditor({ entry }: { entry: TimeEntry }): ReactElement {
     }
   }
 
-  if (isEntrySubmitted(entry.status)) {
+  if (isEntrySubmitted(entry.status) || entry.correction) {
     return (
       <Card>
         <DetailRow icon="lock-outline" label={t('note')} value={savedText}>
-          <MutedText>{t('noteLocked')}</MutedText>
+          <MutedText>{t(entry.correction ? 'noteLockedByCorrection' : 'noteLocked')}</MutedText>
         </DetailRow>
       </Card>
     );

@@ -1,6 +1,8 @@
 import { isReviewFlag } from '@crewstamp/core';
+import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { Button } from '../../../components/buttons/Button';
 import { Card } from '../../../components/layouts/Card';
 import { DetailRow } from '../../../components/layouts/DetailRow';
 import { EmptyState } from '../../../components/layouts/EmptyState';
@@ -11,12 +13,35 @@ import { Row } from '../../../components/layouts/Row';
 import { Screen } from '../../../components/layouts/Screen';
 import { useFormat } from '../../../hooks/useFormat';
 import { useSiteName, useWorkOrderTitle } from '../../../hooks/worker/clock';
+import { useCorrectionHistory } from '../../../hooks/worker/corrections';
 import { useTimesheetEntry } from '../../../hooks/worker/timesheet';
 import type { TimesheetEntry } from '../../../services/time/timesheet';
-import type { WorkerScreenProps } from '../routes';
+import type { WorkerNavigation, WorkerScreenProps } from '../routes';
 import { EntryChips, needsReview } from './EntryChips';
+import { HistoryCard } from './HistoryCard';
 import { NoteEditor } from './NoteEditor';
 import { useEntryText } from './useEntryText';
+
+function EntryCorrections({ entry: { id, outPunchId } }: { entry: TimesheetEntry }): ReactElement {
+  const { t } = useTranslation('timesheet');
+  const navigation = useNavigation<WorkerNavigation>();
+  const items = useCorrectionHistory().filter(
+    ({ entryId }) => entryId && [id, outPunchId].includes(entryId),
+  );
+  return (
+    <>
+      <Button
+        mode="tonal"
+        icon="clock-edit-outline"
+        label={t('report.wrong')}
+        onPress={() => navigation.navigate('ReportTime', { entryId: id })}
+      />
+      {items.map((item) => (
+        <HistoryCard key={item.id} item={item} />
+      ))}
+    </>
+  );
+}
 
 function EntryDetails({ entry }: { entry: TimesheetEntry }): ReactElement {
   const { t } = useTranslation(['timesheet', 'time']);
@@ -53,6 +78,7 @@ function EntryDetails({ entry }: { entry: TimesheetEntry }): ReactElement {
         />
       ))}
       {needsReview(entry) && <MutedText>{t('reviewHint')}</MutedText>}
+      <EntryCorrections entry={entry} />
       <NoteEditor entry={entry} />
     </>
   );

@@ -10,6 +10,7 @@ import { useFormat } from '../../../hooks/useFormat';
 import { useStartOfToday } from '../../../hooks/worker/clock';
 import { useHasSynced } from '../../../hooks/worker/syncStatus';
 import { useTimesheet } from '../../../hooks/worker/timesheet';
+import { CorrectionLinks } from './CorrectionLinks';
 import { DayRow } from './DayRow';
 
 export function TimesheetScreen(): ReactElement {
@@ -28,6 +29,7 @@ export function TimesheetScreen(): ReactElement {
           title={t('empty')}
           message={t(hasSynced ? 'emptyHint' : 'sync:firstSyncWaiting')}
         />
+        <CorrectionLinks />
       </Screen>
     );
   }
@@ -39,10 +41,13 @@ export function TimesheetScreen(): ReactElement {
         keyExtractor={(day) => day.startAt}
         renderItem={({ item }) => <DayRow day={item} isToday={item.startAt === startOfToday} />}
         ListHeaderComponent={
-          <PageHeading
-            title={formatDuration(totalMinutes)}
-            subtitle={t('subtitle', { dayCount: TIMESHEET_DAY_COUNT })}
-          />
+          <>
+            <PageHeading
+              title={formatDuration(totalMinutes)}
+              subtitle={t('subtitle', { dayCount: TIMESHEET_DAY_COUNT })}
+            />
+            <CorrectionLinks />
+          </>
         }
         ListHeaderComponentStyle={styles.heading}
         contentContainerStyle={styles.list}
@@ -52,6 +57,6 @@ export function TimesheetScreen(): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  heading: { marginBottom: SPACING.sm },
+  heading: { gap: SPACING.md, marginBottom: SPACING.sm },
   list: { gap: SPACING.sm, padding: SPACING.lg },
 });

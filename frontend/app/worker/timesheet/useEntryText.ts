@@ -26,6 +26,8 @@ export function useEntryText(entry: TimesheetEntry): EntryText {
     reason: PunchReason | null,
   ): string {
     if (time === null) return t('notRecorded');
+    // A corrected time is not the one that the punch recorded.
+    if (entry.correction) return time;
     return [time, method && t(`time:methods.${method}`), reason && t(`time:reasons.${reason}`)]
       .filter(Boolean)
       .join(' · ');

@@ -1,0 +1,67 @@
+import type { Page, PunchEvidence, ReviewItem, ReviewQuery } from '@crewstamp/core/office';
+import type { Database } from '../database';
+import { selectPage } from '../pagination';
+import type { PartialPunch } from './rejectedPunches';
+
+export type ReviewRow = Pick<
+  ReviewItem,
+  'id' | 'kind' | 'userId' | 'userName' | 'siteName' | 'timeZone' | 'at'
+>;
+
+// The IN condition is that of the partial index, which SQLite does not infer.
+const UNDECIDED_ITEMS = `
+  SELECT 'Entry' AS kind, id, user_id, site_id, start_at AS at
+  FROM time_entries INDEXED BY time_entries_unresolved
+  WHERE company_id = @companyId AND status IN ('Open', 'NeedsReview')
+    AND (status = 'NeedsReview' OR start_at < @overdueBefore)
+  UNION ALL
+  SELECT 'Punch', id, user_id, punch ->> 'siteId', server_at FROM rejected_punches
+  WHERE company_id = @companyId AND dismiss_reason IS NULL
+  UNION ALL
+  SELECT 'Request', id, user_id, site_id, start_at FROM correction_requests
+  WHERE company_id = @companyId AND status = 'Open'`;
+
+/** An open entry that started before `overdueBefore` needs review. */
+export function selectReviewPage(
+  database: Database,
+  companyId: string,
+  query: ReviewQuery,
+  overdueBefore: string,
+): Page<ReviewRow> {
+  return selectPage<ReviewRow>(
+    database,
+    query,
+    {
+      columns: `item.id, item.kind, item.at, item.user_id AS userId, display_name AS userName,
+        sites.name AS siteName, coalesce(users.time_zone, companies.time_zone) AS timeZone`,
+      from: `(${UNDECIDED_ITEMS}) AS item
+        CROSS JOIN users ON users.id = item.user_id
+        JOIN companies ON companies.id = users.company_id
+        LEFT JOIN sites ON sites.id = item.site_id`,
+      where: [
+        'users.company_id = @companyId',
+        query.kind && 'item.kind = @kind',
+        query.userId && 'item.user_id = @userId',
+      ],
+      parameters: { ...query, companyId, overdueBefore },
+      sortColumn: 'item.at',
+      idColumn: 'item.id',
+      searchColumn: "concat_ws(' ', users.search_text, sites.search_text)",
+    },
+    (row) => row,
+  );
+}
+
+export function listPunchesById(database: Database, ids: readonly string[]): PartialPunch[] {
+  return database.getRows(
+    `SELECT id, company_id AS companyId, user_id AS userId, type, method, reason, at,
+       claimed_at AS claimedAt, server_at AS serverAt, site_id AS siteId, lat, lng,
+       distance_m AS distanceM, radius_m AS radiusM
+     FROM punches WHERE id IN (SELECT value FROM json_each(@ids)) ORDER BY at, type`,
+    { ids: JSON.stringify(ids) },
+  );
+}
+
+export function findSitePin(database: Database, id: string | null = null): PunchEvidence['site'] {
+  return database.getRow('SELECT id, name, lat, lng FROM sites WHERE id = @id', { id }) ?? null;
+}

@@ -1,0 +1,138 @@
+import {
+  getOccupiedEnd,
+  MAX_ENTRY_DURATION_MS,
+  overlapsRange,
+  toInstant,
+  type TimeRange,
+} from '@crewstamp/core';
+import type {
+  DecisionResult,
+  Page,
+  ReviewDecision,
+  ReviewItem,
+  ReviewQuery,
+  SeenReviewItem,
+} from '@crewstamp/core/office';
+import { findCorrectionRequest } from '../../data/time/correctionRequests';
+import { listEntriesByExtent } from '../../data/time/entries';
+import { findRejection } from '../../data/time/rejectedPunches';
+import { selectReviewPage, type ReviewRow } from '../../data/time/reviewItems';
+import type { OfficeCaller } from '../callers';
+import type { ServerContext } from '../context';
+import { ApiError, requireRecord } from '../errors';
+import { approveEntry } from './approval';
+import { acceptCorrectionRequest, rejectCorrectionRequest } from './correctionRequests';
+import { voidEntry } from './corrections';
+import { getTimeEntry } from './entries';
+import { findEntryTrace } from './entryUpdates';
+import { listEntryEvidence, toPunchEvidence } from './evidence';
+import { acceptRejectedPunch, dismissRejectedPunch } from './rejectedPunches';
+
+function buildPunchItem(
+  { database }: ServerContext,
+  caller: OfficeCaller,
+  row: ReviewRow,
+): ReviewItem {
+  const { punch, rejectReason } = requireRecord(findRejection(database, caller.companyId, row.id));
+  const punches = [toPunchEvidence(database, punch)];
+  return { ...row, punches, rejectReason, entry: null, overlappingEntries: [], request: null };
+}
+
+/** Builds the item of a flagged entry or of a correction request. */
+function buildTimeItem(context: ServerContext, caller: OfficeCaller, row: ReviewRow): ReviewItem {
+  const { database } = context;
+  const request = row.kind === 'Request' ? findCorrectionRequest(database, row.id) : undefined;
+  const entryId = request ? request.entryId : row.id;
+  const trace = entryId ? findEntryTrace(database, row.userId, entryId) : undefined;
+  const range: TimeRange = {
+    from: row.at,
+    to: request?.endAt ?? (trace ? getOccupiedEnd(trace.entry) : row.at),
+  };
+
+  return {
+    ...row,
+    request: request ?? null,
+    entry: trace ? getTimeEntry(context, caller, trace.entry.id) : null,
+    overlappingEntries: listEntriesByExtent(database, row.userId, range)
+      .filter((entry) => entry.id !== trace?.entry.id && overlapsRange(entry, range))
+      .map(({ id }) => getTimeEntry(context, caller, id)),
+    punches: trace ? listEntryEvidence(database, trace) : [],
+    rejectReason: null,
+  };
+}
+
+/** Lists what waits for a decision, oldest first. */
+export function listReviewItems(
+  context: ServerContext,
+  caller: OfficeCaller,
+  query: ReviewQuery,
+): Page<ReviewItem> {
+  const overdueBefore = toInstant(context.getTime() - MAX_ENTRY_DURATION_MS);
+  const page = selectReviewPage(context.database, caller.companyId, query, overdueBefore);
+  const items = page.items.map((row) =>
+    row.kind === 'Punch'
+      ? buildPunchItem(context, caller, row)
+      : buildTimeItem(context, caller, row),
+  );
+  return { ...page, items };
+}
+
+function acceptItem(context: ServerContext, caller: OfficeCaller, item: SeenReviewItem): void {
+  switch (item.kind) {
+    case 'Entry':
+      return approveEntry(context, caller, item);
+    case 'Punch':
+      return acceptRejectedPunch(context, caller, item.id);
+    case 'Request':
+      return acceptCorrectionRequest(context, caller, item);
+  }
+}
+
+function rejectItem(
+  context: ServerContext,
+  caller: OfficeCaller,
+  item: SeenReviewItem,
+  reason: string,
+): void {
+  switch (item.kind) {
+    case 'Entry':
+      return voidEntry(context, caller, item, reason);
+    case 'Punch':
+      return dismissRejectedPunch(context, caller, item.id, reason);
+    case 'Request':
+      return rejectCorrectionRequest(context, caller, item.id, reason);
+  }
+}
+
+export function decideReviewItem(
+  context: ServerContext,
+  caller: OfficeCaller,
+  item: SeenReviewItem,
+  decision: ReviewDecision,
+): Promise<void> {
+  return context.database.commit(() =>
+    decision.action === 'Accept'
+      ? acceptItem(context, caller, item)
+      : rejectItem(context, caller, item, decision.reason),
+  );
+}
+
+/** Decides each item on its own, so that a refusal of one does not affect the others. */
+export function decideReviewItems(
+  context: ServerContext,
+  caller: OfficeCaller,
+  items: readonly SeenReviewItem[],
+  decision: ReviewDecision,
+): Promise<DecisionResult[]> {
+  return Promise.all(
+    items.map(async (item) => {
+      try {
+        await decideReviewItem(context, caller, item, decision);
+        return { id: item.id, errorCode: null };
+      } catch (error) {
+        if (!(error instanceof ApiError)) throw error;
+        return { id: item.id, errorCode: error.code };
+      }
+    }),
+  );
+}

@@ -1,0 +1,65 @@
+import type { CorrectedTime, EntryTimes } from '@crewstamp/core';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Button } from '../../../components/buttons/Button';
+import { ConfirmDialog } from '../../../components/modals/ConfirmDialog';
+import { useCorrectionForm } from '../../../hooks/office/useCorrectionForm';
+import { CorrectionFields } from './CorrectionFields';
+
+interface Amendment {
+  userName: string;
+  timeZone: string;
+  initial: EntryTimes;
+  onAmend: (time: CorrectedTime) => Promise<unknown>;
+}
+
+function AmendDialog({
+  userName,
+  timeZone,
+  initial,
+  onAmend,
+  onClose,
+}: Amendment & { onClose: () => void }): ReactElement {
+  const { t } = useTranslation('timeEntries');
+  const form = useCorrectionForm({
+    timeZone,
+    initial,
+    onSubmit: async (time) => {
+      await onAmend(time);
+      onClose();
+    },
+    successMessage: t('amend.done'),
+  });
+
+  return (
+    <ConfirmDialog
+      isVisible
+      title={t('amend.title', { name: userName })}
+      confirmLabel={t('saveAndApprove')}
+      isBackdropEnabled={!form.isDirty}
+      isLoading={form.isSubmitting}
+      errorMessage={form.errorMessage}
+      onConfirm={form.submitForm}
+      onDismiss={onClose}
+    >
+      <CorrectionFields getFieldProps={form.getFieldProps} timeZone={timeZone} />
+    </ConfirmDialog>
+  );
+}
+
+export function AmendButton(amendment: Amendment): ReactElement {
+  const { t } = useTranslation('timeEntries');
+  // Captured on opening, so that a refresh cannot attach the form to a version that it did not show.
+  const [openAmendment, setOpenAmendment] = useState<Amendment | null>(null);
+  return (
+    <>
+      <Button
+        mode="tonal"
+        icon="pencil-outline"
+        label={t(amendment.initial.endAt === null ? 'amend.close' : 'amend.action')}
+        onPress={() => setOpenAmendment(amendment)}
+      />
+      {openAmendment && <AmendDialog {...openAmendment} onClose={() => setOpenAmendment(null)} />}
+    </>
+  );
+}

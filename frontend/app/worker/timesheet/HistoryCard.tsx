@@ -1,0 +1,82 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { Text } from 'react-native-paper';
+import { Card } from '../../../components/layouts/Card';
+import { DetailRow } from '../../../components/layouts/DetailRow';
+import { MutedText } from '../../../components/layouts/MutedText';
+import { Notice } from '../../../components/layouts/Notice';
+import { Row } from '../../../components/layouts/Row';
+import { StatusChip } from '../../../components/layouts/StatusChip';
+import { CorrectionCard } from '../../../components/time/CorrectionCard';
+import { TimesRow } from '../../../components/time/TimesRow';
+import { useFormat } from '../../../hooks/useFormat';
+import { useSiteName } from '../../../hooks/worker/clock';
+import { useSiteNameLookup } from '../../../hooks/worker/corrections';
+import { useRejectionText } from '../../../hooks/worker/useRejectionText';
+import type { HistoryItem, RequestView } from '../../../services/time/correctionRequests';
+import { SyncStateChip } from '../sync/SyncStateChip';
+
+const STATUS_TONES = {
+  Open: 'attention',
+  Accepted: 'working',
+  Amended: 'working',
+  Rejected: 'error',
+} as const;
+
+function RequestCard({ request }: { request: RequestView }): ReactElement {
+  const { t } = useTranslation(['timesheet', 'common']);
+  const { formatDateTime } = useFormat();
+  const describeRejection = useRejectionText();
+  const siteName = useSiteName(request.siteId);
+  const { status, syncState, rejection, decidedAt } = request;
+  const statusLabel = t(`requests.statuses.${status}`);
+
+  return (
+    <Card>
+      <View>
+        <Row style={styles.header}>
+          <Text variant="titleMedium">{t('requests.title')}</Text>
+          {syncState === 'Synced' ? (
+            <StatusChip tone={STATUS_TONES[status]} label={statusLabel} />
+          ) : (
+            <SyncStateChip syncState={syncState} />
+          )}
+        </Row>
+        <MutedText>{formatDateTime(request.requestedAt)}</MutedText>
+      </View>
+      <TimesRow
+        label={t(request.entryId ? 'requests.correctTime' : 'requests.missedTime')}
+        times={request}
+        siteName={siteName}
+      />
+      <DetailRow label={t('common:reason')} value={request.reason} />
+      {decidedAt ? (
+        <DetailRow
+          label={t('requests.answer', { name: request.decidedBy })}
+          value={request.answer ?? statusLabel}
+        >
+          <MutedText>{formatDateTime(decidedAt)}</MutedText>
+        </DetailRow>
+      ) : null}
+      {rejection && (
+        <Notice
+          tone="error"
+          title={t('requests.notDelivered')}
+          message={describeRejection(rejection)}
+        />
+      )}
+    </Card>
+  );
+}
+
+export function HistoryCard({ item }: { item: HistoryItem }): ReactElement {
+  const getSiteName = useSiteNameLookup();
+  return 'request' in item ? (
+    <RequestCard request={item.request} />
+  ) : (
+    <CorrectionCard correction={item.correction} getSiteName={getSiteName} />
+  );
+}
+
+const styles = StyleSheet.create({ header: { justifyContent: 'space-between' } });
