@@ -16,6 +16,7 @@ export * from './time/approval';
 export * from './time/clockState';
 export * from './time/corrections';
 export * from './time/correctionSchemas';
+export * from './time/crewSchemas';
 export * from './time/entries';
 export * from './time/entrySchemas';
 export * from './time/entryTimes';

@@ -3,6 +3,7 @@ import { ROLES } from './access/schemas';
 import { expenseSchema } from './expenses/schemas';
 import { LANGUAGES } from './languages';
 import { correctionRequestSchema, correctionSchema } from './time/correctionSchemas';
+import { memberPunchSchema } from './time/crewSchemas';
 import { timeEntrySchema } from './time/entrySchemas';
 import { rejectedPunchSchema } from './time/punchSchemas';
 
@@ -42,6 +43,8 @@ export const workerStateSchema = z.object({
   /** Those made in the last 90 days, oldest first. Their entries can be older. */
   corrections: z.array(correctionSchema),
   correctionRequests: z.array(correctionRequestSchema),
+  /** For the current jobs that the caller leads. */
+  memberPunches: z._default(z.array(memberPunchSchema), []),
   expenses: z.array(expenseSchema),
   deletionRequest: z.nullable(deletionRequestSchema),
   tileKey: z.string(),

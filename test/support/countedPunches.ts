@@ -3,6 +3,8 @@ import { addToInstant, HOUR_MS, SECOND_MS, type CountedPunch, type Punch } from 
 
 export type TestPunch = Punch & CountedPunch;
 
+export const LEAD_NAME = 'Lena Fischer';
+
 /** Expands `hh:mm` or `hh:mm:ss.sss` to an instant on 15 June 2026. A full instant is normalised. */
 export function parseTime(time: string): string {
   return new Date(time.includes('T') ? time : `2026-06-15T${time}Z`).toISOString();
@@ -47,15 +49,15 @@ function formatPunchId(index: number): string {
 /** Clusters at the limits of the merge window, a break and an entry, with a few wrong clocks. */
 const instantArbitrary = fc
   .tuple(
-    fc.constantFrom(0, 0, 0, 1, 2, 4, 9, 16, 18, 21, 48, -9000, 9000),
-    fc.constantFrom(0, 0, 30, 60, 61, 110),
+    fc.constantFrom(0, 0, 0, 1, 2, 4, 7, 9, 13, 16, 18, 21, 48, -9000, 9000),
+    fc.constantFrom(0, 0, 30, 60, 61, 110, 600, 1000),
   )
   .map(([hours, seconds]) =>
     addToInstant(parseTime('06:00'), hours * HOUR_MS + seconds * SECOND_MS),
   );
 
 /** One person's punches at sites `A` and `B`. They need not alternate, and an Out can name any In. */
-export const punchesArbitrary: fc.Arbitrary<TestPunch[]> = fc
+const ownPunchesArbitrary: fc.Arbitrary<TestPunch[]> = fc
   .array(
     fc.record({
       isIn: fc.boolean(),
@@ -78,6 +80,25 @@ export const punchesArbitrary: fc.Arbitrary<TestPunch[]> = fc
       return buildOut(inPunchId, at, { id, siteId, reason: outReason, claimedAt });
     });
   });
+
+/** Some punches are the lead's, and some Outs name no In. */
+const crewPunchesArbitrary = ownPunchesArbitrary.chain((punches) =>
+  fc.tuple(
+    ...punches.map((punch) =>
+      fc
+        .record({
+          leadName: fc.constantFrom(null, LEAD_NAME),
+          inPunchId: fc.constantFrom(punch.inPunchId, punch.inPunchId, null),
+        })
+        .map((overrides) => ({ ...punch, ...overrides })),
+    ),
+  ),
+);
+
+export const punchesArbitrary: fc.Arbitrary<TestPunch[]> = fc.oneof(
+  ownPunchesArbitrary,
+  crewPunchesArbitrary,
+);
 
 /** Yields punches, and the same punches in another order with some repeated. */
 export const deliveryArbitrary = punchesArbitrary.chain((punches) =>

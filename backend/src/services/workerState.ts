@@ -21,6 +21,7 @@ import type { PhoneCaller } from './callers';
 import { getCompany } from './companies';
 import { getNow, type ServerContext } from './context';
 import { getPerson } from './people';
+import { listCurrentMemberPunches } from './time/crewPunches';
 import { toTimeEntry } from './time/entries';
 
 /** A younger token is returned as it is, so that an unchanged state keeps its ETag. */
@@ -65,6 +66,7 @@ export async function getWorkerState(
     rejectedPunches: listRejectedPunchesOfUser(database, userId, timesheetStart),
     corrections: listCorrectionsOfUser(database, userId, historyStart),
     correctionRequests: listCorrectionRequestsOfUser(database, userId, historyStart),
+    memberPunches: listCurrentMemberPunches(database, userId, getNow(context)),
     expenses: listRecentExpenses(database, userId, expensesStart),
     deletionRequest: findOpenDeletionRequest(database, userId) ?? null,
     tileKey: createTileKey(context, caller.sessionId),

@@ -1,6 +1,6 @@
 import { HOUR_MS, MINUTE_MS, toInstant } from '../durations';
-import { MAX_BREAK_MS } from './entries';
 import type { DerivedEntry } from './entrySchemas';
+import { MAX_BREAK_MS } from './entryTimes';
 import { isDuplicatePunch, sortPunches, type CountedPunch, type MergeKey } from './merge';
 import { getEntryPunches } from './overlay';
 

@@ -14,6 +14,7 @@ const FLAGS_RESOLVED_BY_CORRECTION: readonly EntryFlag[] = [
   'MissingClockOut',
   'MissingClockIn',
   'Overlap',
+  'CrewConflict',
 ];
 
 export type PunchTime = Pick<Punch, 'type' | 'at'>;
@@ -54,6 +55,8 @@ export function createPunchlessEntry({ entryId, at }: Correction): DerivedEntry 
     outMethod: null,
     inReason: null,
     outReason: null,
+    inLeadName: null,
+    outLeadName: null,
     note: null,
     flags: [],
     correction: null,

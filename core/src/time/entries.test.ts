@@ -45,7 +45,7 @@ test('any order and repetition of punches gives the same entries', () => {
   const property = fc.property(deliveryArbitrary, ({ punches, deliveredPunches }) => {
     expect(deriveEntries(deliveredPunches)).toEqual(deriveEntries(punches));
   });
-  fc.assert(property, { seed: 1, numRuns: 2000 });
+  fc.assert(property, { seed: 1, numRuns: 4000 });
 });
 
 describe('flags', () => {

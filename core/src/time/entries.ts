@@ -1,4 +1,4 @@
-import { getElapsedMs, MINUTE_MS } from '../durations';
+import { getElapsedMs } from '../durations';
 import { compareStrings } from '../text';
 import {
   applyCorrections,
@@ -6,17 +6,14 @@ import {
   type PunchTime,
   type RecordedCorrection,
 } from './corrections';
+import { reconcileCrewShifts } from './crewShifts';
 import type { DerivedEntry } from './entrySchemas';
-import { countEntryMinutes, getOccupiedEnd } from './entryTimes';
+import { countEntryMinutes, getCoveringRange, getOccupiedEnd, type TimeRange } from './entryTimes';
 import { addFlags, MAX_ENTRY_DURATION_MS } from './flags';
 import { mergePunches, type CountedPunch, type PunchGroup } from './merge';
+import { getSpan, getStatedAt, listGroups, pairGroups, type Pairing } from './pairing';
 
-export const MAX_BREAK_MS = 120 * MINUTE_MS;
-
-export interface TimeRange {
-  from: string;
-  to: string;
-}
+export { MAX_BREAK_MS, type TimeRange } from './entryTimes';
 
 export interface EntryWithExtent extends DerivedEntry {
   /**
@@ -40,73 +37,22 @@ interface EntrySources {
 interface EntryDraft extends EntrySources {
   /** Without its corrections. */
   entry: DerivedEntry;
+  /** The spans of its punches as their links pair them, which decide what forms a crew shift. */
+  spans: TimeRange[];
 }
 
 export interface EntryTrace extends EntrySources {
   entry: EntryWithExtent;
 }
 
-interface Pairing {
-  /** The In, or the Out when its In is missing. */
-  first: PunchGroup;
-  /** Every Out that names the In, in time order. */
-  outs: PunchGroup[];
-  isUnexplainedResume: boolean;
-}
-
-/** Returns the smallest range that holds all instants. */
-export function getCoveringRange(
-  firstInstant: string,
-  otherInstants: readonly string[],
-): TimeRange {
-  const range = { from: firstInstant, to: firstInstant };
-  for (const instant of otherInstants) {
-    if (instant < range.from) range.from = instant;
-    if (instant > range.to) range.to = instant;
-  }
-  return range;
-}
-
-function followsBreak(resume: CountedPunch, previous: CountedPunch | undefined): boolean {
-  return (
-    previous?.reason === 'Break' &&
-    previous.siteId === resume.siteId &&
-    getElapsedMs(previous.at, resume.at) <= MAX_BREAK_MS
-  );
-}
-
-function pairGroups(groups: readonly PunchGroup[]): Pairing[] {
-  const pairings: Pairing[] = [];
-  const pairingsByInId = new Map<string | null, Pairing>();
-
-  groups.forEach((group, index) => {
-    if (group.kept.type !== 'In') return;
-    const isUnexplainedResume =
-      group.kept.reason === 'Resume' && !followsBreak(group.kept, groups[index - 1]?.kept);
-    const pairing: Pairing = { first: group, outs: [], isUnexplainedResume };
-    pairings.push(pairing);
-    for (const member of group.members) pairingsByInId.set(member.id, pairing);
-  });
-
-  for (const group of groups) {
-    if (group.kept.type !== 'Out') continue;
-    // Merged Outs from two phones can name different Ins. The Out that stays closes each of them.
-    const closedPairings = new Set(
-      group.members.flatMap((member) => pairingsByInId.get(member.inPunchId) ?? []),
-    );
-    for (const pairing of closedPairings) pairing.outs.push(group);
-    if (closedPairings.size === 0)
-      pairings.push({ first: group, outs: [group], isUnexplainedResume: false });
-  }
-  return pairings;
-}
-
-function buildEntry({ first, outs, isUnexplainedResume }: Pairing): DerivedEntry {
+function buildEntry(pairing: Pairing): DerivedEntry {
+  const { first, outs, conditions } = pairing;
   const inPunch = first.kept.type === 'In' ? first.kept : undefined;
   const outPunch = outs[0]?.kept;
-  const startAt = first.kept.claimedAt ?? first.kept.at;
+  const startAt = getStatedAt(first);
   const endAt = outPunch ? (outPunch.claimedAt ?? outPunch.at) : null;
-  const punches = [first, ...outs].flatMap((group) => group.members);
+  const punches = listGroups(pairing).flatMap((group) => group.members);
+  const leadPunch = punches.find(({ leadName }) => leadName);
   const editedNote = punches.find((punch) => typeof punch.editedNote === 'string')?.editedNote;
 
   return {
@@ -118,45 +64,48 @@ function buildEntry({ first, outs, isUnexplainedResume }: Pairing): DerivedEntry
     minutes: endAt === null ? 0 : countEntryMinutes(startAt, endAt),
     siteId: first.kept.siteId,
     outSiteId: outPunch?.siteId ?? null,
-    workOrderId: first.kept.workOrderId,
+    workOrderId: first.kept.workOrderId ?? leadPunch?.workOrderId ?? null,
     inMethod: inPunch?.method ?? null,
     outMethod: outPunch?.method ?? null,
     inReason: inPunch?.reason ?? null,
     outReason: outPunch?.reason ?? null,
+    inLeadName: inPunch?.leadName ?? null,
+    outLeadName: outPunch?.leadName ?? null,
     note: (editedNote ?? outPunch?.note ?? first.kept.note) || null,
     flags: addFlags([...first.kept.flags, ...(outPunch?.flags ?? [])], {
       ClockWrong: endAt !== null && endAt < startAt,
       MissingClockOut: outPunch && getElapsedMs(first.kept.at, outPunch.at) > MAX_ENTRY_DURATION_MS,
       MissingClockIn: !inPunch,
-      Overlap: outs.length > 1,
-      SelfReported: isUnexplainedResume,
+      ...conditions,
     }),
     correction: null,
   };
 }
 
-function toDraft(pairing: Pairing): EntryDraft {
-  const groups = [...new Set([pairing.first, ...pairing.outs])];
+function toDraft(pairing: Pairing, spansByGroup: ReadonlyMap<PunchGroup, TimeRange>): EntryDraft {
+  const groups = listGroups(pairing);
   const punches = groups.flatMap(({ members }) => members);
   return {
     entry: buildEntry(pairing),
     aliasIds: punches.map(({ id }) => id),
     punches,
-    punchTimes: groups.map(({ kept }) => ({ type: kept.type, at: kept.claimedAt ?? kept.at })),
+    punchTimes: groups.map((group) => ({ type: group.kept.type, at: getStatedAt(group) })),
+    spans: groups.flatMap((group) => spansByGroup.get(group) ?? []),
     corrections: [],
   };
 }
 
 function createAddedDraft(correction: RecordedCorrection): EntryDraft {
   const entry = createPunchlessEntry(correction);
-  return { entry, aliasIds: [entry.id], punches: [], punchTimes: [], corrections: [] };
+  return { entry, aliasIds: [entry.id], punches: [], punchTimes: [], spans: [], corrections: [] };
 }
 
-function toTrace(draft: EntryDraft): EntryTrace {
+function toTrace({ spans, ...draft }: EntryDraft): EntryTrace {
   const entry = applyCorrections(draft.entry, draft.punchTimes, draft.corrections);
   const extent = getCoveringRange(entry.startAt, [
     getOccupiedEnd(entry),
     ...draft.punches.map(({ at }) => at),
+    ...spans.flatMap(({ from, to }) => [from, to]),
   ]);
   return { ...draft, entry: { ...entry, extent } };
 }
@@ -187,8 +136,15 @@ export function traceEntries(
   punches: readonly CountedPunch[],
   corrections: readonly RecordedCorrection[],
 ): EntryTrace[] {
+  const groups = mergePunches(punches);
+  const linkedPairings = pairGroups(groups);
+  const spansByGroup = new Map(
+    linkedPairings.flatMap((pairing) =>
+      listGroups(pairing).map((group) => [group, getSpan(pairing)] as const),
+    ),
+  );
   const drafts = [
-    ...pairGroups(mergePunches(punches)).map(toDraft),
+    ...reconcileCrewShifts(groups, linkedPairings).map((pairing) => toDraft(pairing, spansByGroup)),
     ...corrections.filter(({ kind }) => kind === 'Added').map(createAddedDraft),
   ];
   for (const correction of [...corrections].sort((left, right) => left.sequence - right.sequence)) {

@@ -14,6 +14,7 @@ export const ENTRY_FLAGS = [
   'Overlap',
   'SelfReported',
   'HandedOver',
+  'CrewConflict',
   'CorrectionConflict',
   'ChangedAfterApproval',
 ] as const;
@@ -51,6 +52,9 @@ const derivedEntrySchema = z.object({
   outMethod: z.nullable(z.enum(PUNCH_METHODS)),
   inReason: z.nullable(z.enum(PUNCH_REASONS)),
   outReason: z.nullable(z.enum(PUNCH_REASONS)),
+  /** The crew's lead who made the In or the Out. Null for the person's own punch. */
+  inLeadName: defaultToNull(z.string()),
+  outLeadName: defaultToNull(z.string()),
   note: z.nullable(z.string()),
   flags: z.array(z.enum(ENTRY_FLAGS)),
   /** The kind of the correction that is in effect. */

@@ -2,6 +2,26 @@ import { addToInstant, getElapsedMs, MINUTE_MS } from '../durations';
 import type { DerivedEntry } from './entrySchemas';
 import { MAX_ENTRY_DURATION_MS } from './flags';
 
+export const MAX_BREAK_MS = 120 * MINUTE_MS;
+
+export interface TimeRange {
+  from: string;
+  to: string;
+}
+
+/** Returns the smallest range that holds all instants. */
+export function getCoveringRange(
+  firstInstant: string,
+  otherInstants: readonly string[],
+): TimeRange {
+  const range = { from: firstInstant, to: firstInstant };
+  for (const instant of otherInstants) {
+    if (instant < range.from) range.from = instant;
+    if (instant > range.to) range.to = instant;
+  }
+  return range;
+}
+
 export function countEntryMinutes(startAt: string, endAt: string): number {
   return Math.max(0, Math.floor(getElapsedMs(startAt, endAt) / MINUTE_MS));
 }

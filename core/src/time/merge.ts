@@ -22,6 +22,8 @@ export type CountedPunch = Pick<
   flags: readonly EntryFlag[];
   /** A note that the worker added later to this punch's entry. Empty when it was removed. */
   editedNote?: string | null;
+  /** Set when the crew's lead made the punch for this person. */
+  leadName?: string | null;
 };
 
 export type MergeKey = Pick<Punch, 'type' | 'siteId' | 'at'>;

@@ -1,7 +1,7 @@
-import { compareEntries, deriveEntries } from './entries';
+import { compareEntries, traceEntries } from './entries';
 import type { DerivedEntry, TimeEntry } from './entrySchemas';
 import { getUnapprovedStatus } from './flags';
-import { mergePunches, type CountedPunch } from './merge';
+import type { CountedPunch } from './merge';
 import type { Punch } from './punchSchemas';
 
 /** Reconstructs punches from which `deriveEntries` yields `entry`. */
@@ -23,6 +23,7 @@ export function getEntryPunches(entry: DerivedEntry): CountedPunch[] {
       siteId: entry.siteId,
       inPunchId: null,
       reason: entry.inReason,
+      leadName: entry.inLeadName,
     });
   }
   if (entry.outPunchId && entry.outMethod && entry.endAt) {
@@ -35,6 +36,7 @@ export function getEntryPunches(entry: DerivedEntry): CountedPunch[] {
       siteId: entry.outSiteId,
       inPunchId: entry.inPunchId,
       reason: entry.outReason,
+      leadName: entry.outLeadName,
     });
   }
   return punches;
@@ -50,8 +52,11 @@ function overlayUncorrectedEntries(
     serverEntries.flatMap(getEntryPunches).map((punch) => [punch.id, punch]),
   );
   const isNewPunch = (id: string | null): boolean => id !== null && !serverPunches.has(id);
+  // An entry that the lead closed can still change, because the person's own Out counts instead.
   const closedEntryIds = new Set(
-    serverEntries.filter(({ endAt }) => endAt !== null).map(({ id }) => id),
+    serverEntries
+      .filter(({ endAt, outLeadName }) => endAt !== null && !outLeadName)
+      .map(({ id }) => id),
   );
   const punches = [
     ...serverPunches.values(),
@@ -64,22 +69,17 @@ function overlayUncorrectedEntries(
     })),
   ];
 
-  const changedEntries = deriveEntries(punches)
-    .filter(
-      ({ id, outPunchId }) => !closedEntryIds.has(id) && (isNewPunch(id) || isNewPunch(outPunchId)),
-    )
-    .map(({ extent, ...entry }) => ({
-      ...entry,
-      userId,
-      status: getUnapprovedStatus(entry),
-      exported: false,
-    }));
-  const changedPunchIds = new Set(changedEntries.flatMap(({ id, outPunchId }) => [id, outPunchId]));
-  const replacedEntryIds = new Set(
-    mergePunches(punches)
-      .filter(({ kept }) => changedPunchIds.has(kept.id))
-      .flatMap(({ members }) => members.map(({ id }) => id)),
+  const changedTraces = traceEntries(punches, []).filter(
+    ({ entry: { id, outPunchId } }) =>
+      !closedEntryIds.has(id) && (isNewPunch(id) || isNewPunch(outPunchId)),
   );
+  const changedEntries = changedTraces.map(({ entry: { extent, ...entry } }) => ({
+    ...entry,
+    userId,
+    status: getUnapprovedStatus(entry),
+    exported: false,
+  }));
+  const replacedEntryIds = new Set(changedTraces.flatMap(({ aliasIds }) => aliasIds));
 
   const unchangedEntries = serverEntries.filter(({ id }) => !replacedEntryIds.has(id));
   return [...unchangedEntries, ...changedEntries];

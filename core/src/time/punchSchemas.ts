@@ -29,6 +29,8 @@ export const PUNCH_REJECT_REASONS = [
   'PositionRequired',
   'OutsideGeofence',
   'UnknownWorkOrder',
+  'NotCrewLead',
+  'NotOnCrew',
 ] as const;
 export type PunchRejectReason = (typeof PUNCH_REJECT_REASONS)[number];
 
@@ -40,6 +42,8 @@ export const punchSchema = z
     at: instantSchema,
     siteId: defaultToNull(idSchema),
     workOrderId: defaultToNull(idSchema),
+    /** The crew member for whom a job's lead makes this punch. `workOrderId` is that member's order. */
+    memberId: z.nullish(idSchema),
     lat: defaultToNull(latitudeSchema),
     lng: defaultToNull(longitudeSchema),
     accuracyM: defaultToNull(z.number().check(z.gte(0))),
@@ -109,5 +113,7 @@ export const rejectedPunchSchema = z.object({
   radiusM: z.nullable(z.number()),
   serverAt: z.string(),
   rejectReason: z.enum(PUNCH_REJECT_REASONS),
+  /** Who made the punch, unless it was the person's own. */
+  leadName: defaultToNull(z.string()),
 });
 export type RejectedPunch = z.infer<typeof rejectedPunchSchema>;

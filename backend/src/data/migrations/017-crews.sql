@@ -12,5 +12,6 @@ ALTER TABLE work_orders ADD COLUMN contact_phone TEXT;
 -- Null for a person's own punch.
 ALTER TABLE punches ADD COLUMN lead_id TEXT;
 ALTER TABLE punches ADD COLUMN lead_name TEXT;
+CREATE INDEX punches_by_lead ON punches (lead_id) WHERE lead_id IS NOT NULL;
 ALTER TABLE time_entries ADD COLUMN in_lead_name TEXT;
 ALTER TABLE time_entries ADD COLUMN out_lead_name TEXT;

@@ -17,6 +17,7 @@ export const ENTRY_COLUMNS = `
   entry.start_at AS startAt, entry.end_at AS endAt, minutes, entry.site_id AS siteId,
   out_site_id AS outSiteId, work_order_id AS workOrderId, in_method AS inMethod,
   out_method AS outMethod, in_reason AS inReason, out_reason AS outReason, note, flags,
+  in_lead_name AS inLeadName, out_lead_name AS outLeadName,
   correction, entry.status, extent_from AS extentFrom, extent_to AS extentTo`;
 
 export function toStoredEntry({ flags, extentFrom, extentTo, ...columns }: EntryRow): StoredEntry {
@@ -67,15 +68,15 @@ export function saveEntry(database: Database, companyId: string, entry: StoredEn
   database.run(
     `INSERT INTO time_entries (id, company_id, user_id, in_punch_id, out_punch_id, start_at, end_at,
        minutes, site_id, out_site_id, work_order_id, in_method, out_method, in_reason, out_reason,
-       note, flags, correction, status, extent_from, extent_to)
+       note, flags, correction, status, extent_from, extent_to, in_lead_name, out_lead_name)
      VALUES (@id, @companyId, @userId, @inPunchId, @outPunchId, @startAt, @endAt,
        @minutes, @siteId, @outSiteId, @workOrderId, @inMethod, @outMethod, @inReason, @outReason,
-       @note, @flags, @correction, @status, @from, @to)
+       @note, @flags, @correction, @status, @from, @to, @inLeadName, @outLeadName)
      ON CONFLICT (id) DO UPDATE SET
        start_at = @startAt, site_id = @siteId, work_order_id = @workOrderId, correction = @correction,
        out_punch_id = @outPunchId, end_at = @endAt, minutes = @minutes, out_site_id = @outSiteId,
        out_method = @outMethod, out_reason = @outReason, note = @note, flags = @flags,
-       status = @status, extent_from = @from, extent_to = @to`,
+       status = @status, extent_from = @from, extent_to = @to, out_lead_name = @outLeadName`,
     { ...entry, ...entry.extent, companyId, flags: JSON.stringify(entry.flags) },
   );
 }

@@ -14,6 +14,8 @@ export interface StoredPunch
     Pick<PunchVerdict, 'distanceM' | 'radiusM'> {
   companyId: string;
   userId: string;
+  /** Set when the crew's lead made the punch. `deviceId` and the position are then the lead's. */
+  leadId?: string | null;
   deviceId: string | null;
   serverAt: string;
 }
@@ -37,11 +39,11 @@ export function insertPunch(
   database.run(
     `INSERT INTO punches (id, company_id, user_id, device_id, type, method, reason, at, claimed_at,
        server_at, site_id, work_order_id, in_punch_id, lat, lng, accuracy_m, distance_m, radius_m,
-       note, flags, receipt_number, receipt_hash)
+       note, lead_id, lead_name, flags, receipt_number, receipt_hash)
      VALUES (@id, @companyId, @userId, @deviceId, @type, @method, @reason, @at, @claimedAt,
        @serverAt, @siteId, @workOrderId, @inPunchId, @lat, @lng, @accuracyM, @distanceM, @radiusM,
-       @note, @flags, @number, @hash)`,
-    { ...punch, flags: JSON.stringify(punch.flags), number, hash },
+       @note, @leadId, @leadName, @flags, @number, @hash)`,
+    { leadId: null, leadName: null, ...punch, flags: JSON.stringify(punch.flags), number, hash },
   );
 }
 
@@ -71,7 +73,7 @@ export function listPunchesInRange(
     .getRows<Omit<CountedPunch, 'flags'> & { flags: string; isNoteHandedOver: number | null }>(
       `SELECT id, type, method, reason, at, claimed_at AS claimedAt, site_id AS siteId,
          work_order_id AS workOrderId, in_punch_id AS inPunchId, punches.note, flags,
-         punch_notes.note AS editedNote, handed_over AS isNoteHandedOver
+         lead_name AS leadName, punch_notes.note AS editedNote, handed_over AS isNoteHandedOver
        FROM punches LEFT JOIN punch_notes ON punch_id = id
        WHERE user_id = @userId AND at BETWEEN @from AND @to`,
       { userId, ...range },

@@ -15,7 +15,7 @@ export type StoredRejection =
 const REJECTED_PUNCH_COLUMNS = `
   rejected.id, punch ->> 'type' AS type, punch ->> 'method' AS method, punch ->> 'at' AS at,
   punch ->> 'siteId' AS siteId, punch ->> 'distanceM' AS distanceM, punch ->> 'radiusM' AS radiusM,
-  server_at AS serverAt, reject_reason AS rejectReason`;
+  punch ->> 'leadName' AS leadName, server_at AS serverAt, reject_reason AS rejectReason`;
 
 /** Keeps the first rejection of a punch that is sent again, and returns its `serverAt`. */
 export function saveRejectedPunch(

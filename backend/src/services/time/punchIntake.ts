@@ -15,7 +15,9 @@ import {
   type PunchResult,
   type PunchSite,
 } from '@crewstamp/core';
+import type { Person } from '@crewstamp/core/office';
 import type { Database } from '../../data/database';
+import { findPersonBy } from '../../data/people';
 import { findPunchSiteById, findPunchSiteByToken } from '../../data/sites';
 import { listCorrectionsOfEntries } from '../../data/time/corrections';
 import { findPunchSummary, insertPunch, type StoredPunch } from '../../data/time/punches';
@@ -26,6 +28,7 @@ import { getNow, type ServerContext } from '../context';
 import { ApiError } from '../errors';
 import { issueReceipt } from '../proof/punchReceipts';
 import { writeProgress } from '../workOrders/phoneOrders';
+import { findCrewRejectReason } from './crewPunches';
 import { updateEntries } from './entryUpdates';
 
 interface Intake {
@@ -60,27 +63,36 @@ function findScannedSite(
   return siteToken ? findPunchSiteByToken(database, caller.companyId, siteToken) : undefined;
 }
 
-/** Ids that are not the caller's are dropped, so that a rejected punch can be reinstated as it is. */
+/**
+ * Ids that are not the person's are dropped, so that a rejected punch can be reinstated as it is.
+ * `member` is undefined for the caller's own punch.
+ */
 function evaluatePunch(
   intake: Intake,
   punch: Punch,
+  member: Person | undefined,
 ): { storedPunch: StoredPunch; rejectReason: PunchRejectReason | null } {
   const { database, caller, delivery } = intake;
   const site = isTokenPunch(punch) ? findScannedSite(intake, punch) : findNamedSite(intake, punch);
   const { rejectReason, flags, distanceM, radiusM } = judgePunch(punch, site ?? null, delivery);
+  const userId = member?.id ?? caller.userId;
+  const lead = member && findPersonBy(database, caller.companyId, 'id', caller.userId);
+  const crewRejectReason = member && findCrewRejectReason(database, caller, member, punch);
   const isOrderUnknown =
-    punch.workOrderId !== null && !wasEverAssigned(database, caller.userId, punch.workOrderId);
-  const { siteToken, mocked, locationDisabled, clockJumpedBack, ...storedFields } = punch;
+    punch.workOrderId !== null && !wasEverAssigned(database, userId, punch.workOrderId);
+  const { siteToken, memberId, mocked, locationDisabled, clockJumpedBack, ...storedFields } = punch;
 
   return {
-    rejectReason: rejectReason ?? (isOrderUnknown ? 'UnknownWorkOrder' : null),
+    rejectReason: crewRejectReason ?? rejectReason ?? (isOrderUnknown ? 'UnknownWorkOrder' : null),
     storedPunch: {
       ...storedFields,
       siteId: (site ?? findNamedSite(intake, punch))?.id ?? null,
       workOrderId: isOrderUnknown ? null : punch.workOrderId,
       inPunchId: punch.type === 'Out' ? punch.inPunchId : null,
       companyId: caller.companyId,
-      userId: caller.userId,
+      userId,
+      leadId: lead?.id ?? null,
+      leadName: lead?.displayName ?? null,
       deviceId: caller.deviceId,
       serverAt: delivery.serverAt,
       flags,
@@ -93,9 +105,14 @@ function evaluatePunch(
 function receiveValidPunch(context: ServerContext, intake: Intake, punch: Punch): PunchOutcome {
   const { database, caller, delivery } = intake;
   const { id } = punch;
+  const userId = punch.memberId ?? caller.userId;
+  const isOwnPunch = userId === caller.userId;
+  const member = isOwnPunch ? undefined : findPersonBy(database, caller.companyId, 'id', userId);
+  if (!isOwnPunch && !member)
+    return receiveMalformedPunch(intake, punch, { memberId: { code: 'NotFound' } });
 
   const existingPunch = findPunchSummary(database, id);
-  if (existingPunch?.userId === caller.userId)
+  if (existingPunch?.userId === userId)
     return { result: { id, syncState: 'Synced', serverAt: existingPunch.serverAt } };
   // An entry that the office added has corrections under an id that is not a punch's.
   if (existingPunch || listCorrectionsOfEntries(database, [id]).length > 0)
@@ -108,7 +125,7 @@ function receiveValidPunch(context: ServerContext, intake: Intake, punch: Punch)
       },
     };
 
-  const { storedPunch, rejectReason } = evaluatePunch(intake, punch);
+  const { storedPunch, rejectReason } = evaluatePunch(intake, punch, member);
   if (rejectReason) {
     const serverAt = saveRejectedPunch(database, storedPunch, rejectReason);
     return { result: { id, syncState: 'Rejected', serverAt, rejectReason } };
@@ -173,11 +190,14 @@ export function receivePunches(
         ? receiveValidPunch(context, intake, parsed.value)
         : receiveMalformedPunch(intake, item, parsed.fields);
     });
-    updateEntries(
-      database,
-      caller,
-      outcomes.flatMap(({ newPunch }) => newPunch ?? []),
-    );
+    const newPunches = outcomes.flatMap(({ newPunch }) => newPunch ?? []);
+    for (const userId of new Set(newPunches.map((punch) => punch.userId))) {
+      updateEntries(
+        database,
+        { companyId: caller.companyId, userId },
+        newPunches.filter((punch) => punch.userId === userId),
+      );
+    }
     return outcomes.map(({ result }) => result);
   });
 }
