@@ -3,12 +3,14 @@ import { backupCommand, restoreCommand } from './backup';
 import type { Command } from './command';
 import { createApiKeyCommand } from './createApiKey';
 import { createCompanyCommand } from './createCompany';
+import { verifyCommand } from './verify';
 
 const COMMANDS: Command[] = [
   createCompanyCommand,
   createApiKeyCommand,
   backupCommand,
   restoreCommand,
+  verifyCommand,
 ];
 
 async function runCommand([commandName, ...args]: string[]): Promise<void> {

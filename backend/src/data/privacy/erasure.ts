@@ -75,7 +75,7 @@ export const PURGE_STEPS: readonly ErasureStep[] = [
   defineDeletion('approved_time'),
   defineDeletion('time_entries'),
   defineDeletion('punch_notes', buildOwnerCondition('punch_id', 'punches')),
-  defineDeletion('punches'),
+  // `erasePunches` deletes the punches after these steps, and keeps their receipts.
   defineDeletion('rejected_punches'),
 
   defineAuditDeletion('Expense', 'expenses'),

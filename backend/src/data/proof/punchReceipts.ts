@@ -1,4 +1,5 @@
 import type { DerivedEntry, PunchReceipt } from '@crewstamp/core';
+import { buildBatchClause } from '../batches';
 import type { Database } from '../database';
 import type { StoredPunch } from '../time/punches';
 
@@ -32,6 +33,9 @@ export type HashedPunch = Pick<StoredPunch, (typeof HASHED_FIELDS)[number]>;
 const HASHED_COLUMNS = `company_id AS companyId, user_id AS userId, id, type, method, reason,
   in_punch_id AS inPunchId, at, claimed_at AS claimedAt, server_at AS serverAt, site_id AS siteId,
   work_order_id AS workOrderId`;
+/** A row that was inserted without a receipt reads as number 0. */
+const RECEIPT_COLUMNS =
+  "coalesce(receipt_number, 0) AS number, coalesce(receipt_hash, x'') AS hash";
 
 export function findChainHead(database: Database, companyId: string): SignedReceipt | undefined {
   return database.getRow(
@@ -81,12 +85,10 @@ export function savePunchReceipt(database: Database, id: string, receipt: Stored
   });
 }
 
-/** In the order of each company's numbers. A punch without a receipt has number 0. */
+/** In the order of each company's numbers. */
 export function iterateChainedPunches(database: Database): Iterable<HashedPunch & StoredReceipt> {
   return database.iterateRows(
-    `SELECT ${HASHED_COLUMNS}, coalesce(receipt_number, 0) AS number,
-       coalesce(receipt_hash, x'') AS hash
-     FROM punches ORDER BY number, rowid`,
+    `SELECT ${HASHED_COLUMNS}, ${RECEIPT_COLUMNS} FROM punches ORDER BY number, rowid`,
   );
 }
 
@@ -99,5 +101,22 @@ export function iterateErasedPunches(
     `SELECT company_id AS companyId, number, hash, signature FROM erased_punches
      WHERE company_id = @companyId AND number > @after AND number < @before ORDER BY number`,
     range,
+  );
+}
+
+/** Deletes up to `BATCH_SIZE` of a person's punches. Must be called inside a commit. */
+export function deletePunchBatch(database: Database, userId: string): StoredReceipt[] {
+  return database.getRows(
+    `DELETE FROM punches ${buildBatchClause('punches', 'user_id = @userId')}
+     RETURNING company_id AS companyId, ${RECEIPT_COLUMNS}`,
+    { userId },
+  );
+}
+
+export function insertErasedPunch(database: Database, receipt: SignedReceipt): void {
+  database.run(
+    `INSERT INTO erased_punches (company_id, number, hash, signature)
+     VALUES (@companyId, @number, @hash, @signature) ON CONFLICT DO NOTHING`,
+    receipt,
   );
 }

@@ -14,6 +14,7 @@ import { getNow, type ServerContext } from '../context';
 import { getPhotoPath } from '../external/photoFiles';
 import { getTranslator } from '../i18n';
 import { getPerson } from '../people';
+import { erasePunches } from '../proof/punchReceipts';
 
 /** How long after an erasure the person's phone can still deliver its queue. */
 const HANDOVER_PERIOD_MS = 90 * DAY_MS;
@@ -25,6 +26,7 @@ async function purgePerson(context: ServerContext, person: Person): Promise<void
   const { database } = context;
   for (const eraseBatch of PURGE_STEPS)
     await commitInBatches(database, () => eraseBatch(database, person.id));
+  await erasePunches(context, person.id);
   await database.commit(() => {
     savePerson(database, {
       ...person,

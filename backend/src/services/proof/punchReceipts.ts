@@ -1,17 +1,18 @@
 import { createHmac, type KeyObject } from 'node:crypto';
+import { commitInBatches } from '../../data/batches';
 import type { Database } from '../../data/database';
 import {
+  deletePunchBatch,
   findChainHead,
   findNextPunch,
   HASHED_FIELDS,
+  insertErasedPunch,
   saveChainHead,
   savePunchReceipt,
   type HashedPunch,
-  type SignedReceipt,
   type StoredReceipt,
 } from '../../data/proof/punchReceipts';
 
-const HASH_BYTE_COUNT = 32;
 const FIRST_SCHEMA_VERSION_WITH_RECEIPTS = 15;
 
 export interface ReceiptContext {
@@ -24,28 +25,27 @@ export function getChainStart(companyId: string): StoredReceipt {
   return { companyId, number: 0, hash: Buffer.alloc(0) };
 }
 
-/** One HMAC yields both values: its first half is the hash, and its second half signs the head. */
 export function computeReceipt(
   receiptKey: KeyObject,
   previous: StoredReceipt,
   punch: HashedPunch,
-): SignedReceipt {
+): StoredReceipt {
   const number = previous.number + 1;
-  const digest = createHmac('sha512', receiptKey)
+  const hash = createHmac('sha256', receiptKey)
     .update(JSON.stringify([number, ...HASHED_FIELDS.map((field) => punch[field])]))
     .update(previous.hash)
     .digest();
-  return {
-    companyId: punch.companyId,
-    number,
-    hash: digest.subarray(0, HASH_BYTE_COUNT),
-    signature: digest.subarray(HASH_BYTE_COUNT),
-  };
+  return { companyId: punch.companyId, number, hash };
 }
 
-export function signErasure(receiptKey: KeyObject, receipt: StoredReceipt): Buffer {
+/** Attests that `receipt` is the head of its chain, or that the server erased its punch. */
+export function signReceipt(
+  receiptKey: KeyObject,
+  claim: 'head' | 'erased',
+  receipt: StoredReceipt,
+): Buffer {
   return createHmac('sha256', receiptKey)
-    .update(JSON.stringify(['erased', receipt.companyId, receipt.number]))
+    .update(JSON.stringify([claim, receipt.companyId, receipt.number]))
     .update(receipt.hash)
     .digest();
 }
@@ -57,7 +57,7 @@ export function issueReceipt(
 ): StoredReceipt {
   const previous = findChainHead(database, punch.companyId) ?? getChainStart(punch.companyId);
   const receipt = computeReceipt(receiptKey, previous, punch);
-  saveChainHead(database, receipt);
+  saveChainHead(database, { ...receipt, signature: signReceipt(receiptKey, 'head', receipt) });
   return receipt;
 }
 
@@ -67,4 +67,20 @@ export function backfillReceipts(context: ReceiptContext, previousSchemaVersion:
   const { database } = context;
   for (let punch = findNextPunch(database, 0); punch; punch = findNextPunch(database, punch.rowId))
     savePunchReceipt(database, punch.id, issueReceipt(context, punch));
+}
+
+/** Deletes a person's punches, and keeps each one's number and hash so that the chain stays whole. */
+export function erasePunches(
+  { database, receiptKey }: ReceiptContext,
+  userId: string,
+): Promise<void> {
+  return commitInBatches(database, () => {
+    const receipts = deletePunchBatch(database, userId);
+    for (const receipt of receipts)
+      insertErasedPunch(database, {
+        ...receipt,
+        signature: signReceipt(receiptKey, 'erased', receipt),
+      });
+    return receipts.length;
+  });
 }
