@@ -62,6 +62,8 @@ export const nativeImagePicker = mockNativeModule('ExponentImagePicker', {
   getPendingResultAsync: jest.fn(),
 });
 
+export const nativeSharing = mockNativeModule('ExpoSharing', { shareAsync: jest.fn() });
+
 export const nativeWebBrowser = mockNativeModule('ExpoWebBrowser', {
   openAuthSessionAsync: jest.fn(),
   openBrowserAsync: jest.fn(),

@@ -1,5 +1,11 @@
 import { randomBytes } from 'node:crypto';
-import type { AppLifecycle, Clock, Platform, System } from '../../frontend/services/platform/types';
+import type {
+  AppLifecycle,
+  Clock,
+  FileSharer,
+  Platform,
+  System,
+} from '../../frontend/services/platform/types';
 import { createTestClock, type TestClock } from './clock';
 import { createEmitter } from './platform/emitter';
 import {
@@ -30,6 +36,7 @@ export interface MemoryPlatform extends Platform {
   notifier: RecordingNotifier;
   signInBrowser: MemorySignInBrowser;
   photoSource: MemoryPhotoSource;
+  fileSharer: FileSharer & { sharedFiles: Map<string, Uint8Array> };
   system: System & { openSettingsCount: number; successSignalCount: number };
 }
 
@@ -60,6 +67,12 @@ export function createMemoryPlatform(
     notifier: createRecordingNotifier(),
     signInBrowser: createMemorySignInBrowser(server.url),
     photoSource: createMemoryPhotoSource(),
+    fileSharer: {
+      sharedFiles: new Map(),
+      async sharePdf(fileName, content) {
+        platform.fileSharer.sharedFiles.set(fileName, new Uint8Array(content));
+      },
+    },
     system: {
       deviceName: 'Pixel 8',
       openSettingsCount: 0,

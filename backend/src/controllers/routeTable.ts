@@ -1,3 +1,4 @@
+import { monthlyTimesheetRoutes } from './monthlyTimesheets';
 import { clientRoutes } from './office/clients';
 import { companyRoutes } from './office/company';
 import { deviceRoutes } from './office/devices';
@@ -46,6 +47,7 @@ export const ROUTES: readonly Route[] = [
   ...siteRoutes,
   ...posterRoutes,
   ...timeEntryRoutes,
+  ...monthlyTimesheetRoutes,
   ...reviewRoutes,
   ...importRoutes,
   ...progressRoutes,

@@ -8,6 +8,7 @@ import errors from './errors.json';
 import expenses from './expenses.json';
 import map from './map.json';
 import notifications from './notifications.json';
+import proof from './proof.json';
 import settings from './settings.json';
 import sync from './sync.json';
 import time from './time.json';
@@ -25,6 +26,7 @@ export default {
   expenses,
   map,
   notifications,
+  proof,
   settings,
   sync,
   time,

@@ -1,5 +1,6 @@
 import axios from 'axios';
 import { cameraPermission, preloadScanner } from './camera';
+import { fileSharer } from './fileSharer';
 import { geofencer } from './geofencer';
 import { keyValueStorage } from './keyValueStorage';
 import { lifecycle } from './lifecycle';
@@ -36,6 +37,7 @@ export function createPlatform(): Platform {
     signInBrowser: createSignInBrowser(),
     photoSource,
     photoStorage,
+    fileSharer,
     system,
     preloadScanner,
   };

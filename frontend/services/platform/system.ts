@@ -3,12 +3,19 @@ import { getRandomValues } from 'expo-crypto';
 import { Directory, Paths } from 'expo-file-system';
 import { NotificationFeedbackType, notificationAsync } from 'expo-haptics';
 import { openSettings } from 'expo-linking';
+import { SHARED_FILES_CACHE_NAME } from './fileSharer';
 import { getPhotoDirectory } from './photoStorage';
 import { TILE_CACHE_NAME } from './tileCacheName';
 import type { System } from './types';
 
 // The last three hold the temporary copies of photos that Expo's modules make.
-const CACHE_DIRECTORY_NAMES = [TILE_CACHE_NAME, 'Camera', 'ImagePicker', 'ImageManipulator'];
+const CACHE_DIRECTORY_NAMES = [
+  TILE_CACHE_NAME,
+  SHARED_FILES_CACHE_NAME,
+  'Camera',
+  'ImagePicker',
+  'ImageManipulator',
+];
 
 export const system: System = {
   deviceName: Constants.deviceName ?? '',

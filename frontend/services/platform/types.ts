@@ -139,6 +139,11 @@ export interface PhotoStorage {
   remove(localPath: string): Promise<void>;
 }
 
+export interface FileSharer {
+  /** Opens the share sheet on a phone, and starts a download in a browser. */
+  sharePdf(fileName: string, content: ArrayBuffer): Promise<void>;
+}
+
 export interface System {
   /** A model name such as "Pixel 8", suggested when the device asks to join a company. */
   deviceName: string;
@@ -147,7 +152,7 @@ export interface System {
   openSettings: (() => Promise<void>) | null;
   /** Haptic confirmation of a punch. */
   signalSuccess(): void;
-  /** Deletes every photo file and cached map tile. */
+  /** Deletes every photo file, shared file and cached map tile. */
   deleteAllFiles(): Promise<void>;
 }
 
@@ -170,6 +175,7 @@ export interface Platform {
   signInBrowser: SignInBrowser;
   photoSource: PhotoSource;
   photoStorage: PhotoStorage;
+  fileSharer: FileSharer;
   system: System;
   /** Fetches what a browser's first QR scan needs. Rejects when offline, and can be repeated. */
   preloadScanner(): Promise<void>;

@@ -1,3 +1,4 @@
 export { default as access } from './access.json';
 export { default as posters } from './posters.json';
 export { default as privacy } from './privacy.json';
+export { default as timesheet } from './timesheet.json';

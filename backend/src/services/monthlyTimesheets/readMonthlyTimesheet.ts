@@ -1,0 +1,107 @@
+import {
+  addCalendarDays,
+  addToInstant,
+  compareEntries,
+  countEntryMinutes,
+  getElapsedMs,
+  MAX_BREAK_MS,
+  MAX_ENTRY_DURATION_MS,
+  type Correction,
+  type TimeRange,
+} from '@crewstamp/core';
+import type { Company, Person } from '@crewstamp/core/office';
+import type { Database } from '../../data/database';
+import { findSiteBy } from '../../data/sites';
+import { listCorrectionsOfUser } from '../../data/time/corrections';
+import { listEntriesByExtent, type StoredEntry } from '../../data/time/entries';
+import { getLocalDate, getRangeOfDates } from '../timeZones';
+
+const MAX_DAYS_PER_MONTH = 31;
+
+export interface TimesheetSubject {
+  company: Company;
+  person: Person;
+  /** `YYYY-MM` */
+  month: string;
+}
+
+export interface TimesheetEntry extends StoredEntry {
+  /** The break between this entry and the next. */
+  breakMinutes: number;
+}
+
+export interface MonthlyTimesheet extends TimesheetSubject {
+  timeZone: string;
+  days: { date: string; entries: TimesheetEntry[] }[];
+  /** Those that moved time into, within or out of the month, oldest first. */
+  corrections: Correction[];
+  siteNamesById: ReadonlyMap<string | null, string | undefined>;
+}
+
+function listDatesOfMonth(month: string): string[] {
+  return Array.from({ length: MAX_DAYS_PER_MONTH }, (_value, index) =>
+    addCalendarDays(`${month}-01`, index),
+  ).filter((date) => date.startsWith(month));
+}
+
+/** `to` is exclusive. */
+export function getRangeOfMonth({ company, person, month }: TimesheetSubject): TimeRange {
+  const lastDate = `${month}-${listDatesOfMonth(month).length}`;
+  return getRangeOfDates(`${month}-01`, lastDate, person.timeZone ?? company.timeZone);
+}
+
+function countBreakMinutes({ outReason, endAt }: StoredEntry, next?: StoredEntry): number {
+  if (outReason !== 'Break' || endAt === null || !next) return 0;
+  return getElapsedMs(endAt, next.startAt) > MAX_BREAK_MS
+    ? 0
+    : countEntryMinutes(endAt, next.startAt);
+}
+
+/** Also lists the entries just after `range`, because one of them can end the last break. */
+function listEntriesWithBreaks(
+  database: Database,
+  userId: string,
+  range: TimeRange,
+): TimesheetEntry[] {
+  const to = addToInstant(range.to, MAX_ENTRY_DURATION_MS + MAX_BREAK_MS);
+  return listEntriesByExtent(database, userId, { ...range, to })
+    .filter(({ status }) => status !== 'Voided')
+    .sort(compareEntries)
+    .map((entry, index, entries) => ({
+      ...entry,
+      breakMinutes: countBreakMinutes(entry, entries[index + 1]),
+    }));
+}
+
+export function readMonthlyTimesheet(
+  database: Database,
+  subject: TimesheetSubject,
+): MonthlyTimesheet {
+  const { company, person, month } = subject;
+  const timeZone = person.timeZone ?? company.timeZone;
+  const entries = listEntriesWithBreaks(database, person.id, getRangeOfMonth(subject)).map(
+    (entry) => ({ ...entry, date: getLocalDate(entry.startAt, timeZone) }),
+  );
+  const corrections = listCorrectionsOfUser(database, person.id, '').filter(({ before, after }) =>
+    [before, after].some(
+      (times) => times && getLocalDate(times.startAt, timeZone).startsWith(month),
+    ),
+  );
+  const siteIds = new Set(
+    [...entries, ...corrections.flatMap(({ before, after }) => [before, after])].flatMap(
+      (times) => times?.siteId ?? [],
+    ),
+  );
+  return {
+    ...subject,
+    timeZone,
+    days: listDatesOfMonth(month).map((date) => ({
+      date,
+      entries: entries.filter((entry) => entry.date === date),
+    })),
+    corrections,
+    siteNamesById: new Map(
+      [...siteIds].map((id) => [id, findSiteBy(database, company.id, 'id', id)?.name]),
+    ),
+  };
+}

@@ -1,0 +1,65 @@
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useCompanyToday } from '../../hooks/office/dates';
+import { useDownloadTimesheets } from '../../hooks/office/monthlyTimesheets';
+import { PERSON_OPTIONS } from '../../hooks/office/people';
+import { useDescribeError } from '../../hooks/office/useDescribeError';
+import { Button } from '../buttons/Button';
+import { MonthField } from '../forms/MonthField';
+import { ConfirmDialog } from '../modals/ConfirmDialog';
+import { RecordField } from './form/RecordField';
+
+function DownloadDialog({ onDismiss }: { onDismiss: () => void }): ReactElement {
+  const { t } = useTranslation('proof');
+  const currentMonth = useCompanyToday().slice(0, 7);
+  const [month, setMonth] = useState(currentMonth);
+  const [userId, setUserId] = useState<string | null>(null);
+  const [abortController] = useState(() => new AbortController());
+  const download = useDownloadTimesheets(month, userId);
+  const describeError = useDescribeError({ NotFound: t('office.emptyMonth') });
+
+  function cancelDownload(): void {
+    abortController.abort();
+    onDismiss();
+  }
+
+  return (
+    <ConfirmDialog
+      isVisible
+      isBackdropEnabled={!download.isPending}
+      title={t('office.title')}
+      message={t('office.message')}
+      confirmLabel={t(userId ? 'office.downloadPdf' : 'office.downloadZip')}
+      isLoading={download.isPending}
+      errorMessage={download.error && describeError(download.error)}
+      onConfirm={() => download.mutate(abortController.signal, { onSuccess: onDismiss })}
+      onDismiss={cancelDownload}
+    >
+      <MonthField label={t('monthly.month')} value={month} max={currentMonth} onChange={setMonth} />
+      <RecordField
+        label={t('office.person')}
+        hint={t('office.everyoneHint')}
+        source={PERSON_OPTIONS}
+        value={userId}
+        onChange={setUserId}
+        onClear={() => setUserId(null)}
+      />
+    </ConfirmDialog>
+  );
+}
+
+export function MonthlyPdfsButton(): ReactElement {
+  const { t } = useTranslation('proof');
+  const [isOpen, setIsOpen] = useState(false);
+  return (
+    <>
+      <Button
+        mode="outlined"
+        icon="file-document-outline"
+        label={t('office.open')}
+        onPress={() => setIsOpen(true)}
+      />
+      {isOpen && <DownloadDialog onDismiss={() => setIsOpen(false)} />}
+    </>
+  );
+}
