@@ -23,7 +23,7 @@ export interface ServerProcess extends TestServer {
   logLines: string[];
   getProcessId(): number;
   /** Runs an `admin` command and resolves to its JSON output. Rejects with `code` and `stderr`. */
-  runAdminCommand<Output>(args: string[]): Promise<Output>;
+  runAdminCommand<Output>(args: string[], environment?: Record<string, string>): Promise<Output>;
   /** Resolves to the exit code, which is null when the signal ended the process. */
   stop(signal: NodeJS.Signals): Promise<number | null>;
   /** Starts a stopped server again, with the same `url` and data. */
@@ -66,9 +66,12 @@ export async function startServerProcess(
     return child.exitCode;
   }
 
-  async function runAdminCommand<Output>(args: string[]): Promise<Output> {
+  async function runAdminCommand<Output>(args: string[], environment = {}): Promise<Output> {
     const allArguments = [...nodeArguments.admin, ...args];
-    const { stdout } = await promisify(execFile)(process.execPath, allArguments, processOptions);
+    const { stdout } = await promisify(execFile)(process.execPath, allArguments, {
+      ...processOptions,
+      env: { ...processOptions.env, ...environment },
+    });
     return JSON.parse(stdout);
   }
 

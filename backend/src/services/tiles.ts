@@ -7,6 +7,8 @@ import { ApiError } from './errors';
 import { getTilePath, readTileFile, writeTileFile } from './external/tileFiles';
 import { consumeRateLimit } from './rateLimits';
 
+const SOURCE_RETRY_SECONDS = 30;
+
 /** By file path. Concurrent requests for one tile share one read and one download. */
 const pendingLoads = new Map<string, Promise<Buffer>>();
 
@@ -44,7 +46,11 @@ async function loadTile(
     return image;
   } catch (cause) {
     if (cached) return cached.image;
-    throw new ApiError('Unavailable', { message: 'The tile source is unavailable.', cause });
+    throw new ApiError('Unavailable', {
+      message: 'The tile source is unavailable.',
+      retryAfterSeconds: SOURCE_RETRY_SECONDS,
+      cause,
+    });
   }
 }
 
