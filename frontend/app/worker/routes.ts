@@ -4,7 +4,7 @@ import type { ReportParams } from '../../hooks/worker/corrections';
 import type { SitePunchRequest } from '../../services/time/punchActions';
 
 /** The direction is fixed when a punch screen opens. */
-export type PunchParams = Pick<SitePunchRequest, 'direction' | 'workOrderId'>;
+export type PunchParams = Pick<SitePunchRequest, 'direction' | 'workOrderId' | 'memberIds'>;
 
 export type WorkerDrawerParams = {
   Today: undefined;
@@ -22,6 +22,7 @@ export type WorkerStackParams = {
   SelectSite: PunchParams;
   ClockOutAway: undefined;
   ForgotClockOut: undefined;
+  CrewClock: { workOrderId: string };
   TimeEntry: { entryId: string };
   ReportTime: ReportParams | undefined;
   Corrections: undefined;

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { useFieldServices } from '../../contexts/FieldServicesContext';
 import { getActiveRecords } from '../../services/fieldContext';
 import { selectSitesById } from '../../services/store/selectors';
+import { punchCrew, type CrewPunchRequest } from '../../services/time/crewActions';
 import { getLocalDay, selectClockState, selectEntries } from '../../services/time/entries';
 import {
   clockOutAway,
@@ -21,6 +22,7 @@ import { useCurrentTime, useTimeSelector } from './useTimeSelector';
 /** Each promise rejects when the storage is full. */
 export interface ClockActions {
   punchAtSite(request: SitePunchRequest): Promise<PunchOutcome>;
+  punchCrew(request: CrewPunchRequest): Promise<PunchOutcome>;
   startBreak(): Promise<PunchOutcome>;
   resumeWork(): Promise<PunchOutcome>;
   clockOutAway(note: string): Promise<PunchOutcome>;
@@ -41,7 +43,13 @@ export function useClockActions(): ClockActions {
     const getClockState = (): ClockState =>
       selectClockState(getActiveRecords(services), clock.getTime());
     return {
-      punchAtSite: (request) => punchAtSite(services, request),
+      punchAtSite(request) {
+        const { direction, proof, workOrderId, memberIds } = request;
+        if (!memberIds || !workOrderId) return punchAtSite(services, request);
+        const action = direction === 'Out' ? 'Out' : 'In';
+        return punchCrew(services, { action, proof, workOrderId, memberIds });
+      },
+      punchCrew: (request) => punchCrew(services, request),
       startBreak: () => startBreak(services),
       resumeWork: () => resumeWork(services),
       clockOutAway: (note) => clockOutAway(services, note),

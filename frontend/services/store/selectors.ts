@@ -45,11 +45,11 @@ export const selectEffectiveChanges = createRecordsSelector(
     changes.filter(({ syncState }) => syncState !== 'Rejected').map(({ change }) => change),
 );
 
-/** The punches to lay over the server's entries. */
+/** The user's own punches to lay over the server's entries. */
 export const selectEffectivePunches = createRecordsSelector(
   [(records) => records.punches],
   (punches) =>
     Object.values(punches)
-      .filter(({ syncState }) => syncState !== 'Rejected')
+      .filter(({ punch, syncState }) => syncState !== 'Rejected' && !punch.memberId)
       .map(({ punch }) => punch),
 );

@@ -27,13 +27,21 @@ export interface SitePunchRequest {
   proof: SiteProof;
   /** Defaults to the worker's only open order at the site today. */
   workOrderId?: string;
+  /** Makes it a crew punch by the lead of the job of `workOrderId`. */
+  memberIds?: readonly string[];
 }
 
 function getOpenEntry(services: FieldServices): DerivedEntry | undefined {
   return findOpenEntry(selectEntries(getActiveRecords(services)));
 }
 
-function toProofFields(proof: SiteProof): Omit<PunchDraft, 'type'> {
+export function findGeofenceRefusal(proof: SiteProof): PunchOutcome | null {
+  if (!('position' in proof)) return null;
+  const { isInside, distanceM } = checkGeofence(proof.position, proof.site);
+  return isInside ? null : { result: 'OutsideGeofence', distanceM };
+}
+
+export function toProofFields(proof: SiteProof): Omit<PunchDraft, 'type'> {
   const evidence = 'siteToken' in proof ? { siteToken: proof.siteToken } : toPositionFields(proof);
   return { method: proof.method, siteId: proof.site.id, ...evidence };
 }
@@ -57,9 +65,8 @@ export function punchAtSite(
 ): Promise<PunchOutcome> {
   const { direction, proof } = request;
   return services.withPunchLock(async () => {
-    const geofence = 'position' in proof ? checkGeofence(proof.position, proof.site) : null;
-    if (geofence && !geofence.isInside)
-      return { result: 'OutsideGeofence', distanceM: geofence.distanceM };
+    const refusal = findGeofenceRefusal(proof);
+    if (refusal) return refusal;
 
     const openEntry = getOpenEntry(services);
     const isAtOpenSite = openEntry?.siteId === proof.site.id;

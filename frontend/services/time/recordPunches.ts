@@ -8,6 +8,7 @@ import {
 } from '@crewstamp/core';
 import { createId, createQueued, getActiveRecords, getNow } from '../fieldContext';
 import type { FieldServices } from '../fieldServices';
+import { findActiveLead } from './crewStates';
 import { selectEntries } from './entries';
 
 export type PunchDraft = Omit<PunchInput, 'id' | 'at'>;
@@ -16,9 +17,16 @@ export type ConfirmedPunch = Pick<
   'id' | 'type' | 'at' | 'siteId' | 'workOrderId' | 'reason' | 'claimedAt'
 >;
 
+export interface CrewConfirmation {
+  names: string[];
+  punches: Punch[];
+}
+
 export type PunchOutcome =
   /** After a double tap, `punch` is the earlier one. After a switch, it is the In. */
-  | { result: 'Recorded'; punch: ConfirmedPunch }
+  | { result: 'Recorded'; punch: ConfirmedPunch; crew?: CrewConfirmation }
+  /** None of the ticked members can take the punch any more. */
+  | { result: 'CrewChanged' }
   | { result: 'AlreadyClockedIn'; entry: DerivedEntry }
   | { result: 'AlreadyClockedOut' }
   | { result: 'OutsideGeofence'; distanceM: number };
@@ -27,7 +35,14 @@ function needsLatePosition(punch: Punch): boolean {
   return isTokenPunch(punch) || punch.reason === 'Break' || punch.reason === 'Resume';
 }
 
-async function storePunches(
+/** True for a clock-out at a site while a lead may have clocked the user in. */
+function mayEndLeadEntry(services: FieldServices, { reason, at }: Punch): boolean {
+  return (
+    reason === null && findActiveLead(getActiveRecords(services), Date.parse(at)) !== undefined
+  );
+}
+
+async function writePunches(
   services: FieldServices,
   userId: string,
   punches: Punch[],
@@ -40,41 +55,49 @@ async function storePunches(
   }
 }
 
-/**
- * Stores `draft`, and `followingDraft` at the same instant, unless the merge or alternation rule
- * prevents it. Rejects when the storage is full. Must be called under `withPunchLock`.
- */
-export async function recordPunches(
-  services: FieldServices,
-  draft: PunchDraft,
-  followingDraft?: PunchDraft,
-): Promise<PunchOutcome> {
-  const records = getActiveRecords(services);
+/** Gives each draft an id, and all of them the current instant. */
+export function buildPunches(services: FieldServices, drafts: readonly PunchDraft[]): Punch[] {
   const stamp = { at: getNow(services), clockJumpedBack: services.clockMonitor.hasJumpedBack() };
-  const buildPunch = (fields: PunchDraft): Punch =>
-    punchSchema.parse({ ...fields, ...stamp, id: createId(services) });
-  const punch = buildPunch(draft);
+  return drafts.map((draft) => punchSchema.parse({ ...draft, ...stamp, id: createId(services) }));
+}
 
-  const decision = decidePunch(selectEntries(records), punch);
-  if (decision.action === 'Merge') return { result: 'Recorded', punch: decision.into };
-  if (decision.action === 'RefuseAlreadyIn')
-    return { result: 'AlreadyClockedIn', entry: decision.entry };
-  if (decision.action === 'RefuseAlreadyOut') return { result: 'AlreadyClockedOut' };
-
-  const followingPunch = followingDraft && buildPunch(followingDraft);
-  const punches = followingPunch ? [punch, followingPunch] : [punch];
-  const store = (): Promise<void> => storePunches(services, records.userId, punches);
+/** Queues `punches` and requests a sync. Rejects when the storage is full. */
+export async function storePunches(services: FieldServices, punches: Punch[]): Promise<void> {
+  const { userId } = getActiveRecords(services);
+  const write = (): Promise<void> => writePunches(services, userId, punches);
   try {
-    if (needsLatePosition(punch))
+    if (punches.some(needsLatePosition))
       await services.punchLocator.storeAndLocate(
-        records.userId,
+        userId,
         punches.map(({ id }) => id),
-        store,
+        write,
       );
-    else await store();
+    else await write();
     services.clockMonitor.resetJump();
   } finally {
     void services.sync.requestRun();
   }
+}
+
+/**
+ * Stores the user's own `drafts` at one instant, unless the merge or alternation rule prevents the
+ * first. Rejects when the storage is full. Must be called under `withPunchLock`.
+ */
+export async function recordPunches(
+  services: FieldServices,
+  ...drafts: PunchDraft[]
+): Promise<PunchOutcome> {
+  const punches = buildPunches(services, drafts);
+  const [punch, followingPunch] = punches;
+  if (!punch) throw new Error('drafts is empty');
+
+  const decision = decidePunch(selectEntries(getActiveRecords(services)), punch);
+  if (decision.action === 'Merge') return { result: 'Recorded', punch: decision.into };
+  if (decision.action === 'RefuseAlreadyIn')
+    return { result: 'AlreadyClockedIn', entry: decision.entry };
+  if (decision.action === 'RefuseAlreadyOut' && !mayEndLeadEntry(services, punch))
+    return { result: 'AlreadyClockedOut' };
+
+  await storePunches(services, punches);
   return { result: 'Recorded', punch: followingPunch ?? punch };
 }

@@ -6,6 +6,8 @@ import { Text } from 'react-native-paper';
 import { Card } from '../../../components/layouts/Card';
 import { Row } from '../../../components/layouts/Row';
 import { StatusChip } from '../../../components/layouts/StatusChip';
+import { isLedByAssignee } from '../../../services/time/crewStates';
+import { CrewClockButton } from './CrewClockButton';
 
 export function CrewCard({ order }: { order: WorkOrder }): ReactElement | null {
   const { t } = useTranslation('crew');
@@ -20,6 +22,7 @@ export function CrewCard({ order }: { order: WorkOrder }): ReactElement | null {
           {isLead && <StatusChip tone="primary" icon="star" label={t('lead')} />}
         </Row>
       ))}
+      {isLedByAssignee(order) && <CrewClockButton workOrderId={order.id} />}
     </Card>
   );
 }

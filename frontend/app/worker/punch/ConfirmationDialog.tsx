@@ -19,6 +19,8 @@ import { LocationRequest } from './LocationRequest';
 
 interface ConfirmationDialogProps {
   punch: ConfirmedPunch;
+  /** The people whom a crew punch was made for. */
+  crewNames?: string[];
   onDismiss: () => void;
 }
 
@@ -43,7 +45,11 @@ function Stamp({ punch }: { punch: ConfirmedPunch }): ReactElement {
   );
 }
 
-export function ConfirmationDialog({ punch, onDismiss }: ConfirmationDialogProps): ReactElement {
+export function ConfirmationDialog({
+  punch,
+  crewNames,
+  onDismiss,
+}: ConfirmationDialogProps): ReactElement {
   const { t } = useTranslation(['clock', 'common']);
   const { formatTime, formatDate } = useFormat();
   const { openClockInChoice } = usePunchFlow();
@@ -76,6 +82,7 @@ export function ConfirmationDialog({ punch, onDismiss }: ConfirmationDialogProps
         ) : null}
         {orderTitle ? <MutedText style={styles.centered}>{orderTitle}</MutedText> : null}
       </View>
+      {crewNames && <Notice icon="account-multiple" message={crewNames.join(', ')} />}
       {!isOnline && (
         <Notice tone="neutral" icon="cloud-off-outline" message={t('confirmation.offline')} />
       )}

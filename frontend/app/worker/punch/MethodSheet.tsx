@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { Button } from '../../../components/buttons/Button';
 import { MutedText } from '../../../components/layouts/MutedText';
 import { BottomSheet } from '../../../components/modals/BottomSheet';
+import { useClockState } from '../../../hooks/worker/clock';
 import type { PunchParams, WorkerNavigation } from '../routes';
 import { usePunchMethods } from './punchMethods';
 
@@ -16,6 +17,7 @@ export function MethodSheet({ params, onDismiss }: MethodSheetProps): ReactEleme
   const { t } = useTranslation('clock');
   const navigation = useNavigation<WorkerNavigation>();
   const methods = usePunchMethods();
+  const isClockedIn = useClockState().status === 'ClockedIn';
   return (
     <BottomSheet isVisible title={t(`directions.${params.direction}`)} onDismiss={onDismiss}>
       {params.direction === 'Switch' && <MutedText>{t('switchHint')}</MutedText>}
@@ -32,7 +34,7 @@ export function MethodSheet({ params, onDismiss }: MethodSheetProps): ReactEleme
           }}
         />
       ))}
-      {params.direction === 'Out' && (
+      {params.direction === 'Out' && isClockedIn && (
         <Button
           mode="text"
           label={t('away.open')}

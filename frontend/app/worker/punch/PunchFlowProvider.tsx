@@ -11,7 +11,7 @@ import { RefusalDialog, type PunchRefusal } from './RefusalDialog';
 import { SignOutDialog } from './SignOutDialog';
 
 type DialogState =
-  | { kind: 'Confirmation'; punch: ConfirmedPunch }
+  | { kind: 'Confirmation'; punch: ConfirmedPunch; crewNames?: string[] }
   | { kind: 'Refusal'; refusal: PunchRefusal; request?: SitePunchRequest }
   | { kind: 'Method'; params: PunchParams }
   | { kind: 'LongShift'; onFinishNow: () => void }
@@ -29,7 +29,8 @@ function createPunchFlow(
       console.warn('Failed to store a punch', error);
       return { result: 'NotStored' };
     });
-    if (outcome.result === 'Recorded') showDialog({ kind: 'Confirmation', punch: outcome.punch });
+    if (outcome.result === 'Recorded')
+      showDialog({ kind: 'Confirmation', punch: outcome.punch, crewNames: outcome.crew?.names });
     else showDialog({ kind: 'Refusal', refusal: outcome, request });
     return outcome.result === 'Recorded';
   }

@@ -39,6 +39,8 @@ function useRefusalText(
       return { title: t('refusal.alreadyIn', { site: openSiteName }) };
     case 'AlreadyClockedOut':
       return { title: t('refusal.alreadyOut') };
+    case 'CrewChanged':
+      return { title: t('refusal.notStored'), message: t('refusal.crewChanged') };
     case 'NotStored':
       return { title: t('refusal.notStored'), message: t('refusal.notStoredHint') };
     case 'OutsideGeofence':

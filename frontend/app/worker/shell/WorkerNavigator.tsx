@@ -34,6 +34,7 @@ export function WorkerNavigator(): ReactElement {
           <Stack.Screen name="SelectSite" component={CLOCK_SCREENS.SelectSite} />
           <Stack.Screen name="ClockOutAway" component={CLOCK_SCREENS.ClockOutAway} />
           <Stack.Screen name="ForgotClockOut" component={CLOCK_SCREENS.ForgotClockOut} />
+          <Stack.Screen name="CrewClock" component={CLOCK_SCREENS.CrewClock} />
           <Stack.Screen name="TimeEntry" component={CLOCK_SCREENS.TimeEntry} />
           <Stack.Screen name="ReportTime" component={SECONDARY_SCREENS.ReportTime} />
           <Stack.Screen name="Corrections" component={SECONDARY_SCREENS.Corrections} />

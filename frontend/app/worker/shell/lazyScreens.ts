@@ -12,6 +12,9 @@ export const CLOCK_SCREENS = {
   ForgotClockOut: createLazyScreen(
     async () => (await import('../punch/ForgotClockOutScreen')).ForgotClockOutScreen,
   ),
+  CrewClock: createLazyScreen(
+    async () => (await import('../crew/CrewClockScreen')).CrewClockScreen,
+  ),
   Timesheet: createLazyScreen(
     async () => (await import('../timesheet/TimesheetScreen')).TimesheetScreen,
   ),

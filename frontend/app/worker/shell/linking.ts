@@ -5,6 +5,7 @@ import type { WorkerStackParams } from '../routes';
 /** A URL can be edited, so an unknown direction becomes a clock-in. */
 const PUNCH_PARSERS = {
   direction: (text: string): string => (text === 'Out' || text === 'Switch' ? text : 'In'),
+  memberIds: (text: string): string[] => text.split(','),
 };
 
 export const workerLinking: LinkingOptions<WorkerStackParams> = {
@@ -30,6 +31,7 @@ export const workerLinking: LinkingOptions<WorkerStackParams> = {
       SelectSite: { path: 'select-site/:direction', parse: PUNCH_PARSERS },
       ClockOutAway: 'clock-out-away',
       ForgotClockOut: 'forgot-clock-out',
+      CrewClock: 'crew/:workOrderId',
       TimeEntry: 'timesheet/:entryId',
       ReportTime: 'report-time',
       Corrections: 'corrections',

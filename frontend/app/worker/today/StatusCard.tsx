@@ -40,8 +40,14 @@ function RunningTotal(): ReactElement {
   );
 }
 
-function SinceLabel({ instant }: { instant: string }): ReactElement {
-  const { t } = useTranslation('clock');
+function SinceLabel({
+  instant,
+  leadName,
+}: {
+  instant: string;
+  leadName: string | null;
+}): ReactElement {
+  const { t } = useTranslation(['clock', 'time']);
   const styles = useStyles();
   const { formatTime, formatDate } = useFormat();
   const isToday = instant >= useStartOfToday();
@@ -51,6 +57,7 @@ function SinceLabel({ instant }: { instant: string }): ReactElement {
       {isToday
         ? t('since', { time })
         : t('sinceDate', { time, date: formatDate(instant, 'short') })}
+      {leadName ? ` · ${t('time:byLead', { name: leadName })}` : null}
     </Text>
   );
 }
@@ -78,8 +85,12 @@ export function StatusCard({ state }: { state: ClockState }): ReactElement {
           >
             {t(`statuses.${state.status}`, { site })}
           </Text>
-          {state.status === 'ClockedIn' && <SinceLabel instant={state.entry.startAt} />}
-          {state.status === 'OnBreak' && <SinceLabel instant={state.since} />}
+          {state.status === 'ClockedIn' && (
+            <SinceLabel instant={state.entry.startAt} leadName={state.entry.inLeadName} />
+          )}
+          {state.status === 'OnBreak' && (
+            <SinceLabel instant={state.since} leadName={state.entry.outLeadName} />
+          )}
         </View>
       </View>
       <View>

@@ -7,6 +7,7 @@ import { Screen } from '../../../components/layouts/Screen';
 import { useClockState, useIsLongShift } from '../../../hooks/worker/clock';
 import { useHasSynced, useSyncStatus } from '../../../hooks/worker/syncStatus';
 import { AutoDetectNotice } from '../arrival/AutoDetectNotice';
+import { TodaysCrew } from '../crew/TodaysCrew';
 import type { WorkerNavigation } from '../routes';
 import { TodaysWorkOrders } from '../workOrders/TodaysWorkOrders';
 import { BreakControls, PunchControls } from './ClockControls';
@@ -57,6 +58,7 @@ export function TodayScreen(): ReactElement {
       ) : (
         <PunchControls direction={state.status === 'Off' ? 'In' : 'Out'} />
       )}
+      <TodaysCrew state={state} />
       {isLongShift && (
         <Notice tone="attention" message={t('longShift.message')}>
           <Button

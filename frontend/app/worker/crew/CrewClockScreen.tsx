@@ -1,0 +1,144 @@
+import type { WorkOrder } from '@crewstamp/core';
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { Button } from '../../../components/buttons/Button';
+import { Checkbox } from '../../../components/forms/Checkbox';
+import { ChoiceChips } from '../../../components/forms/ChoiceChips';
+import { Card } from '../../../components/layouts/Card';
+import { EmptyState } from '../../../components/layouts/EmptyState';
+import { MutedText } from '../../../components/layouts/MutedText';
+import { PageHeading } from '../../../components/layouts/PageHeading';
+import { Row } from '../../../components/layouts/Row';
+import { Screen } from '../../../components/layouts/Screen';
+import { SPACING } from '../../../constants/theme';
+import { usePunchFlow } from '../../../contexts/PunchFlowContext';
+import { useFormat } from '../../../hooks/useFormat';
+import { useClockActions, useSiteName } from '../../../hooks/worker/clock';
+import { useCrewSelection } from '../../../hooks/worker/crew';
+import { useWorkOrders } from '../../../hooks/worker/workOrders';
+import {
+  allowsAction,
+  CREW_ACTIONS,
+  type CrewPunchRequest,
+} from '../../../services/time/crewActions';
+import { isLedByAssignee } from '../../../services/time/crewStates';
+import { usePunchMethods, type PunchMethodOption } from '../punch/punchMethods';
+import type { WorkerNavigation, WorkerScreenProps } from '../routes';
+
+interface CrewControlsProps {
+  request: CrewPunchRequest;
+  includesLead: boolean;
+}
+
+function CrewControls({ request, includesLead }: CrewControlsProps): ReactElement {
+  const { t } = useTranslation(['crew', 'clock']);
+  const navigation = useNavigation<WorkerNavigation>();
+  const { runPunch, confirmShiftEnd } = usePunchFlow();
+  const { punchCrew } = useClockActions();
+  const otherMethods = usePunchMethods('ScanQr');
+  const { action, workOrderId, memberIds } = request;
+  const isDisabled = memberIds.length === 0;
+
+  if (action === 'Break' || action === 'Resume') {
+    return (
+      <Button
+        isLarge
+        isDisabled={isDisabled}
+        icon={action === 'Break' ? 'coffee-outline' : 'play'}
+        tone={action === 'Break' ? 'attention' : 'working'}
+        label={t(`actions.${action}`)}
+        onPress={() => runPunch(() => punchCrew(request))}
+      />
+    );
+  }
+
+  const openMethod = (screen: PunchMethodOption['screen']): void => {
+    const openScreen = (): void =>
+      navigation.navigate(screen, { direction: action, workOrderId, memberIds });
+    if (includesLead) confirmShiftEnd(openScreen);
+    else openScreen();
+  };
+  return (
+    <View style={styles.controls}>
+      <Button
+        isLarge
+        isDisabled={isDisabled}
+        icon="qrcode-scan"
+        label={t('clock:screens.ScanQr')}
+        onPress={() => openMethod('ScanQr')}
+      />
+      <Row>
+        {otherMethods.map(({ screen }) => (
+          <Button
+            key={screen}
+            mode="tonal"
+            isDisabled={isDisabled}
+            label={t(`clock:screens.${screen}`)}
+            style={styles.method}
+            onPress={() => openMethod(screen)}
+          />
+        ))}
+      </Row>
+    </View>
+  );
+}
+
+function CrewClock({ order }: { order: WorkOrder }): ReactElement {
+  const { t } = useTranslation('crew');
+  const { formatTime } = useFormat();
+  const siteName = useSiteName(order.siteId);
+  const { members, action, selectedIds, selectAction, selectMember } = useCrewSelection(order);
+  const controls = (
+    <CrewControls
+      request={{ action, workOrderId: order.id, memberIds: selectedIds }}
+      includesLead={selectedIds.includes(order.assigneeId)}
+    />
+  );
+
+  return (
+    <Screen footer={controls}>
+      <PageHeading title={order.title} subtitle={siteName} />
+      <ChoiceChips
+        label={t('action')}
+        value={action}
+        options={CREW_ACTIONS.map((value) => ({ value, label: t(`actions.${value}`) }))}
+        onChange={selectAction}
+      />
+      <Card title={t('selected', { selected: selectedIds.length, total: members.length })}>
+        <View>
+          {members.map((member) => (
+            <Checkbox
+              key={member.userId}
+              label={member.isLead ? t('you') : member.name}
+              hint={t(`statuses.${member.status}`, {
+                time: member.punch && formatTime(member.punch.at),
+              })}
+              value={selectedIds.includes(member.userId)}
+              isDisabled={!allowsAction(member, action)}
+              onChange={(isSelected) => selectMember(member.userId, isSelected)}
+            />
+          ))}
+        </View>
+      </Card>
+      <MutedText>{t('clockHint')}</MutedText>
+    </Screen>
+  );
+}
+
+export function CrewClockScreen({ route }: WorkerScreenProps<'CrewClock'>): ReactElement {
+  const { t } = useTranslation('crew');
+  const order = useWorkOrders().find(({ id }) => id === route.params.workOrderId);
+  if (order && isLedByAssignee(order)) return <CrewClock order={order} />;
+  return (
+    <Screen>
+      <EmptyState icon="account-multiple" title={t('notLead')} message={t('notLeadHint')} />
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  controls: { gap: SPACING.sm },
+  method: { flexGrow: 1 },
+});

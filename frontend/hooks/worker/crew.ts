@@ -1,0 +1,57 @@
+import { SECOND_MS, type WorkOrder } from '@crewstamp/core';
+import { useState } from 'react';
+import { usePlatform } from '../../contexts/PlatformContext';
+import { allowsAction, type CrewAction } from '../../services/time/crewActions';
+import { findActiveLead, getMemberStates, type MemberState } from '../../services/time/crewStates';
+import { useRecords } from './useFieldStore';
+import { useCurrentTime, useTimeSelector } from './useTimeSelector';
+
+interface CrewSelection {
+  members: MemberState[];
+  action: CrewAction;
+  selectedIds: string[];
+  /** Also resets the selection. */
+  selectAction(action: CrewAction): void;
+  selectMember(userId: string, isSelected: boolean): void;
+}
+
+function suggestAction(members: readonly MemberState[]): CrewAction {
+  const leadStatus = members.find(({ isLead }) => isLead)?.status;
+  if (leadStatus === 'OnBreak') return 'Resume';
+  const isCrewWorking = members.some(({ isLead, status }) => !isLead && status === 'ClockedIn');
+  return leadStatus === 'ClockedIn' && isCrewWorking ? 'Out' : 'In';
+}
+
+/** Someone who may be absent gets a break or a clock-out only when the lead ticks them. */
+function isSelectedByDefault({ status }: MemberState, action: CrewAction): boolean {
+  return action === 'In' || status !== 'Unknown';
+}
+
+export function useCrewSelection(order: WorkOrder): CrewSelection {
+  const { clock } = usePlatform();
+  const records = useRecords((activeRecords) => activeRecords);
+  // Statuses expire with time alone. The rounded value would lie before a punch of this second.
+  useCurrentTime(10 * SECOND_MS);
+  const members = getMemberStates(records, order, clock.getTime());
+  const [action, setAction] = useState(() => suggestAction(members));
+  const [choices, setChoices] = useState<Record<string, boolean>>({});
+  return {
+    members,
+    action,
+    selectedIds: members
+      .filter((member) => allowsAction(member, action))
+      .filter((member) => choices[member.userId] ?? isSelectedByDefault(member, action))
+      .map(({ userId }) => userId),
+    selectAction(nextAction) {
+      setAction(nextAction);
+      setChoices({});
+    },
+    selectMember: (userId, isSelected) => setChoices({ ...choices, [userId]: isSelected }),
+  };
+}
+
+/** The name of the lead who may have clocked the worker in without this phone knowing. */
+export function useActiveLeadName(): string | undefined {
+  const records = useRecords((activeRecords) => activeRecords);
+  return useTimeSelector((nowMs) => findActiveLead(records, nowMs)?.name);
+}
