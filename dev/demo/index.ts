@@ -3,6 +3,7 @@ import path from 'node:path';
 import type { ServerContext } from '@crewstamp/backend/services/context';
 import { DAY_MS } from '@crewstamp/core';
 import { computeSchemaHash } from '../seeding/schemaHash';
+import { seedBilling } from './billing';
 import { createDemoCompany } from './company';
 import { HISTORY_DAY_COUNT, runTimeline, type Timeline } from './timeline';
 import { ORDER_LEAD_DAY_COUNT } from './workOrders';
@@ -43,6 +44,7 @@ export async function advanceDemo(context: ServerContext): Promise<Timeline> {
     simulatedUntilMs: Math.max(previous.simulatedUntilMs, context.getTime()),
   };
   await runTimeline(context, previous, manifest.simulatedUntilMs);
+  if (previous.simulatedUntilMs < previous.seededAtMs) await seedBilling(context, manifest);
   writeFileSync(path.join(dataDirectory, MANIFEST_FILE_NAME), JSON.stringify(manifest));
   return manifest;
 }

@@ -19,6 +19,7 @@ export function planWorkOrders({ caller, visits }: Workday): DemoEvent[] {
           title: job.title,
           description: job.description,
           contactNotes: job.contactNotes,
+          hourlyRateMinor: null,
           startAt: toInstant(startMs),
           endAt: toInstant(endMs),
           status: 'Assigned',

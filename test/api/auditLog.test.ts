@@ -177,6 +177,10 @@ test('every mutating office route records an event', async ({ server, company, s
     body: { expenses: [expense], status: 'Rejected', reason: 'Blurred' },
   });
 
+  await callRoute('patch', 'clients/:id', { id: site.clientId, body: { hourlyRateMinor: 4000 } });
+  await callRoute('patch', 'billing/settings', { body: { dueDays: 14 } });
+  await callRoute('post', 'statements', { body: { clientId: site.clientId } });
+
   const apiKey = await callRoute('post', 'api-keys', { body: { name: 'Payroll' } });
   await callRoute('post', 'api-keys/:id/revoke', apiKey);
   const webhook = await createAndChange('webhooks', { url: server.url }, { active: false });

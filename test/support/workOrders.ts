@@ -23,6 +23,7 @@ export function createWorkOrder(
       title: 'Move the archive',
       description: '',
       contactNotes: '',
+      hourlyRateMinor: null,
       startAt: clock.getInstant(),
       endAt: clock.getInstant(2 * HOUR_MS),
       status: 'Assigned',

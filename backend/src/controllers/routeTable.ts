@@ -13,8 +13,10 @@ import { progressRoutes } from './office/progress';
 import { reviewRoutes } from './office/review';
 import { sessionRoutes } from './office/session';
 import { siteRoutes } from './office/sites';
+import { statementRoutes } from './office/statements';
 import { timeEntryRoutes } from './office/timeEntries';
 import { workOrderRoutes } from './office/workOrders';
+import { workReportRoutes } from './office/workReports';
 import { fontRoutes } from './pages/fonts';
 import { passwordPageRoutes } from './pages/password';
 import { signInPageRoutes } from './pages/signIn';
@@ -54,6 +56,8 @@ export const ROUTES: readonly Route[] = [
   ...workOrderRoutes,
   ...liveBoardRoutes,
   ...expenseRoutes,
+  ...statementRoutes,
+  ...workReportRoutes,
   ...privacyRoutes,
   ...integrationRoutes,
 ];

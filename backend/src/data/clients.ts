@@ -6,6 +6,7 @@ import { buildSearchText, selectPage } from './pagination';
 
 const CLIENT_COLUMNS = `
   id, company_id AS companyId, name, external_ref AS externalRef,
+  hourly_rate_minor AS hourlyRateMinor,
   (SELECT count(*) FROM sites WHERE client_id = clients.id) AS siteCount`;
 
 export function findClientBy(
@@ -71,9 +72,10 @@ export function getClientSearchText(client: OfficeClient): string {
 
 export function saveClient(database: Database, client: OfficeClient): void {
   database.run(
-    `INSERT INTO clients (id, company_id, name, external_ref, search_text)
-     VALUES (@id, @companyId, @name, @externalRef, @searchText)
-     ON CONFLICT (id) DO UPDATE SET name = @name, external_ref = @externalRef, search_text = @searchText`,
+    `INSERT INTO clients (id, company_id, name, external_ref, hourly_rate_minor, search_text)
+     VALUES (@id, @companyId, @name, @externalRef, @hourlyRateMinor, @searchText)
+     ON CONFLICT (id) DO UPDATE SET name = @name, external_ref = @externalRef,
+       hourly_rate_minor = @hourlyRateMinor, search_text = @searchText`,
     { ...client, searchText: getClientSearchText(client) },
   );
   incrementSitesVersion(database, client.companyId);

@@ -51,6 +51,7 @@ export function buildClient(
     id: createId(),
     companyId: caller.companyId,
     externalRef: null,
+    hourlyRateMinor: null,
     siteCount: 0,
     ...before,
     ...input,

@@ -11,6 +11,7 @@ import {
 import { WORK_ORDER_STATUSES, workOrderSchema } from '../workOrders/schemas';
 import { externalRefSchema, phoneSchema } from './fields';
 import { listQuerySchema } from './lists';
+import { hourlyRateSchema } from './rates';
 
 const MAX_DESCRIPTION_LENGTH = 4000;
 
@@ -25,6 +26,8 @@ export const newWorkOrderSchema = z.object({
   contactPhone: z.nullish(phoneSchema),
   status: z.optional(z.enum(WORK_ORDER_STATUSES)),
   externalRef: z.nullish(externalRefSchema),
+  /** Overrides the client's rate. */
+  hourlyRateMinor: z.nullish(hourlyRateSchema),
 });
 export type NewWorkOrder = z.infer<typeof newWorkOrderSchema>;
 
@@ -40,6 +43,7 @@ export const officeWorkOrderSchema = z.extend(z.omit(workOrderSchema, { crew: tr
   seriesId: z.nullable(z.string()),
   startedAt: z.nullable(z.string()),
   completedAt: z.nullable(z.string()),
+  hourlyRateMinor: z.nullable(z.number()),
   assigneeName: z.string(),
   siteName: z.string(),
   clientName: z.string(),

@@ -9,8 +9,10 @@ import { liveBoardSection } from './liveBoard';
 import { officeExpensesSection } from './officeExpenses';
 import { peopleSection } from './people';
 import { reviewSection } from './review';
+import { reportsSection } from './reports';
 import { scheduleSection } from './schedule';
 import { sitesSection } from './sites';
+import { statementsSection } from './statements';
 import { timeEntriesSection } from './timeEntries';
 import type { SectionGroup } from './shell/section';
 
@@ -18,7 +20,13 @@ const GROUPS = [
   { headingKey: undefined, sections: [liveBoardSection, scheduleSection] },
   {
     headingKey: 'office:groups.records',
-    sections: [reviewSection, timeEntriesSection, officeExpensesSection],
+    sections: [
+      reviewSection,
+      timeEntriesSection,
+      officeExpensesSection,
+      statementsSection,
+      reportsSection,
+    ],
   },
   {
     headingKey: 'office:groups.directory',

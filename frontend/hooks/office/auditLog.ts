@@ -15,7 +15,7 @@ export const { useList: useAuditEvents } = createResourceHooks('audit-events', a
 export function useDescribeChanges(): (changes: AuditEvent['changes']) => FieldChangeText[] {
   const { t } = useTranslation(['auditLog', 'common']);
   const formatter = useFormat();
-  const { timeZone } = useOfficeSession().company;
+  const { timeZone, currency } = useOfficeSession().company;
   const vocabulary: AuditVocabulary = {
     fieldLabels: t('fields', { returnObjects: true }),
     valueLabels: {
@@ -27,6 +27,7 @@ export function useDescribeChanges(): (changes: AuditEvent['changes']) => FieldC
     referenceLabel: t('reference'),
     formatter,
     timeZone,
+    currency,
   };
   return (changes) => describeChanges(changes, vocabulary);
 }

@@ -1,3 +1,5 @@
+import { formatDecimalAmount, parseAmount } from '@crewstamp/core';
+
 /** Converts the text of an optional field. Blank text clears the value. */
 export function parseOptionalText(text: string): string | null {
   return text.trim() || null;
@@ -7,4 +9,15 @@ export function parseOptionalText(text: string): string | null {
 export function parseDecimal(text: string): number | string {
   const normalizedText = text.trim().replace(',', '.').replace('−', '-');
   return /^[+-]?(\d+\.?\d*|\.\d+)$/.test(normalizedText) ? Number(normalizedText) : normalizedText;
+}
+
+/** Parses an optional amount to minor units. Other text is returned for the schema to reject. */
+export function parseOptionalAmount(text: string, currency: string): number | string | null {
+  if (text.trim() === '') return null;
+  const result = parseAmount(text, currency);
+  return 'error' in result ? text : result.amountMinor;
+}
+
+export function formatOptionalAmount(amountMinor: number | null, currency: string): string {
+  return amountMinor === null ? '' : formatDecimalAmount(amountMinor, currency);
 }

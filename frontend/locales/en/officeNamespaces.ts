@@ -10,8 +10,10 @@ import office from './office.json';
 import officeExpenses from './officeExpenses.json';
 import people from './people.json';
 import review from './review.json';
+import reports from './reports.json';
 import schedule from './schedule.json';
 import sites from './sites.json';
+import statements from './statements.json';
 import timeEntries from './timeEntries.json';
 
 export default {
@@ -27,7 +29,9 @@ export default {
   officeExpenses,
   people,
   review,
+  reports,
   schedule,
   sites,
+  statements,
   timeEntries,
 };

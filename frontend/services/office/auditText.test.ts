@@ -11,6 +11,7 @@ const VOCABULARY: AuditVocabulary = {
   referenceLabel: 'Another record',
   formatter: createFormatter({ locale: 'en-US', uses24HourClock: true, usesMiles: false }, t),
   timeZone: 'Europe/Berlin',
+  currency: 'EUR',
 };
 
 test.for([

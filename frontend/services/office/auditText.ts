@@ -28,6 +28,7 @@ export interface AuditVocabulary {
   referenceLabel: string;
   formatter: Formatter;
   timeZone: string;
+  currency: string;
 }
 
 export interface FieldChangeText {
@@ -62,7 +63,12 @@ function formatText(text: string, vocabulary: AuditVocabulary): string {
   return vocabulary.valueLabels[text] ?? (ENUM_VALUE.test(text) ? splitIdentifier(text) : text);
 }
 
-function formatQuantity(field: string, value: number, formatter: Formatter): string {
+function formatQuantity(
+  field: string,
+  value: number,
+  { formatter, currency }: AuditVocabulary,
+): string {
+  if (field.endsWith('Minor')) return formatter.formatMoney(value, currency);
   if (/minutes$/i.test(field)) return formatter.formatDuration(value);
   if (field.endsWith('M')) return formatter.formatDistance(value);
   return formatter.formatNumber(value, MAX_FRACTION_DIGITS);
@@ -82,7 +88,7 @@ function formatValue(field: string, value: unknown, vocabulary: AuditVocabulary)
       )
       .join(', ');
   }
-  if (typeof value === 'number') return formatQuantity(field, value, vocabulary.formatter);
+  if (typeof value === 'number') return formatQuantity(field, value, vocabulary);
   const text = String(value);
   if (field === 'timeZone') return text.replaceAll('_', ' ');
   return FREE_TEXT_FIELD.test(field) ? text : formatText(text, vocabulary);

@@ -5,9 +5,11 @@ import { sendQueuedMail } from '@crewstamp/backend/services/mailOutbox';
 import { enforceRetention } from '@crewstamp/backend/services/privacy/retention';
 import { addToInstant, DAY_MS, HOUR_MS } from '@crewstamp/core';
 import { expect } from 'vitest';
+import { createBillingSteps } from '../../support/billing';
 import { buildExpense, createJpeg } from '../../support/expenses';
 import { START_INSTANT, type FakeServer } from '../../support/fakeServer';
 import { readBody } from '../../support/httpClient';
+import { readPdfPages } from '../../support/pdf';
 import { buildInPunch } from '../../support/punches';
 import { expectApiError } from '../../support/serverTest';
 import { submitWithPhotos } from '../../support/submittedExpenses';
@@ -119,4 +121,25 @@ test('the hand-over session ends 90 days after completion', async ({ server, wor
   await enforceRetentionAt(server, addToInstant(START_INSTANT, 91 * DAY_MS));
   expect(listTablesContaining(server, worker.id)).not.toContain('sessions');
   expectApiError(await worker.handoverHttp.post('/punches'), 'Unauthenticated');
+});
+
+test('a statement keeps its total and loses the name and the receipt', async ({
+  server,
+  company,
+  site,
+  worker,
+  request,
+}) => {
+  const { http } = await company.createApiKey();
+  const billing = createBillingSteps(company, site, worker);
+  await billing.setRate(10_000);
+  await billing.addTime(60);
+  await billing.addExpense();
+  const { id } = await billing.issueStatement();
+  await readBody(request.complete());
+  await sendQueuedMail(server.context);
+  await enforceRetentionAt(server, RETENTION_END);
+  expect(listTablesContaining(server, worker.displayName)).toEqual([]);
+  const { bytes } = await http.get(`/api/v1/statements/${id}/pdf`);
+  expect(await readPdfPages(bytes)).toEqual([expect.stringContaining('€112.50')]);
 });

@@ -73,6 +73,9 @@ export const PURGE_STEPS: readonly ErasureStep[] = [
   defineDeletion('correction_requests'),
   defineDeletion('corrections'),
   defineDeletion('approved_time'),
+  defineDeletion('billing_queue'),
+  // A statement keeps its charges, which name nobody.
+  defineDeletion('statement_entries'),
   defineDeletion('time_entries'),
   defineDeletion('punch_notes', buildOwnerCondition('punch_id', 'punches')),
   // `erasePunches` deletes the punches after these steps, and keeps their receipts.

@@ -1,11 +1,25 @@
 import { planImport } from '../imports/planImport';
 import { listPeopleWithEntries, renderMonthlyTimesheet } from '../monthlyTimesheets/tasks';
+import { draftStatement, planStatement, sumUnbilledWork } from '../statements/drafts';
+import { buildStatementPdf } from '../statements/statementFiles';
+import { buildWorkReport } from '../workReports/buildWorkReport';
+import { writeWorkReport } from '../workReports/writeWorkReport';
 
 /**
  * The functions that `runTask` can run. Each takes a `TaskContext` and one input. Input and result
  * are copied by structured cloning, so a Buffer arrives as a Uint8Array.
  */
-export const TASKS = { listPeopleWithEntries, renderMonthlyTimesheet, planImport };
+export const TASKS = {
+  listPeopleWithEntries,
+  renderMonthlyTimesheet,
+  planImport,
+  sumUnbilledWork,
+  draftStatement,
+  planStatement,
+  buildStatementPdf,
+  buildWorkReport,
+  writeWorkReport,
+};
 
 export type TaskName = keyof typeof TASKS;
 export type TaskInput<Name extends TaskName> = Parameters<(typeof TASKS)[Name]>[1];

@@ -95,6 +95,7 @@ export function buildWorkOrder(
     externalRef: null,
     description: '',
     contactNotes: '',
+    hourlyRateMinor: null,
     ...before,
     ...input,
     clientId: site.clientId,

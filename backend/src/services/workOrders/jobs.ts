@@ -100,6 +100,7 @@ function writeWeekChange(
     contactPhone,
     startAt,
     endAt,
+    hourlyRateMinor: template.hourlyRateMinor,
     ...change,
   };
   for (const assigneeId of newMemberIds) {

@@ -5,9 +5,15 @@ import { TextField } from '../../../components/forms/TextField';
 import { FieldColumns, Fieldset } from '../../../components/layouts/Fieldset';
 import { ExternalRefField } from '../../../components/office/form/ExternalRefField';
 import { FormFrame } from '../../../components/office/form/FormFrame';
+import { HourlyRateField } from '../../../components/office/form/HourlyRateField';
 import { QueryView } from '../../../components/office/QueryView';
 import { useClient, useSaveClient } from '../../../hooks/office/clients';
-import { parseOptionalText } from '../../../hooks/office/formValues';
+import {
+  formatOptionalAmount,
+  parseOptionalAmount,
+  parseOptionalText,
+} from '../../../hooks/office/formValues';
+import { useOfficeSession } from '../../../hooks/office/session';
 import { useOfficeForm } from '../../../hooks/office/useOfficeForm';
 import type { OfficeScreenProps } from '../shell/section';
 
@@ -18,11 +24,20 @@ interface ClientFormProps {
 
 function ClientForm({ client, onSaved }: ClientFormProps): ReactElement {
   const { t } = useTranslation('clients');
+  const { currency } = useOfficeSession().company;
   const saveClient = useSaveClient();
   const { getFieldProps, ...form } = useOfficeForm({
     schema: newClientSchema,
-    defaultValues: { name: client?.name ?? '', externalRef: client?.externalRef ?? '' },
-    toInput: (values) => ({ ...values, externalRef: parseOptionalText(values.externalRef) }),
+    defaultValues: {
+      name: client?.name ?? '',
+      externalRef: client?.externalRef ?? '',
+      hourlyRateMinor: formatOptionalAmount(client?.hourlyRateMinor ?? null, currency),
+    },
+    toInput: (values) => ({
+      ...values,
+      externalRef: parseOptionalText(values.externalRef),
+      hourlyRateMinor: parseOptionalAmount(values.hourlyRateMinor, currency),
+    }),
     onSubmit: async (data) => {
       await saveClient.mutateAsync({ id: client?.id, data });
       onSaved();
@@ -41,6 +56,7 @@ function ClientForm({ client, onSaved }: ClientFormProps): ReactElement {
             autoComplete="off"
             autoFocus={!client}
           />
+          <HourlyRateField {...getFieldProps('hourlyRateMinor')} owner="client" />
           {client && <ExternalRefField {...getFieldProps('externalRef')} />}
         </FieldColumns>
       </Fieldset>

@@ -6,10 +6,14 @@ import { Screen } from '../../../components/layouts/Screen';
 import { ResourceList } from '../../../components/office/list/ResourceList';
 import { useClients } from '../../../hooks/office/clients';
 import { useListState } from '../../../hooks/office/listState';
+import { useOfficeSession } from '../../../hooks/office/session';
+import { useFormat } from '../../../hooks/useFormat';
 import type { OfficeScreenProps } from '../shell/section';
 
 export function ClientsScreen({ navigation }: OfficeScreenProps<'Clients'>): ReactElement {
-  const { t } = useTranslation(['clients', 'office']);
+  const { t } = useTranslation(['clients', 'office', 'statements']);
+  const { formatMoney } = useFormat();
+  const { currency } = useOfficeSession().company;
   const list = useListState();
   const query = useClients(list.queryParams);
 
@@ -34,6 +38,12 @@ export function ClientsScreen({ navigation }: OfficeScreenProps<'Clients'>): Rea
         }}
         columns={[
           { title: t('office:externalRef.label'), renderCell: (client) => client.externalRef },
+          {
+            title: t('statements:hourlyRate'),
+            isNumeric: true,
+            renderCell: ({ hourlyRateMinor }) =>
+              hourlyRateMinor === null ? null : formatMoney(hourlyRateMinor, currency),
+          },
           { title: t('siteCount'), isNumeric: true, renderCell: (client) => client.siteCount },
         ]}
         onOpen={({ id }) => navigation.navigate('EditClient', { id })}

@@ -11,6 +11,7 @@ import { useTranslation } from 'react-i18next';
 import { TextField } from '../../../../components/forms/TextField';
 import { FieldColumns, Fieldset } from '../../../../components/layouts/Fieldset';
 import { FormFrame } from '../../../../components/office/form/FormFrame';
+import { HourlyRateField } from '../../../../components/office/form/HourlyRateField';
 import { RecordField } from '../../../../components/office/form/RecordField';
 import { QueryView } from '../../../../components/office/QueryView';
 import { useCompanyToday } from '../../../../hooks/office/dates';
@@ -49,7 +50,7 @@ interface JobFormProps {
 
 function JobForm({ initialValues, existing, onClose }: JobFormProps): ReactElement {
   const { t } = useTranslation('schedule');
-  const { timeZone } = useOfficeSession().company;
+  const { company } = useOfficeSession();
   const saveJob = useSaveJob();
   const scopedChange = useScopedChange();
   // Edits are measured against what the form first showed, even after the order is fetched again.
@@ -57,7 +58,7 @@ function JobForm({ initialValues, existing, onClose }: JobFormProps): ReactEleme
   const { getFieldProps, ...form } = useOfficeForm({
     schema: newJobSchema,
     defaultValues,
-    toInput: (values) => toJobInput(values, timeZone),
+    toInput: (values) => toJobInput(values, company),
     onSubmit: saveInput,
     successMessage: t(existing ? 'form.saved' : 'form.created'),
   });
@@ -67,7 +68,7 @@ function JobForm({ initialValues, existing, onClose }: JobFormProps): ReactEleme
 
   async function saveInput(input: NewJob): Promise<void> {
     if (existing) {
-      const change = getJobChange(toJobInput({ ...defaultValues, scope }, timeZone), input);
+      const change = getJobChange(toJobInput({ ...defaultValues, scope }, company), input);
       await scopedChange.mutateAsync({ order: existing.order, scope, change });
     } else {
       await saveJob.mutateAsync({ data: input });
@@ -132,6 +133,9 @@ function JobForm({ initialValues, existing, onClose }: JobFormProps): ReactEleme
           autoComplete="off"
         />
       </Fieldset>
+      <Fieldset legend={t('form.billing')}>
+        <HourlyRateField {...getFieldProps('hourlyRateMinor')} owner="order" />
+      </Fieldset>
     </FormFrame>
   );
 }
@@ -150,7 +154,7 @@ function OrderEditor({
   order: OfficeWorkOrder;
   onClose: () => void;
 }): ReactElement {
-  const { timeZone } = useOfficeSession().company;
+  const { company } = useOfficeSession();
   return (
     <QueryView query={useJob(order.jobId)}>
       {(job) => {
@@ -162,7 +166,7 @@ function OrderEditor({
         };
         return (
           <JobForm
-            initialValues={readOrderValues(order, memberIds, timeZone)}
+            initialValues={readOrderValues(order, memberIds, company)}
             existing={{ order, job, scopeContext }}
             onClose={onClose}
           />

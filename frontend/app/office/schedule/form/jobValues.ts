@@ -3,12 +3,17 @@ import {
   getInstantOfLocalTime,
   getLocalDate,
   getLocalTime,
+  type Company,
   type JobChange,
   type NewJob,
   type OfficeWorkOrder,
   type TimeWindow,
 } from '@crewstamp/core/office';
-import { parseDecimal } from '../../../../hooks/office/formValues';
+import {
+  formatOptionalAmount,
+  parseDecimal,
+  parseOptionalAmount,
+} from '../../../../hooks/office/formValues';
 import type { ChangeScope } from '../../../../hooks/office/schedule';
 import { parseDateParam } from '../weekDays';
 
@@ -33,6 +38,8 @@ export interface JobValues extends TimeValues {
   leadId: string | null;
   description: string;
   contactNotes: string;
+  /** Typed in major units. */
+  hourlyRateMinor: string;
   contactPhone: string;
 }
 
@@ -66,6 +73,7 @@ export function createJobValues(startDate: string, assigneeIds: string[]): JobVa
     assigneeIds,
     description: '',
     contactNotes: '',
+    hourlyRateMinor: '',
     contactPhone: '',
     leadId: null,
   };
@@ -74,7 +82,7 @@ export function createJobValues(startDate: string, assigneeIds: string[]): JobVa
 export function readOrderValues(
   order: OfficeWorkOrder,
   assigneeIds: string[],
-  timeZone: string,
+  { timeZone, currency }: Company,
 ): JobValues {
   const { title, siteId, assigneeId, description, contactNotes } = order;
   const values: JobValues = {
@@ -88,6 +96,7 @@ export function readOrderValues(
     contactNotes,
     contactPhone: order.contactPhone ?? '',
     leadId: order.leadId,
+    hourlyRateMinor: formatOptionalAmount(order.hourlyRateMinor, currency),
     startAt: getLocalTime(order.startAt, timeZone),
     endAt: getLocalTime(order.endAt, timeZone),
   };
@@ -104,11 +113,15 @@ export function getAssigneeIds({
 }
 
 /** Returns the input of `newJobSchema`. */
-export function toJobInput(values: JobValues, timeZone: string): Record<keyof NewJob, unknown> {
+export function toJobInput(
+  values: JobValues,
+  { timeZone, currency }: Company,
+): Record<keyof NewJob, unknown> {
   return {
     ...values,
     ...toTimeWindow(values, timeZone),
     assigneeIds: getAssigneeIds(values),
+    hourlyRateMinor: parseOptionalAmount(values.hourlyRateMinor, currency),
     leadId: values.assigneeIds.find((id) => id === values.leadId) ?? null,
     contactPhone: values.contactPhone.trim() || null,
     weekCount: values.repeat === 'weekly' ? parseDecimal(values.weekCount) : 1,
@@ -127,6 +140,7 @@ export function getJobChange(before: Record<keyof NewJob, unknown>, after: NewJo
       'leadId',
       'description',
       'contactNotes',
+      'hourlyRateMinor',
       'contactPhone',
     ] as const
   ).filter(isEdited);

@@ -1,0 +1,80 @@
+import type { StatementPreview } from '@crewstamp/core/office';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Button } from '../../../components/buttons/Button';
+import { Notice } from '../../../components/layouts/Notice';
+import { useOpenPath } from '../../../hooks/office/useOpenPath';
+import { useFormat } from '../../../hooks/useFormat';
+
+const MAX_NAMED_COUNT = 8;
+
+interface MissingItemsProps {
+  clientId: string;
+  preview: StatementPreview;
+}
+
+/** Names what the statement cannot include yet, each with the way to resolve it. */
+export function MissingItems({ clientId, preview }: MissingItemsProps): ReactElement {
+  const { t } = useTranslation('statements');
+  const { formatDuration } = useFormat();
+  const openPath = useOpenPath();
+  const { unratedTime, unapprovedTime, undecidedExpenseCount } = preview;
+
+  function joinNames(allNames: string[]): string {
+    const names = allNames.slice(0, MAX_NAMED_COUNT).join(', ');
+    const total = allNames.length - MAX_NAMED_COUNT;
+    return total > 0 ? t('missing.andMore', { names, total }) : names;
+  }
+
+  return (
+    <>
+      {unratedTime.length > 0 && (
+        <Notice
+          tone="error"
+          title={t('missing.rate')}
+          message={t('missing.rateHint', {
+            work: joinNames(
+              unratedTime.map(
+                ({ siteName, orderTitle, minutes }) =>
+                  `${orderTitle ?? siteName} (${formatDuration(minutes)})`,
+              ),
+            ),
+          })}
+        >
+          <Button
+            label={t('missing.setRate')}
+            onPress={() => openPath(`/office/clients/${clientId}`)}
+          />
+        </Notice>
+      )}
+      {unapprovedTime.length > 0 && (
+        <Notice
+          tone="attention"
+          title={t('missing.entries', {
+            count: unapprovedTime.reduce((sum, { entryCount }) => sum + entryCount, 0),
+          })}
+          message={t('missing.entriesHint', {
+            names: joinNames(unapprovedTime.map(({ userName }) => userName)),
+          })}
+        >
+          <Button
+            label={t('missing.openTimesheets')}
+            onPress={() => openPath('/office/timesheets')}
+          />
+        </Notice>
+      )}
+      {undecidedExpenseCount > 0 && (
+        <Notice
+          tone="attention"
+          title={t('missing.expenses', { count: undecidedExpenseCount })}
+          message={t('missing.expensesHint')}
+        >
+          <Button
+            label={t('missing.openExpenses')}
+            onPress={() => openPath(`/office/expenses/all?status=Submitted&clientId=${clientId}`)}
+          />
+        </Notice>
+      )}
+    </>
+  );
+}

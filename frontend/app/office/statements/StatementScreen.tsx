@@ -1,0 +1,51 @@
+import { formatStatementNumber } from '@crewstamp/core/office';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Button } from '../../../components/buttons/Button';
+import { PageHeading } from '../../../components/layouts/PageHeading';
+import { Row } from '../../../components/layouts/Row';
+import { Screen } from '../../../components/layouts/Screen';
+import { QueryView } from '../../../components/office/QueryView';
+import { useDownloadStatement, useStatement } from '../../../hooks/office/statements';
+import { useFormat } from '../../../hooks/useFormat';
+import type { OfficeScreenProps } from '../shell/section';
+import { Charges } from './Charges';
+
+export function StatementScreen({ route }: OfficeScreenProps<'Statement'>): ReactElement {
+  const { t } = useTranslation('statements');
+  const { formatCalendarDate } = useFormat();
+  const downloadPdf = useDownloadStatement('pdf');
+  const downloadXero = useDownloadStatement('xero');
+
+  return (
+    <QueryView query={useStatement(route.params.id)}>
+      {(statement) => (
+        <Screen>
+          <PageHeading
+            title={`${formatStatementNumber(statement.number)} · ${statement.clientName}`}
+            subtitle={t('issued.dates', {
+              issueDate: formatCalendarDate(statement.issueDate),
+              dueDate: formatCalendarDate(statement.dueDate),
+            })}
+          />
+          <Row>
+            <Button
+              icon="download"
+              label={t('issued.downloadPdf')}
+              isLoading={downloadPdf.isPending}
+              onPress={() => downloadPdf.mutate(statement)}
+            />
+            <Button
+              mode="outlined"
+              icon="file-delimited-outline"
+              label={t('issued.downloadXero')}
+              isLoading={downloadXero.isPending}
+              onPress={() => downloadXero.mutate(statement)}
+            />
+          </Row>
+          <Charges charges={statement} />
+        </Screen>
+      )}
+    </QueryView>
+  );
+}

@@ -1,0 +1,31 @@
+import { DEFAULT_PAGE_SIZE } from '@crewstamp/core/office';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useBreakpoint } from '../../../hooks/useBreakpoint';
+import { Button } from '../../buttons/Button';
+import { ItemCards } from './ItemCards';
+import { ItemTable } from './ItemTable';
+import type { ItemsProps } from './types';
+
+/** A table or cards for items that are all in memory. A long list grows on request. */
+export function LoadedList<Item extends { id: string }>({
+  items,
+  initialCount = DEFAULT_PAGE_SIZE,
+  ...layout
+}: ItemsProps<Item> & { initialCount?: number }): ReactElement {
+  const { t } = useTranslation('office');
+  const Items = useBreakpoint('desktop') ? ItemTable : ItemCards;
+  const [visibleCount, setVisibleCount] = useState(initialCount);
+  return (
+    <>
+      <Items {...layout} items={items.slice(0, visibleCount)} />
+      {items.length > visibleCount && (
+        <Button
+          mode="text"
+          label={t('list.showRemaining', { total: items.length - visibleCount })}
+          onPress={() => setVisibleCount(visibleCount + DEFAULT_PAGE_SIZE)}
+        />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,25 @@
+import type { CurrencyTotals } from '@crewstamp/core/office';
+import Papa from 'papaparse';
+import { createBillingSteps, type BillingSteps } from '../../support/billing';
+import type { HttpReply } from '../../support/httpClient';
+import { test as serverTest } from '../../support/serverTest';
+
+/** The client of `site` has a rate of 100.00 EUR. */
+export const test = serverTest.extend<{ billing: BillingSteps }>({
+  billing: async ({ company, site, worker }, provide) => {
+    const billing = createBillingSteps(company, site, worker);
+    await billing.setRate(10_000);
+    await provide(billing);
+  },
+});
+
+export function toEuroTotals(amountMinor: number): CurrencyTotals {
+  return [{ amountMinor, currency: 'EUR' }];
+}
+
+export function readCsvRecords({ bytes }: HttpReply): Record<string, string>[] {
+  return Papa.parse<Record<string, string>>(bytes.toString(), {
+    header: true,
+    skipEmptyLines: true,
+  }).data;
+}

@@ -1,0 +1,56 @@
+import { expect } from '@playwright/test';
+import { createBillingSteps, WORK_DATE } from '../../support/billing';
+import { expectAccessible } from '../../support/browser/accessibility';
+import { test } from '../../support/browser/browserTest';
+import {
+  confirmAction,
+  expectPdfDownload,
+  fillFields,
+  getButton,
+  openOffice,
+} from '../../support/browser/office';
+
+test('the office sets a missing rate, issues the statement and downloads it', async ({
+  page,
+  company,
+  site,
+}) => {
+  await createBillingSteps(company, site, await company.createWorker()).addTime(50);
+  await openOffice(page, company, 'statements');
+  await expect(page.getByText('Rate missing')).toBeVisible();
+  await expectAccessible(page);
+
+  await getButton(page, site.clientName).click();
+  await expect(getButton(page, 'Issue statement')).toBeDisabled();
+  await expectAccessible(page);
+  await getButton(page, 'Set the client’s rate').click();
+  await fillFields(page, { 'Hourly rate (EUR)': '100,00' });
+  await getButton(page, 'Save').click();
+  await confirmAction(page, 'Issue statement');
+
+  await expect(page.getByRole('heading', { name: 'ST-0001' })).toBeVisible();
+  await expect(page.getByRole('cell', { name: '€83.33' })).toBeVisible();
+  await expectAccessible(page);
+  await expectPdfDownload(page, 'Download PDF');
+});
+
+test('a report shows as a chart and a table, and downloads for Excel', async ({
+  page,
+  company,
+  site,
+}) => {
+  const billing = createBillingSteps(company, site, await company.createWorker());
+  await billing.setRate(10_000);
+  await billing.addTime(90);
+  await openOffice(page, company, 'reports');
+  await page.getByLabel('From', { exact: true }).fill(WORK_DATE);
+  await getButton(page, 'Show report').click();
+  await expect(page.getByRole('img', { name: 'Worked 1 h 30 min' })).toBeVisible();
+  await expect(page.getByRole('cell', { name: '€150.00' })).toBeVisible();
+  await expectAccessible(page);
+
+  await page.getByRole('radio', { name: 'Excel' }).click();
+  const downloadEvent = page.waitForEvent('download');
+  await getButton(page, 'Download report').click();
+  expect((await downloadEvent).suggestedFilename()).toMatch(/^Hours and costs by client .*\.xlsx$/);
+});
