@@ -1,5 +1,6 @@
 import { registerRootComponent } from 'expo';
 import { Fragment, type ComponentType, type PropsWithChildren, type ReactElement } from 'react';
+import { createStore, useStore } from 'zustand';
 import { AppProviders } from './app/AppProviders';
 import { isOfficePage } from './app/isOfficePage';
 import { Root } from './app/Root';
@@ -7,6 +8,7 @@ import type { CameraProps } from './components/camera/types';
 import { FieldServicesContext, type AppServices } from './contexts/FieldServicesContext';
 import { startArrivalService } from './services/arrival';
 import { createFieldServices, startFieldServices } from './services/fieldServices';
+import { runWithTabLock } from './services/platform/tabLock';
 import type { BackgroundHandlers, Platform } from './services/platform/types';
 import { loadPreferences } from './services/preferences';
 
@@ -26,9 +28,18 @@ function startAppServices(platform: Platform): AppServices {
 
 /** Starts the services outside React, because the system runs background tasks without any screen. */
 export function startApp({ platform, Camera, Frame = Fragment }: AppOptions): BackgroundHandlers {
-  const services = isOfficePage() ? null : startAppServices(platform);
+  const servicesStore = createStore<AppServices | null>(() => null);
+
+  if (!isOfficePage()) {
+    runWithTabLock(async () => {
+      // Nothing is awaited on a phone, where a background task needs the services at once.
+      const isReloading = platform.offlineCache && (await platform.offlineCache.reloadIfOutdated());
+      if (!isReloading) servicesStore.setState(startAppServices(platform));
+    });
+  }
 
   function App(): ReactElement {
+    const services = useStore(servicesStore);
     return (
       <FieldServicesContext value={services}>
         <AppProviders platform={platform} Camera={Camera}>
@@ -43,9 +54,11 @@ export function startApp({ platform, Camera, Frame = Fragment }: AppOptions): Ba
 
   return {
     async runSync() {
+      const services = servicesStore.getState();
       await services?.sync.requestRun();
       await services?.arrival.refresh();
     },
-    handleGeofenceEvent: async (event) => services?.arrival.handleGeofenceEvent(event),
+    handleGeofenceEvent: async (event) =>
+      servicesStore.getState()?.arrival.handleGeofenceEvent(event),
   };
 }

@@ -15,6 +15,8 @@ export default defineConfig({
     locale: 'en-US',
     timezoneId: 'Europe/Berlin',
     viewport: { width: 1280, height: 800 },
+    // Precaching would slow every test. Those of the offline cache allow it.
+    serviceWorkers: 'block',
     screenshot: 'only-on-failure',
   },
 });

@@ -4,8 +4,17 @@ import { createProxyMiddleware } from 'http-proxy-middleware';
 
 const PAGE_PATTERN = /^\/(app|office)(\/|$)/;
 const METRO_PATH_PATTERN =
-  /^\/(_expo|assets|hot|message|symbolicate|open-stack-frame)(\/|$)|\.(bundle|map|ico)$/;
+  /^\/(_expo|assets|icons|hot|message|symbolicate|open-stack-frame)(\/|$)|\.(bundle|map|ico|webmanifest)$/;
 const LOOPBACK_HOSTNAMES = ['localhost', '127.0.0.1'];
+
+/** Replaces the service worker of an earlier `npm start` on this port, which would hide the dev app. */
+const UNREGISTERING_SERVICE_WORKER = `
+  skipWaiting();
+  addEventListener('activate', async () => {
+    await registration.unregister();
+    for (const tab of await clients.matchAll()) tab.navigate(tab.url);
+  });
+`;
 
 /** Sign-in returns only to `publicUrl`, so a page under the other loopback name could not sign in. */
 function redirectLoopbackAlias(publicUrl: string): RequestHandler {
@@ -34,6 +43,9 @@ export function createMetroProxy(server: Server, metroUrl: string, publicUrl: st
 
   const router = Router();
   router.get('/', (_request, response) => response.redirect('/app'));
+  router.get('/service-worker.js', (_request, response) =>
+    response.type('js').send(UNREGISTERING_SERVICE_WORKER),
+  );
   router.get(PAGE_PATTERN, redirectLoopbackAlias(publicUrl));
   router.use(proxy);
   return router;

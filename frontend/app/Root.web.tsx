@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
 import { createLazyScreen } from '../components/navigation/createLazyScreen';
-import { FieldApp } from './FieldApp';
+import { BrowserFieldApp } from './browser/BrowserFieldApp';
 import { isOfficePage } from './isOfficePage';
 
 const OfficeApp = createLazyScreen(async () => (await import('./office/OfficeApp')).OfficeApp);
 
 export function Root(): ReactElement {
-  return isOfficePage() ? <OfficeApp /> : <FieldApp />;
+  return isOfficePage() ? <OfficeApp /> : <BrowserFieldApp />;
 }

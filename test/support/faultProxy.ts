@@ -50,7 +50,7 @@ function forwardRequest(upstreamUrl: string, request: IncomingMessage): Promise<
   });
 }
 
-async function answerRequest(
+export async function answerRequest(
   upstreamUrl: string,
   fault: Fault | undefined,
   request: IncomingMessage,

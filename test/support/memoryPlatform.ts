@@ -89,6 +89,7 @@ export function createMemoryPlatform(
           await platform.photoStorage.remove(localPath);
       },
     },
+    offlineCache: null,
     preloadScanner: () => Promise.resolve(),
   };
   return platform;

@@ -13,6 +13,8 @@ export function addStandIns(
   return {
     ...platform,
     ...createSimulatedNetwork(platform),
+    // A cached bundle would hide each edit.
+    offlineCache: null,
     locator,
     geofencer: createSimulatedGeofencer(locator, onGeofenceEvent),
     nfcReader: simulatedNfcReader,

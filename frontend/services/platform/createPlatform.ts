@@ -8,6 +8,7 @@ import { locator } from './locator';
 import { createNetwork } from './network';
 import { nfcReader } from './nfcReader';
 import { notifier } from './notifier';
+import { offlineCache } from './offlineCache';
 import { photoSource } from './photoSource';
 import { photoStorage } from './photoStorage';
 import { secretStorage } from './secretStorage';
@@ -39,6 +40,7 @@ export function createPlatform(): Platform {
     photoStorage,
     fileSharer,
     system,
+    offlineCache,
     preloadScanner,
   };
 }

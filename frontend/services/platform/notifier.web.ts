@@ -2,6 +2,7 @@ import { createArrivalReminder } from './arrivalReminder';
 import type { NotificationTarget, Notifier, PermissionStatus, Reminder } from './types';
 
 const IS_SUPPORTED = 'Notification' in window;
+const ICON_URL = '/icons/icon-192.png';
 /** setTimeout fires at once when its delay exceeds this value. */
 const MAX_TIMER_DELAY_MS = 2 ** 31 - 1;
 
@@ -13,43 +14,69 @@ const PERMISSION_STATUSES: Record<NotificationPermission, PermissionStatus> = {
 
 const pressListeners = new Set<(target: NotificationTarget) => void>();
 const timers = new Map<string, number>();
-const notifications = new Map<string, Notification>();
+const pageNotifications = new Map<string, Notification>();
+/** The press that opened this page, until the first listener subscribes. */
+let unreportedPress: NotificationTarget | null = null;
 
 function getPermissionStatus(): PermissionStatus {
   return IS_SUPPORTED ? PERMISSION_STATUSES[Notification.permission] : 'Blocked';
 }
 
-function cancelReminder(id: string): void {
-  window.clearTimeout(timers.get(id));
-  timers.delete(id);
-  notifications.get(id)?.close();
-  notifications.delete(id);
+function reportPress(target: NotificationTarget): void {
+  unreportedPress = pressListeners.size === 0 ? target : null;
+  pressListeners.forEach((listener) => listener(target));
 }
 
-function showNotification({ id, title, body, target }: Reminder): void {
+// The service worker's only message is the target of a pressed notification.
+navigator.serviceWorker?.addEventListener('message', ({ data }) => reportPress(data));
+
+async function getActiveRegistration(): Promise<ServiceWorkerRegistration | null> {
+  const registration = await navigator.serviceWorker?.getRegistration();
+  return registration?.active ? registration : null;
+}
+
+async function cancelReminder(id: string): Promise<void> {
+  window.clearTimeout(timers.get(id));
+  timers.delete(id);
+  pageNotifications.get(id)?.close();
+  pageNotifications.delete(id);
   if (getPermissionStatus() !== 'Granted') return;
+  const registration = await getActiveRegistration();
+  const notifications = await registration?.getNotifications({ tag: id });
+  notifications?.forEach((notification) => notification.close());
+}
+
+function showPageNotification({ id, title, body, target }: Reminder): void {
   try {
-    const notification = new Notification(title, { body, tag: id });
+    const notification = new Notification(title, { body, tag: id, icon: ICON_URL });
     notification.onclick = () => {
       window.focus();
-      cancelReminder(id);
-      pressListeners.forEach((listener) => listener(target));
+      notification.close();
+      reportPress(target);
     };
-    notifications.set(id, notification);
+    pageNotifications.set(id, notification);
   } catch (error) {
     // Mobile browsers throw a TypeError: they show notifications only for a service worker.
     if (!(error instanceof TypeError)) throw error;
   }
 }
 
+async function showNotification(reminder: Reminder): Promise<void> {
+  if (getPermissionStatus() !== 'Granted') return;
+  const registration = await getActiveRegistration();
+  if (!registration) return showPageNotification(reminder);
+  const { id, title, body, target } = reminder;
+  await registration.showNotification(title, { body, tag: id, icon: ICON_URL, data: target });
+}
+
 /** A scheduled reminder lasts only while the page stays open. */
 async function scheduleReminder(reminder: Reminder): Promise<void> {
-  cancelReminder(reminder.id);
+  await cancelReminder(reminder.id);
   const delayMs = (reminder.showAt ?? 0) - Date.now();
   if (delayMs <= 0) {
-    showNotification(reminder);
+    await showNotification(reminder);
   } else if (delayMs <= MAX_TIMER_DELAY_MS) {
-    const timer = window.setTimeout(() => showNotification(reminder), delayMs);
+    const timer = window.setTimeout(() => void showNotification(reminder), delayMs);
     timers.set(reminder.id, timer);
   }
 }
@@ -64,9 +91,10 @@ export const notifier: Notifier = {
   },
   scheduleArrival: (site) => scheduleReminder(createArrivalReminder(site)),
   scheduleReminder,
-  cancel: async (id) => cancelReminder(id),
+  cancel: cancelReminder,
   onPress(listener) {
     pressListeners.add(listener);
+    if (unreportedPress) reportPress(unreportedPress);
     return () => pressListeners.delete(listener);
   },
 };

@@ -1,8 +1,8 @@
 import { WEB_REDIRECT_PATH } from '@crewstamp/core';
 import { maybeCompleteAuthSession, openAuthSessionAsync } from 'expo-web-browser';
+import { APP_PATH } from './serviceWorkerProtocol';
 import type { SignInBrowser } from './types';
 
-const APP_PATH = '/app';
 const POPUP_NAME = 'crewstamp-sign-in';
 const OPENER_TIMEOUT_MS = 3000;
 

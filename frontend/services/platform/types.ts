@@ -1,5 +1,6 @@
 import type { Coordinates, Position } from '@crewstamp/core';
 import type { AxiosInstance } from 'axios';
+import type { StoreApi } from 'zustand/vanilla';
 
 export type Unsubscribe = () => void;
 
@@ -156,6 +157,18 @@ export interface System {
   deleteAllFiles(): Promise<void>;
 }
 
+/** A browser's stored copy of the app's code, fonts and translations. */
+export interface OfflineCache {
+  /** True when this page was loaded from the cache, which then holds all of its lazy code too. */
+  hasServedPage: boolean;
+  /** `isUpdateReady` is true once a newer release is stored and waits for the next start. */
+  updateStore: StoreApi<{ isUpdateReady: boolean }>;
+  /** Starts to store the server's release, unless it is stored. Rejects when offline. */
+  download(): Promise<void>;
+  /** Switches to a newer stored release, if any. Resolves to true when the page is reloading. */
+  reloadIfOutdated(): Promise<boolean>;
+}
+
 /** Everything outside the app. An entry point passes the implementation to `startApp`. */
 export interface Platform {
   /** The server's origin, without a trailing slash. */
@@ -177,6 +190,8 @@ export interface Platform {
   photoStorage: PhotoStorage;
   fileSharer: FileSharer;
   system: System;
+  /** Null on phones, and in browsers without service workers. */
+  offlineCache: OfflineCache | null;
   /** Fetches what a browser's first QR scan needs. Rejects when offline, and can be repeated. */
   preloadScanner(): Promise<void>;
 }

@@ -82,8 +82,11 @@ export function createRecordStore(storage: KeyValueStorage, store: FieldStore): 
     changes: [string, unknown][],
   ): void {
     const records = getRecords(userId);
-    const merged = Object.entries({ ...records[collection], ...Object.fromEntries(changes) });
-    const recordsById = Object.fromEntries(merged.filter(([, value]) => value !== null));
+    const recordsById: Record<string, unknown> = { ...records[collection] };
+    for (const [id, value] of changes) {
+      if (value === null) Reflect.deleteProperty(recordsById, id);
+      else recordsById[id] = value;
+    }
     store.setState(({ users }) => ({
       users: { ...users, [userId]: { ...records, [collection]: recordsById } },
     }));

@@ -21,6 +21,8 @@ export function useOfflinePreload(): void {
     async function preloadCode(): Promise<void> {
       // Whatever fails here is fetched again after the next reconnection.
       await Promise.allSettled([preloadScreens(CLOCK_SCREENS), platform.preloadScanner()]);
+      // Evaluating the rest would only delay the first tap.
+      if (platform.offlineCache?.hasServedPage) return;
       await Promise.all([preloadScreens(SECONDARY_SCREENS), loadAnimationPlayer()]);
       await SiteMap.preload();
     }

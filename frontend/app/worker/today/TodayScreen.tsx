@@ -4,8 +4,10 @@ import { useTranslation } from 'react-i18next';
 import { Button } from '../../../components/buttons/Button';
 import { Notice } from '../../../components/layouts/Notice';
 import { Screen } from '../../../components/layouts/Screen';
+import { usePlatform } from '../../../contexts/PlatformContext';
 import { useClockState, useIsLongShift } from '../../../hooks/worker/clock';
 import { useHasSynced, useSyncStatus } from '../../../hooks/worker/syncStatus';
+import { UpdateNotice } from '../../browser/UpdateNotice';
 import { AutoDetectNotice } from '../arrival/AutoDetectNotice';
 import { TodaysCrew } from '../crew/TodaysCrew';
 import type { WorkerNavigation } from '../routes';
@@ -46,6 +48,7 @@ function SyncNotice(): ReactElement | null {
 export function TodayScreen(): ReactElement {
   const { t } = useTranslation('clock');
   const navigation = useNavigation<WorkerNavigation>();
+  const { offlineCache } = usePlatform();
   const state = useClockState();
   const isLongShift = useIsLongShift(state);
 
@@ -69,6 +72,7 @@ export function TodayScreen(): ReactElement {
         </Notice>
       )}
       <SyncNotice />
+      {offlineCache && <UpdateNotice offlineCache={offlineCache} />}
       <TodaysWorkOrders />
       <AutoDetectNotice />
     </Screen>
