@@ -4,7 +4,7 @@ import {
   requestDataDeletion,
   selectDeletionRequestState,
 } from '../../frontend/services/deletionRequest';
-import { discardChange, resendItem } from '../../frontend/services/sync/queue';
+import { discardItem, resendItem } from '../../frontend/services/sync/queue';
 import { selectSyncStatus } from '../../frontend/services/sync/syncStatus';
 import { saveEntryNote, selectEntries } from '../../frontend/services/time/entries';
 import { clockOutAway } from '../../frontend/services/time/punchActions';
@@ -96,7 +96,7 @@ test('a rejected change can be sent again', async ({ server, phone }) => {
 test('a rejected change can be discarded', async ({ phone }) => {
   await saveEntryNote(phone, createId(), 'No such entry');
   await phone.sync.runNow();
-  await discardChange(phone, listQueueItems(phone)[0]!.id);
+  await discardItem(phone, listQueueItems(phone)[0]!.id);
   expect(listQueueItems(phone)).toEqual([]);
 });
 

@@ -29,6 +29,8 @@ export const punchEvidenceSchema = z.object({
   site: defaultToNull(
     z.object({ id: z.string(), name: z.string(), lat: z.number(), lng: z.number() }),
   ),
+  /** Set when the crew's lead made the punch. The position is then the lead's. */
+  leadName: defaultToNull(z.string()),
 });
 export type PunchEvidence = z.output<typeof punchEvidenceSchema>;
 

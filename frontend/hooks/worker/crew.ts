@@ -1,5 +1,6 @@
 import { SECOND_MS, type WorkOrder } from '@crewstamp/core';
 import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
 import { usePlatform } from '../../contexts/PlatformContext';
 import { allowsAction, type CrewAction } from '../../services/time/crewActions';
 import { findActiveLead, getMemberStates, type MemberState } from '../../services/time/crewStates';
@@ -54,4 +55,13 @@ export function useCrewSelection(order: WorkOrder): CrewSelection {
 export function useActiveLeadName(): string | undefined {
   const records = useRecords((activeRecords) => activeRecords);
   return useTimeSelector((nowMs) => findActiveLead(records, nowMs)?.name);
+}
+
+/** Returns null for the user's own punch, which has no `memberId`. */
+export function useMemberName(memberId: string | null | undefined): string | null {
+  const { t } = useTranslation('crew');
+  const orders = useRecords((records) => records.workOrders);
+  if (!memberId) return null;
+  const members = Object.values(orders).flatMap(({ crew = [] }) => crew);
+  return members.find(({ userId }) => userId === memberId)?.name ?? t('formerMember');
 }

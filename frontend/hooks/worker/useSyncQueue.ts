@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { useFieldServices } from '../../contexts/FieldServicesContext';
 import { useSnackbar } from '../../contexts/SnackbarContext';
 import {
-  discardChange,
+  discardItem,
   resendItem,
   selectQueueItems,
   type QueueItem,
@@ -27,6 +27,6 @@ export function useSyncQueue(): SyncQueue {
     lastSyncAt: useFieldStore((state) => state.lastSyncAt),
     syncNow: () => services.sync.runNow(),
     resend: (item) => resendItem(services, item).catch(reportStorageFailure),
-    discard: ({ id }) => discardChange(services, id).catch(reportStorageFailure),
+    discard: ({ id }) => discardItem(services, id).catch(reportStorageFailure),
   };
 }

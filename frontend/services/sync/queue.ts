@@ -75,9 +75,18 @@ export async function resendItem(services: FieldServices, item: QueueItem): Prom
   void services.sync.runNow();
 }
 
-/** Removes a rejected change. Punches and expenses cannot be discarded. */
-export function discardChange(services: FieldServices, id: string): Promise<void> {
-  return services.recordStore.write(getActiveRecords(services).userId, 'changes', (changes) =>
-    changes[id]?.syncState === 'Rejected' ? { [id]: null } : {},
+/** The user's own time and money cannot be discarded. The office keeps a rejected crew punch. */
+export function isDiscardable(item: QueueItem): boolean {
+  return item.kind === 'Change' || (item.kind === 'Punch' && Boolean(item.punch.memberId));
+}
+
+/** Removes the discardable item `id`, unless it is no longer Rejected. */
+export async function discardItem(services: FieldServices, id: string): Promise<void> {
+  const records = getActiveRecords(services);
+  const item = selectQueueItems(records).find((queued) => queued.id === id);
+  if (!item || !isDiscardable(item)) return;
+  const collection = item.kind === 'Punch' ? 'punches' : 'changes';
+  await services.recordStore.write(records.userId, collection, (current) =>
+    current[id]?.syncState === 'Rejected' ? { [id]: null } : {},
   );
 }

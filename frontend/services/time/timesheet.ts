@@ -72,7 +72,7 @@ function listRejectedPunches(records: UserRecords): TimesheetRejection[] {
       rejection: { code: punch.rejectReason },
     }));
   const stored = Object.values(records.punches).flatMap(({ punch, rejection }) =>
-    rejection ? { ...punch, rejection } : [],
+    rejection && !punch.memberId ? { ...punch, rejection } : [],
   );
   return [...reported, ...stored].sort((left, right) => compareStrings(left.at, right.at));
 }

@@ -56,7 +56,7 @@ export function listPunchesById(database: Database, ids: readonly string[]): Par
   return database.getRows(
     `SELECT id, company_id AS companyId, user_id AS userId, type, method, reason, at,
        claimed_at AS claimedAt, server_at AS serverAt, site_id AS siteId, lat, lng,
-       distance_m AS distanceM, radius_m AS radiusM
+       distance_m AS distanceM, radius_m AS radiusM, lead_name AS leadName
      FROM punches WHERE id IN (SELECT value FROM json_each(@ids)) ORDER BY at, type`,
     { ids: JSON.stringify(ids) },
   );

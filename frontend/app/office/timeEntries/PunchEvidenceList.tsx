@@ -40,6 +40,7 @@ function PunchRow({ punch, timeZone }: { punch: PunchEvidence; timeZone: string 
     type ? t(`time:types.${type}`) : t('evidence.punch'),
     method && t(`time:methods.${method}`),
     reason && t(`time:reasons.${reason}`),
+    punch.leadName && t('time:byLead', { name: punch.leadName }),
   ];
   const sentences = [
     claimedAt && t('evidence.claimed', { time: formatDateTime(claimedAt, timeZone) }),

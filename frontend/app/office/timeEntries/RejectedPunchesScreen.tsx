@@ -23,6 +23,7 @@ function RejectedPunchCard({ punch }: { punch: OfficeRejectedPunch }): ReactElem
     formatDateTime(punch.at ?? punch.serverAt, punch.timeZone),
     punch.siteName,
     punch.method && t(`time:methods.${punch.method}`),
+    punch.leadName && t('time:byLead', { name: punch.leadName }),
   ];
   const reasonParts = [
     t(`time:rejectReasons.${punch.rejectReason}`),

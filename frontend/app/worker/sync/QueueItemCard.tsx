@@ -10,8 +10,9 @@ import { Notice } from '../../../components/layouts/Notice';
 import { Row } from '../../../components/layouts/Row';
 import { useFormat } from '../../../hooks/useFormat';
 import { useSiteName, useWorkOrderTitle } from '../../../hooks/worker/clock';
+import { useMemberName } from '../../../hooks/worker/crew';
 import { useRejectionText } from '../../../hooks/worker/useRejectionText';
-import type { QueueItem } from '../../../services/sync/queue';
+import { isDiscardable, type QueueItem } from '../../../services/sync/queue';
 import type { WorkerNavigation } from '../routes';
 import { SyncStateChip } from './SyncStateChip';
 
@@ -26,13 +27,14 @@ function useItemText(item: QueueItem): { title: string; detail?: string } {
   const { formatMoney } = useFormat();
   const change = item.kind === 'Change' ? item.change : null;
   const siteName = useSiteName(item.kind === 'Punch' ? item.punch.siteId : null);
+  const memberName = useMemberName(item.kind === 'Punch' ? item.punch.memberId : null);
   const orderTitle = useWorkOrderTitle(change?.type === 'Progress' ? change.workOrderId : null);
 
   switch (item.kind) {
     case 'Punch': {
       const { type, reason } = item.punch;
       return {
-        title: t(`time:types.${type}`),
+        title: [t(`time:types.${type}`), memberName].filter(Boolean).join(' · '),
         detail: reason ? t(`time:reasons.${reason}`) : siteName,
       };
     }
@@ -74,7 +76,7 @@ export function QueueItemCard({ item, onResend, onDiscard }: QueueItemCardProps)
           {item.kind === 'Punch' && <MutedText>{t('reinstateHint')}</MutedText>}
           <Row>
             <Button mode="tonal" label={t('sendAgain')} onPress={() => onResend(item)} />
-            {item.kind === 'Change' && (
+            {isDiscardable(item) && (
               <Button
                 mode="text"
                 tone="error"

@@ -24,11 +24,17 @@ export function useEntryText(entry: TimesheetEntry): EntryText {
     time: string | null,
     method: PunchMethod | null,
     reason: PunchReason | null,
+    leadName: string | null,
   ): string {
     if (time === null) return t('notRecorded');
     // A corrected time is not the one that the punch recorded.
     if (entry.correction) return time;
-    return [time, method && t(`time:methods.${method}`), reason && t(`time:reasons.${reason}`)]
+    return [
+      time,
+      method && t(`time:methods.${method}`),
+      reason && t(`time:reasons.${reason}`),
+      leadName && t('time:byLead', { name: leadName }),
+    ]
       .filter(Boolean)
       .join(' · ');
   }
@@ -39,8 +45,8 @@ export function useEntryText(entry: TimesheetEntry): EntryText {
     methods: [...new Set([inMethod, outMethod])]
       .flatMap((method) => (method ? t(`time:methods.${method}`) : []))
       .join(' / '),
-    clockIn: describePunch(startTime, inMethod, entry.inReason),
-    clockOut: describePunch(endTime, outMethod, entry.outReason),
+    clockIn: describePunch(startTime, inMethod, entry.inReason, entry.inLeadName),
+    clockOut: describePunch(endTime, outMethod, entry.outReason, entry.outLeadName),
     clockChange:
       clockChangeMinutes === 0 ? null : t(clockChangeMinutes > 0 ? 'clocksForward' : 'clocksBack'),
   };
