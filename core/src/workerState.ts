@@ -24,6 +24,16 @@ const punchReceiptSchema = z.object({
 });
 export type PunchReceipt = z.infer<typeof punchReceiptSchema>;
 
+/** A gap between two sites that is too long to be paid as travel. */
+const unpaidGapSchema = z.object({
+  /** The entry after the gap. */
+  entryId: z.string(),
+  startAt: z.string(),
+  endAt: z.string(),
+  minutes: z.number(),
+});
+export type UnpaidGap = z.infer<typeof unpaidGapSchema>;
+
 /** The reply of `GET /me/state`. */
 export const workerStateSchema = z.object({
   profile: z.object({
@@ -39,6 +49,7 @@ export const workerStateSchema = z.object({
   entries: z.array(timeEntrySchema),
   /** Of the punches of `entries`. Absent from a state that an earlier release stored. */
   punchReceipts: z.optional(z.array(punchReceiptSchema)),
+  unpaidGaps: z.optional(z.array(unpaidGapSchema)),
   rejectedPunches: z.array(rejectedPunchSchema),
   /** Those made in the last 90 days, oldest first. Their entries can be older. */
   corrections: z.array(correctionSchema),

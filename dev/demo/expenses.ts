@@ -1,6 +1,4 @@
-import { findExpense, saveExpense } from '@crewstamp/backend/data/expenses';
 import type { ServerContext } from '@crewstamp/backend/services/context';
-import { requireRecord } from '@crewstamp/backend/services/errors';
 import { decideExpense } from '@crewstamp/backend/services/expenses/decisions';
 import { uploadReceiptPhoto } from '@crewstamp/backend/services/expenses/receiptPhotos';
 import { submitExpense } from '@crewstamp/backend/services/expenses/submission';
@@ -66,8 +64,9 @@ const DRILL_BITS: Purchase = {
 /** By person and `dayOffset`. The office decides a day later, so a decided expense needs -2 or less. */
 export const EXPENSES: Partial<Record<CrewKey, Record<number, DemoExpense>>> = {
   marta: {
-    [-12]: { ...PARKING, status: 'Exported' },
-    [-8]: { ...DIESEL, status: 'Approved' },
+    // On any weekday, the closed pay period includes day -14 and ends before day -7.
+    [-14]: { ...PARKING, status: 'Approved' },
+    [-7]: { ...DIESEL, status: 'Approved' },
     [-4]: {
       ...LUNCH,
       status: 'Rejected',
@@ -76,7 +75,7 @@ export const EXPENSES: Partial<Record<CrewKey, Record<number, DemoExpense>>> = {
     [-1]: { ...DETERGENTS, status: 'Submitted', note: 'The oven needed a second round.' },
   },
   tunde: { [-2]: { ...DRILL_BITS, status: 'Submitted', note: 'The studio walls are concrete.' } },
-  cian: { [-11]: { ...PACKING, status: 'Exported' }, [-1]: { ...DIESEL, status: 'Submitted' } },
+  cian: { [-11]: { ...PACKING, status: 'Approved' }, [-1]: { ...DIESEL, status: 'Submitted' } },
   // The same receipt as his driver's, which the office sees as a possible duplicate.
   andrei: { [-1]: { ...DIESEL, status: 'Submitted' } },
   thiago: { [-5]: { ...PACKING, status: 'Approved' }, [-2]: { ...PARKING, status: 'Submitted' } },
@@ -123,15 +122,10 @@ async function saveDecision(
   id: string,
   { status, rejectReason }: DemoExpense,
 ): Promise<void> {
-  const { database } = context;
   await decideExpense(context, administrator, id, {
     status: status === 'Rejected' ? 'Rejected' : 'Approved',
     reason: rejectReason,
   });
-  if (status !== 'Exported') return;
-  await database.commit(() =>
-    saveExpense(database, { ...requireRecord(findExpense(database, id)), status }),
-  );
 }
 
 export function planExpenses(workday: Workday): DemoEvent[] {

@@ -5,6 +5,7 @@ import { DAY_MS } from '@crewstamp/core';
 import { computeSchemaHash } from '../seeding/schemaHash';
 import { seedBilling } from './billing';
 import { createDemoCompany } from './company';
+import { seedPayroll } from './payroll';
 import { HISTORY_DAY_COUNT, runTimeline, type Timeline } from './timeline';
 import { ORDER_LEAD_DAY_COUNT } from './workOrders';
 
@@ -38,13 +39,15 @@ export function deleteOutdatedDemo(dataDirectory: string): void {
 /** Creates the demo company if it is missing, and simulates its work up to the current time. */
 export async function advanceDemo(context: ServerContext): Promise<Timeline> {
   const { dataDirectory } = context.settings;
-  const previous = readManifest(dataDirectory) ?? (await createManifest(context));
+  const storedManifest = readManifest(dataDirectory);
+  const previous = storedManifest ?? (await createManifest(context));
   const manifest = {
     ...previous,
     simulatedUntilMs: Math.max(previous.simulatedUntilMs, context.getTime()),
   };
   await runTimeline(context, previous, manifest.simulatedUntilMs);
   if (previous.simulatedUntilMs < previous.seededAtMs) await seedBilling(context, manifest);
+  if (!storedManifest) await seedPayroll(context, manifest.administrator);
   writeFileSync(path.join(dataDirectory, MANIFEST_FILE_NAME), JSON.stringify(manifest));
   return manifest;
 }

@@ -7,6 +7,7 @@ import { buildCorrectedTime, sendCorrectionRequest } from '../support/correction
 import { buildExpense } from '../support/expenses';
 import { START_INSTANT } from '../support/fakeServer';
 import { readBody } from '../support/httpClient';
+import { FIRST_WEEK, getJuneTimes, punchShift, setPayRules } from '../support/payroll';
 import { buildInPunch, buildOutPunch, createId } from '../support/punches';
 import { test } from '../support/serverTest';
 import { createDeviceIdentity } from '../support/signIn';
@@ -55,7 +56,7 @@ test('every mutating office route records an event', async ({ server, company, s
 
   /** `id` replaces the parameter of `pattern`. */
   async function callRoute<Reply = { id: string }>(
-    method: 'post' | 'patch' | 'delete',
+    method: 'post' | 'put' | 'patch' | 'delete',
     pattern: string,
     { id = '', body }: { id?: string; body?: unknown } = {},
   ): Promise<Reply> {
@@ -180,6 +181,15 @@ test('every mutating office route records an event', async ({ server, company, s
   await callRoute('patch', 'clients/:id', { id: site.clientId, body: { hourlyRateMinor: 4000 } });
   await callRoute('patch', 'billing/settings', { body: { dueDays: 14 } });
   await callRoute('post', 'statements', { body: { clientId: site.clientId } });
+
+  await setPayRules(company, { preset: 'US' });
+  await punchShift(worker, site, getJuneTimes(1, '08:00', '10:00'));
+  await callRoute('put', 'time-entries/:id/travel', {
+    id: await punchShift(worker, await company.createSite(), getJuneTimes(1, '13:00', '15:00')),
+    body: { isTravel: true },
+  });
+  await callRoute('post', 'timesheets/approve-clean', { body: FIRST_WEEK });
+  await callRoute('post', 'payroll-batches', { body: FIRST_WEEK });
 
   const apiKey = await callRoute('post', 'api-keys', { body: { name: 'Payroll' } });
   await callRoute('post', 'api-keys/:id/revoke', apiKey);

@@ -6,6 +6,7 @@ import { expenseRoutes } from './office/expenses';
 import { importRoutes } from './office/imports';
 import { integrationRoutes } from './office/integrations';
 import { liveBoardRoutes } from './office/liveBoard';
+import { payrollRoutes } from './office/payroll';
 import { peopleRoutes } from './office/people';
 import { posterRoutes } from './office/posters';
 import { privacyRoutes } from './office/privacy';
@@ -15,6 +16,7 @@ import { sessionRoutes } from './office/session';
 import { siteRoutes } from './office/sites';
 import { statementRoutes } from './office/statements';
 import { timeEntryRoutes } from './office/timeEntries';
+import { timesheetRoutes } from './office/timesheets';
 import { workOrderRoutes } from './office/workOrders';
 import { workReportRoutes } from './office/workReports';
 import { fontRoutes } from './pages/fonts';
@@ -49,6 +51,8 @@ export const ROUTES: readonly Route[] = [
   ...siteRoutes,
   ...posterRoutes,
   ...timeEntryRoutes,
+  ...timesheetRoutes,
+  ...payrollRoutes,
   ...monthlyTimesheetRoutes,
   ...reviewRoutes,
   ...importRoutes,

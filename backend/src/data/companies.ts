@@ -1,21 +1,39 @@
 import type { Company } from '@crewstamp/core/office';
 import type { Database } from './database';
 
+type CompanyRow = Omit<Company, 'payRules' | 'payrollCodes'> & {
+  payRules: string;
+  payrollCodes: string;
+};
+
 export function findCompany(database: Database, id: string): Company | undefined {
-  return database.getRow(
-    `SELECT id, name, time_zone AS timeZone, currency, retention_years AS retentionYears
+  const row = database.getRow<CompanyRow>(
+    `SELECT id, name, time_zone AS timeZone, currency, retention_years AS retentionYears,
+       pay_rules AS payRules, payroll_codes AS payrollCodes
      FROM companies WHERE id = @id`,
     { id },
+  );
+  return (
+    row && {
+      ...row,
+      payRules: JSON.parse(row.payRules),
+      payrollCodes: JSON.parse(row.payrollCodes),
+    }
   );
 }
 
 export function saveCompany(database: Database, company: Company): void {
   database.run(
-    `INSERT INTO companies (id, name, time_zone, currency, retention_years)
-     VALUES (@id, @name, @timeZone, @currency, @retentionYears)
+    `INSERT INTO companies (id, name, time_zone, currency, retention_years, pay_rules, payroll_codes)
+     VALUES (@id, @name, @timeZone, @currency, @retentionYears, @payRules, @payrollCodes)
      ON CONFLICT (id) DO UPDATE SET
-       name = @name, time_zone = @timeZone, currency = @currency, retention_years = @retentionYears`,
-    company,
+       name = @name, time_zone = @timeZone, currency = @currency, retention_years = @retentionYears,
+       pay_rules = @payRules, payroll_codes = @payrollCodes`,
+    {
+      ...company,
+      payRules: JSON.stringify(company.payRules),
+      payrollCodes: JSON.stringify(company.payrollCodes),
+    },
   );
 }
 

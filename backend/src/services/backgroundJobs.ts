@@ -4,6 +4,7 @@ import { deleteExpiredSecrets } from '../data/access/oneTimeSecrets';
 import { getNow, type ServerContext } from './context';
 import { pruneTileFiles } from './external/tileFiles';
 import { sendQueuedMail } from './mailOutbox';
+import { resumeExportMarks } from './pay/closing';
 import { enforceRetention } from './privacy/retention';
 import { pruneDeliveryLog } from './webhooks/deliveries';
 import { runWebhookDispatcher } from './webhooks/dispatcher';
@@ -30,6 +31,7 @@ const BACKGROUND_JOBS: BackgroundJob[] = [
   { name: 'send queued mail', intervalMs: 2 * SECOND_MS, run: sendQueuedMail },
   { name: 'dispatch webhooks', intervalMs: 5 * SECOND_MS, run: runWebhookDispatcher },
   { name: 'prune the webhook delivery log', intervalMs: HOUR_MS, run: pruneDeliveryLog },
+  { name: 'resume payroll export marks', intervalMs: MINUTE_MS, run: resumeExportMarks },
   { name: 'enforce retention', intervalMs: HOUR_MS, run: enforceRetention },
 ];
 

@@ -1,4 +1,9 @@
-import type { Company, CompanyChange, NewCompany } from '@crewstamp/core/office';
+import {
+  resolvePayRules,
+  type Company,
+  type CompanyChange,
+  type NewCompany,
+} from '@crewstamp/core/office';
 import { countCompanies, findCompany, saveCompany } from '../data/companies';
 import { invitePerson } from './access/passwordLinks';
 import { recordAuditEvent } from './audit';
@@ -17,11 +22,16 @@ export function getCompany(context: ServerContext, { companyId }: { companyId: s
 export function updateCompany(
   context: ServerContext,
   caller: OfficeCaller,
-  change: CompanyChange,
+  { payRules, payrollCodes, ...settings }: CompanyChange,
 ): Promise<Company> {
   return context.database.commit(() => {
     const before = getCompany(context, caller);
-    const after = { ...before, ...change };
+    const after: Company = {
+      ...before,
+      ...settings,
+      payRules: payRules ? resolvePayRules(payRules, before.payRules) : before.payRules,
+      payrollCodes: { ...before.payrollCodes, ...payrollCodes },
+    };
     saveCompany(context.database, after);
     recordAuditEvent(context, caller, {
       subject: { type: 'Company', id: after.id, name: after.name },
@@ -37,7 +47,13 @@ export async function createCompany(
   context: ServerContext,
   { adminEmail, ...settings }: NewCompany,
 ): Promise<{ companyId: string; setupUrl: string }> {
-  const company: Company = { ...settings, id: createId(), retentionYears: DEFAULT_RETENTION_YEARS };
+  const company: Company = {
+    ...settings,
+    id: createId(),
+    retentionYears: DEFAULT_RETENTION_YEARS,
+    payRules: null,
+    payrollCodes: {},
+  };
   const operator = createOperatorCaller(company.id);
   const administrator = await context.database.commit(() => {
     saveCompany(context.database, company);

@@ -20,6 +20,7 @@ import { createTileKey, signToken } from './access/tokens';
 import type { PhoneCaller } from './callers';
 import { getCompany } from './companies';
 import { getNow, type ServerContext } from './context';
+import { listUnpaidGaps } from './pay/travel';
 import { getPerson } from './people';
 import { listCurrentMemberPunches } from './time/crewPunches';
 import { toTimeEntry } from './time/entries';
@@ -55,14 +56,17 @@ export async function getWorkerState(
   const entries = listRecentAndOpenEntries(database, caller, timesheetStart).map((entry) =>
     toTimeEntry(entry, nowMs),
   );
+  const profile = getPerson(context, caller, userId);
+  const company = getCompany(context, caller);
   const isRenewalDue = nowMs - caller.tokenIssuedAtMs >= TOKEN_RENEWAL_AGE_MS;
 
   return {
-    profile: getPerson(context, caller, userId),
-    company: getCompany(context, caller),
+    profile,
+    company,
     openEntry: findOpenEntry(entries) ?? null,
     entries,
     punchReceipts: listReceiptsOfEntries(database, entries),
+    unpaidGaps: listUnpaidGaps(database, company, profile, entries),
     rejectedPunches: listRejectedPunchesOfUser(database, userId, timesheetStart),
     corrections: listCorrectionsOfUser(database, userId, historyStart),
     correctionRequests: listCorrectionRequestsOfUser(database, userId, historyStart),

@@ -15,6 +15,7 @@ export const AUDIT_SUBJECT_TYPES = [
   'CorrectionRequest',
   'Expense',
   'Statement',
+  'PayrollBatch',
   'DeletionRequest',
   'Import',
   'ApiKey',

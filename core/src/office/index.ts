@@ -9,6 +9,7 @@ export * from './imports';
 export * from './integrations';
 export * from './lists';
 export * from './liveBoard';
+export * from './pay';
 export * from './people';
 export * from './privacy';
 export * from './progress';

@@ -26,6 +26,7 @@ export const FIELD_ERROR_MESSAGES = {
   OverlapsTime: 'overlaps another time entry of this person',
   DurationTooLong: 'must be at most {limit} hours after the start',
   DateTooOld: 'must be at most {limit} days back',
+  PayPeriodTooLong: 'must end a period of at most 31 days',
   AmountAmbiguous: 'could mean two amounts',
   AmountOutOfRange: 'must be between 0.01 and 99,999.99',
   TooManyDecimals: 'must have at most {limit} decimal places',

@@ -7,6 +7,7 @@ import { importsSection } from './imports';
 import { integrationsSection } from './integrations';
 import { liveBoardSection } from './liveBoard';
 import { officeExpensesSection } from './officeExpenses';
+import { payrollSection } from './payroll';
 import { peopleSection } from './people';
 import { reviewSection } from './review';
 import { reportsSection } from './reports';
@@ -14,6 +15,7 @@ import { scheduleSection } from './schedule';
 import { sitesSection } from './sites';
 import { statementsSection } from './statements';
 import { timeEntriesSection } from './timeEntries';
+import { timesheetsSection } from './timesheets';
 import type { SectionGroup } from './shell/section';
 
 const GROUPS = [
@@ -22,8 +24,10 @@ const GROUPS = [
     headingKey: 'office:groups.records',
     sections: [
       reviewSection,
+      timesheetsSection,
       timeEntriesSection,
       officeExpensesSection,
+      payrollSection,
       statementsSection,
       reportsSection,
     ],

@@ -8,6 +8,7 @@ import integrations from './integrations.json';
 import liveBoard from './liveBoard.json';
 import office from './office.json';
 import officeExpenses from './officeExpenses.json';
+import payroll from './payroll.json';
 import people from './people.json';
 import review from './review.json';
 import reports from './reports.json';
@@ -15,6 +16,7 @@ import schedule from './schedule.json';
 import sites from './sites.json';
 import statements from './statements.json';
 import timeEntries from './timeEntries.json';
+import timesheets from './timesheets.json';
 
 export default {
   auditLog,
@@ -27,6 +29,7 @@ export default {
   liveBoard,
   office,
   officeExpenses,
+  payroll,
   people,
   review,
   reports,
@@ -34,4 +37,5 @@ export default {
   sites,
   statements,
   timeEntries,
+  timesheets,
 };

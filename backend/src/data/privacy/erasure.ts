@@ -65,6 +65,15 @@ export const ERASURE_STEPS: readonly ErasureStep[] = [
 
 /** Run in this order when the retention period ends. A row precedes the rows that it refers to. */
 export const PURGE_STEPS: readonly ErasureStep[] = [
+  // The next download writes each file again, from the remaining lines.
+  defineDeletion(
+    'payroll_files',
+    'batch_id IN (SELECT batch_id FROM payroll_lines WHERE user_id = @userId)',
+  ),
+  defineDeletion('payroll_lines'),
+  defineDeletion('travel_marks'),
+  defineDeletion('payroll_changes'),
+
   defineAuditDeletion('Punch', 'punches'),
   // A merged entry is gone, but it had the id of a punch. An added entry has no punch.
   defineAuditDeletion('TimeEntry', 'punches'),

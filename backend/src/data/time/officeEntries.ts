@@ -14,13 +14,16 @@ export interface EntryFilter extends TimeEntriesQuery {
   overdueBefore: string;
 }
 
-const TIME_ZONE = 'coalesce(users.time_zone, companies.time_zone)';
+export const TIME_ZONE = 'coalesce(users.time_zone, companies.time_zone)';
 const NAMED_ENTRY_COLUMNS = `${ENTRY_COLUMNS}, display_name AS userName, sites.name AS siteName, ${TIME_ZONE} AS timeZone`;
 const NAME_JOINS = `
   JOIN users ON users.id = entry.user_id
   JOIN companies ON companies.id = entry.company_id
   LEFT JOIN sites ON sites.id = entry.site_id`;
-const CURRENT_STATUS = "iif(end_at IS NULL AND start_at < @overdueBefore, 'NeedsReview', status)";
+/** `@ranges` is a JSON object of ranges by time zone. */
+export const IS_IN_ZONED_RANGE = `start_at >= @ranges -> ${TIME_ZONE} ->> 'from' AND start_at < @ranges -> ${TIME_ZONE} ->> 'to'`;
+export const CURRENT_STATUS =
+  "iif(end_at IS NULL AND start_at < @overdueBefore, 'NeedsReview', status)";
 
 function toNamedEntry(row: EntryRow & EntryNames): NamedEntry {
   return {
@@ -62,7 +65,7 @@ export function selectEntriesPage(
       from: `time_entries AS entry INDEXED BY ${filter.userId ? 'time_entries_by_user' : companyIndex} ${NAME_JOINS}`,
       where: [
         'entry.company_id = @companyId AND start_at >= @earliestStart AND start_at < @latestStart',
-        `start_at >= @ranges -> ${TIME_ZONE} ->> 'from' AND start_at < @ranges -> ${TIME_ZONE} ->> 'to'`,
+        IS_IN_ZONED_RANGE,
         filter.userId && 'user_id = @userId AND extent_to >= @earliestStart',
         filter.siteId && 'site_id = @siteId',
         filter.status && `${CURRENT_STATUS} = @status`,

@@ -2,6 +2,8 @@ import { readFile } from 'node:fs/promises';
 import { setImmediate as yieldToEventLoop } from 'node:timers/promises';
 import type { ListQuery, Page, Person } from '@crewstamp/core/office';
 import { BATCH_SIZE } from '../../data/batches';
+import { selectPaidLinesPage } from '../../data/pay/ledger';
+import { listTravelMarks } from '../../data/pay/travelMarks';
 import {
   listCorrectionHistory,
   listCorrectionRequestHistory,
@@ -57,6 +59,8 @@ function listExportFiles(context: ServerContext, caller: OfficeCaller, person: P
     defineJsonFile('correction-requests.json', () =>
       listCorrectionRequestHistory(database, userId),
     ),
+    defineJsonFile('travel-marks.json', () => listTravelMarks(database, userId)),
+    definePagedFile('payroll-lines.json', (query) => selectPaidLinesPage(database, userId, query)),
     definePagedFile('work-orders.json', (query) =>
       listWorkOrders(context, caller, { ...query, assigneeId: userId }),
     ),

@@ -11,14 +11,23 @@ export interface Sheet extends Table {
   name: string;
 }
 
-function toExcelCell(cell: NonNullable<Cell>): Partial<Pick<ExcelCell, 'value' | 'numFmt'>> {
-  if (typeof cell !== 'object') return { value: cell };
+const stylesByFormat = new Map<string, ExcelCell['style']>();
+
+/** The library serializes each style object that it has not seen, so cells share theirs. */
+function getStyle(numFmt: string): ExcelCell['style'] {
+  const style = stylesByFormat.get(numFmt) ?? { numFmt };
+  stylesByFormat.set(numFmt, style);
+  return style;
+}
+
+function toExcelCell(cell: NonNullable<Cell>): Pick<ExcelCell, 'value' | 'style'> {
+  if (typeof cell !== 'object') return { value: cell, style: getStyle('General') };
   // Excel's dates have no time zone, and the library writes a Date's UTC fields.
-  if ('date' in cell) return { value: new Date(cell.date), numFmt: 'yyyy-mm-dd' };
+  if ('date' in cell) return { value: new Date(cell.date), style: getStyle('yyyy-mm-dd') };
   if ('localDateTime' in cell)
-    return { value: new Date(`${cell.localDateTime}Z`), numFmt: 'yyyy-mm-dd hh:mm' };
+    return { value: new Date(`${cell.localDateTime}Z`), style: getStyle('yyyy-mm-dd hh:mm') };
   const [, fraction = ''] = cell.decimal.split('.');
-  return { value: Number(cell.decimal), numFmt: (0).toFixed(fraction.length) };
+  return { value: Number(cell.decimal), style: getStyle((0).toFixed(fraction.length)) };
 }
 
 /** Writes an .xlsx file with real numbers and dates. Rows are compressed as they are read. */

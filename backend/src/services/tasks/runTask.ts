@@ -6,6 +6,7 @@ import type { ServerContext } from '../context';
 import { ApiError } from '../errors';
 import { createId } from '../identifiers';
 import type { TaskReply, TaskRequest } from './executeTask';
+import type { TaskContext } from './taskContext';
 import type { TaskInput, TaskName, TaskResult } from './taskTable';
 
 const MAX_HEAP_MB = 320;
@@ -68,6 +69,21 @@ export async function runTask<Name extends TaskName>(
     throw new ApiError('PayloadTooLarge', {
       message: `The request exceeds the memory limit of ${MAX_HEAP_MB} MB.`,
     });
+  } finally {
+    progressCountersByKey.delete(progressKey);
+  }
+}
+
+/** Lets `getProgress` report on `work` that spans several tasks or commits. */
+export async function trackProgress<Result>(
+  owner: TaskOwner,
+  work: (reportProgress: TaskContext['reportProgress']) => Promise<Result>,
+): Promise<Result> {
+  const progressKey = getProgressKey(owner);
+  const counters = new Uint32Array(2);
+  progressCountersByKey.set(progressKey, counters);
+  try {
+    return await work((completedCount, totalCount) => counters.set([completedCount, totalCount]));
   } finally {
     progressCountersByKey.delete(progressKey);
   }

@@ -1,5 +1,8 @@
 import { planImport } from '../imports/planImport';
 import { listPeopleWithEntries, renderMonthlyTimesheet } from '../monthlyTimesheets/tasks';
+import { renderPayrollFile } from '../pay/files';
+import { calculatePayrollLines } from '../pay/ledger';
+import { buildPayrollPreview, reviewPayrollBatch } from '../pay/review';
 import { draftStatement, planStatement, sumUnbilledWork } from '../statements/drafts';
 import { buildStatementPdf } from '../statements/statementFiles';
 import { buildWorkReport } from '../workReports/buildWorkReport';
@@ -10,6 +13,10 @@ import { writeWorkReport } from '../workReports/writeWorkReport';
  * are copied by structured cloning, so a Buffer arrives as a Uint8Array.
  */
 export const TASKS = {
+  buildPayrollPreview,
+  calculatePayrollLines,
+  reviewPayrollBatch,
+  renderPayrollFile,
   listPeopleWithEntries,
   renderMonthlyTimesheet,
   planImport,

@@ -5,9 +5,11 @@ import {
   MAX_ENTRY_DURATION_MS,
   toInstant,
   type TimeEntry,
+  type TimeRange,
 } from '@crewstamp/core';
 import type { OfficeTimeEntry, Page, SeenEntry, TimeEntriesQuery } from '@crewstamp/core/office';
 import { listTimeZones } from '../../data/companies';
+import type { Database } from '../../data/database';
 import type { StoredEntry } from '../../data/time/entries';
 import { findNamedEntry, selectEntriesPage, type NamedEntry } from '../../data/time/officeEntries';
 import type { OfficeCaller } from '../callers';
@@ -16,8 +18,8 @@ import { ApiError, requireRecord } from '../errors';
 import { hashSha256 } from '../identifiers';
 import { getLocalDate, getRangeOfDates, getUtcOffsetMinutes } from '../timeZones';
 
-const EARLIEST_DATE = '1899-01-01';
-const LATEST_DATE = '3000-12-31';
+export const EARLIEST_DATE = '1899-01-01';
+export const LATEST_DATE = '3000-12-31';
 const VERSION_LENGTH = 16;
 
 export function getEntryVersion(entry: StoredEntry): string {
@@ -73,21 +75,35 @@ export function getTimeEntry(
   );
 }
 
+/** Returns the instants that the dates `from` and `to` span in each time zone of the company. */
+export function getRangesByTimeZone(
+  database: Database,
+  companyId: string,
+  { from = EARLIEST_DATE, to = LATEST_DATE }: { from?: string; to?: string },
+): Record<string, TimeRange> {
+  return Object.fromEntries(
+    listTimeZones(database, companyId).map((timeZone) => [
+      timeZone,
+      getRangeOfDates(from, to, timeZone),
+    ]),
+  );
+}
+
+/** An open entry that started before the returned instant needs review. */
+export function getOverdueBefore(context: ServerContext): string {
+  return toInstant(context.getTime() - MAX_ENTRY_DURATION_MS);
+}
+
 export function listTimeEntries(
   context: ServerContext,
   { companyId }: OfficeCaller,
   query: TimeEntriesQuery,
 ): Page<OfficeTimeEntry> {
   const nowMs = context.getTime();
-  const { from = EARLIEST_DATE, to = LATEST_DATE } = query;
-  const ranges = listTimeZones(context.database, companyId).map((timeZone) => [
-    timeZone,
-    getRangeOfDates(from, to, timeZone),
-  ]);
   const page = selectEntriesPage(context.database, companyId, {
     ...query,
-    rangesByTimeZone: Object.fromEntries(ranges),
-    overdueBefore: toInstant(nowMs - MAX_ENTRY_DURATION_MS),
+    rangesByTimeZone: getRangesByTimeZone(context.database, companyId, query),
+    overdueBefore: getOverdueBefore(context),
   });
   return { ...page, items: page.items.map((entry) => toOfficeTimeEntry(entry, nowMs)) };
 }

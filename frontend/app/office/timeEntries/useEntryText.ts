@@ -4,14 +4,19 @@ import { useTranslation } from 'react-i18next';
 import { getDateInZone } from '../../../hooks/office/dates';
 import { useFormat } from '../../../hooks/useFormat';
 
+type EntryTimes = Pick<
+  OfficeTimeEntry,
+  'inPunchId' | 'startAt' | 'endAt' | 'timeZone' | 'workDate'
+>;
+
 interface EntryText {
   /** Such as "22:00 – 06:00 +1", in the entry's time zone. */
-  formatTimeRange: (entry: OfficeTimeEntry) => string;
+  formatTimeRange: (entry: EntryTimes) => string;
   /** Returns null unless the clocks changed during the entry. */
   describeClockChange: (entry: OfficeTimeEntry) => string | null;
 }
 
-export function isStartMissing({ inPunchId, startAt, endAt }: OfficeTimeEntry): boolean {
+export function isStartMissing({ inPunchId, startAt, endAt }: EntryTimes): boolean {
   return inPunchId === null && startAt === endAt;
 }
 

@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import type { ReactElement } from 'react';
+import { Fragment, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Text, TouchableRipple } from 'react-native-paper';
@@ -20,6 +20,7 @@ import type {
 import type { WorkerNavigation } from '../routes';
 import { SyncStateChip } from '../sync/SyncStateChip';
 import { EntryChips, needsReview } from './EntryChips';
+import { UnpaidGapRow } from './UnpaidGapRow';
 import { useEntryText } from './useEntryText';
 
 function getTimeTone({ status, endAt }: TimesheetEntry): Tone {
@@ -113,7 +114,10 @@ export function DayRow({ day, isToday }: { day: TimesheetDay; isToday: boolean }
           )}
         </Row>
         {entries.map((entry) => (
-          <EntryItem key={entry.id} entry={entry} />
+          <Fragment key={entry.id}>
+            <UnpaidGapRow entry={entry} />
+            <EntryItem entry={entry} />
+          </Fragment>
         ))}
         {rejectedPunches.map((punch) => (
           <RejectedItem key={punch.id} punch={punch} />

@@ -1,0 +1,73 @@
+import type { TimeRange } from '@crewstamp/core';
+import type { Page, PersonHours, TimesheetsQuery } from '@crewstamp/core/office';
+import type { Database } from '../database';
+import { selectPage } from '../pagination';
+import { CURRENT_STATUS, IS_IN_ZONED_RANGE, TIME_ZONE } from '../time/officeEntries';
+
+export interface Payee extends Pick<
+  PersonHours,
+  'userId' | 'displayName' | 'payrollNumber' | 'firm'
+> {
+  timeZone: string;
+}
+
+/** The instants that a span of dates stands for in each time zone of the company. */
+export type RangesByTimeZone = Record<string, TimeRange>;
+
+const PAYEE_COLUMNS = `
+  users.id AS userId, display_name AS displayName, payroll_number AS payrollNumber,
+  iif(role = 'Subcontractor', coalesce(firm, display_name), NULL) AS firm, ${TIME_ZONE} AS timeZone`;
+const PAYEE_TABLES = 'users JOIN companies ON companies.id = users.company_id';
+
+/** Lists everyone, since a deactivated person can still be owed pay. */
+export function listPayees(database: Database, companyId: string): Payee[] {
+  return database.getRows(
+    `SELECT ${PAYEE_COLUMNS} FROM ${PAYEE_TABLES}
+     WHERE company_id = @companyId ORDER BY search_text, users.id`,
+    { companyId },
+  );
+}
+
+export function getTimeZoneOverrides(
+  database: Database,
+  companyId: string,
+): Record<string, string> {
+  return JSON.parse(
+    database.getValue(
+      `SELECT json_group_object(id, time_zone) FROM users
+       WHERE company_id = @companyId AND time_zone IS NOT NULL`,
+      { companyId },
+    ),
+  );
+}
+
+/** Lists the active crew, and anyone else who has an entry in the range. */
+export function selectTimesheetPayeesPage(
+  database: Database,
+  companyId: string,
+  query: TimesheetsQuery & { ranges: RangesByTimeZone; overdueBefore: string },
+): Page<Payee> {
+  const entriesInRange = `SELECT 1 FROM time_entries
+    WHERE user_id = users.id AND extent_to >= date(@from, '-1 day') AND ${IS_IN_ZONED_RANGE}`;
+  return selectPage(
+    database,
+    query,
+    {
+      columns: PAYEE_COLUMNS,
+      from: PAYEE_TABLES,
+      where: [
+        'company_id = @companyId',
+        query.userId && 'users.id = @userId',
+        query.role && 'role = @role',
+        query.status
+          ? `EXISTS (${entriesInRange} AND ${CURRENT_STATUS} = @status)`
+          : `(active AND role <> 'Admin') OR EXISTS (${entriesInRange})`,
+      ],
+      parameters: { ...query, companyId, ranges: JSON.stringify(query.ranges) },
+      sortColumn: 'search_text',
+      idColumn: 'users.id',
+      searchColumn: 'search_text',
+    },
+    (payee: Payee) => payee,
+  );
+}

@@ -1,0 +1,38 @@
+import type { CleanApproval, CleanApprovalReply } from '@crewstamp/core/office';
+import { estimateEntryCount, selectCleanEntriesPage } from '../../data/pay/entries';
+import type { OfficeCaller } from '../callers';
+import type { ServerContext } from '../context';
+import { trackProgress } from '../tasks/runTask';
+import { approveEntries } from '../time/approval';
+import { EARLIEST_DATE, getRangesByTimeZone } from '../time/entries';
+import { commitEachPage } from './shortCommits';
+
+const APPROVALS_PER_COMMIT = 20;
+
+export function approveCleanEntries(
+  context: ServerContext,
+  caller: OfficeCaller,
+  { from = EARLIEST_DATE, to, userId }: CleanApproval,
+  progressId?: string,
+): Promise<CleanApprovalReply> {
+  const { database } = context;
+  const { companyId } = caller;
+  const ranges = getRangesByTimeZone(database, companyId, { from, to });
+  const filter = { companyId, from, to, userId, ranges };
+
+  return trackProgress({ companyId, progressId }, async (reportProgress) => {
+    const totalCount = progressId ? estimateEntryCount(database, filter, 'Closed') : 0;
+    let approvedCount = 0;
+    await commitEachPage(
+      database,
+      APPROVALS_PER_COMMIT,
+      (query) => selectCleanEntriesPage(database, filter, query),
+      (entries) => {
+        const results = approveEntries(context, caller, entries);
+        approvedCount += results.filter(({ errorCode }) => errorCode === null).length;
+        reportProgress(approvedCount, totalCount);
+      },
+    );
+    return { approvedCount };
+  });
+}

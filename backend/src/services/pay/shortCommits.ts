@@ -1,0 +1,37 @@
+import type { ListQuery, Page } from '@crewstamp/core/office';
+import type { Database } from '../../data/database';
+
+/** A punch waits for the commit in progress, so each commit takes a few milliseconds at most. */
+export const ROWS_PER_COMMIT = 50;
+
+export function splitIntoChunks<Item>(items: readonly Item[], chunkSize: number): Item[][] {
+  return Array.from({ length: Math.ceil(items.length / chunkSize) }, (_, index) =>
+    items.slice(index * chunkSize, (index + 1) * chunkSize),
+  );
+}
+
+export async function commitEach<Item>(
+  database: Database,
+  items: readonly Item[],
+  writeItem: (item: Item) => void,
+): Promise<void> {
+  for (const chunk of splitIntoChunks(items, ROWS_PER_COMMIT))
+    await database.commit(() => chunk.forEach(writeItem));
+}
+
+/** Reads and writes each page in one commit, so that no item changes in between. */
+export async function commitEachPage<Item>(
+  database: Database,
+  limit: number,
+  selectItems: (query: ListQuery) => Page<Item>,
+  writeItems: (items: Item[]) => void,
+): Promise<void> {
+  let cursor: string | undefined;
+  do {
+    cursor = await database.commit(() => {
+      const { items, nextCursor } = selectItems({ cursor, limit });
+      writeItems(items);
+      return nextCursor ?? undefined;
+    });
+  } while (cursor);
+}

@@ -1,0 +1,74 @@
+import type { UnresolvedGroup, UnresolvedType } from '@crewstamp/core/office';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { Icon, type IconName } from '../../../components/icons/Icon';
+import { MutedText } from '../../../components/layouts/MutedText';
+import { Notice } from '../../../components/layouts/Notice';
+import { Row } from '../../../components/layouts/Row';
+import { ListRow } from '../../../components/lists/ListRow';
+import { useOpenPath } from '../../../hooks/office/useOpenPath';
+import { useAppTheme } from '../../../hooks/useAppTheme';
+import { ApproveCleanButton } from '../timesheets/ApproveCleanButton';
+
+const MAX_NAMES = 8;
+
+function getLinks(lastDate: string): Record<UnresolvedType, { icon: IconName; path: string }> {
+  return {
+    OpenEntries: { icon: 'timer-outline', path: `timesheets?date=${lastDate}` },
+    EntriesToReview: { icon: 'flag-outline', path: 'review' },
+    CorrectionRequests: { icon: 'message-alert-outline', path: 'review' },
+    RejectedPunches: { icon: 'close-circle-outline', path: 'review' },
+    UnapprovedEntries: {
+      icon: 'circle-outline',
+      path: `time-entries?status=Closed&to=${lastDate}`,
+    },
+    UndecidedExpenses: { icon: 'receipt-text-outline', path: 'expenses' },
+    UnsyncedPhones: { icon: 'cellphone-off', path: 'devices' },
+  };
+}
+
+export function UnresolvedList({
+  groups,
+  lastDate,
+}: {
+  groups: readonly UnresolvedGroup[];
+  lastDate: string;
+}): ReactElement {
+  const { t } = useTranslation('payroll');
+  const { colors } = useAppTheme();
+  const openPath = useOpenPath();
+  const links = getLinks(lastDate);
+  if (groups.length === 0) return <Notice tone="working" message={t('unresolved.none')} />;
+
+  function formatNames(allNames: readonly string[]): string {
+    const names = allNames.slice(0, MAX_NAMES).join(', ');
+    return allNames.length > MAX_NAMES
+      ? t('unresolved.namesAndMore', { names, total: allNames.length - MAX_NAMES })
+      : names;
+  }
+
+  return (
+    <>
+      <MutedText>{t('unresolved.hint')}</MutedText>
+      <View>
+        {groups.map(({ type, count, names }) => (
+          <ListRow
+            key={type}
+            icon={links[type].icon}
+            iconColor={colors.attention}
+            label={t(`unresolved.${type}`, { count })}
+            description={formatNames(names)}
+            right={<Icon name="chevron-right" size={20} />}
+            onPress={() => openPath(links[type].path)}
+          />
+        ))}
+      </View>
+      {groups.some(({ type }) => type === 'UnapprovedEntries') && (
+        <Row>
+          <ApproveCleanButton to={lastDate} />
+        </Row>
+      )}
+    </>
+  );
+}

@@ -1,0 +1,101 @@
+import type { Timesheet, TimesheetDay, TimesheetEntry } from '@crewstamp/core/office';
+import { Fragment, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Button } from '../../../components/buttons/Button';
+import { MutedText } from '../../../components/layouts/MutedText';
+import { Notice } from '../../../components/layouts/Notice';
+import { ListRow } from '../../../components/lists/ListRow';
+import { Dialog } from '../../../components/modals/Dialog';
+import { useApproveClean, useMarkTravel } from '../../../hooks/office/timesheets';
+import { useAction } from '../../../hooks/office/useAction';
+import { useFormat } from '../../../hooks/useFormat';
+import { EntryStatusChip } from '../timeEntries/entryChips';
+import { useEntryText } from '../timeEntries/useEntryText';
+import { MinuteFigures } from './MinuteFigures';
+
+function GapRow({ entry: { id, gapBefore: gap } }: { entry: TimesheetEntry }): ReactElement | null {
+  const { t } = useTranslation('timesheets');
+  const { formatDuration } = useFormat();
+  const marking = useAction(useMarkTravel(id).mutateAsync);
+  if (!gap || gap.type === 'Off' || gap.minutes === 0) return null;
+
+  const text = t(`gaps.${gap.type}`, { duration: formatDuration(gap.minutes) });
+  const isUnpaid = gap.type === 'UnpaidGap';
+  if (!isUnpaid && gap.type !== 'MarkedTravel')
+    return <MutedText variant="bodySmall">{text}</MutedText>;
+  return (
+    <>
+      <Notice tone={isUnpaid ? 'attention' : 'primary'} icon="van-utility" message={text}>
+        <Button
+          label={t(isUnpaid ? 'markTravel' : 'unmarkTravel')}
+          isLoading={marking.isRunning}
+          onPress={() => marking.runAction(isUnpaid)}
+        />
+      </Notice>
+      {marking.errorMessage ? <Notice tone="error" message={marking.errorMessage} /> : null}
+    </>
+  );
+}
+
+interface DayDialogProps {
+  timesheet: Timesheet;
+  day: TimesheetDay;
+  onOpenEntry: (id: string) => void;
+  onDismiss: () => void;
+}
+
+export function DayDialog({
+  timesheet,
+  day,
+  onOpenEntry,
+  onDismiss,
+}: DayDialogProps): ReactElement {
+  const { t } = useTranslation(['timesheets', 'common']);
+  const { formatCalendarDate, formatDuration } = useFormat();
+  const { formatTimeRange } = useEntryText();
+  const approval = useAction(useApproveClean().mutateAsync);
+  const { userId, displayName, timeZone } = timesheet;
+
+  return (
+    <Dialog
+      isVisible
+      title={`${displayName} · ${formatCalendarDate(day.date, 'shortWithWeekday')}`}
+      onDismiss={onDismiss}
+      actions={
+        <>
+          <Button mode="text" label={t('common:close')} onPress={onDismiss} />
+          {day.entries.some(({ status }) => status === 'Closed') && (
+            <Button
+              tone="working"
+              label={t('approve.day')}
+              isLoading={approval.isRunning}
+              onPress={() => approval.runAction({ userId, from: day.date, to: day.date })}
+            />
+          )}
+        </>
+      }
+    >
+      <MinuteFigures minutes={day} />
+      {day.warnings.map(({ type, entryId, minutes }) => (
+        <Notice
+          key={type + entryId}
+          tone="attention"
+          message={t(`warnings.${type}`, { duration: formatDuration(minutes) })}
+        />
+      ))}
+      {day.entries.map((entry) => (
+        <Fragment key={entry.id}>
+          <GapRow entry={entry} />
+          <ListRow
+            icon="pencil-outline"
+            label={formatTimeRange({ ...entry, timeZone, workDate: day.date })}
+            description={entry.siteName ?? undefined}
+            right={<EntryStatusChip status={entry.status} />}
+            onPress={() => onOpenEntry(entry.id)}
+          />
+        </Fragment>
+      ))}
+      {approval.errorMessage ? <Notice tone="error" message={approval.errorMessage} /> : null}
+    </Dialog>
+  );
+}
