@@ -126,6 +126,33 @@ test('accepting a request closes a forgotten entry, also after its id changed', 
   });
 });
 
+test('a flagged entry with an open request is listed and counted once', async ({
+  company,
+  worker,
+  site,
+}) => {
+  const inPunch = buildInPunch(site, getPastInstant('08:00'));
+  await worker.sendPunches([inPunch]);
+  await sendCorrectionRequest(worker, buildCorrectedTime(site, '08:00', '16:00'), inPunch.id);
+  expect((await getPage(company)).items).toMatchObject([{ kind: 'Request' }]);
+  expect(await readBody(company.http.get('/api/v1/decision-counts'))).toMatchObject({
+    entriesToReview: 0,
+    correctionRequests: 1,
+  });
+});
+
+test('the worker sees why a punch was dismissed', async ({ company, worker, site }) => {
+  const punch = buildInPunch(site, getPastInstant('08:00'), { siteToken: 'unknown' });
+  await worker.sendPunches([punch]);
+  await company.http.post(`${PATH}/decision`, {
+    item: { id: punch.id, kind: 'Punch' },
+    decision: REJECT,
+  });
+  expect((await worker.getState()).rejectedPunches).toMatchObject([
+    { dismissReason: 'Not on the schedule' },
+  ]);
+});
+
 test('a request that is sent again keeps its answer', async ({ company, worker, site }) => {
   const time = buildCorrectedTime(site, '08:00', '16:00');
   const id = await sendCorrectionRequest(worker, time);

@@ -66,7 +66,5 @@ export type TimeEntriesQuery = z.infer<typeof timeEntriesQuerySchema>;
 export const officeRejectedPunchSchema = z.extend(rejectedPunchSchema, {
   ...displayShape,
   userId: z.string(),
-  /** Set once the office has decided that the punch stays rejected. */
-  dismissReason: z.nullable(z.string()),
 });
 export type OfficeRejectedPunch = z.infer<typeof officeRejectedPunchSchema>;

@@ -113,6 +113,8 @@ export const rejectedPunchSchema = z.object({
   radiusM: z.nullable(z.number()),
   serverAt: z.string(),
   rejectReason: z.enum(PUNCH_REJECT_REASONS),
+  /** Set once the office has decided that the punch stays rejected. */
+  dismissReason: z.nullable(z.string()),
   /** Who made the punch, unless it was the person's own. */
   leadName: defaultToNull(z.string()),
 });

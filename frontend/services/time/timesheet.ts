@@ -22,7 +22,10 @@ export interface TimesheetEntry extends TimeEntry {
   clockChangeMinutes: number;
 }
 
-export interface TimesheetRejection extends Pick<RejectedPunch, 'id' | 'type' | 'siteId'> {
+export interface TimesheetRejection extends Pick<
+  RejectedPunch,
+  'id' | 'type' | 'siteId' | 'dismissReason'
+> {
   at: string;
   rejection: Rejection;
 }
@@ -64,7 +67,9 @@ function listTimesheetEntries(records: UserRecords, nowMs: number): TimesheetEnt
 
 /** The server's list also has the punches that were made on another phone. */
 function listRejectedPunches(records: UserRecords): TimesheetRejection[] {
-  const reported = (selectServerState(records)?.rejectedPunches ?? [])
+  const serverPunches = selectServerState(records)?.rejectedPunches ?? [];
+  const dismissReasons = new Map(serverPunches.map((punch) => [punch.id, punch.dismissReason]));
+  const reported = serverPunches
     .filter(({ id }) => !records.punches[id]?.rejection)
     .map((punch) => ({
       ...punch,
@@ -72,7 +77,9 @@ function listRejectedPunches(records: UserRecords): TimesheetRejection[] {
       rejection: { code: punch.rejectReason },
     }));
   const stored = Object.values(records.punches).flatMap(({ punch, rejection }) =>
-    rejection && !punch.memberId ? { ...punch, rejection } : [],
+    rejection && !punch.memberId
+      ? { ...punch, rejection, dismissReason: dismissReasons.get(punch.id) ?? null }
+      : [],
   );
   return [...reported, ...stored].sort((left, right) => compareStrings(left.at, right.at));
 }

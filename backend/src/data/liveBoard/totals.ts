@@ -5,6 +5,7 @@ import {
   type SetupProgress,
 } from '@crewstamp/core/office';
 import type { Database } from '../database';
+import { HAS_NO_OPEN_REQUEST } from '../time/reviewItems';
 
 export function selectDecisionCounts(
   database: Database,
@@ -22,11 +23,15 @@ export function selectDecisionCounts(
       },
     );
 
-  const flaggedCount = countRows('time_entries', "status = 'NeedsReview'");
+  const flaggedCount = countRows(
+    'time_entries',
+    `status = 'NeedsReview' AND ${HAS_NO_OPEN_REQUEST}`,
+  );
   // The IN condition is that of the partial index, which SQLite does not infer.
   const overdueCount = countRows(
     'time_entries INDEXED BY time_entries_unresolved',
-    "status IN ('Open', 'NeedsReview') AND status = 'Open' AND start_at < @overdueBefore",
+    `status IN ('Open', 'NeedsReview') AND status = 'Open' AND start_at < @overdueBefore
+     AND ${HAS_NO_OPEN_REQUEST}`,
   );
 
   return {

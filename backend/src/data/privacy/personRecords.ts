@@ -28,12 +28,12 @@ export function selectPunchesPage(
 
 export function listRejectionsOfUser(database: Database, userId: string): object[] {
   return database
-    .getRows<{ punch: string; rejectReason: string }>(
-      `SELECT punch, reject_reason AS rejectReason FROM rejected_punches
-       WHERE user_id = @userId ORDER BY server_at`,
+    .getRows<{ punch: string }>(
+      `SELECT punch, reject_reason AS rejectReason, dismiss_reason AS dismissReason
+       FROM rejected_punches WHERE user_id = @userId ORDER BY server_at`,
       { userId },
     )
-    .map(({ punch, rejectReason }) => ({ ...JSON.parse(punch), rejectReason }));
+    .map(({ punch, ...reasons }) => ({ ...JSON.parse(punch), ...reasons }));
 }
 
 export function listDevicesOfUser(database: Database, userId: string): object[] {

@@ -15,7 +15,7 @@ export type StoredRejection =
 const REJECTED_PUNCH_COLUMNS = `
   rejected.id, punch ->> 'type' AS type, punch ->> 'method' AS method, punch ->> 'at' AS at,
   punch ->> 'siteId' AS siteId, punch ->> 'distanceM' AS distanceM, punch ->> 'radiusM' AS radiusM,
-  punch ->> 'leadName' AS leadName, server_at AS serverAt, reject_reason AS rejectReason`;
+  punch ->> 'leadName' AS leadName, server_at AS serverAt, reject_reason AS rejectReason, dismiss_reason AS dismissReason`;
 
 /** Keeps the first rejection of a punch that is sent again, and returns its `serverAt`. */
 export function saveRejectedPunch(
@@ -81,7 +81,6 @@ export function selectRejectedPunchesPage(
     query,
     {
       columns: `${REJECTED_PUNCH_COLUMNS}, user_id AS userId, display_name AS userName,
-        dismiss_reason AS dismissReason,
         sites.name AS siteName, coalesce(users.time_zone, companies.time_zone) AS timeZone`,
       from: `rejected_punches AS rejected
         JOIN users ON users.id = user_id

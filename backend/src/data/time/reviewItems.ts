@@ -8,12 +8,17 @@ export type ReviewRow = Pick<
   'id' | 'kind' | 'userId' | 'userName' | 'siteName' | 'timeZone' | 'at'
 >;
 
+/** A condition on `time_entries`. An entry with an open request is decided through that request. */
+export const HAS_NO_OPEN_REQUEST = `id NOT IN (
+  SELECT entry_id FROM correction_requests
+  WHERE company_id = @companyId AND status = 'Open' AND entry_id IS NOT NULL)`;
+
 // The IN condition is that of the partial index, which SQLite does not infer.
 const UNDECIDED_ITEMS = `
   SELECT 'Entry' AS kind, id, user_id, site_id, start_at AS at
   FROM time_entries INDEXED BY time_entries_unresolved
   WHERE company_id = @companyId AND status IN ('Open', 'NeedsReview')
-    AND (status = 'NeedsReview' OR start_at < @overdueBefore)
+    AND (status = 'NeedsReview' OR start_at < @overdueBefore) AND ${HAS_NO_OPEN_REQUEST}
   UNION ALL
   SELECT 'Punch', id, user_id, punch ->> 'siteId', server_at FROM rejected_punches
   WHERE company_id = @companyId AND dismiss_reason IS NULL

@@ -12,6 +12,7 @@ import {
   selectExpensesPage,
 } from '../../data/officeExpenses';
 import { recordAuditEvent } from '../audit';
+import { decideEachItem } from '../batchDecisions';
 import type { OfficeCaller } from '../callers';
 import { getNow, type ServerContext } from '../context';
 import { ApiError, requireRecord } from '../errors';
@@ -73,22 +74,13 @@ export function decideExpense(
   });
 }
 
-/** Decides each expense on its own, so that a refusal of one does not affect the others. */
 export async function decideExpenses(
   context: ServerContext,
   caller: OfficeCaller,
   { expenses, ...decision }: BatchExpenseDecision,
 ): Promise<BatchExpenseDecisionReply> {
-  const results = await Promise.all(
-    expenses.map(async ({ id, revision }) => {
-      try {
-        await decideExpense(context, caller, id, { ...decision, revision });
-        return { id, errorCode: null };
-      } catch (error) {
-        if (!(error instanceof ApiError)) throw error;
-        return { id, errorCode: error.code };
-      }
-    }),
+  const results = await decideEachItem(expenses, ({ id, revision }) =>
+    decideExpense(context, caller, id, { ...decision, revision }),
   );
   return { results };
 }

@@ -17,9 +17,10 @@ import { findCorrectionRequest } from '../../data/time/correctionRequests';
 import { listEntriesByExtent } from '../../data/time/entries';
 import { findRejection } from '../../data/time/rejectedPunches';
 import { selectReviewPage, type ReviewRow } from '../../data/time/reviewItems';
+import { decideEachItem } from '../batchDecisions';
 import type { OfficeCaller } from '../callers';
 import type { ServerContext } from '../context';
-import { ApiError, requireRecord } from '../errors';
+import { requireRecord } from '../errors';
 import { approveEntry } from './approval';
 import { acceptCorrectionRequest, rejectCorrectionRequest } from './correctionRequests';
 import { voidEntry } from './corrections';
@@ -117,22 +118,11 @@ export function decideReviewItem(
   );
 }
 
-/** Decides each item on its own, so that a refusal of one does not affect the others. */
 export function decideReviewItems(
   context: ServerContext,
   caller: OfficeCaller,
   items: readonly SeenReviewItem[],
   decision: ReviewDecision,
 ): Promise<DecisionResult[]> {
-  return Promise.all(
-    items.map(async (item) => {
-      try {
-        await decideReviewItem(context, caller, item, decision);
-        return { id: item.id, errorCode: null };
-      } catch (error) {
-        if (!(error instanceof ApiError)) throw error;
-        return { id: item.id, errorCode: error.code };
-      }
-    }),
-  );
+  return decideEachItem(items, (item) => decideReviewItem(context, caller, item, decision));
 }

@@ -2,11 +2,14 @@ import { isReviewFlag, type CorrectedTime } from '@crewstamp/core';
 import type { ReviewDecision, ReviewItem } from '@crewstamp/core/office';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 import { Checkbox } from '../../../components/forms/Checkbox';
 import { DetailRow } from '../../../components/layouts/DetailRow';
+import { FieldColumns } from '../../../components/layouts/Fieldset';
 import { Notice } from '../../../components/layouts/Notice';
 import { DecisionCard } from '../../../components/office/DecisionCard';
 import { TimesRow } from '../../../components/time/TimesRow';
+import { SPACING } from '../../../constants/theme';
 import { useSnackbar } from '../../../contexts/SnackbarContext';
 import { useReviewActions } from '../../../hooks/office/review';
 import { AmendButton } from '../timeEntries/AmendButton';
@@ -30,7 +33,7 @@ function canAccept({ entry, request, rejectReason, overlappingEntries }: ReviewI
   return entry ? entry.endAt !== null : rejectReason !== 'Malformed';
 }
 
-function ReviewEvidence({ item }: { item: ReviewItem }): ReactElement {
+function ItemSummary({ item }: { item: ReviewItem }): ReactElement {
   const { t } = useTranslation(['review', 'time', 'timeEntries', 'common']);
   const { entry, request, rejectReason, timeZone } = item;
   const flags = new Set(entry?.flags.filter(isReviewFlag));
@@ -72,7 +75,6 @@ function ReviewEvidence({ item }: { item: ReviewItem }): ReactElement {
       ))}
       {request && !canAccept(item) && <Notice tone="attention" message={t('requestOverlaps')} />}
       {entry?.note ? <DetailRow label={t('timeEntries:note')} value={entry.note} /> : null}
-      <PunchEvidenceList punches={item.punches} timeZone={timeZone} />
     </>
   );
 }
@@ -123,7 +125,18 @@ export function ReviewCard({ item, isSelected, onSelect }: ReviewCardProps): Rea
         )
       }
     >
-      <ReviewEvidence item={item} />
+      <FieldColumns>
+        <View style={styles.column}>
+          <ItemSummary item={item} />
+        </View>
+        {item.punches.length > 0 && (
+          <View style={styles.column}>
+            <PunchEvidenceList punches={item.punches} timeZone={item.timeZone} />
+          </View>
+        )}
+      </FieldColumns>
     </DecisionCard>
   );
 }
+
+const styles = StyleSheet.create({ column: { gap: SPACING.md } });

@@ -5,6 +5,7 @@ import { StyleSheet } from 'react-native';
 import { Icon } from '../../../components/icons/Icon';
 import { Card } from '../../../components/layouts/Card';
 import { ListRow } from '../../../components/lists/ListRow';
+import { SPACING } from '../../../constants/theme';
 import { useFormat } from '../../../hooks/useFormat';
 import { useCorrectionHistory } from '../../../hooks/worker/corrections';
 import type { HistoryItem } from '../../../services/time/correctionRequests';
@@ -51,4 +52,4 @@ export function CorrectionLinks(): ReactElement {
   );
 }
 
-const styles = StyleSheet.create({ card: { padding: 0, gap: 0 } });
+const styles = StyleSheet.create({ card: { paddingVertical: SPACING.xs, gap: 0 } });

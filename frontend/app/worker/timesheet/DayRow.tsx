@@ -63,7 +63,7 @@ function EntryItem({ entry }: { entry: TimesheetEntry }): ReactElement {
 }
 
 function RejectedItem({ punch }: { punch: TimesheetRejection }): ReactElement {
-  const { t } = useTranslation('time');
+  const { t } = useTranslation(['timesheet', 'time']);
   const styles = useStyles();
   const { formatTime } = useFormat();
   const describeRejection = useRejectionText();
@@ -73,11 +73,16 @@ function RejectedItem({ punch }: { punch: TimesheetRejection }): ReactElement {
       <View style={styles.itemDetails}>
         <Row>
           <StatusChip tone="error" label={formatTime(punch.at)} />
-          {punch.type && <MutedText variant="labelMedium">{t(`types.${punch.type}`)}</MutedText>}
+          {punch.type && (
+            <MutedText variant="labelMedium">{t(`time:types.${punch.type}`)}</MutedText>
+          )}
         </Row>
         <View>
           {punch.siteId ? <Text variant="titleSmall">{siteName}</Text> : null}
           <MutedText>{describeRejection(punch.rejection)}</MutedText>
+          {punch.dismissReason ? (
+            <MutedText>{t('dismissed', { reason: punch.dismissReason })}</MutedText>
+          ) : null}
         </View>
         <SyncStateChip syncState="Rejected" />
       </View>

@@ -20,6 +20,7 @@ import type { WorkerNavigation, WorkerScreenProps } from '../routes';
 import { EntryChips, needsReview } from './EntryChips';
 import { HistoryCard } from './HistoryCard';
 import { NoteEditor } from './NoteEditor';
+import { PunchReceipts } from './PunchReceipts';
 import { useEntryText } from './useEntryText';
 
 function EntryCorrections({ entry: { id, outPunchId } }: { entry: TimesheetEntry }): ReactElement {
@@ -80,6 +81,7 @@ function EntryDetails({ entry }: { entry: TimesheetEntry }): ReactElement {
       {needsReview(entry) && <MutedText>{t('reviewHint')}</MutedText>}
       <EntryCorrections entry={entry} />
       <NoteEditor entry={entry} />
+      <PunchReceipts entry={entry} />
     </>
   );
 }

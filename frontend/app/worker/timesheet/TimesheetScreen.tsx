@@ -12,6 +12,7 @@ import { useHasSynced } from '../../../hooks/worker/syncStatus';
 import { useTimesheet } from '../../../hooks/worker/timesheet';
 import { CorrectionLinks } from './CorrectionLinks';
 import { DayRow } from './DayRow';
+import { MonthlyPdfButton } from './MonthlyPdfButton';
 
 export function TimesheetScreen(): ReactElement {
   const { t } = useTranslation(['timesheet', 'sync']);
@@ -30,6 +31,7 @@ export function TimesheetScreen(): ReactElement {
           message={t(hasSynced ? 'emptyHint' : 'sync:firstSyncWaiting')}
         />
         <CorrectionLinks />
+        <MonthlyPdfButton />
       </Screen>
     );
   }
@@ -45,6 +47,7 @@ export function TimesheetScreen(): ReactElement {
             <PageHeading
               title={formatDuration(totalMinutes)}
               subtitle={t('subtitle', { dayCount: TIMESHEET_DAY_COUNT })}
+              actions={<MonthlyPdfButton />}
             />
             <CorrectionLinks />
           </>
