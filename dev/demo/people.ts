@@ -33,12 +33,14 @@ const CREW = {
     language: 'de',
     firm: 'Clearview Windows',
   },
+  irina: { displayName: 'Irina Popescu', deviceName: 'Galaxy A15', language: 'ro' },
+  sean: { displayName: 'Seán Doyle', deviceName: 'iPhone 11' },
 } satisfies Record<string, CrewMember>;
 
 export type CrewKey = keyof typeof CREW;
 export const CREW_KEYS = Object.keys(CREW) as CrewKey[];
 
-/** The simulation makes no punch for these people from the day of seeding on. */
+/** The simulation makes no punch for these people and their crews from the day of seeding on. */
 export const TEST_LOGIN_KEYS: readonly CrewKey[] = ['marta', 'tunde'];
 
 export function getCrewMember(key: CrewKey): { person: NewPerson; deviceName: string } {

@@ -148,21 +148,32 @@ interface RosterEntry {
   rotation: Job[][];
   /** 0 is Sunday. */
   weekdaysOff: number[];
+  /** Everyone with the same lead works each job as one crew. */
+  leadKey?: CrewKey;
 }
 
+const CLEANING_CREW: RosterEntry = {
+  rotation: [[JOBS.officeClean, JOBS.tenancyClean]],
+  weekdaysOff: [0, 6],
+  leadKey: 'marta',
+};
 const ARCHIVE_MOVE = [JOBS.packOffice, JOBS.unloadArchive];
 const FIRST_VAN: RosterEntry = {
   rotation: [ARCHIVE_MOVE, [JOBS.flatMove], [JOBS.depotMove]],
   weekdaysOff: [0, 1],
+  leadKey: 'cian',
 };
 const SECOND_VAN: RosterEntry = {
   rotation: [[JOBS.depotMove], ARCHIVE_MOVE, [JOBS.flatMove]],
   weekdaysOff: [0, 6],
+  leadKey: 'thiago',
 };
 
 /** The early, late and night shifts overlap, so that someone is clocked in at any hour. */
 const ROSTER: Record<CrewKey, RosterEntry> = {
-  marta: { rotation: [[JOBS.officeClean, JOBS.tenancyClean]], weekdaysOff: [0, 6] },
+  marta: CLEANING_CREW,
+  irina: CLEANING_CREW,
+  sean: CLEANING_CREW,
   tunde: { rotation: [[JOBS.shelving]], weekdaysOff: [0, 2, 4, 6] },
   cian: FIRST_VAN,
   andrei: FIRST_VAN,
@@ -183,4 +194,8 @@ export function getJobs(crewKey: CrewKey, day: Date): Job[] {
 
 export function isDayOff(crewKey: CrewKey, day: Date): boolean {
   return ROSTER[crewKey].weekdaysOff.includes(day.getDay());
+}
+
+export function getLeadKey(crewKey: CrewKey): CrewKey | undefined {
+  return ROSTER[crewKey].leadKey;
 }

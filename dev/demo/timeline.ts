@@ -14,7 +14,7 @@ import { CORRECTION_REQUESTS, planCorrectionRequests } from './correctionRequest
 import { EXPENSES, planExpenses } from './expenses';
 import { CREW_KEYS, TEST_LOGIN_KEYS, type CrewKey } from './people';
 import { INCIDENTS, planPunches } from './punches';
-import { getJobs, isDayOff } from './roster';
+import { getJobs, getLeadKey, isDayOff } from './roster';
 import { fixClock, type DemoEvent, type Workday } from './workday';
 import { ORDER_LEAD_DAY_COUNT, planWorkOrders } from './workOrders';
 
@@ -29,8 +29,12 @@ export interface Timeline extends DemoRecords {
   simulatedUntilMs: number;
 }
 
+function isClockedByTester(crewKey: CrewKey): boolean {
+  return TEST_LOGIN_KEYS.includes(getLeadKey(crewKey) ?? crewKey);
+}
+
 function isWorking(crewKey: CrewKey, day: Date, dayOffset: number): boolean {
-  if (dayOffset === 0 || (dayOffset > 0 && TEST_LOGIN_KEYS.includes(crewKey))) return true;
+  if (dayOffset === 0 || (dayOffset > 0 && isClockedByTester(crewKey))) return true;
   return (
     Boolean(
       INCIDENTS[crewKey]?.[dayOffset] ??
@@ -57,15 +61,17 @@ function planWorkday(
     const site = getSite(context, administrator, siteIds[job.siteKey]);
     return { job, site, workOrderId: deriveId(key, startMs), startMs, endMs };
   });
+  const leadKey = getLeadKey(crewKey);
   const workday: Workday = {
     key,
     crewKey,
     dayOffset,
     caller: phones[crewKey],
+    leadId: leadKey && phones[leadKey].userId,
     administrator,
     visits,
   };
-  const isSimulated = dayOffset < 0 || !TEST_LOGIN_KEYS.includes(crewKey);
+  const isSimulated = dayOffset < 0 || !isClockedByTester(crewKey);
   const planners = isSimulated ? [planWorkOrders, ...ACTIVITY_PLANNERS] : [planWorkOrders];
   return planners.flatMap((planEvents) => planEvents(workday));
 }

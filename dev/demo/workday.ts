@@ -21,6 +21,8 @@ export interface Workday {
   /** Days after the day of seeding. Negative in the seeded history. */
   dayOffset: number;
   caller: PhoneCaller;
+  /** Undefined for a person who works alone. */
+  leadId?: string;
   administrator: AdministratorCaller;
   visits: Visit[];
 }
