@@ -1,6 +1,8 @@
 import type { AuditEvent, AuditEventsQuery, Page } from '@crewstamp/core/office';
+import { CANDIDATE_ROW_IDS } from './candidates';
 import type { Database } from './database';
 import { buildSearchText, selectPage } from './pagination';
+import { findSearchCandidates } from './searchIndex';
 
 export interface StoredAuditEvent extends AuditEvent {
   companyId: string;
@@ -20,27 +22,34 @@ export function insertAuditEvent(database: Database, event: StoredAuditEvent): v
   );
 }
 
+function chooseIndex({ subjectId, subjectType }: AuditEventsQuery): string {
+  if (subjectId) return 'audit_events_by_subject';
+  return subjectType ? 'audit_events_by_type' : 'audit_events_by_time';
+}
+
 /** `query.from` and `query.to` are instants here, and `to` is exclusive. */
 export function selectAuditEventsPage(
   database: Database,
   companyId: string,
   query: AuditEventsQuery,
 ): Page<AuditEvent> {
+  const candidates = findSearchCandidates(database, 'audit_events', { ...query, companyId });
   return selectPage<Omit<AuditEvent, 'changes'> & { changes: string }, AuditEvent>(
     database,
     query,
     {
       columns: `id, at, actor_type AS actorType, actor_id AS actorId, actor_name AS actorName, action,
         subject_type AS subjectType, subject_id AS subjectId, subject_name AS subjectName, changes`,
-      from: query.subjectId ? 'audit_events INDEXED BY audit_events_by_subject' : 'audit_events',
+      from: `audit_events ${candidates ? 'NOT INDEXED' : `INDEXED BY ${chooseIndex(query)}`}`,
       where: [
         'company_id = @companyId',
+        candidates && `rowid IN ${CANDIDATE_ROW_IDS}`,
         query.subjectType && 'subject_type = @subjectType',
         query.subjectId && 'subject_id = @subjectId',
         query.from && 'at >= @from',
         query.to && 'at < @to',
       ],
-      parameters: { ...query, companyId },
+      parameters: { ...query, companyId, candidates },
       sortColumn: 'at',
       idColumn: 'id',
       defaultOrder: 'desc',

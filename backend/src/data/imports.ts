@@ -140,48 +140,62 @@ export function upsertEncodedSites(database: Database, rows: EncodedRows, now: s
   incrementSitesVersion(database, rows.companyId);
 }
 
-export function encodeWorkOrder(order: Omit<StoredWorkOrder, 'updatedAt'>): unknown[] {
-  return [
-    order.id,
-    order.externalRef,
-    order.siteId,
-    order.assigneeId,
-    order.title,
-    order.description,
-    order.contactNotes,
-    order.startAt,
-    order.endAt,
-    order.status,
-    order.startedAt,
-    order.completedAt,
-    order.cancelledAt,
-    getWorkOrderSearchText(order),
-  ];
+type ImportedWorkOrder = Omit<StoredWorkOrder, 'updatedAt'>;
+
+const WORK_ORDER_ENCODERS = {
+  id: (order) => order.id,
+  external_ref: (order) => order.externalRef,
+  site_id: (order) => order.siteId,
+  assignee_id: (order) => order.assigneeId,
+  title: (order) => order.title,
+  description: (order) => order.description,
+  contact_notes: (order) => order.contactNotes,
+  start_at: (order) => order.startAt,
+  end_at: (order) => order.endAt,
+  status: (order) => order.status,
+  started_at: (order) => order.startedAt,
+  completed_at: (order) => order.completedAt,
+  cancelled_at: (order) => order.cancelledAt,
+  search_text: getWorkOrderSearchText,
+} satisfies Record<string, (order: ImportedWorkOrder) => string | null>;
+
+export type WorkOrderColumn = keyof typeof WORK_ORDER_ENCODERS;
+const ENCODED_COLUMNS = Object.keys(WORK_ORDER_ENCODERS) as WorkOrderColumn[];
+
+export function encodeWorkOrder(order: ImportedWorkOrder): unknown[] {
+  return ENCODED_COLUMNS.map((column) => WORK_ORDER_ENCODERS[column](order));
 }
 
-/** The row at index `n` gets `firstUpdatedAt` plus `n` milliseconds as its `updatedAt`. */
+/** Lists the columns in which at least one existing order changes. */
+export function listChangedColumns(
+  changes: readonly { before?: ImportedWorkOrder; after: ImportedWorkOrder }[],
+): WorkOrderColumn[] {
+  return ENCODED_COLUMNS.filter((column) => {
+    const encodeColumn = WORK_ORDER_ENCODERS[column];
+    return changes.some(
+      ({ before, after }) => before && encodeColumn(before) !== encodeColumn(after),
+    );
+  });
+}
+
+/**
+ * The row at index `n` gets `firstUpdatedAt` plus `n` milliseconds as its `updatedAt`. An update sets
+ * only `changedColumns`, because SQLite rewrites the indexes of every column that it sets.
+ */
 export function upsertEncodedWorkOrders(
   database: Database,
   rows: EncodedRows,
   firstUpdatedAt: string,
+  changedColumns: readonly WorkOrderColumn[],
 ): void {
+  const values = ENCODED_COLUMNS.map((_, index) => `value ->> '$[${index}]'`);
+  const assignments = [...changedColumns, 'updated_at'].map((name) => `${name} = excluded.${name}`);
   database.run(
-    `INSERT INTO work_orders (company_id, id, external_ref, site_id, assignee_id, title, description,
-       contact_notes, start_at, end_at, status, started_at, completed_at, cancelled_at, search_text,
-       job_id, updated_at)
-     SELECT @companyId, value ->> 0, value ->> 1, value ->> 2, value ->> 3, value ->> 4,
-       value ->> 5, value ->> 6, value ->> 7, value ->> 8, value ->> 9, value ->> 10, value ->> 11,
-       value ->> 12, value ->> 13, value ->> 0,
+    `INSERT INTO work_orders (company_id, ${ENCODED_COLUMNS.join()}, job_id, updated_at)
+     SELECT @companyId, ${values.join()}, value ->> 0,
        strftime('%Y-%m-%dT%H:%M:%fZ', (@firstUpdatedAtMs + key) / 1000.0, 'unixepoch')
      FROM jsonb_each(@json) WHERE true
-     ON CONFLICT (id) DO UPDATE SET
-       external_ref = excluded.external_ref, site_id = excluded.site_id,
-       assignee_id = excluded.assignee_id, title = excluded.title,
-       description = excluded.description, contact_notes = excluded.contact_notes,
-       start_at = excluded.start_at, end_at = excluded.end_at, status = excluded.status,
-       started_at = excluded.started_at, completed_at = excluded.completed_at,
-       cancelled_at = excluded.cancelled_at, search_text = excluded.search_text,
-       updated_at = excluded.updated_at`,
+     ON CONFLICT (id) DO UPDATE SET ${assignments.join()}`,
     { ...rows, firstUpdatedAtMs: Date.parse(firstUpdatedAt) },
   );
 }

@@ -1,7 +1,9 @@
 import type { ExpensesQuery, OfficeExpense, Page } from '@crewstamp/core/office';
+import { CANDIDATE_ROW_IDS } from './candidates';
 import type { Database } from './database';
 import { EXPENSE_COLUMNS, toExpense, type ExpenseRow } from './expenses';
 import { selectPage } from './pagination';
+import { buildMatchingIdsQuery, findSearchCandidates } from './searchIndex';
 
 type OfficeExpenseRow = ExpenseRow &
   Pick<OfficeExpense, 'userName' | 'clientName' | 'workOrderTitle'> & {
@@ -28,12 +30,10 @@ const NAME_JOINS = `
   CROSS JOIN users ON users.id = expenses.user_id
   CROSS JOIN clients ON clients.id = expenses.client_id
   LEFT JOIN work_orders ON work_orders.id = expenses.work_order_id`;
+const USER_MATCHES = `expenses.user_id IN ${buildMatchingIdsQuery('users')}`;
+const CLIENT_MATCHES = `expenses.client_id IN ${buildMatchingIdsQuery('clients')}`;
 // Reads only indexed columns, so an expense that does not match costs no join and no row lookup.
-const MATCHES_SEARCH = `instr(expenses.search_text, @search)
-  OR expenses.user_id IN
-    (SELECT id FROM users WHERE company_id = @companyId AND instr(search_text, @search))
-  OR expenses.client_id IN
-    (SELECT id FROM clients WHERE company_id = @companyId AND instr(search_text, @search))`;
+const MATCHES_SEARCH = `instr(expenses.search_text, @search) OR ${USER_MATCHES} OR ${CLIENT_MATCHES}`;
 
 function getPossibleDuplicate(row: OfficeExpenseRow): OfficeExpense['possibleDuplicate'] {
   if (row.samePhotoId) return { id: row.samePhotoId, reason: 'SamePhoto' };
@@ -69,14 +69,20 @@ export function selectExpensesPage(
   companyId: string,
   query: ExpensesQuery,
 ): Page<OfficeExpense> {
+  const candidates = findSearchCandidates(database, 'expenses', { ...query, companyId }, [
+    `SELECT rowid FROM expenses WHERE ${USER_MATCHES}`,
+    `SELECT rowid FROM expenses WHERE ${CLIENT_MATCHES}`,
+  ]);
+  const indexClause = candidates ? 'NOT INDEXED' : `INDEXED BY ${chooseIndex(query)}`;
   return selectPage(
     database,
     query,
     {
       columns: OFFICE_EXPENSE_COLUMNS,
-      from: `expenses INDEXED BY ${chooseIndex(query)} ${NAME_JOINS}`,
+      from: `expenses ${indexClause} ${NAME_JOINS}`,
       where: [
         'expenses.company_id = @companyId',
+        candidates && `expenses.rowid IN ${CANDIDATE_ROW_IDS}`,
         query.status && 'expenses.status = @status',
         query.userId && 'expenses.user_id = @userId',
         query.clientId && 'expenses.client_id = @clientId',
@@ -84,7 +90,7 @@ export function selectExpensesPage(
         query.to && 'expenses.date <= @to',
         query.search && MATCHES_SEARCH,
       ],
-      parameters: { ...query, companyId },
+      parameters: { ...query, companyId, candidates },
       sortColumn: 'expenses.date',
       idColumn: 'expenses.id',
       defaultOrder: 'desc',

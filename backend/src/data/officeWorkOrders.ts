@@ -1,12 +1,15 @@
 import type { OfficeWorkOrder, Page, WorkOrdersQuery } from '@crewstamp/core/office';
+import { CANDIDATE_ROW_IDS } from './candidates';
 import type { Database } from './database';
 import { selectPage } from './pagination';
+import { buildMatchingIdsQuery, findSearchCandidates } from './searchIndex';
 import { WORK_ORDER_COLUMNS, WORK_ORDER_TABLES, type StoredWorkOrder } from './workOrders';
 
 export type NamedWorkOrder = StoredWorkOrder & OfficeWorkOrder;
 export type JobOrder = NamedWorkOrder & { weekIndex: number };
 
 export const IS_OPEN = "status IN ('Assigned', 'InProgress')";
+const IS_CLOSED = "status IN ('Completed', 'Cancelled')";
 const LEAD_ID = `(
   SELECT user_id FROM job_leads JOIN work_orders AS led USING (job_id)
   WHERE job_leads.job_id = work_orders.job_id AND replaced_at IS NULL
@@ -18,19 +21,20 @@ export const NAMED_TABLES = `${WORK_ORDER_TABLES}
   JOIN users ON users.id = assignee_id
   LEFT JOIN series_jobs USING (job_id)`;
 
+const DURATION_SECONDS = 'unixepoch(end_at) - unixepoch(start_at)';
+/** Must equal the bound of the partial index work_orders_by_duration. */
+const LONG_ORDER_SECONDS = 43_200;
+
 // The bound on start_at is implied by the one on end_at. It lets the indexes skip older orders.
 export const ENDS_AFTER_FROM = `end_at > @from AND start_at >= (
-  SELECT date(unixepoch(@from) - max(unixepoch(end_at) - unixepoch(start_at)), 'unixepoch')
-  FROM work_orders WHERE company_id = @companyId)`;
+  SELECT strftime('%Y-%m-%dT%H:%M',
+    unixepoch(@from) - coalesce(max(${DURATION_SECONDS}), ${LONG_ORDER_SECONDS}), 'unixepoch')
+  FROM work_orders WHERE company_id = @companyId AND ${DURATION_SECONDS} > ${LONG_ORDER_SECONDS})`;
 
-// The subqueries run once, so an order that does not match is skipped before its joins.
-const MATCHES_SEARCH = `instr(work_orders.search_text, @search)
-  OR assignee_id IN (
-    SELECT id FROM users WHERE company_id = @companyId AND instr(search_text, @search))
-  OR site_id IN (
-    SELECT sites.id FROM sites JOIN clients ON clients.id = client_id
-    WHERE sites.company_id = @companyId
-      AND (instr(sites.search_text, @search) OR instr(clients.search_text, @search)))`;
+const ASSIGNEE_MATCHES = `assignee_id IN ${buildMatchingIdsQuery('users')}`;
+const SITE_MATCHES = `site_id IN (
+  SELECT id FROM ${buildMatchingIdsQuery('sites')}
+  UNION ALL SELECT id FROM sites WHERE client_id IN ${buildMatchingIdsQuery('clients')})`;
 
 export function findNamedWorkOrderBy(
   database: Database,
@@ -45,35 +49,53 @@ export function findNamedWorkOrderBy(
   );
 }
 
+function chooseIndex({ assigneeId, siteId, status, open }: WorkOrdersQuery): string {
+  if (assigneeId) return 'work_orders_by_assignee_and_start';
+  if (siteId) return 'work_orders_list_by_site';
+  return status || open !== undefined ? 'work_orders_list_by_status' : 'work_orders_list';
+}
+
 /** `query.from` and `query.to` are instants here, and `to` is exclusive. */
 export function selectWorkOrdersPage(
   database: Database,
   companyId: string,
   query: WorkOrdersQuery,
 ): Page<NamedWorkOrder> {
-  return selectPage<NamedWorkOrder>(
+  const candidates = findSearchCandidates(database, 'work_orders', { ...query, companyId }, [
+    `SELECT rowid FROM work_orders WHERE ${ASSIGNEE_MATCHES}`,
+    `SELECT rowid FROM work_orders WHERE company_id = @companyId AND ${SITE_MATCHES}`,
+  ]);
+  // Without joins, SQLite reads at most one page for each status of an IN list.
+  const { items: rowIds, nextCursor } = selectPage<{ rowId: number }, number>(
     database,
     query,
     {
-      columns: NAMED_COLUMNS,
-      from: NAMED_TABLES,
+      columns: 'rowid AS rowId',
+      from: `work_orders ${candidates ? 'NOT INDEXED' : `INDEXED BY ${chooseIndex(query)}`}`,
       where: [
-        // The unary plus keeps SQLite from preferring the company's index to the assignee's.
-        `${query.assigneeId ? '+' : ''}work_orders.company_id = @companyId`,
+        'company_id = @companyId',
+        candidates && `rowid IN ${CANDIDATE_ROW_IDS}`,
         query.assigneeId && 'assignee_id = @assigneeId',
         query.siteId && 'site_id = @siteId',
         query.status && 'status = @status',
-        query.open !== undefined && (query.open ? IS_OPEN : `NOT ${IS_OPEN}`),
+        query.open !== undefined && (query.open ? IS_OPEN : IS_CLOSED),
         query.from && ENDS_AFTER_FROM,
         query.to && 'start_at < @to',
-        query.search && MATCHES_SEARCH,
+        query.search && `instr(search_text, @search) OR ${ASSIGNEE_MATCHES} OR ${SITE_MATCHES}`,
       ],
-      parameters: { ...query, companyId },
+      parameters: { ...query, companyId, candidates },
       sortColumn: 'start_at',
-      idColumn: 'work_orders.id',
+      idColumn: 'id',
     },
-    (row) => row,
+    ({ rowId }) => rowId,
   );
+  const items = database.getRows<NamedWorkOrder>(
+    `SELECT ${NAMED_COLUMNS}
+     FROM (SELECT key, value FROM json_each(@rowIds)) AS page CROSS JOIN ${NAMED_TABLES}
+     WHERE work_orders.rowid = page.value ORDER BY page.key`,
+    { rowIds: JSON.stringify(rowIds) },
+  );
+  return { items, nextCursor };
 }
 
 /** Lists the orders of a job, and with `includeFollowing` those of its series' later weeks. */

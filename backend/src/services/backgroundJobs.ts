@@ -1,6 +1,7 @@
 import { setTimeout as sleep } from 'node:timers/promises';
 import { HOUR_MS, MINUTE_MS, SECOND_MS } from '@crewstamp/core';
 import { deleteExpiredSecrets } from '../data/access/oneTimeSecrets';
+import { updateSearchIndexes } from '../data/searchIndex';
 import { getNow, type ServerContext } from './context';
 import { pruneTileFiles } from './external/tileFiles';
 import { sendQueuedMail } from './mailOutbox';
@@ -27,6 +28,11 @@ const BACKGROUND_JOBS: BackgroundJob[] = [
     name: 'prune the tile cache',
     intervalMs: 10 * MINUTE_MS,
     run: (context) => pruneTileFiles(context.settings.dataDirectory),
+  },
+  {
+    name: 'update the search indexes',
+    intervalMs: 5 * SECOND_MS,
+    run: ({ database }, signal) => updateSearchIndexes(database, signal),
   },
   { name: 'send queued mail', intervalMs: 2 * SECOND_MS, run: sendQueuedMail },
   { name: 'dispatch webhooks', intervalMs: 5 * SECOND_MS, run: runWebhookDispatcher },

@@ -6,8 +6,14 @@ import {
   type Presence,
   type PresenceQuery,
 } from '@crewstamp/core/office';
+import { CANDIDATE_ROW_IDS, findCandidates } from '../candidates';
 import type { Database, WithIntegerBooleans } from '../database';
+import { ENDS_AFTER_FROM } from '../officeWorkOrders';
 import { selectPage } from '../pagination';
+
+/** Lower than for other lists, because each candidate costs several lookups. */
+const MAX_CANDIDATE_COUNT = 300;
+const IS_DUE = `status = 'Assigned' AND ${ENDS_AFTER_FROM} AND start_at < @lateBefore`;
 
 // These two subqueries select the same entry as getClockState does on the phone.
 const OPEN_ENTRY_ROW = `
@@ -23,8 +29,8 @@ const BREAK_ENTRY_ROW = `
 
 // A clock-in that names no order leaves the order Assigned, so time at its site also counts as arrival.
 const LATE_ORDER_ROW = `
-  SELECT rowid FROM work_orders AS due INDEXED BY work_orders_not_started
-  WHERE assignee_id = users.id AND status = 'Assigned' AND end_at > @now AND start_at < @lateBefore
+  SELECT rowid FROM work_orders AS due INDEXED BY work_orders_by_assignee_and_start
+  WHERE assignee_id = users.id AND ${IS_DUE}
     AND (entry.site_id IS NULL OR entry.site_id <> due.site_id)
     AND NOT EXISTS (
       SELECT 1 FROM time_entries INDEXED BY time_entries_by_user
@@ -38,6 +44,25 @@ const STATUS = `
     WHEN late_order.id IS NOT NULL THEN 'Late'
     ELSE 'Off'
   END`;
+
+/** Returns queries for the ids of the people who can meet the filter. Most people can be Off. */
+function listUserIdQueries({ siteId, status }: PresenceQuery): string[] {
+  const dueAssignees = `SELECT assignee_id AS user_id FROM work_orders WHERE company_id = @companyId AND ${IS_DUE}`;
+  if (siteId) {
+    return [
+      `SELECT assignee_id AS user_id FROM work_orders INDEXED BY work_orders_list_by_site
+       WHERE company_id = @companyId AND site_id = @siteId AND ${IS_DUE}`,
+      `SELECT user_id FROM time_entries INDEXED BY time_entries_list_by_site
+       WHERE site_id = @siteId AND (end_at IS NULL OR end_at >= @earliestBreakAt)`,
+    ];
+  }
+  const entryUsers = 'SELECT user_id FROM time_entries WHERE company_id = @companyId';
+  if (status === 'Late') return [dueAssignees];
+  if (status === 'OnBreak')
+    return [`${entryUsers} AND out_reason = 'Break' AND end_at >= @earliestBreakAt`];
+  if (status === 'Working') return [`${entryUsers} AND end_at IS NULL`];
+  return [];
+}
 
 function toPresence(row: WithIntegerBooleans<Presence>): Presence {
   return {
@@ -54,6 +79,24 @@ export function selectPresencePage(
   query: PresenceQuery,
   now: string,
 ): Page<Presence> {
+  const parameters = {
+    companyId,
+    from: now,
+    status: query.status,
+    siteId: query.siteId,
+    earliestBreakAt: addToInstant(now, -MAX_BREAK_MS),
+    lateBefore: addToInstant(now, -LATE_THRESHOLD_MS),
+    overdueBefore: addToInstant(now, -MAX_ENTRY_DURATION_MS),
+    staleBefore: addToInstant(now, -STALE_SYNC_THRESHOLD_MS),
+  };
+  const queries = listUserIdQueries(query).map(
+    (userIds) => `SELECT users.rowid FROM (${userIds}) CROSS JOIN users ON users.id = user_id`,
+  );
+  const candidates =
+    queries.length > 0
+      ? findCandidates(database, queries, parameters, MAX_CANDIDATE_COUNT)
+      : undefined;
+
   return selectPage(
     database,
     query,
@@ -66,7 +109,7 @@ export function selectPresencePage(
         entry.end_at IS NULL AND entry.start_at < @overdueBefore AS isClockOutMissing,
         last_sync_at AS lastSyncAt, coalesce(last_sync_at < @staleBefore, TRUE) AS isSyncStale`,
       from: `
-        users INDEXED BY users_by_name
+        users ${candidates ? 'NOT INDEXED' : 'INDEXED BY users_by_name'}
         LEFT JOIN time_entries AS entry
           ON entry.rowid = coalesce((${OPEN_ENTRY_ROW}), (${BREAK_ENTRY_ROW}))
         LEFT JOIN work_orders AS late_order ON late_order.rowid = (${LATE_ORDER_ROW})
@@ -75,19 +118,11 @@ export function selectPresencePage(
           SELECT rowid FROM devices WHERE last_user_id = users.id ORDER BY last_sync_at DESC LIMIT 1)`,
       where: [
         "users.company_id = @companyId AND active AND role <> 'Admin'",
+        candidates && `users.rowid IN ${CANDIDATE_ROW_IDS}`,
         query.status && `${STATUS} = @status`,
         query.siteId && 'coalesce(entry.site_id, late_order.site_id) = @siteId',
       ],
-      parameters: {
-        companyId,
-        now,
-        status: query.status,
-        siteId: query.siteId,
-        earliestBreakAt: addToInstant(now, -MAX_BREAK_MS),
-        lateBefore: addToInstant(now, -LATE_THRESHOLD_MS),
-        overdueBefore: addToInstant(now, -MAX_ENTRY_DURATION_MS),
-        staleBefore: addToInstant(now, -STALE_SYNC_THRESHOLD_MS),
-      },
+      parameters: { ...parameters, candidates },
       sortColumn: 'users.search_text',
       idColumn: 'users.id',
       searchColumn: 'users.search_text',

@@ -1,7 +1,9 @@
-import type { TimeRange } from '@crewstamp/core';
+import { normalizeForSearch, type TimeRange } from '@crewstamp/core';
 import type { OfficeTimeEntry, Page, TimeEntriesQuery } from '@crewstamp/core/office';
+import { CANDIDATE_ROW_IDS, findCandidates } from '../candidates';
 import type { Database } from '../database';
 import { selectPage } from '../pagination';
+import { buildMatchingIdsQuery } from '../searchIndex';
 import { ENTRY_COLUMNS, toStoredEntry, type EntryRow, type StoredEntry } from './entries';
 
 type EntryNames = Pick<OfficeTimeEntry, 'userName' | 'siteName' | 'timeZone'>;
@@ -24,6 +26,13 @@ const NAME_JOINS = `
 export const IS_IN_ZONED_RANGE = `start_at >= @ranges -> ${TIME_ZONE} ->> 'from' AND start_at < @ranges -> ${TIME_ZONE} ->> 'to'`;
 export const CURRENT_STATUS =
   "iif(end_at IS NULL AND start_at < @overdueBefore, 'NeedsReview', status)";
+const STARTS_IN_RANGE = 'start_at >= @earliestStart AND start_at < @latestStart';
+const USER_MATCHES = `user_id IN ${buildMatchingIdsQuery('users')}`;
+const SITE_MATCHES = `site_id IN ${buildMatchingIdsQuery('sites')}`;
+const SEARCH_QUERIES = [
+  `SELECT rowid FROM time_entries WHERE ${USER_MATCHES} AND extent_to >= @earliestStart`,
+  `SELECT rowid FROM time_entries WHERE ${SITE_MATCHES} AND ${STARTS_IN_RANGE}`,
+];
 
 function toNamedEntry(row: EntryRow & EntryNames): NamedEntry {
   return {
@@ -47,47 +56,66 @@ export function findNamedEntry(
   return row && toNamedEntry(row);
 }
 
+function isUnresolved({ status }: EntryFilter): boolean {
+  return status === 'Open' || status === 'NeedsReview';
+}
+
+function isUnexported({ status }: EntryFilter): boolean {
+  return status === 'Closed' || status === 'Approved';
+}
+
+/** Without a hint the planner scans the whole company in start order to avoid a sort. */
+function chooseIndex(filter: EntryFilter): string {
+  if (filter.userId) return 'time_entries_by_user';
+  if (filter.siteId) return 'time_entries_list_by_site';
+  if (isUnexported(filter)) return 'time_entries_unexported';
+  return isUnresolved(filter) ? 'time_entries_unresolved' : 'time_entries_by_start';
+}
+
 export function selectEntriesPage(
   database: Database,
   companyId: string,
   filter: EntryFilter,
 ): Page<NamedEntry> {
   const ranges = Object.values(filter.rangesByTimeZone);
-  const isUnresolved = filter.status === 'Open' || filter.status === 'NeedsReview';
-  // Without a hint the planner scans the whole company in start order to avoid a sort.
-  const companyIndex = isUnresolved ? 'time_entries_unresolved' : 'time_entries_by_start';
+  const parameters = {
+    ...filter,
+    companyId,
+    search: normalizeForSearch(filter.search ?? ''),
+    ranges: JSON.stringify(filter.rangesByTimeZone),
+    earliestStart: ranges
+      .map(({ from }) => from)
+      .sort()
+      .at(0),
+    latestStart: ranges
+      .map(({ to }) => to)
+      .sort()
+      .at(-1),
+  };
+  const candidates = filter.search && findCandidates(database, SEARCH_QUERIES, parameters);
+  const indexClause = candidates ? 'NOT INDEXED' : `INDEXED BY ${chooseIndex(filter)}`;
 
   return selectPage(
     database,
     filter,
     {
       columns: NAMED_ENTRY_COLUMNS,
-      from: `time_entries AS entry INDEXED BY ${filter.userId ? 'time_entries_by_user' : companyIndex} ${NAME_JOINS}`,
+      from: `time_entries AS entry ${indexClause} ${NAME_JOINS}`,
       where: [
-        'entry.company_id = @companyId AND start_at >= @earliestStart AND start_at < @latestStart',
+        `entry.company_id = @companyId AND ${STARTS_IN_RANGE}`,
+        candidates && `entry.rowid IN ${CANDIDATE_ROW_IDS}`,
+        filter.search && `${USER_MATCHES} OR ${SITE_MATCHES}`,
         IS_IN_ZONED_RANGE,
         filter.userId && 'user_id = @userId AND extent_to >= @earliestStart',
         filter.siteId && 'site_id = @siteId',
         filter.status && `${CURRENT_STATUS} = @status`,
-        isUnresolved && "status IN ('Open', 'NeedsReview')",
+        isUnexported(filter) && "status IN ('Closed', 'Approved')",
+        isUnresolved(filter) && "status IN ('Open', 'NeedsReview')",
       ],
-      parameters: {
-        ...filter,
-        companyId,
-        ranges: JSON.stringify(filter.rangesByTimeZone),
-        earliestStart: ranges
-          .map(({ from }) => from)
-          .sort()
-          .at(0),
-        latestStart: ranges
-          .map(({ to }) => to)
-          .sort()
-          .at(-1),
-      },
+      parameters: { ...parameters, candidates },
       sortColumn: 'start_at',
       idColumn: 'entry.id',
       defaultOrder: 'desc',
-      searchColumn: "concat_ws(' ', users.search_text, sites.search_text)",
     },
     toNamedEntry,
   );

@@ -28,9 +28,9 @@ const WRITERS: Record<ImportResource, Writer> = {
   },
   clients: (context, rows) => upsertEncodedClients(context.database, rows),
   sites: (context, rows) => upsertEncodedSites(context.database, rows, getNow(context)),
-  'work-orders'(context, rows, { reassignments = [] }) {
+  'work-orders'(context, rows, { reassignments = [], changedColumns = [] }) {
     const firstUpdatedAt = getNextUpdatedAt(context, rows.companyId);
-    upsertEncodedWorkOrders(context.database, rows, firstUpdatedAt);
+    upsertEncodedWorkOrders(context.database, rows, firstUpdatedAt, changedColumns);
     for (const { index, userId, workOrderId } of reassignments) {
       saveWorkOrderRemoval(context.database, {
         userId,

@@ -1,6 +1,7 @@
 import type { Schema } from '@crewstamp/core';
 import type { DateOrder, ImportField, ImportPreviewRow } from '@crewstamp/core/office';
 import type { Database } from '../../../data/database';
+import type { WorkOrderColumn } from '../../../data/imports';
 import type { OfficeCaller } from '../../callers';
 import type { Revocation } from '../../people';
 import { ImportError, type ImportIssue } from '../errors';
@@ -29,6 +30,7 @@ export interface Change<Item> {
 export interface ImportWrites {
   /** The rows for `data/imports.ts`. A string crosses threads much faster than objects do. */
   json: string;
+  changedColumns?: WorkOrderColumn[];
   revocations?: { userId: string; revocation: Revocation }[];
   /** `index` is the position of the order in `json`, and `userId` is its previous assignee. */
   reassignments?: { index: number; workOrderId: string; userId: string }[];

@@ -1,5 +1,5 @@
 import { newWorkOrderSchema, type NewWorkOrder } from '@crewstamp/core/office';
-import { encodeWorkOrder } from '../../../data/imports';
+import { encodeWorkOrder, listChangedColumns } from '../../../data/imports';
 import { selectAllPeople } from '../../../data/people';
 import { selectAllSites } from '../../../data/sites';
 import { findWorkOrderBy, listWorkOrdersStartingAt } from '../../../data/workOrders';
@@ -83,6 +83,7 @@ export function createWorkOrdersImporter(
     }),
     encodeChanges: (changes) => ({
       json: JSON.stringify(changes.map(({ after }) => encodeWorkOrder(after))),
+      changedColumns: listChangedColumns(changes),
       reassignments: changes.flatMap(({ before, after }, index) =>
         before && before.assigneeId !== after.assigneeId
           ? [{ index, workOrderId: after.id, userId: before.assigneeId }]
