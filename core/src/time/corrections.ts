@@ -1,9 +1,8 @@
 import { getElapsedMs, HOUR_MS } from '../durations';
 import type { FieldErrors } from '../validation/fieldErrors';
 import type { CorrectedTime, Correction } from './correctionSchemas';
-import type { TimeRange } from './entries';
 import type { DerivedEntry, EntryFlag } from './entrySchemas';
-import { countEntryMinutes, getOccupiedEnd } from './entryTimes';
+import { countEntryMinutes, getOccupiedEnd, type TimeRange } from './entryTimes';
 import { addFlags } from './flags';
 import { MERGE_WINDOW_MS } from './merge';
 import type { Punch } from './punchSchemas';

@@ -13,8 +13,6 @@ import { addFlags, MAX_ENTRY_DURATION_MS } from './flags';
 import { mergePunches, type CountedPunch, type PunchGroup } from './merge';
 import { getSpan, getStatedAt, listGroups, pairGroups, type Pairing } from './pairing';
 
-export { MAX_BREAK_MS, type TimeRange } from './entryTimes';
-
 export interface EntryWithExtent extends DerivedEntry {
   /**
    * Covers the entry and every punch that belongs to it. A punch more than `MAX_BREAK_MS` outside

@@ -23,6 +23,8 @@ interface TestFixtures {
   site: OfficeSite;
   /** A phone-sized page in its own context, at the position of `site`. `page` is desktop-sized. */
   phonePage: Page;
+  /** Opens a page like `phonePage`, for a test with several phones. */
+  openPhonePage(): Promise<Page>;
   /** Uncaught page errors and requests that leave loopback. Any entry fails the test. */
   browserViolations: string[];
 }
@@ -85,17 +87,22 @@ export const test = baseTest.extend<TestFixtures, WorkerFixtures>({
     recordViolations(context, browserViolations);
     await provide(context);
   },
-  phonePage: async ({ browser, browserViolations, camera }, provide) => {
+  openPhonePage: async ({ browser, browserViolations, camera }, provide) => {
     await camera.showBlankFrame();
-    const context = await browser.newContext({
-      viewport: { width: 390, height: 844 },
-      hasTouch: true,
-      permissions: ['camera', 'geolocation'],
+    const contexts: BrowserContext[] = [];
+    await provide(async () => {
+      const context = await browser.newContext({
+        viewport: { width: 390, height: 844 },
+        hasTouch: true,
+        permissions: ['camera', 'geolocation'],
+      });
+      contexts.push(context);
+      recordViolations(context, browserViolations);
+      const page = await context.newPage();
+      await setPosition(page, SITE_DEFAULTS);
+      return page;
     });
-    recordViolations(context, browserViolations);
-    const page = await context.newPage();
-    await setPosition(page, SITE_DEFAULTS);
-    await provide(page);
-    await context.close();
+    for (const context of contexts) await context.close();
   },
+  phonePage: async ({ openPhonePage }, provide) => provide(await openPhonePage()),
 });

@@ -1,5 +1,5 @@
 import { getElapsedMs, MINUTE_MS } from '../../durations';
-import { MAX_BREAK_MS, type TimeRange } from '../../time/entries';
+import { MAX_BREAK_MS, type TimeRange } from '../../time/entryTimes';
 import type { DerivedEntry } from '../../time/entrySchemas';
 import type { PayRules } from './rules';
 import type { DayCalendar } from './workdays';
