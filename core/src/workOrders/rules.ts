@@ -40,3 +40,7 @@ export function findOrderForClockIn(
   );
   return candidates.length === 1 ? candidates[0] : undefined;
 }
+
+export function isLedByAssignee({ crew, assigneeId }: WorkOrder): boolean {
+  return crew?.find(({ isLead }) => isLead)?.userId === assigneeId;
+}

@@ -2,14 +2,16 @@ import { SECOND_MS, type WorkOrder } from '@crewstamp/core';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { usePlatform } from '../../contexts/PlatformContext';
-import { allowsAction, type CrewAction } from '../../services/time/crewActions';
+import { allowsAction, CREW_ACTIONS, type CrewAction } from '../../services/time/crewActions';
 import { findActiveLead, getMemberStates, type MemberState } from '../../services/time/crewStates';
 import { useRecords } from './useFieldStore';
 import { useCurrentTime, useTimeSelector } from './useTimeSelector';
 
 interface CrewSelection {
   members: MemberState[];
+  actions: readonly CrewAction[];
   action: CrewAction;
+  selectableIds: string[];
   selectedIds: string[];
   /** Also resets the selection. */
   selectAction(action: CrewAction): void;
@@ -36,11 +38,13 @@ export function useCrewSelection(order: WorkOrder): CrewSelection {
   const members = getMemberStates(records, order, clock.getTime());
   const [action, setAction] = useState(() => suggestAction(members));
   const [choices, setChoices] = useState<Record<string, boolean>>({});
+  const selectableMembers = members.filter((member) => allowsAction(member, action));
   return {
     members,
+    actions: CREW_ACTIONS,
     action,
-    selectedIds: members
-      .filter((member) => allowsAction(member, action))
+    selectableIds: selectableMembers.map(({ userId }) => userId),
+    selectedIds: selectableMembers
       .filter((member) => choices[member.userId] ?? isSelectedByDefault(member, action))
       .map(({ userId }) => userId),
     selectAction(nextAction) {

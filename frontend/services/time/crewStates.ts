@@ -85,10 +85,6 @@ export function getMemberStates(
   );
 }
 
-export function isLedByAssignee({ crew, assigneeId }: WorkOrder): boolean {
-  return crew?.find(({ isLead }) => isLead)?.userId === assigneeId;
-}
-
 /**
  * Finds the lead who may have clocked the user in without this phone knowing: that of a job today
  * since whose start the user has not clocked out.

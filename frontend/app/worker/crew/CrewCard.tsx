@@ -1,4 +1,4 @@
-import type { WorkOrder } from '@crewstamp/core';
+import { isLedByAssignee, type WorkOrder } from '@crewstamp/core';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
@@ -6,7 +6,6 @@ import { Text } from 'react-native-paper';
 import { Card } from '../../../components/layouts/Card';
 import { Row } from '../../../components/layouts/Row';
 import { StatusChip } from '../../../components/layouts/StatusChip';
-import { isLedByAssignee } from '../../../services/time/crewStates';
 import { CrewClockButton } from './CrewClockButton';
 
 export function CrewCard({ order }: { order: WorkOrder }): ReactElement | null {

@@ -1,4 +1,4 @@
-import type { WorkOrder } from '@crewstamp/core';
+import { isLedByAssignee, type WorkOrder } from '@crewstamp/core';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -18,12 +18,7 @@ import { useFormat } from '../../../hooks/useFormat';
 import { useClockActions, useSiteName } from '../../../hooks/worker/clock';
 import { useCrewSelection } from '../../../hooks/worker/crew';
 import { useWorkOrders } from '../../../hooks/worker/workOrders';
-import {
-  allowsAction,
-  CREW_ACTIONS,
-  type CrewPunchRequest,
-} from '../../../services/time/crewActions';
-import { isLedByAssignee } from '../../../services/time/crewStates';
+import type { CrewPunchRequest } from '../../../services/time/crewActions';
 import { usePunchMethods, type PunchMethodOption } from '../punch/punchMethods';
 import type { WorkerNavigation, WorkerScreenProps } from '../routes';
 
@@ -89,7 +84,8 @@ function CrewClock({ order }: { order: WorkOrder }): ReactElement {
   const { t } = useTranslation('crew');
   const { formatTime } = useFormat();
   const siteName = useSiteName(order.siteId);
-  const { members, action, selectedIds, selectAction, selectMember } = useCrewSelection(order);
+  const { members, actions, action, selectableIds, selectedIds, selectAction, selectMember } =
+    useCrewSelection(order);
   const controls = (
     <CrewControls
       request={{ action, workOrderId: order.id, memberIds: selectedIds }}
@@ -103,7 +99,7 @@ function CrewClock({ order }: { order: WorkOrder }): ReactElement {
       <ChoiceChips
         label={t('action')}
         value={action}
-        options={CREW_ACTIONS.map((value) => ({ value, label: t(`actions.${value}`) }))}
+        options={actions.map((value) => ({ value, label: t(`actions.${value}`) }))}
         onChange={selectAction}
       />
       <Card title={t('selected', { selected: selectedIds.length, total: members.length })}>
@@ -116,7 +112,7 @@ function CrewClock({ order }: { order: WorkOrder }): ReactElement {
                 time: member.punch && formatTime(member.punch.at),
               })}
               value={selectedIds.includes(member.userId)}
-              isDisabled={!allowsAction(member, action)}
+              isDisabled={!selectableIds.includes(member.userId)}
               onChange={(isSelected) => selectMember(member.userId, isSelected)}
             />
           ))}

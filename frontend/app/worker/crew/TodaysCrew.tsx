@@ -1,4 +1,4 @@
-import { isWorkOrderOpen, type ClockState } from '@crewstamp/core';
+import { isLedByAssignee, isWorkOrderOpen, type ClockState } from '@crewstamp/core';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../../components/buttons/Button';
@@ -6,7 +6,6 @@ import { Notice } from '../../../components/layouts/Notice';
 import { usePunchFlow } from '../../../contexts/PunchFlowContext';
 import { useActiveLeadName } from '../../../hooks/worker/crew';
 import { useTodaysWorkOrders, useWorkOrders } from '../../../hooks/worker/workOrders';
-import { isLedByAssignee } from '../../../services/time/crewStates';
 import { CrewClockButton } from './CrewClockButton';
 
 /** Renders nothing for a worker who is on no crew today. */
