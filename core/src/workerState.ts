@@ -1,5 +1,6 @@
 import * as z from 'zod/mini';
 import { ROLES } from './access/schemas';
+import { mileageRateSchema } from './expenses/mileageSchemas';
 import { expenseSchema } from './expenses/schemas';
 import { LANGUAGES } from './languages';
 import { correctionRequestSchema, correctionSchema } from './time/correctionSchemas';
@@ -57,6 +58,8 @@ export const workerStateSchema = z.object({
   /** For the current jobs that the caller leads. */
   memberPunches: z._default(z.array(memberPunchSchema), []),
   expenses: z.array(expenseSchema),
+  /** Latest first. */
+  mileageRates: z.array(mileageRateSchema),
   deletionRequest: z.nullable(deletionRequestSchema),
   tileKey: z.string(),
   token: z.string(),

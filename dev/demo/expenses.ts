@@ -2,14 +2,14 @@ import type { ServerContext } from '@crewstamp/backend/services/context';
 import { decideExpense } from '@crewstamp/backend/services/expenses/decisions';
 import { uploadReceiptPhoto } from '@crewstamp/backend/services/expenses/receiptPhotos';
 import { submitExpense } from '@crewstamp/backend/services/expenses/submission';
-import { DAY_MS, MINUTE_MS, type Expense } from '@crewstamp/core';
+import { DAY_MS, MINUTE_MS, type Expense, type ExpenseSubmission } from '@crewstamp/core';
 import { format, formatISO } from 'date-fns';
 import { deriveId } from '../seeding/random';
 import { DEMO_COMPANY, type CrewKey } from './people';
 import { drawReceipt, getReceiptTotal, type Receipt } from './receiptImage';
 import type { DemoEvent, Visit, Workday } from './workday';
 
-type Purchase = Receipt & Pick<Expense, 'category' | 'kind' | 'paidBy'>;
+type Purchase = Receipt & Pick<ExpenseSubmission, 'category' | 'kind' | 'paidBy'>;
 type DemoExpense = Purchase & Pick<Expense, 'status'> & { note?: string; rejectReason?: string };
 
 export const DIESEL: Purchase = {

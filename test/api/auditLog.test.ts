@@ -191,6 +191,11 @@ test('every mutating office route records an event', async ({ server, company, s
   await callRoute('post', 'timesheets/approve-clean', { body: FIRST_WEEK });
   await callRoute('post', 'payroll-batches', { body: FIRST_WEEK });
 
+  const mileageRate = await callRoute('post', 'mileage-rates', {
+    body: { validFrom: '2026-01-01', unit: 'km', rate: '0.30' },
+  });
+  await callRoute('delete', 'mileage-rates/:id', mileageRate);
+
   const apiKey = await callRoute('post', 'api-keys', { body: { name: 'Payroll' } });
   await callRoute('post', 'api-keys/:id/revoke', apiKey);
   const webhook = await createAndChange('webhooks', { url: server.url }, { active: false });

@@ -1,28 +1,35 @@
 import type { OfficeSite } from '@crewstamp/core/office';
-import { fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { CameraView } from 'expo-camera';
+import { GestureDetector, State } from 'react-native-gesture-handler';
+import { fireGestureHandler } from 'react-native-gesture-handler/jest-utils';
 import { assignWorkOrder } from '../support/assignWorkOrder';
 import { createTestCompany, type TestCompany } from '../support/company';
 import { createJpeg } from '../support/expenses';
 import { createMemoryPlatform, type MemoryPlatform } from '../support/memoryPlatform';
+import { setMileageRate } from '../support/mileage';
 import { encodeDataUri } from '../support/platform/storage';
 import { startServerProcess, type ServerProcess } from '../support/serverProcess';
+import { fetchJobReport } from '../support/signOffs';
 import { pressButton, renderFieldApp } from './renderFieldApp';
 
 let server: ServerProcess;
 let company: TestCompany;
 let site: OfficeSite;
 let platform: MemoryPlatform;
+let orderId: string;
 
 beforeAll(async () => {
   server = await startServerProcess();
   company = await createTestCompany(server);
   site = await company.createSite();
+  await setMileageRate(company);
 });
 afterAll(() => server.close());
 beforeEach(async () => {
   const worker = await company.createWorker();
-  await assignWorkOrder(company, { siteId: site.id, assigneeId: worker.id });
+  const order = await assignWorkOrder(company, { siteId: site.id, assigneeId: worker.id });
+  orderId = order.id;
   platform = createMemoryPlatform(server);
   platform.storage.secrets.set('installId', worker.device.installId).set('token', worker.token);
   renderFieldApp(platform);
@@ -80,6 +87,39 @@ test('an untouched new expense leaves no draft', async () => {
   await pressButton('Back');
 
   expect(await screen.findByText('No expenses yet')).toBeOnTheScreen();
+});
+
+test('an odometer that runs backwards is refused beside its field', async () => {
+  await pressButton(/Move the archive/);
+  await pressButton('Claim mileage');
+  fireEvent.press(await screen.findByRole('radio', { name: 'Odometer' }));
+  fireEvent.changeText(screen.getByLabelText('Odometer at start (km)'), '48210');
+  fireEvent.changeText(screen.getByLabelText('Odometer at end (km)'), '48190');
+  await pressButton('Submit');
+
+  expect(await screen.findByText(/higher than the reading at the start/)).toBeOnTheScreen();
+});
+
+test('a drawn signature reaches the office', async () => {
+  await pressButton(/Move the archive/);
+  await pressButton(/Job sign-off/);
+  fireEvent.changeText(await screen.findByLabelText('Customer’s name'), 'Aoife Byrne');
+  const { gesture } = screen.UNSAFE_getAllByType(GestureDetector).at(-1)!.props;
+  await act(async () =>
+    fireGestureHandler(gesture, [
+      { state: State.BEGAN, x: 10, y: 20 },
+      { state: State.ACTIVE, x: 10, y: 20 },
+      { state: State.ACTIVE, x: 60, y: 80 },
+      { state: State.END, x: 60, y: 80 },
+    ]),
+  );
+  await pressButton('Complete order');
+  await pressButton('Complete');
+
+  await waitFor(async () => {
+    const { signOffs } = await fetchJobReport(company, orderId);
+    expect(signOffs[0]?.signature.flat(2)).toEqual([10, 20, 60, 80]);
+  });
 });
 
 test('the work order list filters by status', async () => {

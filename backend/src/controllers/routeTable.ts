@@ -5,8 +5,10 @@ import { deviceRoutes } from './office/devices';
 import { expenseRoutes } from './office/expenses';
 import { importRoutes } from './office/imports';
 import { integrationRoutes } from './office/integrations';
+import { jobReportRoutes } from './office/jobReports';
 import { liveBoardRoutes } from './office/liveBoard';
 import { payrollRoutes } from './office/payroll';
+import { mileageRateRoutes } from './office/mileageRates';
 import { peopleRoutes } from './office/people';
 import { posterRoutes } from './office/posters';
 import { privacyRoutes } from './office/privacy';
@@ -25,6 +27,7 @@ import { signInPageRoutes } from './pages/signIn';
 import { accessRoutes } from './phone/access';
 import { phoneExpenseRoutes } from './phone/expenses';
 import { meRoutes } from './phone/me';
+import { signOffRoutes } from './phone/signOffs';
 import { phoneSiteRoutes } from './phone/sites';
 import { timeRoutes } from './phone/time';
 import { phoneWorkOrderRoutes } from './phone/workOrders';
@@ -38,6 +41,7 @@ export const ROUTES: readonly Route[] = [
   ...phoneSiteRoutes,
   ...phoneWorkOrderRoutes,
   ...phoneExpenseRoutes,
+  ...signOffRoutes,
   ...tileRoutes,
   ...accessRoutes,
   ...signInPageRoutes,
@@ -58,8 +62,10 @@ export const ROUTES: readonly Route[] = [
   ...importRoutes,
   ...progressRoutes,
   ...workOrderRoutes,
+  ...jobReportRoutes,
   ...liveBoardRoutes,
   ...expenseRoutes,
+  ...mileageRateRoutes,
   ...statementRoutes,
   ...workReportRoutes,
   ...privacyRoutes,

@@ -9,13 +9,11 @@ export interface StoredExpense extends Expense {
   handedOver: boolean;
 }
 
-export interface PhotoContent {
-  sha256: string;
-  widthPx: number;
-  bytes: number;
-}
-
-export type ExpenseRow = Omit<StoredExpense, 'photoIds' | 'missingPhotoIds' | 'handedOver'> & {
+export type ExpenseRow = Omit<
+  StoredExpense,
+  'photoIds' | 'missingPhotoIds' | 'handedOver' | 'mileage'
+> & {
+  mileage: string | null;
   photoIds: string;
   missingPhotoIds: string;
   handedOver: number;
@@ -28,7 +26,7 @@ export const EXPENSE_COLUMNS = `
   work_order_id AS workOrderId, supplier, amount_minor AS amountMinor, expenses.currency, date,
   category, kind, paid_by AS paidBy, note, submitted_at AS submittedAt, received_at AS receivedAt,
   revision, handed_over AS handedOver, expenses.status, reject_reason AS rejectReason,
-  decided_at AS decidedAt, (${SELECT_PHOTO_IDS}) AS photoIds,
+  decided_at AS decidedAt, mileage, (${SELECT_PHOTO_IDS}) AS photoIds,
   (${SELECT_PHOTO_IDS} AND sha256 IS NULL) AS missingPhotoIds`;
 
 export function toExpense(row: ExpenseRow): StoredExpense {
@@ -37,6 +35,7 @@ export function toExpense(row: ExpenseRow): StoredExpense {
     photoIds: JSON.parse(row.photoIds),
     missingPhotoIds: JSON.parse(row.missingPhotoIds),
     handedOver: Boolean(row.handedOver),
+    mileage: row.mileage === null ? null : JSON.parse(row.mileage),
   };
 }
 
@@ -72,19 +71,21 @@ export function saveExpense(
   database.run(
     `INSERT INTO expenses (id, company_id, user_id, client_id, work_order_id, supplier, amount_minor,
        currency, date, category, kind, paid_by, note, submitted_at, received_at, revision,
-       handed_over, status, reject_reason, decided_at, search_text)
+       handed_over, status, reject_reason, decided_at, search_text, mileage)
      VALUES (@id, @companyId, @userId, @clientId, @workOrderId, @supplier, @amountMinor,
        @currency, @date, @category, @kind, @paidBy, @note, @submittedAt, @receivedAt, @revision,
-       @handedOver, @status, @rejectReason, @decidedAt, @searchText)
+       @handedOver, @status, @rejectReason, @decidedAt, @searchText, @mileage)
      ON CONFLICT (id) DO UPDATE SET
        client_id = @clientId, work_order_id = @workOrderId, supplier = @supplier,
        amount_minor = @amountMinor, currency = @currency, date = @date, category = @category,
        kind = @kind, paid_by = @paidBy, note = @note, received_at = @receivedAt,
        revision = @revision, handed_over = @handedOver, status = @status,
-       reject_reason = @rejectReason, decided_at = @decidedAt, search_text = @searchText`,
+       reject_reason = @rejectReason, decided_at = @decidedAt, search_text = @searchText,
+       mileage = @mileage`,
     {
       ...expense,
       handedOver: Number(expense.handedOver),
+      mileage: expense.mileage ? JSON.stringify(expense.mileage) : null,
       searchText: buildSearchText(expense.supplier),
     },
   );
@@ -108,34 +109,4 @@ export function saveExpensePhotoIds(
      ON CONFLICT DO UPDATE SET position = excluded.position`,
     parameters,
   );
-}
-
-export function findPhotoContent(
-  database: Database,
-  expenseId: string,
-  photoId: string,
-): PhotoContent | undefined {
-  return database.getRow(
-    `SELECT sha256, width_px AS widthPx, bytes FROM receipt_photos
-     WHERE expense_id = @expenseId AND id = @photoId AND sha256 IS NOT NULL`,
-    { expenseId, photoId },
-  );
-}
-
-/** Has no effect on a photo that already has content, so a submitted receipt cannot be swapped. */
-export function savePhotoContent(
-  database: Database,
-  expenseId: string,
-  photoId: string,
-  content: PhotoContent,
-): void {
-  database.run(
-    `UPDATE receipt_photos SET sha256 = @sha256, width_px = @widthPx, bytes = @bytes
-     WHERE expense_id = @expenseId AND id = @photoId AND sha256 IS NULL`,
-    { ...content, expenseId, photoId },
-  );
-}
-
-export function markExpenseHandedOver(database: Database, id: string): void {
-  database.run('UPDATE expenses SET handed_over = 1 WHERE id = @id', { id });
 }

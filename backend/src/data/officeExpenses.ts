@@ -41,7 +41,14 @@ function getPossibleDuplicate(row: OfficeExpenseRow): OfficeExpense['possibleDup
 }
 
 function toOfficeExpense(row: OfficeExpenseRow): OfficeExpense {
-  return { ...row, ...toExpense(row), possibleDuplicate: getPossibleDuplicate(row) };
+  const { userName, clientName, workOrderTitle } = row;
+  return {
+    ...toExpense(row),
+    userName,
+    clientName,
+    workOrderTitle,
+    possibleDuplicate: getPossibleDuplicate(row),
+  };
 }
 
 export function findOfficeExpense(

@@ -15,7 +15,7 @@ export const WORK_ORDER_COLUMNS = `
   site_id AS siteId, client_id AS clientId, assignee_id AS assigneeId, title, description,
   contact_notes AS contactNotes, start_at AS startAt, end_at AS endAt, status,
   started_at AS startedAt, completed_at AS completedAt, cancelled_at AS cancelledAt,
-  updated_at AS updatedAt, job_id AS jobId, work_orders.hourly_rate_minor AS hourlyRateMinor, contact_phone AS contactPhone`;
+  updated_at AS updatedAt, job_id AS jobId, work_orders.hourly_rate_minor AS hourlyRateMinor, contact_phone AS contactPhone, checklist`;
 export const WORK_ORDER_TABLES = 'work_orders JOIN sites ON sites.id = site_id';
 
 export function findWorkOrderBy(
@@ -117,17 +117,17 @@ export function saveWorkOrder(database: Database, order: StoredWorkOrder): void 
   database.run(
     `INSERT INTO work_orders (id, company_id, external_ref, site_id, assignee_id, title, description,
        contact_notes, start_at, end_at, status, started_at, completed_at, cancelled_at, updated_at,
-       search_text, job_id, hourly_rate_minor, contact_phone)
+       search_text, job_id, hourly_rate_minor, contact_phone, checklist)
      VALUES (@id, @companyId, @externalRef, @siteId, @assigneeId, @title, @description,
        @contactNotes, @startAt, @endAt, @status, @startedAt, @completedAt, @cancelledAt, @updatedAt,
-       @searchText, @jobId, @hourlyRateMinor, @contactPhone)
+       @searchText, @jobId, @hourlyRateMinor, @contactPhone, @checklist)
      ON CONFLICT (id) DO UPDATE SET
        external_ref = @externalRef, site_id = @siteId, assignee_id = @assigneeId, title = @title,
        description = @description, contact_notes = @contactNotes, start_at = @startAt,
        end_at = @endAt, status = @status, started_at = @startedAt, completed_at = @completedAt,
        cancelled_at = @cancelledAt, updated_at = @updatedAt, search_text = @searchText,
        hourly_rate_minor = @hourlyRateMinor,
-       contact_phone = @contactPhone`,
-    { contactPhone: null, ...order, searchText: getWorkOrderSearchText(order) },
+       contact_phone = @contactPhone, checklist = @checklist`,
+    { contactPhone: null, checklist: '', ...order, searchText: getWorkOrderSearchText(order) },
   );
 }

@@ -1,9 +1,17 @@
-import { MAX_PHOTO_SIDE_PX } from '@crewstamp/core';
+import { MAX_PHOTO_SIDE_PX, type UploadedPhoto } from '@crewstamp/core';
 import sharp from 'sharp';
-import type { PhotoContent } from '../data/expenses';
+import {
+  findPhotoContent,
+  isPhotoMissing,
+  markOwnerHandedOver,
+  savePhotoContent,
+  type PhotoContent,
+  type PhotoKey,
+} from '../data/photos';
+import type { PhoneCaller } from './callers';
 import type { ServerContext } from './context';
-import { ApiError } from './errors';
-import { writePhotoFile } from './external/photoFiles';
+import { ApiError, requireRecord } from './errors';
+import { getPhotoPath, writePhotoFile } from './external/photoFiles';
 
 const JPEG_SIGNATURE = Buffer.from([0xff, 0xd8, 0xff]);
 
@@ -27,7 +35,7 @@ async function sanitizeJpeg(content: Buffer): Promise<{ jpeg: Buffer; widthPx: n
 }
 
 /** Checks that `content` is a JPEG within the limits, and resolves once it is on disk. */
-export async function storePhoto(context: ServerContext, content: Buffer): Promise<PhotoContent> {
+async function storePhoto(context: ServerContext, content: Buffer): Promise<PhotoContent> {
   const { jpeg, widthPx } = await sanitizeJpeg(content).catch((cause: unknown) => {
     throw new ApiError('InvalidImage', {
       message: `The body must be a complete JPEG image of at most ${MAX_PHOTO_SIDE_PX} px a side.`,
@@ -39,4 +47,34 @@ export async function storePhoto(context: ServerContext, content: Buffer): Promi
     widthPx,
     bytes: jpeg.length,
   };
+}
+
+/** Stores a photo that its owner names. Uploading it again changes nothing. */
+export async function receivePhoto(
+  context: ServerContext,
+  caller: PhoneCaller,
+  key: PhotoKey,
+  body: Buffer,
+): Promise<UploadedPhoto> {
+  const { database } = context;
+  if (isPhotoMissing(database, key)) {
+    const content = await storePhoto(context, body);
+    await database.commit(() => {
+      savePhotoContent(database, key, content);
+      if (caller.isHandover) markOwnerHandedOver(database, key);
+    });
+  }
+  const { sha256, widthPx, bytes } = requireRecord(findPhotoContent(database, key));
+  return { id: key.photoId, remoteKey: sha256, widthPx, bytes };
+}
+
+/** Access to the photo's owner must already have been checked. */
+export function getStoredPhotoPath(
+  { database, settings }: Pick<ServerContext, 'database' | 'settings'>,
+  key: PhotoKey,
+): string {
+  return getPhotoPath(
+    settings.dataDirectory,
+    requireRecord(findPhotoContent(database, key)).sha256,
+  );
 }

@@ -21,6 +21,7 @@ import type { PhoneCaller } from './callers';
 import { getCompany } from './companies';
 import { getNow, type ServerContext } from './context';
 import { listUnpaidGaps } from './pay/travel';
+import { listMileageRates } from './expenses/mileageRates';
 import { getPerson } from './people';
 import { listCurrentMemberPunches } from './time/crewPunches';
 import { toTimeEntry } from './time/entries';
@@ -72,6 +73,7 @@ export async function getWorkerState(
     correctionRequests: listCorrectionRequestsOfUser(database, userId, historyStart),
     memberPunches: listCurrentMemberPunches(database, userId, getNow(context)),
     expenses: listRecentExpenses(database, userId, expensesStart),
+    mileageRates: listMileageRates(context, caller),
     deletionRequest: findOpenDeletionRequest(database, userId) ?? null,
     tileKey: createTileKey(context, caller.sessionId),
     token: isRenewalDue ? signToken(context, 'phone', caller) : caller.token,

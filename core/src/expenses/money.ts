@@ -24,9 +24,14 @@ const NOTATIONS = [
   /^(\d*|[1-9]\d{0,2}(?:[. ]\d{3})+)(?:,(\d*))?$/,
 ];
 
-/** Parses a typed amount with a decimal point or comma, without floating-point arithmetic. */
-export function parseAmount(text: string, currency: string): ParsedAmount {
-  const exponent = getCurrencyExponent(currency);
+/**
+ * Parses a typed number with a decimal point or comma, without floating-point arithmetic. `value` is
+ * that number times 10 to the power of `exponent`.
+ */
+export function parseFixedPoint(
+  text: string,
+  exponent: number,
+): { value: number } | { error: FieldError } {
   const normalizedText = text.trim().replace(/[\s'’]/g, ' ');
   if (normalizedText === '') return { error: { code: 'Required' } };
 
@@ -37,7 +42,7 @@ export function parseAmount(text: string, currency: string): ParsedAmount {
   const decimalReading = readings.find(({ fraction }) => fraction !== '');
   const wholeReading = readings.find(({ integer, fraction }) => integer !== '' && fraction === '');
 
-  // "1,234" has both readings. Only a currency with 0 or 3 decimal places selects one.
+  // "1,234" has both readings. Only an exponent of 0 or 3 selects one.
   if (decimalReading && wholeReading && exponent !== 0 && exponent !== 3) {
     return { error: { code: 'AmountAmbiguous' } };
   }
@@ -47,12 +52,13 @@ export function parseAmount(text: string, currency: string): ParsedAmount {
   if (/[1-9]/.test(reading.fraction.slice(exponent)))
     return { error: { code: 'TooManyDecimals', limit: exponent } };
 
-  const amountMinor = Number(
-    reading.integer + reading.fraction.slice(0, exponent).padEnd(exponent, '0'),
-  );
-  return Number.isSafeInteger(amountMinor)
-    ? { amountMinor }
-    : { error: { code: 'AmountOutOfRange' } };
+  const value = Number(reading.integer + reading.fraction.slice(0, exponent).padEnd(exponent, '0'));
+  return Number.isSafeInteger(value) ? { value } : { error: { code: 'AmountOutOfRange' } };
+}
+
+export function parseAmount(text: string, currency: string): ParsedAmount {
+  const result = parseFixedPoint(text, getCurrencyExponent(currency));
+  return 'error' in result ? result : { amountMinor: result.value };
 }
 
 /** Formats minor units as plain decimal text: 1250 EUR is "12.50". */

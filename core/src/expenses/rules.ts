@@ -14,20 +14,26 @@ function isAmountInRange(amountMinor: number, currency: string): boolean {
   );
 }
 
+export function findExpenseDateErrors({
+  date,
+  submittedAt,
+}: Pick<ExpenseSubmission, 'date' | 'submittedAt'>): FieldErrors {
+  const submissionDate = submittedAt.slice(0, 10);
+  if (date > submissionDate) return { date: { code: 'InFuture' } };
+  if (date < addCalendarDays(submissionDate, -MAX_EXPENSE_AGE_DAYS))
+    return { date: { code: 'DateTooOld', limit: MAX_EXPENSE_AGE_DAYS } };
+  return {};
+}
+
 export function findExpenseErrors(
   expense: Pick<
     ExpenseSubmission,
     'amountMinor' | 'currency' | 'date' | 'kind' | 'paidBy' | 'submittedAt'
   >,
 ): FieldErrors {
-  const fields: FieldErrors = {};
-  const submissionDate = expense.submittedAt.slice(0, 10);
+  const fields = findExpenseDateErrors(expense);
   if (!isAmountInRange(expense.amountMinor, expense.currency))
     fields.amountMinor = { code: 'AmountOutOfRange' };
-  if (expense.date > submissionDate) fields.date = { code: 'InFuture' };
-  if (expense.date < addCalendarDays(submissionDate, -MAX_EXPENSE_AGE_DAYS)) {
-    fields.date = { code: 'DateTooOld', limit: MAX_EXPENSE_AGE_DAYS };
-  }
   if (expense.kind === 'Invoiceable' && expense.paidBy === null)
     fields.paidBy = { code: 'Required' };
   return fields;

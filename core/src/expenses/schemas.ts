@@ -8,8 +8,9 @@ import {
   localInstantSchema,
   noteSchema,
 } from '../validation/fields';
+import { mileageSchema, tripSchema } from './mileageSchemas';
 
-export const EXPENSE_CATEGORIES = [
+export const RECEIPT_CATEGORIES = [
   'Fuel',
   'Materials',
   'Parking',
@@ -17,6 +18,7 @@ export const EXPENSE_CATEGORIES = [
   'Tools',
   'Other',
 ] as const;
+export const EXPENSE_CATEGORIES = [...RECEIPT_CATEGORIES, 'Mileage'] as const;
 export type ExpenseCategory = (typeof EXPENSE_CATEGORIES)[number];
 
 export const EXPENSE_KINDS = ['Reimbursement', 'Invoiceable'] as const;
@@ -46,7 +48,7 @@ export const expenseSubmissionSchema = z.object({
   amountMinor: z.int(),
   currency: currencySchema,
   date: dateSchema,
-  category: z.enum(EXPENSE_CATEGORIES),
+  category: z.enum(RECEIPT_CATEGORIES),
   kind: z.enum(EXPENSE_KINDS),
   /** Required for an Invoiceable expense. A Reimbursement is always paid by the worker. */
   paidBy: defaultToNull(z.enum(EXPENSE_PAYERS)),
@@ -68,7 +70,30 @@ export const expenseRequestSchema = z.extend(expenseSubmissionSchema, {
 });
 export type ExpenseRequest = z.infer<typeof expenseRequestSchema>;
 
-export const expenseSchema = z.extend(expenseSubmissionSchema, {
+export const mileageClaimSchema = z.extend(
+  z.pick(expenseSubmissionSchema, {
+    id: true,
+    clientId: true,
+    workOrderId: true,
+    date: true,
+    kind: true,
+    note: true,
+    submittedAt: true,
+    revision: true,
+  }),
+  tripSchema.shape,
+);
+export type MileageClaim = z.infer<typeof mileageClaimSchema>;
+
+/** A receipt's submission, or a priced mileage claim, whose `supplier` is its distance as text. */
+const expenseContentSchema = z.extend(expenseSubmissionSchema, {
+  category: z.enum(EXPENSE_CATEGORIES),
+  photoIds: z.array(z.string()),
+  mileage: z.nullish(mileageSchema),
+});
+export type ExpenseContent = z.infer<typeof expenseContentSchema>;
+
+export const expenseSchema = z.extend(expenseContentSchema, {
   userId: z.string(),
   status: z.enum(SUBMITTED_EXPENSE_STATUSES),
   rejectReason: z.nullable(z.string()),
@@ -88,11 +113,13 @@ export type ExpenseSubmissionReply = z.infer<typeof expenseSubmissionReplySchema
 
 export const photoParamsSchema = z.object({ id: idSchema, photoId: idSchema });
 
-export const receiptPhotoSchema = z.object({
+export const uploadedPhotoSchema = z.object({
   id: z.string(),
-  expenseId: z.string(),
   remoteKey: z.string(),
   widthPx: z.number(),
   bytes: z.number(),
 });
+export type UploadedPhoto = z.infer<typeof uploadedPhotoSchema>;
+
+export const receiptPhotoSchema = z.extend(uploadedPhotoSchema, { expenseId: z.string() });
 export type ReceiptPhoto = z.infer<typeof receiptPhotoSchema>;

@@ -14,6 +14,7 @@ export const AUDIT_SUBJECT_TYPES = [
   'TimeEntry',
   'CorrectionRequest',
   'Expense',
+  'MileageRate',
   'Statement',
   'PayrollBatch',
   'DeletionRequest',

@@ -7,6 +7,7 @@ export * from './expenses';
 export * from './fields';
 export * from './imports';
 export * from './integrations';
+export * from './jobReports';
 export * from './lists';
 export * from './liveBoard';
 export * from './pay';

@@ -1,4 +1,5 @@
 import * as z from 'zod/mini';
+import { MAX_CHECKLIST_LENGTH } from '../signOffs/checklist';
 import type { FieldErrors } from '../validation/fieldErrors';
 import {
   createTextSchema,
@@ -22,6 +23,8 @@ export const newWorkOrderSchema = z.object({
   startAt: instantSchema,
   endAt: instantSchema,
   description: z.optional(createTextSchema(MAX_DESCRIPTION_LENGTH)),
+  /** One item per line. */
+  checklist: z.optional(createTextSchema(MAX_CHECKLIST_LENGTH)),
   contactNotes: z.optional(noteSchema),
   contactPhone: z.nullish(phoneSchema),
   status: z.optional(z.enum(WORK_ORDER_STATUSES)),

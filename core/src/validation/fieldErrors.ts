@@ -30,6 +30,11 @@ export const FIELD_ERROR_MESSAGES = {
   AmountAmbiguous: 'could mean two amounts',
   AmountOutOfRange: 'must be between 0.01 and 99,999.99',
   TooManyDecimals: 'must have at most {limit} decimal places',
+  InvalidRate: 'must be a decimal number above 0 with at most 4 decimal places, such as "0.725"',
+  InvalidDistance: 'must be a number with at most 1 decimal place',
+  DistanceOutOfRange: 'must give a distance between 0.1 and {limit} kilometres or miles',
+  OdometerBackwards: 'must be greater than odometerStartTenths',
+  NoMileageRate: 'has no mileage rate',
   PhotoRequired: 'must name at least one receipt photo',
 } as const;
 

@@ -20,6 +20,8 @@ export const workOrderSchema = z.object({
   assigneeId: z.string(),
   title: z.string(),
   description: z.string(),
+  /** One item per line. */
+  checklist: z.optional(z.string()),
   contactNotes: z.string(),
   contactPhone: z.nullish(z.string()),
   /** Everyone on the job by name, the assignee included. Absent when nobody else is on it. */

@@ -31,6 +31,8 @@ export type WorkerStackParams = {
   WorkOrder: { workOrderId: string };
   /** Without `expenseId`, starts a new expense. */
   Expense: { expenseId?: string; workOrderId?: string };
+  Mileage: { expenseId?: string; workOrderId?: string };
+  SignOff: { workOrderId: string };
   Privacy: undefined;
 };
 

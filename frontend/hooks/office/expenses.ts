@@ -1,18 +1,24 @@
 import {
+  acknowledgementSchema,
+  mileageRateSchema,
+  type Acknowledgement,
+  type MileageRate,
+  type NewMileageRate,
+} from '@crewstamp/core';
+import {
   batchExpenseDecisionReplySchema,
   officeExpenseSchema,
   type BatchExpenseDecisionReply,
   type ExpenseDecision,
   type OfficeExpense,
 } from '@crewstamp/core/office';
-import { useCallback } from 'react';
-import { useOfficeApi } from '../../contexts/OfficeContext';
-import { createBlobSource } from '../../services/photos/blobSource';
-import { useImageSource, type ImageState } from '../useImageSource';
-import { createResourceHooks } from './createResourceHooks';
+import type { ImageState } from '../useImageSource';
+import { createResourceHooks, getRecordPath } from './createResourceHooks';
+import { useOfficePhoto } from './photos';
 import { useOfficeMutation, type Mutation } from './requests';
 
 const PATH = 'expenses';
+const RATES_PATH = 'mileage-rates';
 
 export const {
   useList: useOfficeExpenses,
@@ -28,9 +34,18 @@ export function useApproveExpenses(): Mutation<BatchExpenseDecisionReply, Office
   }));
 }
 
+export const { useList: useOfficeMileageRates, useSave: useSaveMileageRate } = createResourceHooks<
+  MileageRate,
+  NewMileageRate
+>(RATES_PATH, mileageRateSchema);
+
+export function useDeleteMileageRate(): Mutation<Acknowledgement, string> {
+  return useOfficeMutation(acknowledgementSchema, (id) => ({
+    method: 'DELETE',
+    url: getRecordPath(RATES_PATH, id),
+  }));
+}
+
 export function useOfficeReceiptPhoto(expenseId: string, photoId: string): ImageState {
-  const api = useOfficeApi();
-  const url = `${PATH}/${expenseId}/photos/${photoId}`;
-  const loadImage = useCallback(() => api.requestBlob({ url }).then(createBlobSource), [api, url]);
-  return useImageSource(loadImage);
+  return useOfficePhoto(`${PATH}/${expenseId}/photos/${photoId}`);
 }

@@ -1,23 +1,24 @@
-import { MINUTE_MS, type Client, type WorkOrder } from '@crewstamp/core';
-import { useCallback, useEffect, useMemo } from 'react';
+import { MINUTE_MS, type Client, type MileageRate, type WorkOrder } from '@crewstamp/core';
+import { useEffect, useMemo } from 'react';
 import { useFieldServices } from '../../contexts/FieldServicesContext';
 import { selectExpenses, type ExpenseView } from '../../services/expenses/expenseViews';
+import { selectMileageRates } from '../../services/expenses/mileage';
 import { recoverPickedPhoto } from '../../services/expenses/receiptPhotos';
-import { loadPhoto } from '../../services/photos/loadPhoto';
-import type { LocalPhoto } from '../../services/store/records';
-import { useImageSource, type ImageState } from '../useImageSource';
 import {
   listOfferedClients,
   listOfferedWorkOrders,
   selectRecentSuppliers,
   type RecentSupplier,
 } from '../../services/expenses/expenseOptions';
-import { useIsOnline } from './syncStatus';
 import { useRecords } from './useFieldStore';
 import { useCurrentTime } from './useTimeSelector';
 
 export function useExpenses(): ExpenseView[] {
   return useRecords(selectExpenses);
+}
+
+export function useMileageRates(): MileageRate[] {
+  return useRecords(selectMileageRates);
 }
 
 export function useRecentSuppliers(): RecentSupplier[] {
@@ -34,17 +35,6 @@ export function useOfferedJobs(): { clients: Client[]; workOrders: WorkOrder[] }
     }),
     [records, nowMs],
   );
-}
-
-export function useReceiptPhoto(expenseId: string, { id, localPath }: LocalPhoto): ImageState {
-  const services = useFieldServices();
-  const isOnline = useIsOnline();
-  const loadImage = useCallback(
-    () => loadPhoto(services, localPath, `/expenses/${expenseId}/photos/${id}`),
-    [services, expenseId, id, localPath],
-  );
-  // A photo that only the server has is loaded again when the connection changes.
-  return useImageSource(loadImage, localPath ?? isOnline);
 }
 
 /** Attaches a gallery choice that Android interrupted. `onRecovered` must be memoised. */

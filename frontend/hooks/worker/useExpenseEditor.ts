@@ -12,7 +12,7 @@ import {
   saveExpenseDraft,
   type ExpenseDraft,
 } from '../../services/expenses/drafts';
-import { createExpenseDraft } from '../../services/expenses/expenseOptions';
+import { createExpenseDraft, createMileageDraft } from '../../services/expenses/expenseOptions';
 import { selectExpense, type ExpenseView } from '../../services/expenses/expenseViews';
 import {
   addReceiptPhoto,
@@ -21,48 +21,55 @@ import {
 } from '../../services/expenses/receiptPhotos';
 import { getSubmittedAt, submitExpense, validateExpense } from '../../services/expenses/submission';
 import { getActiveRecords } from '../../services/fieldContext';
-import type { PhotoImportResult } from '../../services/photos/localPhotos';
-import type { ExpenseFields, LocalPhoto } from '../../services/store/records';
+import type { ExpenseFields } from '../../services/store/records';
+import { useMileageRates } from './expenses';
+import { usePhotoImport, type PhotoEditor } from './photos';
 import { useRecords } from './useFieldStore';
 import { useStorageWrite } from './useStorageWrite';
 import { useCurrentTime } from './useTimeSelector';
 
-type PhotoStatus = PhotoImportResult | 'Cancelled' | 'Importing' | 'Idle';
-
 /** No promise rejects. A boolean result says whether the write succeeded. */
-export interface ExpenseEditor extends ExpenseDraft {
+export interface ExpenseEditor extends ExpenseDraft, PhotoEditor {
   /** Undefined until a new expense is first changed. */
   stored: ExpenseView | undefined;
-  photos: LocalPhoto[];
-  photoStatus: PhotoStatus;
   isLocked: boolean;
   dateRange: { min: string; max: string };
   /** Empty until the first attempt to submit. */
   errors: FieldErrors;
   saveErrorMessage: string | null;
   changeFields(change: Partial<ExpenseFields>): void;
-  addPhoto(uri: string): Promise<void>;
-  pickPhoto(): Promise<void>;
-  removePhoto(photo: LocalPhoto): Promise<boolean>;
   saveDraft(): Promise<boolean>;
   deleteDraft(): Promise<boolean>;
   submit(): Promise<FieldErrors>;
 }
 
-/** Edits the expense `expenseId`, or a new one. Every change is saved at once. */
-export function useExpenseEditor(expenseId?: string, workOrderId?: string): ExpenseEditor {
+/** Without `expenseId`, starts a new receipt, or a new mileage claim if `isMileage` is set. */
+export interface ExpenseTarget {
+  expenseId?: string;
+  workOrderId?: string;
+  isMileage: boolean;
+}
+
+/** Every change is saved at once. */
+export function useExpenseEditor({
+  expenseId,
+  workOrderId,
+  isMileage,
+}: ExpenseTarget): ExpenseEditor {
   const services = useFieldServices();
   const nowMs = useCurrentTime(MINUTE_MS);
   const { runWrite, errorMessage } = useStorageWrite();
+  const mileageRates = useMileageRates();
+  const createDraft = isMileage ? createMileageDraft : createExpenseDraft;
   const [{ id, fields: initialFields }] = useState<ExpenseDraft>(
     () =>
       selectExpense(getActiveRecords(services), expenseId ?? '') ??
-      createExpenseDraft(services, workOrderId),
+      createDraft(services, workOrderId),
   );
   const stored = useRecords((records) => selectExpense(records, id));
   // Kept apart from the store, so that typing never waits for a write and survives a failed one.
   const [editedFields, setEditedFields] = useState<ExpenseFields>();
-  const [photoStatus, setPhotoStatus] = useState<PhotoStatus>('Idle');
+  const { photoStatus, trackPhotoImport, resetPhotoStatus } = usePhotoImport(runWrite);
   const [hasTriedSubmit, setHasTriedSubmit] = useState(false);
 
   const isLocked = !isExpenseEditable(stored?.status ?? 'Draft');
@@ -71,14 +78,10 @@ export function useExpenseEditor(expenseId?: string, workOrderId?: string): Expe
   const photos = stored?.photos ?? [];
   const previous = stored?.submitted ?? null;
   const validation =
-    hasTriedSubmit && !isLocked ? validateExpense({ ...draft, photos }, previous, nowMs) : null;
+    hasTriedSubmit && !isLocked
+      ? validateExpense({ ...draft, photos }, previous, nowMs, mileageRates)
+      : null;
   const latestDate = getSubmittedAt(previous, nowMs).slice(0, 10);
-
-  async function trackPhotoImport(importPhoto: () => Promise<PhotoStatus>): Promise<void> {
-    setPhotoStatus('Importing');
-    const isSaved = await runWrite(async () => setPhotoStatus(await importPhoto()));
-    if (!isSaved) setPhotoStatus('Idle');
-  }
 
   return {
     ...draft,
@@ -102,7 +105,7 @@ export function useExpenseEditor(expenseId?: string, workOrderId?: string): Expe
     async submit() {
       let errors: FieldErrors = {};
       setHasTriedSubmit(true);
-      setPhotoStatus('Idle');
+      resetPhotoStatus();
       await runWrite(async () => {
         errors = await submitExpense(services, draft);
       });

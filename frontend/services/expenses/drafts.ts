@@ -1,8 +1,8 @@
 import { isExpenseEditable } from '@crewstamp/core';
 import { getActiveRecords, type FieldContext } from '../fieldContext';
+import { deleteRecordsWithPhotos } from '../photos/localPhotos';
 import type { LocalExpense } from '../store/records';
 import { selectExpense, type ExpenseView } from './expenseViews';
-import { deleteLocalExpenses } from './localFiles';
 
 /** What the editor holds. The expense need not be stored yet. */
 export type ExpenseDraft = Pick<LocalExpense, 'id' | 'fields'>;
@@ -38,5 +38,5 @@ export async function saveExpenseDraft(
 export async function deleteExpenseDraft(context: FieldContext, id: string): Promise<void> {
   const records = getActiveRecords(context);
   if (selectExpense(records, id)?.status === 'Draft')
-    await deleteLocalExpenses(context, records.userId, [id]);
+    await deleteRecordsWithPhotos(context, records.userId, 'expenses', [id]);
 }

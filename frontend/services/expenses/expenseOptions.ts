@@ -6,7 +6,7 @@ import {
   normalizeForSearch,
   toInstant,
   type Client,
-  type ExpenseSubmission,
+  type ExpenseContent,
   type WorkOrder,
 } from '@crewstamp/core';
 import { formatISO } from 'date-fns/formatISO';
@@ -22,8 +22,9 @@ import { getLocalDay, selectClockState } from '../time/entries';
 import { selectWorkOrders } from '../workOrders/workOrders';
 import type { ExpenseDraft } from './drafts';
 import { selectExpenses } from './expenseViews';
+import { EMPTY_TRIP } from './mileage';
 
-export type RecentSupplier = Pick<ExpenseSubmission, 'supplier' | 'category'>;
+export type RecentSupplier = Pick<ExpenseContent, 'supplier' | 'category'>;
 
 /** The orders that can take an expense, cancelled ones included, latest first. */
 export function listOfferedWorkOrders(records: UserRecords, nowMs: number): WorkOrder[] {
@@ -46,6 +47,7 @@ export const selectRecentSuppliers = createRecordsSelector(
   (expenses): RecentSupplier[] => {
     const submissions = expenses
       .flatMap(({ submitted }) => submitted ?? [])
+      .filter(({ mileage }) => !mileage)
       .sort((left, right) => compareStrings(right.submittedAt, left.submittedAt));
     const suppliersByKey = new Map<string, RecentSupplier>();
     for (const { supplier, category } of submissions) {
@@ -103,4 +105,9 @@ export function createExpenseDraft(context: FieldContext, workOrderId?: string):
       note: '',
     },
   };
+}
+
+export function createMileageDraft(context: FieldContext, workOrderId?: string): ExpenseDraft {
+  const { id, fields } = createExpenseDraft(context, workOrderId);
+  return { id, fields: { ...fields, category: 'Mileage', trip: EMPTY_TRIP } };
 }

@@ -3,10 +3,11 @@ import {
   formatDecimalAmount,
   type Expense,
   type ExpenseStatus,
-  type ExpenseSubmission,
+  type ExpenseContent,
 } from '@crewstamp/core';
 import type { LocalExpense, Rejection, UserRecords } from '../store/records';
 import { createRecordsSelector, selectServerState } from '../store/selectors';
+import { toTripFields } from './mileage';
 
 /** An expense as the worker sees it: the local record laid over the server's. */
 export interface ExpenseView extends Pick<LocalExpense, 'id' | 'fields' | 'photos'> {
@@ -18,12 +19,12 @@ export interface ExpenseView extends Pick<LocalExpense, 'id' | 'fields' | 'photo
   /** The server's reason for a rejection. */
   rejection: Rejection | null;
   /** The latest submission from any phone. Null for a draft. */
-  submitted: ExpenseSubmission | null;
+  submitted: ExpenseContent | null;
 }
 
 const NO_DECISION = { isPending: false, rejectReason: null, rejection: null };
 
-function toSubmittedView(submitted: ExpenseSubmission, local?: LocalExpense): ExpenseView {
+function toSubmittedView(submitted: ExpenseContent, local?: LocalExpense): ExpenseView {
   const { id, currency, date, clientId, workOrderId, supplier, category, kind } = submitted;
   return {
     ...NO_DECISION,
@@ -41,6 +42,7 @@ function toSubmittedView(submitted: ExpenseSubmission, local?: LocalExpense): Ex
       kind,
       paidBy: kind === 'Invoiceable' ? submitted.paidBy : null,
       note: submitted.note ?? '',
+      ...(submitted.mileage && { trip: toTripFields(submitted.mileage) }),
     },
     photos: submitted.photoIds.map(
       (photoId) =>

@@ -1,4 +1,5 @@
 import { getActiveRecords, type FieldContext } from '../fieldContext';
+import { pickGalleryPhoto, takeInterruptedPick, type PhotoPickResult } from '../photos/galleryPick';
 import { deletePhotoFiles, importPhoto, type PhotoImportResult } from '../photos/localPhotos';
 import type { LocalExpense, LocalPhoto } from '../store/records';
 import { deleteExpenseDraft, saveExpenseDraft, type ExpenseDraft } from './drafts';
@@ -36,33 +37,22 @@ export async function removeReceiptPhoto(
   if (isSaved) await deletePhotoFiles(context, [photo]);
 }
 
-/** Stores what `recoverPickedPhoto` needs, and returns the record of `draft`. */
-async function savePickTarget(
-  context: FieldContext,
-  draft: ExpenseDraft,
-): Promise<LocalExpense | undefined> {
-  await saveExpenseDraft(context, draft);
-  await context.platform.keyValueStorage.setItem(PICK_TARGET_KEY, draft.id);
-  return getActiveRecords(context).expenses[draft.id];
-}
-
-/** Also saves `draft`, because Android may destroy the app while the gallery is open. */
+/** A new expense to which no photo is added leaves no draft. */
 export async function pickReceiptPhoto(
   context: FieldContext,
   draft: ExpenseDraft,
-): Promise<PhotoImportResult | 'Cancelled'> {
-  const { keyValueStorage, photoSource } = context.platform;
+): Promise<PhotoPickResult> {
   const wasStored = selectExpense(getActiveRecords(context), draft.id) !== undefined;
-  // The write starts first but is not awaited, because Safari opens a picker only during the tap.
-  const [savedRecord, uri] = await Promise.all([
-    savePickTarget(context, draft),
-    // The picker itself rejects a file that it cannot read as an image.
-    photoSource.pickFromGallery().catch(() => undefined),
-  ]);
-  const failure = uri === null ? 'Cancelled' : 'NotAnImage';
-  const result = uri ? await addReceiptPhoto(context, draft, uri) : failure;
-
-  await keyValueStorage.multiRemove([PICK_TARGET_KEY]);
+  let savedRecord: LocalExpense | undefined;
+  const result = await pickGalleryPhoto(context, {
+    targetKey: PICK_TARGET_KEY,
+    target: draft.id,
+    async saveDraft() {
+      await saveExpenseDraft(context, draft);
+      savedRecord = getActiveRecords(context).expenses[draft.id];
+    },
+    addPhoto: (uri) => addReceiptPhoto(context, draft, uri),
+  });
   const isUntouched = !wasStored && getActiveRecords(context).expenses[draft.id] === savedRecord;
   if (isUntouched) await deleteExpenseDraft(context, draft.id);
   return result;
@@ -70,13 +60,8 @@ export async function pickReceiptPhoto(
 
 /** Adds the photo that was being picked when Android destroyed the app. Returns its expense's id. */
 export async function recoverPickedPhoto(context: FieldContext): Promise<string | null> {
-  const { keyValueStorage, photoSource } = context.platform;
-  const [entry] = await keyValueStorage.multiGet([PICK_TARGET_KEY]);
-  const expense = selectExpense(getActiveRecords(context), entry?.[1] ?? '');
-  if (!expense) return null;
-
-  const uri = await photoSource.getPendingPick();
-  await keyValueStorage.multiRemove([PICK_TARGET_KEY]);
-  if (uri === null) return null;
-  return (await addReceiptPhoto(context, expense, uri)) === 'Added' ? expense.id : null;
+  const pick = await takeInterruptedPick(context, PICK_TARGET_KEY);
+  const expense = pick && selectExpense(getActiveRecords(context), pick.target);
+  if (!pick || !expense) return null;
+  return (await addReceiptPhoto(context, expense, pick.uri)) === 'Added' ? expense.id : null;
 }

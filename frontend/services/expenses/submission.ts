@@ -4,44 +4,52 @@ import {
   isCurrencyCode,
   parseAmount,
   validateInput,
-  type ExpenseSubmission,
+  type ExpenseContent,
   type FieldErrors,
+  type MileageRate,
   type ValidationResult,
 } from '@crewstamp/core';
 import { formatISO } from 'date-fns/formatISO';
-import { createQueued } from '../fieldContext';
+import { createQueued, getActiveRecords } from '../fieldContext';
 import type { FieldServices } from '../fieldServices';
 import type { LocalExpense, QueuedSubmission } from '../store/records';
 import { saveExpenseDraft, type ExpenseDraft } from './drafts';
+import { selectMileageRates, validateMileageClaim } from './mileage';
 
 /** Any currency with two decimal places. Lets the other rules run while none is chosen. */
 const FALLBACK_CURRENCY = 'USD';
 
 /** A resubmission keeps the time of the first submission, from which the date limits count. */
-export function getSubmittedAt(previous: ExpenseSubmission | null, nowMs: number): string {
+export function getSubmittedAt(previous: ExpenseContent | null, nowMs: number): string {
   return previous?.submittedAt ?? formatISO(nowMs);
 }
 
 /**
  * Builds the submission that follows `previous`, or reports the errors of all fields at once. The
- * errors are keyed by the fields of `ExpenseSubmission`.
+ * errors are keyed by the fields of `ExpenseSubmission` or `MileageClaim`.
  */
 export function validateExpense(
   { id, fields, photos }: Omit<LocalExpense, 'submission'>,
-  previous: ExpenseSubmission | null,
+  previous: ExpenseContent | null,
   nowMs: number,
-): ValidationResult<ExpenseSubmission> {
+  mileageRates: readonly MileageRate[],
+): ValidationResult<ExpenseContent> {
+  const commonInput = {
+    ...fields,
+    id,
+    note: fields.note.trim() || null,
+    submittedAt: getSubmittedAt(previous, nowMs),
+    revision: (previous?.revision ?? 0) + 1,
+  };
+  if (fields.trip) return validateMileageClaim(commonInput, fields.trip, mileageRates);
+
   const currency = isCurrencyCode(fields.currency) ? fields.currency : FALLBACK_CURRENCY;
   const amount = parseAmount(fields.amountText, currency);
   const input = {
-    ...fields,
-    id,
+    ...commonInput,
     amountMinor: 'error' in amount ? 0 : amount.amountMinor,
     paidBy: fields.kind === 'Invoiceable' ? fields.paidBy : null,
-    note: fields.note.trim() || null,
     photoIds: photos.map((photo) => photo.id),
-    submittedAt: getSubmittedAt(previous, nowMs),
-    revision: (previous?.revision ?? 0) + 1,
   };
 
   const result = validateInput(expenseSubmissionSchema, input);
@@ -70,9 +78,10 @@ export async function submitExpense(
   draft: ExpenseDraft,
 ): Promise<FieldErrors> {
   const nowMs = services.platform.clock.getTime();
+  const mileageRates = selectMileageRates(getActiveRecords(services));
   let errors: FieldErrors = {};
   await saveExpenseDraft(services, draft, (expense, view) => {
-    const result = validateExpense(expense, view?.submitted ?? null, nowMs);
+    const result = validateExpense(expense, view?.submitted ?? null, nowMs, mileageRates);
     if (!result.isValid) {
       errors = result.fields;
       return expense;

@@ -1,5 +1,6 @@
 import { createId, type FieldContext } from '../fieldContext';
 import type { LocalPhoto } from '../store/records';
+import { toDeletions } from '../store/recordStore';
 
 export type PhotoImportResult = 'Added' | 'NotAnImage';
 
@@ -10,6 +11,20 @@ export async function deletePhotoFiles(
 ): Promise<void> {
   await Promise.allSettled(
     photos.map(({ localPath }) => localPath && platform.photoStorage.remove(localPath)),
+  );
+}
+
+export async function deleteRecordsWithPhotos(
+  context: FieldContext,
+  userId: string,
+  collection: 'expenses' | 'signOffs',
+  ids: readonly string[],
+): Promise<void> {
+  const recordsById = context.recordStore.getRecords(userId)[collection];
+  await context.recordStore.write(userId, collection, () => toDeletions(ids));
+  await deletePhotoFiles(
+    context,
+    ids.flatMap((id) => recordsById[id]?.photos ?? []),
   );
 }
 

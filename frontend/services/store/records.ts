@@ -2,9 +2,11 @@ import type {
   Client,
   CorrectionRequestInput,
   DeviceStatus,
-  ExpenseSubmission,
+  ExpenseContent,
   FieldErrors,
+  PhotoStage,
   Punch,
+  SignOffSubmission,
   Site,
   SyncState,
   WorkerState,
@@ -46,14 +48,23 @@ export interface QueuedChange extends Queued {
   sequence: number;
 }
 
+export interface TripFields {
+  method: 'Distance' | 'Odometer';
+  distanceText: string;
+  odometerStartText: string;
+  odometerEndText: string;
+}
+
 /** The editor's values, which need not be valid. */
 export interface ExpenseFields extends Pick<
-  ExpenseSubmission,
+  ExpenseContent,
   'currency' | 'date' | 'workOrderId' | 'supplier' | 'category' | 'kind' | 'paidBy'
 > {
   amountText: string;
   clientId: string | null;
   note: string;
+  /** Only on a mileage claim, whose amount and supplier follow from it. */
+  trip?: TripFields;
 }
 
 export interface LocalPhoto {
@@ -62,10 +73,14 @@ export interface LocalPhoto {
   localPath: string | null;
 }
 
-export interface QueuedSubmission extends Queued {
-  body: ExpenseSubmission;
+/** A request whose `body` is followed by photos. */
+export interface QueuedUpload extends Queued {
   /** The photos that are still to be uploaded. Null until the server has accepted `body`. */
   missingPhotoIds: string[] | null;
+}
+
+export interface QueuedSubmission extends QueuedUpload {
+  body: ExpenseContent;
   /** True when the server has an earlier revision, one of whose photos could not be uploaded. */
   followsPhotoRefusal: boolean;
 }
@@ -84,6 +99,21 @@ export interface OrderNotice {
   orderTitle: string;
 }
 
+export interface QueuedSignOff extends QueuedUpload {
+  body: SignOffSubmission;
+}
+
+export interface LocalSignOff {
+  id: string;
+  workOrderId: string;
+  /** A copy, because an order that is given to someone else leaves the phone. */
+  orderTitle: string;
+  fields: Pick<SignOffSubmission, 'checklist' | 'notes' | 'customerName' | 'signature'>;
+  photos: (LocalPhoto & { stage: PhotoStage })[];
+  /** Null for a draft. */
+  submission: QueuedSignOff | null;
+}
+
 /** Part of a long list. Android cannot read a row of more than about 2 MB. */
 export interface ListChunk<Item> extends Versioned<Item[]> {
   chunkCount: number;
@@ -94,6 +124,7 @@ export interface Collections {
   punches: QueuedPunch;
   changes: QueuedChange;
   expenses: LocalExpense;
+  signOffs: LocalSignOff;
   workOrders: WorkOrder;
   /** Keyed by the order's id. */
   orderNotices: OrderNotice;
@@ -117,6 +148,7 @@ export function createEmptyRecords(userId: string): UserRecords {
     punches: {},
     changes: {},
     expenses: {},
+    signOffs: {},
     workOrders: {},
     orderNotices: {},
     sites: {},

@@ -6,8 +6,8 @@ import {
   workOrderDeltaSchema,
 } from '@crewstamp/core';
 import { renewSession } from '../access/session';
-import { deleteLocalExpenses } from '../expenses/localFiles';
 import { getNow } from '../fieldContext';
+import { deleteRecordsWithPhotos } from '../photos/localPhotos';
 import type { CollectionName, Queued, UserRecords } from '../store/records';
 import { toDeletions } from '../store/recordStore';
 import { selectServerState } from '../store/selectors';
@@ -93,9 +93,14 @@ function listSyncedIds(itemsById: Record<string, Queued>): string[] {
     .map(({ id }) => id);
 }
 
-async function deleteSyncedItems({ recordStore, userId }: UserSync): Promise<void> {
+async function deleteSyncedItems(sync: UserSync): Promise<void> {
+  const { recordStore, userId } = sync;
   await recordStore.write(userId, 'punches', (punches) => toDeletions(listSyncedIds(punches)));
   await recordStore.write(userId, 'changes', (changes) => toDeletions(listSyncedIds(changes)));
+  const signOffIds = Object.values(recordStore.getRecords(userId).signOffs)
+    .filter(({ submission }) => submission?.syncState === 'Synced')
+    .map(({ id }) => id);
+  await deleteRecordsWithPhotos(sync, userId, 'signOffs', signOffIds);
 }
 
 /** Lists rejected punches that are now part of an entry, because the office reinstated them. */
@@ -126,7 +131,12 @@ export async function pullServerData(sync: UserSync): Promise<void> {
   await deleteSyncedItems(sync);
   const records = recordStore.getRecords(userId);
   await recordStore.write(userId, 'punches', () => toDeletions(listReinstatedPunchIds(records)));
-  await deleteLocalExpenses(sync, userId, listExpiredExpenseIds(records, getNow(sync)));
+  await deleteRecordsWithPhotos(
+    sync,
+    userId,
+    'expenses',
+    listExpiredExpenseIds(records, getNow(sync)),
+  );
 }
 
 /** Deletes what a signed-out user can fetch again. Expenses and undelivered items stay. */

@@ -1,9 +1,7 @@
-import { expenseSubmissionReplySchema, MINUTE_MS, receiptPhotoSchema } from '@crewstamp/core';
-import { RequestFailure } from '../api/requestFailure';
+import { expenseSubmissionReplySchema } from '@crewstamp/core';
 import type { LocalExpense, QueuedSubmission } from '../store/records';
+import { pushPhotos, toUploadProgress } from './pushPhotos';
 import { isPending, toRejectedVerdict, type UserSync } from './userSync';
-
-const PHOTO_TIMEOUT_MS = 2 * MINUTE_MS;
 
 type SubmittedExpense = LocalExpense & { submission: QueuedSubmission };
 
@@ -24,11 +22,6 @@ function updateSubmission(
   }));
 }
 
-/** An expense stays Pending until the server has all of its photos. */
-function toUploadProgress(missingPhotoIds: string[]): Partial<QueuedSubmission> {
-  return { missingPhotoIds, syncState: missingPhotoIds.length > 0 ? 'Pending' : 'Synced' };
-}
-
 function toRejectedSubmission(error: unknown): Partial<QueuedSubmission> {
   const verdict = toRejectedVerdict(error);
   // A proxy's refusal leaves open that an earlier attempt reached the server, without its photos.
@@ -39,44 +32,20 @@ export async function pushExpenses(sync: UserSync): Promise<void> {
   for (const expense of listPendingExpenses(sync)) {
     const { body, missingPhotoIds, followsPhotoRefusal } = expense.submission;
     if (missingPhotoIds !== null) continue;
+    const request = body.mileage
+      ? { url: '/expenses/mileage', data: { ...body, ...body.mileage } }
+      : { url: '/expenses', data: { ...body, followsPhotoRefusal } };
     const change = await sync.api
-      .requestJson(expenseSubmissionReplySchema, {
-        method: 'POST',
-        url: '/expenses',
-        data: { ...body, followsPhotoRefusal },
-      })
+      .requestJson(expenseSubmissionReplySchema, { method: 'POST', ...request })
       .then((reply) => toUploadProgress(reply.missingPhotoIds), toRejectedSubmission);
     await updateSubmission(sync, expense, change);
   }
 }
 
-async function uploadPhoto(
-  { api, platform }: UserSync,
-  expense: LocalExpense,
-  photoId: string,
-): Promise<void> {
-  const localPath = expense.photos.find(({ id }) => id === photoId)?.localPath;
-  const data = localPath && (await platform.photoStorage.readBytes(localPath).catch(() => null));
-  if (!data) throw new RequestFailure('Refused', { code: 'PhotoUnreadable' });
-  await api.requestJson(receiptPhotoSchema, {
-    method: 'PUT',
-    url: `/expenses/${expense.id}/photos/${photoId}`,
-    headers: { 'Content-Type': 'image/jpeg' },
-    timeout: PHOTO_TIMEOUT_MS,
-    data,
-  });
-}
-
 export async function pushReceiptPhotos(sync: UserSync): Promise<void> {
   for (const expense of listPendingExpenses(sync)) {
-    const photoIds = expense.submission.missingPhotoIds ?? [];
-    for (const [index, photoId] of photoIds.entries()) {
-      const change = await uploadPhoto(sync, expense, photoId).then(
-        () => toUploadProgress(photoIds.slice(index + 1)),
-        toRejectedVerdict,
-      );
-      await updateSubmission(sync, expense, change);
-      if (change.syncState === 'Rejected') break;
-    }
+    await pushPhotos(sync, `/expenses/${expense.id}`, expense, (progress) =>
+      updateSubmission(sync, expense, progress),
+    );
   }
 }

@@ -15,8 +15,13 @@ import { enqueueChange } from '../sync/queue';
 
 /** Every stored order by start time, with unsent progress laid on top. Includes hidden cancelled orders. */
 export const selectWorkOrders = createRecordsSelector(
-  [(records) => records.workOrders, selectEffectivePunches, selectEffectiveChanges],
-  (storedOrders, punches, changes): WorkOrder[] => {
+  [
+    (records) => records.workOrders,
+    selectEffectivePunches,
+    selectEffectiveChanges,
+    (records) => records.signOffs,
+  ],
+  (storedOrders, punches, changes, signOffs): WorkOrder[] => {
     const orders = { ...storedOrders };
     const applyReport = (workOrderId: string | null, status: WorkOrderProgress['status']): void => {
       const order = orders[workOrderId ?? ''];
@@ -27,6 +32,9 @@ export const selectWorkOrders = createRecordsSelector(
     for (const punch of punches) applyReport(punch.workOrderId, 'InProgress');
     for (const change of changes) {
       if (change.type === 'Progress') applyReport(change.workOrderId, change.status);
+    }
+    for (const { workOrderId, submission } of Object.values(signOffs)) {
+      if (submission && submission.syncState !== 'Rejected') applyReport(workOrderId, 'Completed');
     }
     return Object.values(orders).sort((left, right) => compareStrings(left.startAt, right.startAt));
   },

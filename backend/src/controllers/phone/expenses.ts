@@ -1,11 +1,16 @@
 import {
   expenseRequestSchema,
   expenseSubmissionReplySchema,
+  mileageClaimSchema,
   photoParamsSchema,
   receiptPhotoSchema,
 } from '@crewstamp/core';
 import { getReceiptPhotoPath, uploadReceiptPhoto } from '../../services/expenses/receiptPhotos';
-import { getOwnExpense, submitExpense } from '../../services/expenses/submission';
+import {
+  getOwnExpense,
+  submitExpense,
+  submitMileageClaim,
+} from '../../services/expenses/submission';
 import { JPEG_BODY, sendPhoto } from '../files';
 import { defineRoute, type Route } from '../route';
 
@@ -18,6 +23,15 @@ export const phoneExpenseRoutes: Route[] = [
     body: expenseRequestSchema,
     reply: expenseSubmissionReplySchema,
     handle: ({ context, caller, body }) => submitExpense(context, caller, body),
+  }),
+  defineRoute({
+    method: 'post',
+    path: '/expenses/mileage',
+    summary: 'Submit a mileage claim, which the server prices',
+    access: 'upload',
+    body: mileageClaimSchema,
+    reply: expenseSubmissionReplySchema,
+    handle: ({ context, caller, body }) => submitMileageClaim(context, caller, body),
   }),
   defineRoute({
     method: 'put',

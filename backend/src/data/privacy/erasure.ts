@@ -94,6 +94,9 @@ export const PURGE_STEPS: readonly ErasureStep[] = [
   defineDeletion('receipt_photos', buildOwnerCondition('expense_id', 'expenses')),
   defineDeletion('expenses'),
 
+  defineDeletion('sign_off_photos', buildOwnerCondition('sign_off_id', 'sign_offs')),
+  defineDeletion('sign_offs'),
+
   // An order stays, and so does its history, without the name of this assignee.
   ...['before', 'after'].map((side) =>
     defineRedaction(

@@ -47,10 +47,14 @@ export function listDevicesOfUser(database: Database, userId: string): object[] 
 export function listPhotosOfUser(
   database: Database,
   userId: string,
-): { expenseId: string; id: string; sha256: string }[] {
+): { directory: string; id: string; sha256: string }[] {
   return database.getRows(
-    `SELECT expense_id AS expenseId, photo.id, sha256
+    `SELECT 'receipts/' || expense_id AS directory, photo.id, sha256
      FROM expenses CROSS JOIN receipt_photos AS photo ON expense_id = expenses.id
+     WHERE user_id = @userId AND sha256 IS NOT NULL
+     UNION ALL
+     SELECT 'sign-offs/' || sign_off_id, photo.id, sha256
+     FROM sign_offs CROSS JOIN sign_off_photos AS photo ON sign_off_id = sign_offs.id
      WHERE user_id = @userId AND sha256 IS NOT NULL`,
     { userId },
   );

@@ -23,6 +23,7 @@ export function listAllIds(database: Database, table: 'companies' | 'users'): st
 
 export function iterateReferencedPhotos(database: Database): Iterable<{ sha256: string }> {
   return database.iterateRows(
-    'SELECT DISTINCT sha256 FROM receipt_photos WHERE sha256 IS NOT NULL',
+    `SELECT sha256 FROM receipt_photos WHERE sha256 IS NOT NULL
+     UNION SELECT sha256 FROM sign_off_photos WHERE sha256 IS NOT NULL`,
   );
 }

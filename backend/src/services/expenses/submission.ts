@@ -1,4 +1,10 @@
-import { findExpenseErrors, type ExpenseRequest, type ExpenseSubmission } from '@crewstamp/core';
+import {
+  findExpenseErrors,
+  priceMileageClaim,
+  type ExpenseContent,
+  type ExpenseRequest,
+  type MileageClaim,
+} from '@crewstamp/core';
 import { findClientBy } from '../../data/clients';
 import {
   findExpense,
@@ -10,6 +16,7 @@ import { wasEverAssigned } from '../../data/workOrders';
 import type { PhoneCaller } from '../callers';
 import { getNow, type ServerContext } from '../context';
 import { ApiError, createFieldError, requireRecord } from '../errors';
+import { listMileageRates } from './mileageRates';
 
 export function getOwnExpense(
   context: ServerContext,
@@ -24,7 +31,7 @@ export function getOwnExpense(
 function assertValidSubmission(
   { database }: ServerContext,
   caller: PhoneCaller,
-  submission: ExpenseSubmission,
+  submission: ExpenseContent,
 ): void {
   const fields = findExpenseErrors(submission);
   if (Object.keys(fields).length > 0) throw new ApiError('InvalidInput', { fields });
@@ -43,10 +50,14 @@ function isRevisable(
 }
 
 /** Stores a new expense or the next revision of a rejected one. A replayed revision changes nothing. */
-export function submitExpense(
+function storeRevision(
   context: ServerContext,
   caller: PhoneCaller,
-  { followsPhotoRefusal = false, ...input }: ExpenseRequest,
+  {
+    followsPhotoRefusal = false,
+    ...input
+  }: Pick<ExpenseRequest, 'id' | 'revision' | 'submittedAt' | 'followsPhotoRefusal'>,
+  buildContent: (firstSubmittedAt: string) => ExpenseContent,
 ): Promise<StoredExpense> {
   const { database } = context;
   return database.commit(() => {
@@ -55,7 +66,7 @@ export function submitExpense(
     if (before && input.revision <= before.revision) return before;
     if (before && !isRevisable(before, followsPhotoRefusal)) throw new ApiError('ExpenseLocked');
 
-    const submission = { ...input, submittedAt: before?.submittedAt ?? input.submittedAt };
+    const submission = buildContent(before?.submittedAt ?? input.submittedAt);
     assertValidSubmission(context, caller, submission);
     saveExpense(database, {
       ...submission,
@@ -68,7 +79,28 @@ export function submitExpense(
       rejectReason: null,
       decidedAt: null,
     });
-    saveExpensePhotoIds(database, input.id, input.photoIds);
+    saveExpensePhotoIds(database, input.id, submission.photoIds);
     return getOwnExpense(context, caller, input.id);
+  });
+}
+
+export function submitExpense(
+  context: ServerContext,
+  caller: PhoneCaller,
+  request: ExpenseRequest,
+): Promise<StoredExpense> {
+  return storeRevision(context, caller, request, (submittedAt) => ({ ...request, submittedAt }));
+}
+
+/** Stores `claim` as an expense, priced at the company's rate on its date. */
+export function submitMileageClaim(
+  context: ServerContext,
+  caller: PhoneCaller,
+  claim: MileageClaim,
+): Promise<StoredExpense> {
+  return storeRevision(context, caller, claim, (submittedAt) => {
+    const result = priceMileageClaim({ ...claim, submittedAt }, listMileageRates(context, caller));
+    if (!result.isValid) throw new ApiError('InvalidInput', { fields: result.fields });
+    return result.value;
   });
 }

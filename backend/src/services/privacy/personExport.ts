@@ -12,6 +12,7 @@ import {
   listRejectionsOfUser,
   selectPunchesPage,
 } from '../../data/privacy/personRecords';
+import { listSignOffsOfUser } from '../../data/signOffs';
 import { recordAuditEvent } from '../audit';
 import { listAuditEvents } from '../auditLog';
 import type { OfficeCaller } from '../callers';
@@ -64,6 +65,14 @@ function listExportFiles(context: ServerContext, caller: OfficeCaller, person: P
     definePagedFile('work-orders.json', (query) =>
       listWorkOrders(context, caller, { ...query, assigneeId: userId }),
     ),
+    // The customer's name and signature are another person's data.
+    defineJsonFile('sign-offs.json', () =>
+      listSignOffsOfUser(database, userId).map((signOff) => ({
+        ...signOff,
+        customerName: undefined,
+        signature: undefined,
+      })),
+    ),
     definePagedFile('expenses.json', (query) =>
       listExpenses(context, caller, { ...query, userId }),
     ),
@@ -73,8 +82,8 @@ function listExportFiles(context: ServerContext, caller: OfficeCaller, person: P
     definePagedFile('profile-changes.json', (query) =>
       listAuditEvents(context, caller, { ...query, subjectId: userId }),
     ),
-    ...listPhotosOfUser(database, userId).map(({ expenseId, id, sha256 }) => ({
-      name: `receipts/${expenseId}/${id}.jpg`,
+    ...listPhotosOfUser(database, userId).map(({ directory, id, sha256 }) => ({
+      name: `${directory}/${id}.jpg`,
       readContent: () => readFile(getPhotoPath(settings.dataDirectory, sha256)),
     })),
   ];

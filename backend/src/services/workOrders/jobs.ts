@@ -89,8 +89,17 @@ function writeWeekChange(
     );
   }
 
-  const { jobId, siteId, title, description, contactNotes, contactPhone, startAt, endAt } =
-    template;
+  const {
+    jobId,
+    siteId,
+    title,
+    description,
+    checklist,
+    contactNotes,
+    contactPhone,
+    startAt,
+    endAt,
+  } = template;
   const fields = {
     jobId,
     siteId,
@@ -98,6 +107,7 @@ function writeWeekChange(
     description,
     contactNotes,
     contactPhone,
+    checklist,
     startAt,
     endAt,
     hourlyRateMinor: template.hourlyRateMinor,

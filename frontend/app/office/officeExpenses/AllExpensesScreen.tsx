@@ -15,6 +15,7 @@ import { useOfficeExpenses } from '../../../hooks/office/expenses';
 import { useListState } from '../../../hooks/office/listState';
 import { PERSON_OPTIONS } from '../../../hooks/office/people';
 import { useFormat } from '../../../hooks/useFormat';
+import { useMileageFormat } from '../../../hooks/useMileageFormat';
 import type { OfficeScreenProps } from '../shell/section';
 import { ApproveManyButton } from './ApproveManyButton';
 import { isApprovable, listWarnings } from './expenseWarnings';
@@ -53,6 +54,7 @@ function StatusCell({ expense }: { expense: OfficeExpense }): ReactElement {
 export function AllExpensesScreen({ navigation }: OfficeScreenProps<'AllExpenses'>): ReactElement {
   const { t } = useTranslation(['officeExpenses', 'expenses', 'office']);
   const { formatCalendarDate, formatMoney } = useFormat();
+  const { formatExpenseName } = useMileageFormat();
   const list = useListState();
   const query = useOfficeExpenses(list.queryParams);
 
@@ -67,7 +69,7 @@ export function AllExpensesScreen({ navigation }: OfficeScreenProps<'AllExpenses
         nameColumn={{
           title: t('expenses:fields.supplier'),
           flex: 1.8,
-          getName: (expense) => expense.supplier,
+          getName: formatExpenseName,
           getDescription: (expense) => expense.clientName,
         }}
         columns={[

@@ -6,6 +6,7 @@ import { DecisionCard } from '../../../components/office/DecisionCard';
 import { useSnackbar } from '../../../contexts/SnackbarContext';
 import { useDecideExpense } from '../../../hooks/office/expenses';
 import { useFormat } from '../../../hooks/useFormat';
+import { useMileageFormat } from '../../../hooks/useMileageFormat';
 import { ExpenseEvidence } from './ExpenseEvidence';
 import { isApprovable } from './expenseWarnings';
 
@@ -13,10 +14,11 @@ import { isApprovable } from './expenseWarnings';
 export function ExpenseCard({ expense }: { expense: OfficeExpense }): ReactElement {
   const { t } = useTranslation('officeExpenses');
   const { formatMoney } = useFormat();
+  const { formatExpenseName } = useMileageFormat();
   const showSnackbar = useSnackbar();
   const { mutateAsync } = useDecideExpense();
   const { id, revision, status, userName } = expense;
-  const title = `${formatMoney(expense.amountMinor, expense.currency)} · ${expense.supplier}`;
+  const title = `${formatMoney(expense.amountMinor, expense.currency)} · ${formatExpenseName(expense)}`;
 
   async function decideExpense(decision: ExpenseDecision): Promise<void> {
     await mutateAsync({ id, data: { ...decision, revision } });
@@ -33,7 +35,7 @@ export function ExpenseCard({ expense }: { expense: OfficeExpense }): ReactEleme
 
   return (
     <DecisionCard
-      icon="receipt-text-outline"
+      icon={expense.mileage ? 'car-outline' : 'receipt-text-outline'}
       title={title}
       subtitle={t('submittedBy', { name: userName })}
       onApprove={isApprovable(expense) ? () => decideExpense({ status: 'Approved' }) : undefined}

@@ -9,6 +9,7 @@ import { SPACING } from '../../../constants/theme';
 import { useOfficeReceiptPhoto } from '../../../hooks/office/expenses';
 import { useOfficeSession } from '../../../hooks/office/session';
 import { useFormat } from '../../../hooks/useFormat';
+import { useMileageFormat } from '../../../hooks/useMileageFormat';
 import { ExpenseWarnings } from './expenseWarnings';
 
 const RECEIPT_WIDTH = 208;
@@ -31,15 +32,39 @@ function Receipt({ expenseId, photoId, index }: ReceiptProps): ReactElement {
   );
 }
 
+function useMileageDetails({
+  mileage,
+  currency,
+}: OfficeExpense): { label: string; value: string }[] {
+  const { t } = useTranslation(['officeExpenses', 'expenses']);
+  const { formatRate, formatTenths } = useMileageFormat();
+  if (!mileage) return [];
+  const readings = [mileage.odometerStartTenths, mileage.odometerEndTenths].filter(
+    (tenths) => tenths !== null,
+  );
+  return [
+    {
+      label: t('rates.rate'),
+      value: formatRate({ rate: mileage.rate, unit: mileage.rateUnit, currency }),
+    },
+    {
+      label: t('expenses:mileage.methods.Odometer'),
+      value: readings.map((tenths) => formatTenths(tenths, mileage.unit)).join(' – '),
+    },
+  ];
+}
+
 /** The receipt photos beside the fields and warnings of `expense`. */
 export function ExpenseEvidence({ expense }: { expense: OfficeExpense }): ReactElement {
   const { t } = useTranslation(['expenses', 'officeExpenses']);
   const { formatCalendarDate, formatDateTime } = useFormat();
   const { timeZone } = useOfficeSession().company;
   const photoIds = expense.photoIds.filter((id) => !expense.missingPhotoIds.includes(id));
+  const mileageDetails = useMileageDetails(expense);
   const details = [
     { label: t('fields.date'), value: formatCalendarDate(expense.date) },
     { label: t('fields.category'), value: t(`categories.${expense.category}`) },
+    ...mileageDetails,
     { label: t('fields.client'), value: expense.clientName },
     { label: t('officeExpenses:workOrder'), value: expense.workOrderTitle },
     { label: t('fields.kind'), value: t(`kinds.${expense.kind}`) },

@@ -49,6 +49,12 @@ export function ExpenseQueueScreen({
               label={t('all.title')}
               onPress={() => navigation.navigate('AllExpenses')}
             />
+            <Button
+              mode="tonal"
+              icon="car-outline"
+              label={t('rates.title')}
+              onPress={() => navigation.navigate('MileageRates')}
+            />
           </>
         }
       />

@@ -2,12 +2,14 @@ import type { ListParams } from '../../../hooks/office/listState';
 import type { OfficeSection } from '../shell/section';
 import { AllExpensesScreen } from './AllExpensesScreen';
 import { ExpenseQueueScreen } from './ExpenseQueueScreen';
+import { MileageRatesScreen } from './MileageRatesScreen';
 import { OfficeExpenseScreen } from './OfficeExpenseScreen';
 
 declare module '../shell/section' {
   interface OfficeRoutes {
     ExpenseQueue: ListParams | undefined;
     AllExpenses: ListParams | undefined;
+    MileageRates: undefined;
     OfficeExpense: { id: string };
   }
 }
@@ -27,6 +29,12 @@ export const officeExpensesSection: OfficeSection | null = {
       path: 'expenses/all',
       titleKey: 'officeExpenses:all.title',
       component: AllExpensesScreen,
+    },
+    {
+      name: 'MileageRates',
+      path: 'expenses/mileage-rates',
+      titleKey: 'officeExpenses:rates.title',
+      component: MileageRatesScreen,
     },
     {
       name: 'OfficeExpense',

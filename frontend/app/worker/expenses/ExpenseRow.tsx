@@ -12,27 +12,31 @@ import { StatusChip } from '../../../components/layouts/StatusChip';
 import { Photo } from '../../../components/photos/Photo';
 import { SPACING } from '../../../constants/theme';
 import { useFormat } from '../../../hooks/useFormat';
-import { useReceiptPhoto } from '../../../hooks/worker/expenses';
+import { usePhotoImage } from '../../../hooks/worker/photos';
 import type { ExpenseView } from '../../../services/expenses/expenseViews';
 import type { LocalPhoto } from '../../../services/store/records';
 import type { WorkerNavigation } from '../routes';
 import { CATEGORY_ICONS } from './categoryIcons';
-import { useAmountText, useRejectReason } from './expenseText';
+import { useAmountText, useExpenseName, useRejectReason } from './expenseText';
 
 function Thumbnail({ expenseId, photo }: { expenseId: string; photo: LocalPhoto }): ReactElement {
-  return <Photo image={useReceiptPhoto(expenseId, photo)} style={styles.thumbnail} />;
+  return <Photo image={usePhotoImage(`/expenses/${expenseId}`, photo)} style={styles.thumbnail} />;
 }
 
 export function ExpenseRow({ expense }: { expense: ExpenseView }): ReactElement {
-  const { t } = useTranslation(['expenses', 'sync']);
+  const { t } = useTranslation('sync');
   const { formatCalendarDate } = useFormat();
   const navigation = useNavigation<WorkerNavigation>();
   const { id, fields, photos } = expense;
+  const name = useExpenseName(expense);
   const amountText = useAmountText(fields);
   const rejectReason = useRejectReason(expense);
 
   return (
-    <Card style={styles.card} onPress={() => navigation.navigate('Expense', { expenseId: id })}>
+    <Card
+      style={styles.card}
+      onPress={() => navigation.navigate(fields.trip ? 'Mileage' : 'Expense', { expenseId: id })}
+    >
       {photos[0] ? (
         <Thumbnail expenseId={id} photo={photos[0]} />
       ) : (
@@ -43,7 +47,7 @@ export function ExpenseRow({ expense }: { expense: ExpenseView }): ReactElement 
       <View style={styles.body}>
         <Row style={styles.line}>
           <Text variant="titleMedium" numberOfLines={2} style={styles.supplier}>
-            {fields.supplier.trim() || t(`categories.${fields.category}`)}
+            {name}
           </Text>
           <Text variant="titleMedium">{amountText}</Text>
         </Row>
@@ -51,7 +55,7 @@ export function ExpenseRow({ expense }: { expense: ExpenseView }): ReactElement 
           <MutedText style={styles.date}>
             {fields.date && formatCalendarDate(fields.date)}
           </MutedText>
-          {expense.isPending && <StatusChip tone="attention" label={t('sync:states.Pending')} />}
+          {expense.isPending && <StatusChip tone="attention" label={t('states.Pending')} />}
           <ExpenseStatusChip status={expense.status} />
         </Row>
         {rejectReason ? <MutedText numberOfLines={2}>{rejectReason}</MutedText> : null}

@@ -2,50 +2,27 @@ import { useEffect, useRef, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, StyleSheet, View, type ScrollView } from 'react-native';
 import { Button } from '../../../components/buttons/Button';
+import { DeleteDraftButton } from '../../../components/buttons/DeleteDraftButton';
 import { Notice } from '../../../components/layouts/Notice';
 import { Row } from '../../../components/layouts/Row';
 import { Screen } from '../../../components/layouts/Screen';
-import { ConfirmDialog } from '../../../components/modals/ConfirmDialog';
 import { UnsavedChangesGuard } from '../../../components/navigation/UnsavedChangesGuard';
 import { useOfferedJobs } from '../../../hooks/worker/expenses';
 import { useExpenseEditor } from '../../../hooks/worker/useExpenseEditor';
 import type { WorkerScreenProps } from '../routes';
 import { ExpenseSummary } from './ExpenseSummary';
 import { JOB_FIELD_NAMES, JobFields } from './JobFields';
+import { MileageFields } from './MileageFields';
 import { PurchaseFields } from './PurchaseFields';
 import { ReceiptFields } from './ReceiptFields';
 
-function DeleteDraftButton({ onDelete }: { onDelete: () => void }): ReactElement {
-  const { t } = useTranslation('expenses');
-  const [isConfirming, setIsConfirming] = useState(false);
-  return (
-    <>
-      <Button
-        mode="text"
-        tone="error"
-        icon="trash-can-outline"
-        label={t('delete.label')}
-        onPress={() => setIsConfirming(true)}
-      />
-      <ConfirmDialog
-        isVisible={isConfirming}
-        title={t('delete.question')}
-        message={t('delete.message')}
-        confirmLabel={t('delete.confirm')}
-        tone="error"
-        onDismiss={() => setIsConfirming(false)}
-        onConfirm={() => {
-          setIsConfirming(false);
-          onDelete();
-        }}
-      />
-    </>
-  );
-}
-
-export function ExpenseScreen({ route, navigation }: WorkerScreenProps<'Expense'>): ReactElement {
+/** Edits a receipt or a mileage claim. */
+export function ExpenseScreen({
+  route,
+  navigation,
+}: WorkerScreenProps<'Expense' | 'Mileage'>): ReactElement {
   const { t } = useTranslation(['expenses', 'common']);
-  const editor = useExpenseEditor(route.params?.expenseId, route.params?.workOrderId);
+  const editor = useExpenseEditor({ ...route.params, isMileage: route.name === 'Mileage' });
   const { stored, isLocked, saveErrorMessage } = editor;
   const hasNoClient = useOfferedJobs().clients.length === 0 && editor.fields.clientId === null;
   const scrollRef = useRef<ScrollView>(null);
@@ -104,8 +81,14 @@ export function ExpenseScreen({ route, navigation }: WorkerScreenProps<'Expense'
     >
       {stored && <ExpenseSummary expense={stored} />}
       {hasNoClient && <Notice tone="attention" message={t('noClients')} />}
-      <ReceiptFields editor={editor} />
-      <PurchaseFields editor={editor} />
+      {editor.fields.trip ? (
+        <MileageFields editor={editor} trip={editor.fields.trip} />
+      ) : (
+        <>
+          <ReceiptFields editor={editor} />
+          <PurchaseFields editor={editor} />
+        </>
+      )}
       <View
         onLayout={({ nativeEvent }) => {
           jobFieldsOffset.current = nativeEvent.layout.y;
@@ -114,7 +97,10 @@ export function ExpenseScreen({ route, navigation }: WorkerScreenProps<'Expense'
         <JobFields editor={editor} />
       </View>
       {stored?.status === 'Draft' && (
-        <DeleteDraftButton onDelete={() => editor.deleteDraft().then(setIsFinished)} />
+        <DeleteDraftButton
+          hasPhotos={editor.photos.length > 0}
+          onDelete={() => editor.deleteDraft().then(setIsFinished)}
+        />
       )}
       <UnsavedChangesGuard isDirty={saveErrorMessage !== null} />
     </Screen>

@@ -5,13 +5,14 @@ import { Notice } from '../../../components/layouts/Notice';
 import { PageHeading } from '../../../components/layouts/PageHeading';
 import { useFormat } from '../../../hooks/useFormat';
 import type { ExpenseView } from '../../../services/expenses/expenseViews';
-import { useAmountText, useRejectReason } from './expenseText';
+import { useAmountText, useExpenseName, useRejectReason } from './expenseText';
 
 /** Says where a submitted expense stands. */
 export function ExpenseSummary({ expense }: { expense: ExpenseView }): ReactElement | null {
   const { t } = useTranslation('expenses');
   const { formatCalendarDate } = useFormat();
   const { status, fields, isPending } = expense;
+  const name = useExpenseName(expense);
   const amountText = useAmountText(fields);
   const rejectReason = useRejectReason(expense);
 
@@ -23,14 +24,21 @@ export function ExpenseSummary({ expense }: { expense: ExpenseView }): ReactElem
     <>
       <PageHeading
         title={amountText}
-        subtitle={`${fields.supplier} · ${formatCalendarDate(fields.date)}`}
+        subtitle={`${name} · ${formatCalendarDate(fields.date)}`}
         actions={<ExpenseStatusChip status={status} />}
       />
       {isPending && (
-        <Notice tone="attention" icon="cloud-upload-outline" message={t('notices.pending')} />
+        <Notice
+          tone="attention"
+          icon="cloud-upload-outline"
+          message={t(fields.trip ? 'mileage.pending' : 'notices.pending')}
+        />
       )}
       {!isPending && status === 'Submitted' && (
-        <Notice icon="lock-outline" message={t('notices.received')} />
+        <Notice
+          icon="lock-outline"
+          message={t(fields.trip ? 'mileage.received' : 'notices.received')}
+        />
       )}
     </>
   );

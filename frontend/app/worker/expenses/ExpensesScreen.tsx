@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { FlatList, StyleSheet } from 'react-native';
 import { Button } from '../../../components/buttons/Button';
 import { EmptyState } from '../../../components/layouts/EmptyState';
+import { Row } from '../../../components/layouts/Row';
 import { Screen } from '../../../components/layouts/Screen';
 import { SPACING } from '../../../constants/theme';
 import { useExpenses, usePickedPhotoRecovery } from '../../../hooks/worker/expenses';
@@ -23,7 +24,17 @@ export function ExpensesScreen(): ReactElement {
   return (
     <Screen
       isScrollable={false}
-      footer={<Button icon="plus" label={t('new')} onPress={openEditor} />}
+      footer={
+        <Row>
+          <Button
+            mode="outlined"
+            label={t('mileage.claim')}
+            style={styles.action}
+            onPress={() => navigation.navigate('Mileage', {})}
+          />
+          <Button icon="plus" label={t('new')} style={styles.action} onPress={openEditor} />
+        </Row>
+      }
     >
       <FlatList
         data={expenses}
@@ -40,5 +51,6 @@ export function ExpensesScreen(): ReactElement {
 }
 
 const styles = StyleSheet.create({
+  action: { flexGrow: 1, minWidth: '45%' },
   list: { flexGrow: 1, gap: SPACING.sm, padding: SPACING.lg },
 });

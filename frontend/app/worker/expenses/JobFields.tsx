@@ -66,13 +66,13 @@ export function JobFields({ editor }: { editor: ExpenseEditor }): ReactElement {
         options={EXPENSE_KINDS.map((value) => ({
           value,
           label: t(`kinds.${value}`),
-          description: t(`kindHints.${value}`),
+          description: t(fields.trip ? `mileage.kindHints.${value}` : `kindHints.${value}`),
         }))}
         value={fields.kind}
         isDisabled={isLocked}
         onChange={(kind) => changeFields({ kind })}
       />
-      {fields.kind === 'Invoiceable' && (
+      {fields.kind === 'Invoiceable' && !fields.trip && (
         <ChoiceChips
           label={t('fields.paidBy')}
           options={EXPENSE_PAYERS.map((value) => ({ value, label: t(`payers.${value}`) }))}

@@ -1,4 +1,4 @@
-import { CURRENCY_CODES, EXPENSE_CATEGORIES, normalizeForSearch } from '@crewstamp/core';
+import { CURRENCY_CODES, RECEIPT_CATEGORIES, normalizeForSearch } from '@crewstamp/core';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
@@ -100,7 +100,7 @@ export function PurchaseFields({ editor }: { editor: ExpenseEditor }): ReactElem
       </FieldColumns>
       <ChoiceChips
         label={t('fields.category')}
-        options={EXPENSE_CATEGORIES.map((value) => ({
+        options={RECEIPT_CATEGORIES.map((value) => ({
           value,
           label: t(`categories.${value}`),
           icon: CATEGORY_ICONS[value],

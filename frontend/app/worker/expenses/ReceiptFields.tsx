@@ -1,143 +1,26 @@
 import { MAX_PHOTOS_PER_EXPENSE } from '@crewstamp/core';
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Keyboard, View } from 'react-native';
-import { Button } from '../../../components/buttons/Button';
-import { IconButton } from '../../../components/buttons/IconButton';
-import { FieldMessage } from '../../../components/forms/FieldMessage';
-import { Fieldset } from '../../../components/layouts/Fieldset';
-import { Row } from '../../../components/layouts/Row';
-import { ConfirmDialog } from '../../../components/modals/ConfirmDialog';
-import { PhotoButton } from '../../../components/photos/PhotoButton';
-import { SPACING } from '../../../constants/theme';
-import { createThemedStyles } from '../../../hooks/useAppTheme';
-import { useReceiptPhoto } from '../../../hooks/worker/expenses';
 import type { ExpenseEditor } from '../../../hooks/worker/useExpenseEditor';
-import type { LocalPhoto } from '../../../services/store/records';
-import { ReceiptCamera } from './ReceiptCamera';
-
-interface PhotoTileProps {
-  editor: ExpenseEditor;
-  photo: LocalPhoto;
-  index: number;
-}
-
-function PhotoTile({ editor, photo, index }: PhotoTileProps): ReactElement {
-  const { t } = useTranslation('expenses');
-  const styles = useStyles();
-  const image = useReceiptPhoto(editor.id, photo);
-  const title = t('photos.title', { number: index + 1 });
-  const [isConfirming, setIsConfirming] = useState(false);
-
-  function removePhoto(): void {
-    setIsConfirming(false);
-    void editor.removePhoto(photo);
-  }
-
-  return (
-    <View style={styles.tile}>
-      <PhotoButton title={title} image={image} style={styles.photo} />
-      {!editor.isLocked && (
-        <IconButton
-          icon="trash-can-outline"
-          label={t('photos.remove', { title })}
-          style={styles.removeButton}
-          onPress={() => setIsConfirming(true)}
-        />
-      )}
-      <ConfirmDialog
-        isVisible={isConfirming}
-        title={t('photos.removeQuestion')}
-        confirmLabel={t('photos.removeConfirm')}
-        tone="error"
-        onConfirm={removePhoto}
-        onDismiss={() => setIsConfirming(false)}
-      />
-    </View>
-  );
-}
+import { PhotoField } from '../photos/PhotoField';
 
 export function ReceiptFields({ editor }: { editor: ExpenseEditor }): ReactElement {
-  const { t } = useTranslation(['expenses', 'errors']);
-  const styles = useStyles();
-  const [isCameraOpen, setIsCameraOpen] = useState(false);
-  const { photos, photoStatus } = editor;
-  const canAddPhoto = !editor.isLocked && photos.length < MAX_PHOTOS_PER_EXPENSE;
-
-  function openCamera(): void {
-    Keyboard.dismiss();
-    setIsCameraOpen(true);
-  }
-
-  // The camera closes afterwards, because iOS cannot present the picker from a closing modal.
-  async function pickInsteadOfCamera(): Promise<void> {
-    await editor.pickPhoto();
-    setIsCameraOpen(false);
-  }
-
-  function addPhoto(uri: string): void {
-    setIsCameraOpen(false);
-    void editor.addPhoto(uri);
-  }
-
+  const { t } = useTranslation('expenses');
   return (
-    <Fieldset legend={t('sections.receipt')}>
-      {photos.length > 0 && (
-        <Row>
-          {photos.map((photo, index) => (
-            <PhotoTile key={photo.id} editor={editor} photo={photo} index={index} />
-          ))}
-        </Row>
-      )}
-      {canAddPhoto && (
-        <View>
-          <Row>
-            <Button
-              mode={photos.length === 0 ? 'contained' : 'tonal'}
-              icon="camera"
-              label={t('photos.take')}
-              isLoading={photoStatus === 'Importing'}
-              style={styles.action}
-              onPress={openCamera}
-            />
-            <Button
-              mode="tonal"
-              icon="image-outline"
-              label={t('photos.pick')}
-              isDisabled={photoStatus === 'Importing'}
-              style={styles.action}
-              onPress={editor.pickPhoto}
-            />
-          </Row>
-          <FieldMessage
-            error={
-              photoStatus === 'NotAnImage' ? t('errors:api.InvalidImage') : editor.errors.photoIds
-            }
-            hint={t('photos.hint', { limit: MAX_PHOTOS_PER_EXPENSE })}
-          />
-        </View>
-      )}
-      {isCameraOpen && (
-        <ReceiptCamera
-          onPhoto={addPhoto}
-          onPickInstead={pickInsteadOfCamera}
-          onDismiss={() => setIsCameraOpen(false)}
-        />
-      )}
-    </Fieldset>
+    <PhotoField
+      isRequired
+      editor={editor}
+      ownerUrl={`/expenses/${editor.id}`}
+      legend={t('sections.receipt')}
+      cameraText={{
+        title: t('camera.title'),
+        explanation: t('camera.explanation'),
+        hint: t('camera.hint'),
+      }}
+      getPhotoTitle={(number) => t('photos.title', { number })}
+      maxPhotoCount={MAX_PHOTOS_PER_EXPENSE}
+      isLocked={editor.isLocked}
+      error={editor.errors.photoIds}
+    />
   );
 }
-
-const useStyles = createThemedStyles(({ colors }) => ({
-  tile: { paddingRight: SPACING.xl },
-  photo: { width: 96, aspectRatio: 3 / 4 },
-  removeButton: {
-    position: 'absolute',
-    top: -SPACING.sm,
-    right: 0,
-    borderWidth: 1,
-    borderColor: colors.outlineVariant,
-    backgroundColor: colors.surface,
-  },
-  action: { flexGrow: 1 },
-}));

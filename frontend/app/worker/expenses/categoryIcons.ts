@@ -7,5 +7,6 @@ export const CATEGORY_ICONS: Record<ExpenseCategory, IconName> = {
   Parking: 'parking',
   Meals: 'silverware-fork-knife',
   Tools: 'tools',
+  Mileage: 'car-outline',
   Other: 'dots-horizontal',
 };

@@ -34,6 +34,7 @@ export const SECONDARY_SCREENS = {
   WorkOrder: createLazyScreen(
     async () => (await import('../workOrders/WorkOrderScreen')).WorkOrderScreen,
   ),
+  SignOff: createLazyScreen(async () => (await import('../signOff/SignOffScreen')).SignOffScreen),
   Expenses: createLazyScreen(
     async () => (await import('../expenses/ExpensesScreen')).ExpensesScreen,
   ),

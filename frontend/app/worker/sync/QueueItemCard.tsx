@@ -9,6 +9,7 @@ import { MutedText } from '../../../components/layouts/MutedText';
 import { Notice } from '../../../components/layouts/Notice';
 import { Row } from '../../../components/layouts/Row';
 import { useFormat } from '../../../hooks/useFormat';
+import { useMileageFormat } from '../../../hooks/useMileageFormat';
 import { useSiteName, useWorkOrderTitle } from '../../../hooks/worker/clock';
 import { useMemberName } from '../../../hooks/worker/crew';
 import { useRejectionText } from '../../../hooks/worker/useRejectionText';
@@ -25,6 +26,7 @@ interface QueueItemCardProps {
 function useItemText(item: QueueItem): { title: string; detail?: string } {
   const { t } = useTranslation(['sync', 'time']);
   const { formatMoney } = useFormat();
+  const { formatExpenseName } = useMileageFormat();
   const change = item.kind === 'Change' ? item.change : null;
   const siteName = useSiteName(item.kind === 'Punch' ? item.punch.siteId : null);
   const memberName = useMemberName(item.kind === 'Punch' ? item.punch.memberId : null);
@@ -43,11 +45,13 @@ function useItemText(item: QueueItem): { title: string; detail?: string } {
         title: t(`items.${item.change.type}`),
         detail: item.change.type === 'Note' ? item.change.note : orderTitle,
       };
+    case 'SignOff':
+      return { title: t('items.SignOff'), detail: item.orderTitle };
     case 'Expense': {
-      const { amountMinor, currency, supplier } = item.body;
+      const { amountMinor, currency } = item.body;
       return {
         title: t('items.Expense'),
-        detail: `${formatMoney(amountMinor, currency)} · ${supplier}`,
+        detail: `${formatMoney(amountMinor, currency)} · ${formatExpenseName(item.body)}`,
       };
     }
   }
@@ -59,6 +63,7 @@ export function QueueItemCard({ item, onResend, onDiscard }: QueueItemCardProps)
   const { formatDateTime } = useFormat();
   const describeRejection = useRejectionText();
   const { title, detail } = useItemText(item);
+  const isSignOffPhotoRefusal = item.kind === 'SignOff' && item.missingPhotoIds !== null;
 
   return (
     <Card>
@@ -72,7 +77,12 @@ export function QueueItemCard({ item, onResend, onDiscard }: QueueItemCardProps)
       </View>
       {item.rejection && (
         <>
-          <Notice tone="error" message={describeRejection(item.rejection)} />
+          <Notice
+            tone="error"
+            message={
+              isSignOffPhotoRefusal ? t('signOffPhotoRefused') : describeRejection(item.rejection)
+            }
+          />
           {item.kind === 'Punch' && <MutedText>{t('reinstateHint')}</MutedText>}
           <Row>
             <Button mode="tonal" label={t('sendAgain')} onPress={() => onResend(item)} />
@@ -88,7 +98,11 @@ export function QueueItemCard({ item, onResend, onDiscard }: QueueItemCardProps)
               <Button
                 mode="text"
                 label={t('openExpense')}
-                onPress={() => navigation.navigate('Expense', { expenseId: item.id })}
+                onPress={() =>
+                  navigation.navigate(item.body.mileage ? 'Mileage' : 'Expense', {
+                    expenseId: item.id,
+                  })
+                }
               />
             )}
           </Row>

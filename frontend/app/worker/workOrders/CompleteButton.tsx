@@ -1,30 +1,27 @@
+import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button, type ButtonProps } from '../../../components/buttons/Button';
-import { MutedText } from '../../../components/layouts/MutedText';
-import { Notice } from '../../../components/layouts/Notice';
-import { Dialog } from '../../../components/modals/Dialog';
-import { usePunchFlow } from '../../../contexts/PunchFlowContext';
-import { useClockState } from '../../../hooks/worker/clock';
-import { useStorageWrite } from '../../../hooks/worker/useStorageWrite';
+import { useSignOffDraft } from '../../../hooks/worker/signOffs';
 import { useCompleteWorkOrder } from '../../../hooks/worker/workOrders';
+import type { WorkerNavigation } from '../routes';
+import { CompleteDialog } from './CompleteDialog';
 
 interface CompleteButtonProps extends Pick<ButtonProps, 'mode' | 'style'> {
   workOrderId: string;
 }
 
+/** Opens a sign-off that has been started, so that completing the order does not leave it unsent. */
 export function CompleteButton({ workOrderId, ...buttonProps }: CompleteButtonProps): ReactElement {
-  const { t } = useTranslation(['workOrders', 'common']);
-  const { openClockOutChoice } = usePunchFlow();
+  const { t } = useTranslation('workOrders');
+  const navigation = useNavigation<WorkerNavigation>();
   const completeWorkOrder = useCompleteWorkOrder();
-  const { runWrite, errorMessage } = useStorageWrite();
-  const isClockedIn = useClockState().status === 'ClockedIn';
+  const hasDraft = useSignOffDraft(workOrderId) !== undefined;
   const [isOpen, setIsOpen] = useState(false);
 
-  async function completeOrder(onCompleted?: () => void): Promise<void> {
-    if (!(await runWrite(() => completeWorkOrder(workOrderId)))) return;
+  function openSignOff(): void {
     setIsOpen(false);
-    onCompleted?.();
+    navigation.navigate('SignOff', { workOrderId });
   }
 
   return (
@@ -33,28 +30,15 @@ export function CompleteButton({ workOrderId, ...buttonProps }: CompleteButtonPr
         {...buttonProps}
         icon="check"
         label={t('complete.label')}
-        onPress={() => setIsOpen(true)}
+        onPress={hasDraft ? openSignOff : () => setIsOpen(true)}
       />
-      <Dialog
+      <CompleteDialog
         isVisible={isOpen}
-        title={t(isClockedIn ? 'complete.clockOutQuestion' : 'complete.question')}
+        onComplete={() => completeWorkOrder(workOrderId)}
         onDismiss={() => setIsOpen(false)}
       >
-        <MutedText variant="bodyLarge">{t('complete.message')}</MutedText>
-        {errorMessage ? <Notice tone="error" message={errorMessage} /> : null}
-        {isClockedIn && (
-          <Button
-            label={t('complete.andClockOut')}
-            onPress={() => completeOrder(openClockOutChoice)}
-          />
-        )}
-        <Button
-          mode={isClockedIn ? 'tonal' : 'contained'}
-          label={t(isClockedIn ? 'complete.andStay' : 'complete.label')}
-          onPress={completeOrder}
-        />
-        <Button mode="text" label={t('common:cancel')} onPress={() => setIsOpen(false)} />
-      </Dialog>
+        <Button mode="outlined" icon="draw-pen" label={t('signOff.first')} onPress={openSignOff} />
+      </CompleteDialog>
     </>
   );
 }

@@ -16,7 +16,10 @@ import { SPACING } from '../../../constants/theme';
 import { usePunchFlow } from '../../../contexts/PunchFlowContext';
 import { useClockState } from '../../../hooks/worker/clock';
 import { useClientName, useWorkOrders, useWorkOrderSite } from '../../../hooks/worker/workOrders';
+import { CallContactButton } from '../crew/CallContactButton';
+import { CrewCard } from '../crew/CrewCard';
 import type { WorkerNavigation, WorkerScreenProps } from '../routes';
+import { SignOffCard } from '../signOff/signOffLinks';
 import { CompleteButton } from './CompleteButton';
 import { useWindowText } from './useWindowText';
 import { WorkOrderStatusChip } from './WorkOrderStatusChip';
@@ -106,12 +109,26 @@ export function WorkOrderScreen({
         <Notice tone="working" icon="timer-outline" message={t('clockedInNotice')} />
       )}
       <WorkOrderDetails order={order} />
-      <Button
-        mode="outlined"
-        icon="receipt-text-plus-outline"
-        label={t('addExpense')}
-        onPress={() => navigation.navigate('Expense', { workOrderId })}
-      />
+      <CallContactButton order={order} />
+      <CrewCard order={order} />
+      <SignOffCard order={order} />
+      <Row>
+        {' '}
+        <Button
+          mode="outlined"
+          icon="receipt-text-plus-outline"
+          label={t('addExpense')}
+          style={styles.action}
+          onPress={() => navigation.navigate('Expense', { workOrderId })}
+        />
+        <Button
+          mode="outlined"
+          icon="car-outline"
+          label={t('claimMileage')}
+          style={styles.action}
+          onPress={() => navigation.navigate('Mileage', { workOrderId })}
+        />
+      </Row>
     </Screen>
   );
 }

@@ -9,6 +9,7 @@ import { Screen } from '../../../components/layouts/Screen';
 import { SPACING } from '../../../constants/theme';
 import { useStartOfToday } from '../../../hooks/worker/clock';
 import { useWorkOrders } from '../../../hooks/worker/workOrders';
+import { UnsentSignOffNotices } from '../signOff/signOffLinks';
 import { WorkOrderCard } from './WorkOrderCard';
 
 const FILTERS = ['All', ...WORK_ORDER_STATUSES] as const;
@@ -41,17 +42,21 @@ export function WorkOrdersScreen(): ReactElement {
         data={[...upcomingOrders, ...earlierOrders]}
         renderItem={renderOrder}
         contentContainerStyle={styles.list}
+        ListHeaderComponentStyle={styles.header}
         ListHeaderComponent={
-          <ChoiceChips
-            isLabelHidden
-            label={t('list.filter')}
-            value={filter}
-            onChange={setFilter}
-            options={FILTERS.map((value) => ({
-              value,
-              label: value === 'All' ? t('list.all') : t(`statuses.${value}`),
-            }))}
-          />
+          <>
+            <UnsentSignOffNotices />
+            <ChoiceChips
+              isLabelHidden
+              label={t('list.filter')}
+              value={filter}
+              onChange={setFilter}
+              options={FILTERS.map((value) => ({
+                value,
+                label: value === 'All' ? t('list.all') : t(`statuses.${value}`),
+              }))}
+            />
+          </>
         }
         ListEmptyComponent={
           <EmptyState
@@ -67,5 +72,6 @@ export function WorkOrdersScreen(): ReactElement {
 
 const styles = StyleSheet.create({
   list: { flexGrow: 1, gap: SPACING.sm, padding: SPACING.lg },
+  header: { gap: SPACING.md },
   heading: { marginVertical: SPACING.sm },
 });

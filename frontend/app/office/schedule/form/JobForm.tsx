@@ -26,6 +26,7 @@ import { SITE_OPTIONS } from '../../../../hooks/office/sites';
 import { useOfficeForm } from '../../../../hooks/office/useOfficeForm';
 import type { OfficeScreenProps } from '../../shell/section';
 import { ScopeField, type ScopeContext } from '../changeScope';
+import { JobReportCard } from '../JobReportCard';
 import { parseDateParam } from '../weekDays';
 import { AssigneeField, CrewField } from './CrewField';
 import { DoubleBookingNotice, useFormDoubleBookings } from './doubleBookings';
@@ -85,6 +86,7 @@ function JobForm({ initialValues, existing, onClose }: JobFormProps): ReactEleme
           onStatusChanged={onClose}
         />
       )}
+      {existing && <JobReportCard jobId={existing.job.id} />}
       {existing && isWorkOrderOpen(existing.order) && (
         <ScopeField {...getFieldProps('scope')} context={existing.scopeContext} />
       )}
@@ -119,6 +121,12 @@ function JobForm({ initialValues, existing, onClose }: JobFormProps): ReactEleme
       </Fieldset>
       <Fieldset legend={t('form.notes')}>
         <TextField {...getFieldProps('description')} label={t('form.description')} multiline />
+        <TextField
+          {...getFieldProps('checklist')}
+          label={t('form.checklist')}
+          hint={t('form.checklistHint')}
+          multiline
+        />
         <TextField
           {...getFieldProps('contactNotes')}
           label={t('form.contactNotes')}

@@ -37,6 +37,7 @@ export interface JobValues extends TimeValues {
   assigneeIds: string[];
   leadId: string | null;
   description: string;
+  checklist: string;
   contactNotes: string;
   /** Typed in major units. */
   hourlyRateMinor: string;
@@ -72,6 +73,7 @@ export function createJobValues(startDate: string, assigneeIds: string[]): JobVa
     assigneeId: '',
     assigneeIds,
     description: '',
+    checklist: '',
     contactNotes: '',
     hourlyRateMinor: '',
     contactPhone: '',
@@ -94,6 +96,7 @@ export function readOrderValues(
     assigneeId,
     description,
     contactNotes,
+    checklist: order.checklist ?? '',
     contactPhone: order.contactPhone ?? '',
     leadId: order.leadId,
     hourlyRateMinor: formatOptionalAmount(order.hourlyRateMinor, currency),
@@ -142,6 +145,7 @@ export function getJobChange(before: Record<keyof NewJob, unknown>, after: NewJo
       'contactNotes',
       'hourlyRateMinor',
       'contactPhone',
+      'checklist',
     ] as const
   ).filter(isEdited);
   const { startAt, endAt } = after;

@@ -12,18 +12,27 @@ import { CONTENT_WIDTHS, SPACING } from '../../../constants/theme';
 import { useCameraComponent } from '../../../contexts/PlatformContext';
 import { createThemedStyles } from '../../../hooks/useAppTheme';
 
-interface ReceiptCameraProps {
+export interface CameraText {
+  title: string;
+  /** Says why the app needs the camera. */
+  explanation: string;
+  hint: string;
+}
+
+interface PhotoCameraProps {
+  text: CameraText;
   onPhoto: (uri: string) => void;
   /** Opens the gallery when the camera is denied or does not start. */
   onPickInstead: () => void;
   onDismiss: () => void;
 }
 
-export function ReceiptCamera({
+export function PhotoCamera({
+  text,
   onPhoto,
   onPickInstead,
   onDismiss,
-}: ReceiptCameraProps): ReactElement {
+}: PhotoCameraProps): ReactElement {
   const { t } = useTranslation(['expenses', 'camera']);
   const styles = useStyles();
   const Camera = useCameraComponent();
@@ -39,9 +48,9 @@ export function ReceiptCamera({
   }
 
   return (
-    <FullScreenModal title={t('camera.title')} onDismiss={onDismiss}>
+    <FullScreenModal title={text.title} onDismiss={onDismiss}>
       <CameraGate
-        explanation={t('camera.explanation')}
+        explanation={text.explanation}
         alternatives={
           <Button
             mode="tonal"
@@ -60,7 +69,7 @@ export function ReceiptCamera({
               {status === 'Failed' ? (
                 <Notice tone="error" message={t('camera.failed')} />
               ) : (
-                <MutedText>{t('camera.hint')}</MutedText>
+                <MutedText>{text.hint}</MutedText>
               )}
               <View style={styles.controls}>
                 <Button

@@ -1,0 +1,73 @@
+import { mergeChecklistItems, type Language } from '@crewstamp/core';
+import type { JobReport } from '@crewstamp/core/office';
+import { listJobOrders } from '../../data/officeWorkOrders';
+import { listJobSignOffs } from '../../data/signOffs';
+import { findSiteBy } from '../../data/sites';
+import type { JobReportView } from '../../views/pdf/jobReport';
+import type { ServerContext } from '../context';
+import { requireRecord } from '../errors';
+import { getTranslator } from '../i18n';
+import { getStoredPhotoPath } from '../photos';
+
+type ReadContext = Pick<ServerContext, 'database' | 'settings'>;
+
+export function getJobReport(
+  { database }: ReadContext,
+  { companyId }: { companyId: string },
+  jobId: string,
+): JobReport {
+  const orders = listJobOrders(database, companyId, jobId);
+  const signOffs = listJobSignOffs(database, companyId, jobId);
+  const order = requireRecord(
+    orders.find(({ id }) => id === signOffs[0]?.workOrderId) ?? orders[0],
+  );
+  const { title, clientName, siteName, startAt, endAt } = order;
+  const crewNamesById = new Map([
+    ...orders
+      .filter(({ status }) => status !== 'Cancelled')
+      .map(({ assigneeId, assigneeName }) => [assigneeId, assigneeName] as const),
+    ...signOffs.map(({ userId, userName }) => [userId, userName] as const),
+  ]);
+  return {
+    jobId,
+    title,
+    clientName,
+    siteName,
+    siteAddress: requireRecord(findSiteBy(database, companyId, 'id', order.siteId)).address,
+    startAt,
+    endAt,
+    crewNames: [...crewNamesById.values()],
+    checklist: mergeChecklistItems(signOffs.flatMap(({ checklist }) => checklist)),
+    signOffs,
+  };
+}
+
+export function getReportPhotoPath(
+  context: ReadContext,
+  { signOffs }: JobReport,
+  photoId: string,
+): string {
+  const owner = requireRecord(
+    signOffs.find(({ photos }) => photos.some(({ id }) => id === photoId)),
+  );
+  return getStoredPhotoPath(context, { ownerType: 'SignOff', ownerId: owner.id, photoId });
+}
+
+export function buildJobReportView(
+  context: ReadContext,
+  report: JobReport,
+  { language, timeZone }: { language: Language; timeZone: string },
+): JobReportView {
+  const dateTimeFormat = new Intl.DateTimeFormat(language, {
+    dateStyle: 'medium',
+    timeStyle: 'short',
+    timeZone,
+  });
+  return {
+    report,
+    translate: getTranslator(language),
+    // The PDF's font lacks the narrow no-break space that Intl puts before AM and PM.
+    formatDateTime: (instant) => dateTimeFormat.format(new Date(instant)).replace(/\s/g, ' '),
+    getPhotoPath: (photoId) => getReportPhotoPath(context, report, photoId),
+  };
+}

@@ -1,0 +1,113 @@
+import { findMileageRate, priceDistance, type MileageRate } from '@crewstamp/core';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ChoiceChips } from '../../../components/forms/ChoiceChips';
+import { DateField } from '../../../components/forms/DateTimeFields';
+import { TextField } from '../../../components/forms/TextField';
+import { FieldColumns, Fieldset } from '../../../components/layouts/Fieldset';
+import { Notice } from '../../../components/layouts/Notice';
+import { useFormat } from '../../../hooks/useFormat';
+import { useMileageFormat } from '../../../hooks/useMileageFormat';
+import { useMileageRates } from '../../../hooks/worker/expenses';
+import type { ExpenseEditor } from '../../../hooks/worker/useExpenseEditor';
+import { parseTripFields } from '../../../services/expenses/mileage';
+import type { TripFields } from '../../../services/store/records';
+
+function PricePreview({ trip, rate }: { trip: TripFields; rate: MileageRate }): ReactElement {
+  const { t } = useTranslation('expenses');
+  const { formatMoney } = useFormat();
+  const { formatTenths, formatRate } = useMileageFormat();
+  const readings = parseTripFields(trip);
+  if (!readings.isValid)
+    return (
+      <Notice icon="car-outline" message={t('mileage.rateHint', { rate: formatRate(rate) })} />
+    );
+
+  const { distanceTenths } = readings.value;
+  return (
+    <Notice
+      icon="car-outline"
+      title={formatMoney(priceDistance(distanceTenths, rate.unit, rate), rate.currency)}
+      message={t('mileage.calculation', {
+        distance: formatTenths(distanceTenths, rate.unit),
+        rate: formatRate(rate),
+      })}
+    />
+  );
+}
+
+export function MileageFields({
+  editor,
+  trip,
+}: {
+  editor: ExpenseEditor;
+  trip: TripFields;
+}): ReactElement {
+  const { t } = useTranslation('expenses');
+  const { usesMiles } = useFormat();
+  const { fields, errors, isLocked, changeFields } = editor;
+  const rate = findMileageRate(useMileageRates(), fields.date);
+  const knownUnit = isLocked ? editor.stored?.submitted?.mileage?.unit : rate?.unit;
+  const unit = t(`mileage.units.${knownUnit ?? (usesMiles ? 'mi' : 'km')}`);
+  const numberProps = {
+    inputMode: 'decimal',
+    returnKeyType: 'done',
+    isDisabled: isLocked,
+  } as const;
+
+  function changeTrip(change: Partial<TripFields>): void {
+    changeFields({ trip: { ...trip, ...change } });
+  }
+
+  return (
+    <Fieldset legend={t('mileage.trip')}>
+      <ChoiceChips
+        isLabelHidden
+        label={t('mileage.method')}
+        options={[
+          { value: 'Distance', label: t('mileage.methods.Distance'), icon: 'map-marker-distance' },
+          { value: 'Odometer', label: t('mileage.methods.Odometer'), icon: 'counter' },
+        ]}
+        value={trip.method}
+        isDisabled={isLocked}
+        onChange={(method) => changeTrip({ method })}
+      />
+      {trip.method === 'Distance' ? (
+        <TextField
+          {...numberProps}
+          label={t('mileage.distance', { unit })}
+          value={trip.distanceText}
+          error={errors.distanceTenths ?? errors.amountMinor}
+          onChange={(distanceText) => changeTrip({ distanceText })}
+        />
+      ) : (
+        <FieldColumns>
+          <TextField
+            {...numberProps}
+            label={t('mileage.odometerStart', { unit })}
+            value={trip.odometerStartText}
+            error={errors.odometerStartTenths}
+            onChange={(odometerStartText) => changeTrip({ odometerStartText })}
+          />
+          <TextField
+            {...numberProps}
+            label={t('mileage.odometerEnd', { unit })}
+            value={trip.odometerEndText}
+            error={errors.odometerEndTenths ?? errors.amountMinor}
+            onChange={(odometerEndText) => changeTrip({ odometerEndText })}
+          />
+        </FieldColumns>
+      )}
+      <DateField
+        {...editor.dateRange}
+        label={t('fields.date')}
+        value={fields.date}
+        error={errors.date}
+        isDisabled={isLocked}
+        onChange={(date) => changeFields({ date })}
+      />
+      {!isLocked && rate && <PricePreview trip={trip} rate={rate} />}
+      {!isLocked && !rate && <Notice tone="attention" message={t('mileage.noRate')} />}
+    </Fieldset>
+  );
+}

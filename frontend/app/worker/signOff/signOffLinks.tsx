@@ -1,0 +1,81 @@
+import { isWorkOrderOpen, type WorkOrder } from '@crewstamp/core';
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { Text } from 'react-native-paper';
+import { Button } from '../../../components/buttons/Button';
+import { IconDisc } from '../../../components/icons/IconDisc';
+import { Card } from '../../../components/layouts/Card';
+import { MutedText } from '../../../components/layouts/MutedText';
+import { Notice } from '../../../components/layouts/Notice';
+import { useSignOffDraft, useSignOffDrafts } from '../../../hooks/worker/signOffs';
+import { useRecords } from '../../../hooks/worker/useFieldStore';
+import { useWorkOrders } from '../../../hooks/worker/workOrders';
+import { refreshChecklist } from '../../../services/signOffs/drafts';
+import { isPending } from '../../../services/sync/userSync';
+import type { WorkerNavigation } from '../routes';
+
+/** Opens the sign-off of `order`, or says that a submitted one is still on the phone. */
+export function SignOffCard({ order }: { order: WorkOrder }): ReactElement | null {
+  const { t } = useTranslation('workOrders');
+  const navigation = useNavigation<WorkerNavigation>();
+  const draft = useSignOffDraft(order.id);
+  const isUnsent = useRecords(({ signOffs }) =>
+    Object.values(signOffs).some(
+      ({ workOrderId, submission }) => workOrderId === order.id && isPending(submission),
+    ),
+  );
+  if (isUnsent)
+    return <Notice tone="attention" icon="cloud-upload-outline" message={t('signOff.pending')} />;
+  if (!draft && !isWorkOrderOpen(order)) return null;
+
+  const checklist = refreshChecklist(draft?.fields.checklist ?? [], order);
+  const progress = {
+    done: checklist.filter(({ isDone }) => isDone).length,
+    total: checklist.length,
+  };
+  return (
+    <Card
+      style={styles.card}
+      onPress={() => navigation.navigate('SignOff', { workOrderId: order.id })}
+    >
+      <IconDisc icon="draw-pen" />
+      <View style={styles.text}>
+        <Text variant="titleMedium">{t(draft ? 'signOff.continue' : 'signOff.start')}</Text>
+        <MutedText>
+          {progress.total > 0 ? t('signOff.progress', progress) : t('signOff.contents')}
+        </MutedText>
+      </View>
+    </Card>
+  );
+}
+
+/** Keeps the drafts reachable whose orders were completed, cancelled or reassigned meanwhile. */
+export function UnsentSignOffNotices(): ReactElement {
+  const { t } = useTranslation('workOrders');
+  const navigation = useNavigation<WorkerNavigation>();
+  const openOrderIds = useWorkOrders()
+    .filter(isWorkOrderOpen)
+    .map(({ id }) => id);
+  const drafts = useSignOffDrafts().filter(
+    ({ workOrderId }) => !openOrderIds.includes(workOrderId),
+  );
+  return (
+    <>
+      {drafts.map(({ id, workOrderId, orderTitle }) => (
+        <Notice key={id} tone="attention" title={orderTitle} message={t('signOff.unsent')}>
+          <Button
+            label={t('signOff.continue')}
+            onPress={() => navigation.navigate('SignOff', { workOrderId })}
+          />
+        </Notice>
+      ))}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { flexDirection: 'row', alignItems: 'center' },
+  text: { flex: 1 },
+});
