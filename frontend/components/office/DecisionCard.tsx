@@ -30,6 +30,8 @@ interface DecisionCardProps {
   subtitle?: string;
   /** The evidence. */
   children?: ReactNode;
+  /** Gives the evidence the card's whole width, and puts the buttons below it. */
+  isEvidenceWide?: boolean;
   /** Defaults to "Approve". */
   approveLabel?: string;
   /** Approval is disabled when this is omitted. */
@@ -89,6 +91,7 @@ export function DecisionCard({
   title,
   subtitle,
   children,
+  isEvidenceWide,
   approveLabel,
   onApprove,
   rejection,
@@ -102,7 +105,7 @@ export function DecisionCard({
     <View role="group" aria-label={title}>
       <Card>
         <Row style={styles.layout}>
-          <View style={styles.request}>
+          <View style={[styles.request, isEvidenceWide && styles.wideRequest]}>
             <View style={styles.header}>
               {headerControl}
               <IconDisc icon={icon} />
@@ -135,6 +138,7 @@ export function DecisionCard({
 const styles = StyleSheet.create({
   layout: { alignItems: 'flex-end', justifyContent: 'flex-end', gap: SPACING.md },
   request: { flexGrow: 1, flexShrink: 1, flexBasis: 320, gap: SPACING.md },
+  wideRequest: { flexBasis: '100%' },
   header: { minHeight: 48, flexDirection: 'row', alignItems: 'center', gap: SPACING.md },
   actions: { flexShrink: 1, justifyContent: 'flex-end' },
   headerText: { flex: 1 },

@@ -93,6 +93,7 @@ export function ReviewCard({ item, isSelected, onSelect }: ReviewCardProps): Rea
 
   return (
     <DecisionCard
+      isEvidenceWide
       icon={KIND_ICONS[kind]}
       title={userName}
       subtitle={[t(`kinds.${kind}.label`), kind === 'Punch' && item.siteName]
