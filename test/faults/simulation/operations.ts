@@ -1,5 +1,6 @@
 import { accessActions } from './actions/access';
 import { correctionRequestActions } from './actions/correctionRequests';
+import { crewActions } from './actions/crews';
 import { expenseActions } from './actions/expenses';
 import { noteActions } from './actions/notes';
 import { punchActions } from './actions/punches';
@@ -15,6 +16,7 @@ import type { Operation } from './operation';
 export const OPERATIONS: Operation[] = [
   ...accessActions,
   ...punchActions,
+  ...crewActions,
   ...noteActions,
   ...correctionRequestActions,
   ...expenseActions,

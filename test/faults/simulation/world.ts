@@ -1,7 +1,9 @@
 import { createApp } from '@crewstamp/backend/app';
+import { DAY_MS } from '@crewstamp/core';
 import type { OfficeSite } from '@crewstamp/core/office';
 import { install as installFakeTimers } from '@sinonjs/fake-timers';
 import { createTestCompany, type TestPerson } from '../../support/company';
+import { createCrewJob } from '../../support/crews';
 import { createJpeg } from '../../support/expenses';
 import { startFakeServer, type FakeServer } from '../../support/fakeServer';
 import type { HttpClient } from '../../support/httpClient';
@@ -14,6 +16,12 @@ import { createRandom } from './random';
 const PHONE_COUNT = 6;
 const PERSON_COUNT = 12;
 const SITE_COUNT = 3;
+/** Indexes into the people, the lead first. Two people are on two crews, and five on none. */
+const CREWS = [
+  [0, 1, 2],
+  [3, 2, 4],
+  [5, 0, 6],
+];
 /** Longer than the server's group commit interval, whose timer is simulated too. */
 const COMMIT_DURATION_MS = 20;
 
@@ -42,10 +50,21 @@ export async function createWorld(
   const company = await createTestCompany(server);
   const { http: office } = await company.createApiKey();
   const people = await Promise.all(
-    Array.from({ length: PERSON_COUNT }, () => company.createPerson()),
+    // Distinct names give each crew the same order in every run.
+    Array.from({ length: PERSON_COUNT }, (_item, index) =>
+      company.createPerson({ displayName: `Person ${index}` }),
+    ),
   );
   const sites = await Promise.all(Array.from({ length: SITE_COUNT }, () => company.createSite()));
   await Promise.all(people.map((person) => createWorkOrder(server, sites[0]!, person)));
+  for (const [crewIndex, personIndexes] of CREWS.entries()) {
+    const [lead, ...members] = personIndexes.map((index) => people[index]!);
+    // The window covers every simulated time, wrong clocks included.
+    await createCrewJob(company, sites[1]!, lead!, members, {
+      startAt: server.clock.getInstant(-(100 + crewIndex) * DAY_MS),
+      endAt: server.clock.getInstant(10_000 * DAY_MS),
+    });
+  }
   const jpeg = await createJpeg({ width: 24, height: 32 });
 
   const timers = installFakeTimers({

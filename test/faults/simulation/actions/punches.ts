@@ -28,7 +28,7 @@ function getClockState(phone: Phone): ClockState {
 
 const isClockedIn = (phone: Phone): boolean => getClockState(phone).status === 'ClockedIn';
 const isOnBreak = (phone: Phone): boolean => getClockState(phone).status === 'OnBreak';
-const hasSites = (phone: Phone): boolean => selectActiveSites(getRecords(phone)).length > 0;
+export const hasSites = (phone: Phone): boolean => selectActiveSites(getRecords(phone)).length > 0;
 
 /** Enters each punch that the user sees confirmed in the ledger. */
 function definePunchAction({ punch, ...operation }: PunchAction): Operation {
@@ -70,7 +70,7 @@ async function presentProof(
   return [{ ...outcome, punch: outPunch }, outcome];
 }
 
-function createPositionProof(phone: Phone, { random, sites }: World): SiteProof {
+export function createPositionProof(phone: Phone, { random, sites }: World): SiteProof {
   const site = selectSitesById(getRecords(phone)).get(random.pickItem(sites).id)!;
   return { site, method: random.pickItem(['GPS', 'Manual']), position: { ...site, accuracyM: 10 } };
 }
@@ -104,6 +104,13 @@ export const punchActions: Operation[] = [
       const request = { direction, proof: createPositionProof(phone, world) } as const;
       return Promise.all([punchAtSite(phone.app, request), punchAtSite(phone.app, request)]);
     },
+  }),
+  definePunchAction({
+    name: 'clock out while the phone says Off',
+    weight: 2,
+    isEnabled: (phone) => hasSites(phone) && getClockState(phone).status === 'Off',
+    punch: (phone, world) =>
+      punchAtSite(phone.app, { direction: 'Out', proof: createPositionProof(phone, world) }),
   }),
   definePunchAction({
     name: 'start a break',
