@@ -7,6 +7,7 @@ import { createCrewJob, type CrewJob } from '../support/crews';
 import { readBody } from '../support/httpClient';
 import { buildInPunch, createId } from '../support/punches';
 import { expectApiError } from '../support/serverTest';
+import { listTablesContaining } from './privacy/deletionTest';
 import { getDelta, test as scheduleTest } from './schedule/scheduleTest';
 
 interface CrewFixtures {
@@ -196,4 +197,19 @@ test("the lead sees a member's time on the job, and no other", async ({
   expect((await lead.getState()).memberPunches).toMatchObject([
     { id: jobPunch.id, memberId: worker.id, type: 'In' },
   ]);
+});
+
+test("erasing a lead erases their position from the crew's punches", async ({
+  server,
+  company,
+  lead,
+  colleague,
+  sendCrewIns,
+}) => {
+  const lat = 52.521987;
+  await sendCrewIns({ lat }, { lat, memberId: colleague.id });
+  const id = createId();
+  await readBody(lead.http.post('/deletion-requests', { id }));
+  await readBody(company.http.patch(`/api/v1/deletion-requests/${id}`, { status: 'Done' }));
+  expect(listTablesContaining(server, lat)).toEqual([]);
 });

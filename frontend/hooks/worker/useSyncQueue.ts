@@ -3,6 +3,7 @@ import { useFieldServices } from '../../contexts/FieldServicesContext';
 import { useSnackbar } from '../../contexts/SnackbarContext';
 import {
   discardItem,
+  isDiscardable,
   resendItem,
   selectQueueItems,
   type QueueItem,
@@ -14,6 +15,7 @@ interface SyncQueue {
   lastSyncAt: string | null;
   syncNow(): Promise<void>;
   resend(item: QueueItem): Promise<void>;
+  isDiscardable(item: QueueItem): boolean;
   discard(item: QueueItem): Promise<void>;
 }
 
@@ -27,6 +29,7 @@ export function useSyncQueue(): SyncQueue {
     lastSyncAt: useFieldStore((state) => state.lastSyncAt),
     syncNow: () => services.sync.runNow(),
     resend: (item) => resendItem(services, item).catch(reportStorageFailure),
+    isDiscardable,
     discard: ({ id }) => discardItem(services, id).catch(reportStorageFailure),
   };
 }

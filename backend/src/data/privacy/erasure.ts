@@ -31,15 +31,16 @@ function defineAuditDeletion(subjectType: AuditSubjectType, table: string): Eras
 
 /** Run in this order when a deletion request is completed. */
 export const ERASURE_STEPS: readonly ErasureStep[] = [
+  // A crew punch holds the position and device of its lead.
   defineRedaction(
     'punches',
     'lat = NULL, lng = NULL, accuracy_m = NULL, device_id = NULL',
-    'user_id = @userId AND coalesce(lat, lng, accuracy_m, device_id) IS NOT NULL',
+    '(user_id = @userId OR lead_id = @userId) AND coalesce(lat, lng, accuracy_m, device_id) IS NOT NULL',
   ),
   defineRedaction(
     'rejected_punches',
     "punch = json_replace(punch, '$.lat', NULL, '$.lng', NULL, '$.accuracyM', NULL, '$.deviceId', NULL)",
-    "user_id = @userId AND coalesce(punch ->> 'lat', punch ->> 'deviceId') IS NOT NULL",
+    "@userId IN (user_id, punch ->> 'leadId') AND coalesce(punch ->> 'lat', punch ->> 'deviceId') IS NOT NULL",
   ),
   defineRedaction(
     'audit_events',

@@ -13,14 +13,15 @@ import { useMileageFormat } from '../../../hooks/useMileageFormat';
 import { useSiteName, useWorkOrderTitle } from '../../../hooks/worker/clock';
 import { useMemberName } from '../../../hooks/worker/crew';
 import { useRejectionText } from '../../../hooks/worker/useRejectionText';
-import { isDiscardable, type QueueItem } from '../../../services/sync/queue';
+import type { QueueItem } from '../../../services/sync/queue';
 import type { WorkerNavigation } from '../routes';
 import { SyncStateChip } from './SyncStateChip';
 
 interface QueueItemCardProps {
   item: QueueItem;
   onResend: (item: QueueItem) => void;
-  onDiscard: (item: QueueItem) => void;
+  /** Omitted for an item that cannot be discarded. */
+  onDiscard?: (item: QueueItem) => void;
 }
 
 function useItemText(item: QueueItem): { title: string; detail?: string } {
@@ -86,7 +87,7 @@ export function QueueItemCard({ item, onResend, onDiscard }: QueueItemCardProps)
           {item.kind === 'Punch' && <MutedText>{t('reinstateHint')}</MutedText>}
           <Row>
             <Button mode="tonal" label={t('sendAgain')} onPress={() => onResend(item)} />
-            {isDiscardable(item) && (
+            {onDiscard && (
               <Button
                 mode="text"
                 tone="error"

@@ -51,13 +51,17 @@ function SyncStatusCard(): ReactElement {
 
 export function SyncQueueScreen(): ReactElement {
   const { t } = useTranslation('sync');
-  const { items, resend, discard } = useSyncQueue();
+  const { items, resend, isDiscardable, discard } = useSyncQueue();
   return (
     <Screen isScrollable={false}>
       <FlatList
         data={items}
         renderItem={({ item }) => (
-          <QueueItemCard item={item} onResend={resend} onDiscard={discard} />
+          <QueueItemCard
+            item={item}
+            onResend={resend}
+            onDiscard={isDiscardable(item) ? discard : undefined}
+          />
         )}
         ListHeaderComponent={SyncStatusCard}
         ListEmptyComponent={
