@@ -74,6 +74,7 @@ export const IMPORT_ERROR_MESSAGES = {
   MissingColumn: 'has no column. Rename a header, or set the columns parameter',
   DuplicateColumn: 'has more than one column',
   ExtraCells: 'has more cells than the header. Quote values that contain the delimiter',
+  FormulaError: 'is the result of a failed formula. Correct the formula, or empty the cell',
   DuplicateRow: 'names the same record as row {otherRow}',
   AmbiguousRecord: 'matches several existing records. Add an externalRef column',
   UnknownReference: 'matches no record',

@@ -24,6 +24,7 @@ test.for([
   ['NoRows', 'a header alone', 'name\n'],
   ['UnclosedQuote', 'an open quotation', 'name\n"Acme\nContoso'],
   ['ExtraCells', 'an unquoted delimiter', 'name,externalRef\nAcme, Inc.,1'],
+  ['FormulaError', 'a failed formula', 'name;externalRef\nAcme;#BEZUG!'],
   ['DuplicateColumn', 'a repeated header cell', 'name,name\nAcme,Contoso'],
 ] as const)('%s is the reported cause for %s', async ([code, , file], { company }) => {
   const reply = await sendImport(company, 'clients', file);
@@ -179,4 +180,27 @@ test('no damaged file causes a server error', async ({ company }) => {
       expect((await sendImport(company, 'clients', file)).status).toBeLessThan(500);
     }),
   );
+});
+
+test('an error cell is reported with its row and column', async ({ company }) => {
+  const file = await createWorkbook((xml) =>
+    xml.replace(/<c r="A2".*?<\/c>/, '<c r="A2" t="e"><f>NA()</f><v>#N/A</v></c>'),
+  );
+
+  expect((await previewImport(company, 'clients', file)).errors).toMatchObject([
+    { code: 'FormulaError', row: 2, column: 'name', value: '#N/A' },
+  ]);
+});
+
+test('a company in the United States is asked about a dotted date', async ({
+  company,
+  site,
+  worker,
+}) => {
+  await readBody(company.http.patch('/api/v1/company', { currency: 'USD' }));
+  const csv = `title,site,assignee,date,start,end\nMove,${site.id},${worker.id},03.04.2099,8:00,9:00`;
+
+  expect((await previewImport(company, 'work-orders', csv)).errors).toMatchObject([
+    { code: 'AmbiguousDate' },
+  ]);
 });

@@ -6,6 +6,7 @@ import type { TaskContext } from '../tasks/taskContext';
 import { ImportError, type ImportIssue } from './errors';
 import type { Change, Importer, ImportInput, ImportWrites } from './importers/importer';
 import { createRecordMatcher } from './matchRecord';
+import { isErrorValue } from './reading/errorCells';
 import type { Table, TableRow } from './reading/readTable';
 import type { ImportRecord } from './recordIndex';
 import { addIssues, createReport } from './report';
@@ -55,6 +56,12 @@ function parseRow<Input extends ImportInput>(
   { values, hasExtraCells }: TableRow,
 ): { input?: Input; issues: ImportIssue[] } {
   if (hasExtraCells) return { issues: [{ code: 'ExtraCells' }] };
+  const errorFields = (Object.keys(values) as ImportField[]).filter((field) =>
+    isErrorValue(values[field] ?? ''),
+  );
+  if (errorFields.length > 0)
+    return { issues: errorFields.map((field) => ({ code: 'FormulaError', field })) };
+
   const parsedValues: Record<string, unknown> = { ...values };
   const issuesByField = new Map<ImportField | undefined, ImportIssue>();
   for (const field of Object.keys(parsers) as ImportField[]) {

@@ -13,12 +13,16 @@ const DATE_TIME_FIELDS = ['date', 'startAt', 'endDate', 'endAt'] as const;
 /** An end time this far before the start time is on the next day: 22:00 to 06:00, but not 9:00 to 5:00. */
 const MIN_OVERNIGHT_GAP_SECONDS = 8 * 3600;
 
+/** Where these currencies are used, people put the month first, also when they type dots. */
+const MONTH_FIRST_CURRENCIES = ['USD', 'CAD', 'PHP'];
+
 type TimeWindowParsers = Record<'startAt' | 'endAt', (values: RowValues) => string>;
 
 /** Combines the date and time columns of a work order. A time without an offset is in the company's zone. */
 export function createTimeWindowParsers(context: ImporterContext): TimeWindowParsers {
   const { database, caller, table } = context;
-  const { timeZone } = requireRecord(findCompany(database, caller.companyId));
+  const { timeZone, currency } = requireRecord(findCompany(database, caller.companyId));
+  const areDotsDayFirst = !MONTH_FIRST_CURRENCIES.includes(currency);
   const dateOrder =
     context.dateOrder ??
     inferDateOrder(
@@ -27,7 +31,7 @@ export function createTimeWindowParsers(context: ImporterContext): TimeWindowPar
       ),
     );
   // A schedule repeats few dates and times, and time zone arithmetic is slow.
-  const parseText = memoize((text) => parseDateTime(text, dateOrder));
+  const parseText = memoize((text) => parseDateTime(text, dateOrder, { areDotsDayFirst }));
   const getZonedInstant = memoize((local) =>
     getInstantOfLocalTime(local.slice(0, 10), local.slice(11), timeZone),
   );

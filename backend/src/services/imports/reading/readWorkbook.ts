@@ -5,8 +5,9 @@ import { ImportError } from '../errors';
 import { findHeaderRow, HEADER_SEARCH_ROW_COUNT } from '../headers';
 import { listSheetNames } from '../headerSpellings';
 import { normalizeLabel } from '../values/text';
+import { convertErrorCellsToText } from './errorCells';
 import { appendRow, type SheetRow } from './sheetRows';
-import { assertWorkbookLimits } from './workbookLimits';
+import { inspectWorkbook } from './workbookLimits';
 
 /** Excel keeps 15 significant digits. The rest is floating-point noise. */
 const SIGNIFICANT_DIGIT_COUNT = 15;
@@ -43,8 +44,8 @@ function chooseSheet(resource: ImportResource, sheets: Sheet[]): Sheet | undefin
 
 async function readSheets(file: Buffer): Promise<Sheet[]> {
   try {
-    await assertWorkbookLimits(file);
-    return await readXlsxFile(file);
+    const { hasErrors } = await inspectWorkbook(file);
+    return await readXlsxFile(hasErrors ? convertErrorCellsToText(file) : file);
   } catch (error) {
     throw error instanceof ImportError ? error : new ImportError('UnreadableWorkbook');
   }

@@ -88,7 +88,11 @@ function parseDateWithMonthName(text: string): string {
   return formatDate(year, month, Number(day));
 }
 
-function parseDate(text: string, dateOrder: DateOrder | undefined): string {
+function parseDate(
+  text: string,
+  dateOrder: DateOrder | undefined,
+  areDotsDayFirst: boolean,
+): string {
   const yearFirstParts = YEAR_FIRST_PATTERN.exec(text)?.filter(Boolean);
   if (yearFirstParts) {
     const [, year = '', month, day] = yearFirstParts;
@@ -100,8 +104,8 @@ function parseDate(text: string, dateOrder: DateOrder | undefined): string {
   const [, firstText, separator, secondText, year = ''] = yearLastMatch;
   const [first, second] = [Number(firstText), Number(secondText)];
   if (dateOrder === 'MonthFirst') return formatDate(year, first, second);
-  // Locales that write dates with dots put the day before the month.
-  const isDayFirst = dateOrder === 'DayFirst' || separator === '.' || first === second;
+  const isDayFirst =
+    dateOrder === 'DayFirst' || (separator === '.' && areDotsDayFirst) || first === second;
   if (!isDayFirst && Math.min(first, second) <= 12) throw new ImportError('AmbiguousDate');
   return formatDate(year, second, first);
 }
@@ -131,7 +135,12 @@ function splitDateTime(cell: string): { dateText: string; timeGroups?: Record<st
   return { dateText, timeGroups: timeMatch?.groups };
 }
 
-export function parseDateTime(cell: string, dateOrder: DateOrder | undefined): DateTimeParts {
+/** `areDotsDayFirst` settles `03.04.2026` when `dateOrder` is undefined. */
+export function parseDateTime(
+  cell: string,
+  dateOrder: DateOrder | undefined,
+  { areDotsDayFirst = true } = {},
+): DateTimeParts {
   const [, dayCount, fraction] = EXCEL_SERIAL_PATTERN.exec(cell) ?? [];
   if (dayCount) {
     return {
@@ -145,7 +154,7 @@ export function parseDateTime(cell: string, dateOrder: DateOrder | undefined): D
   if (cell.length > MAX_TEXT_LENGTH || (!dateText && !isTimeOfDay))
     throw new ImportError('UnreadableDate');
   return {
-    date: dateText ? parseDate(dateText, dateOrder) : undefined,
+    date: dateText ? parseDate(dateText, dateOrder, areDotsDayFirst) : undefined,
     ...(timeGroups && parseTime(timeGroups)),
   };
 }
