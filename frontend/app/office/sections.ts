@@ -18,19 +18,16 @@ import { timeEntriesSection } from './timeEntries';
 import { timesheetsSection } from './timesheets';
 import type { SectionGroup } from './shell/section';
 
-const GROUPS = [
-  { headingKey: undefined, sections: [liveBoardSection, scheduleSection] },
+/** The drawer, from top to bottom. /office opens the first section. */
+export const SECTION_GROUPS: SectionGroup[] = [
+  { sections: [liveBoardSection, scheduleSection] },
   {
-    headingKey: 'office:groups.records',
-    sections: [
-      reviewSection,
-      timesheetsSection,
-      timeEntriesSection,
-      officeExpensesSection,
-      payrollSection,
-      statementsSection,
-      reportsSection,
-    ],
+    headingKey: 'office:groups.time',
+    sections: [reviewSection, timesheetsSection, timeEntriesSection],
+  },
+  {
+    headingKey: 'office:groups.money',
+    sections: [officeExpensesSection, payrollSection, statementsSection, reportsSection],
   },
   {
     headingKey: 'office:groups.directory',
@@ -40,10 +37,4 @@ const GROUPS = [
     headingKey: 'office:groups.administration',
     sections: [companySection, integrationsSection, deletionRequestsSection, auditLogSection],
   },
-] as const;
-
-/** The drawer, from top to bottom. /office opens the first section. */
-export const SECTION_GROUPS: SectionGroup[] = GROUPS.map(({ headingKey, sections }) => ({
-  headingKey,
-  sections: sections.flatMap((section) => section ?? []),
-})).filter(({ sections }) => sections.length > 0);
+];

@@ -62,6 +62,8 @@ interface DrawerItemProps {
   isActive: boolean;
   onPress: () => void;
   badgeCount?: number;
+  /** For a mouse only, because the item is then smaller than a touch target. */
+  isCompact?: boolean;
 }
 
 export function DrawerItem({
@@ -70,6 +72,7 @@ export function DrawerItem({
   isActive,
   onPress,
   badgeCount = 0,
+  isCompact = false,
 }: DrawerItemProps): ReactElement {
   const { t } = useTranslation();
   const { colors } = useAppTheme();
@@ -86,9 +89,12 @@ export function DrawerItem({
       onPress={() => onPress()}
       style={[styles.item, isActive && styles.activeItem]}
     >
-      <View style={styles.itemContent}>
-        <Icon name={icon} size={22} color={color} />
-        <Text variant="titleMedium" style={[styles.itemLabel, { color }]}>
+      <View style={[styles.itemContent, isCompact && styles.compactItemContent]}>
+        <Icon name={icon} size={isCompact ? 18 : 22} color={color} />
+        <Text
+          variant={isCompact ? 'labelLarge' : 'titleMedium'}
+          style={[styles.itemLabel, { color }]}
+        >
           {label}
         </Text>
         <CountBadge count={badgeCount} />
@@ -97,6 +103,7 @@ export function DrawerItem({
   );
 }
 
+const COMPACT_ITEM_HEIGHT = 28;
 const CONTENT_INDENT = SPACING.md + SPACING.lg;
 
 const useStyles = createThemedStyles(({ colors }) => ({
@@ -105,12 +112,12 @@ const useStyles = createThemedStyles(({ colors }) => ({
   items: { paddingHorizontal: SPACING.md, paddingVertical: SPACING.xs },
   caption: {
     marginHorizontal: CONTENT_INDENT,
-    marginVertical: SPACING.lg,
+    marginVertical: SPACING.sm,
     color: colors.onShellVariant,
   },
   heading: {
     paddingHorizontal: SPACING.lg,
-    paddingTop: SPACING.md,
+    paddingTop: SPACING.sm,
     paddingBottom: SPACING.xs,
     color: colors.onShellVariant,
     letterSpacing: 1,
@@ -125,5 +132,6 @@ const useStyles = createThemedStyles(({ colors }) => ({
     gap: SPACING.md,
     paddingHorizontal: SPACING.lg,
   },
+  compactItemContent: { minHeight: COMPACT_ITEM_HEIGHT },
   itemLabel: { flex: 1 },
 }));

@@ -118,3 +118,9 @@ test('a reinstated punch becomes a time entry', async ({ page, company, site, se
 
   await expect(page.getByRole('row', { name: worker.displayName })).toBeVisible();
 });
+
+test('a short window scrolls the drawer to the active section', async ({ page, company }) => {
+  await page.setViewportSize({ width: 1280, height: 500 });
+  await openOffice(page, company, 'audit-log');
+  await expect(getButton(page.getByRole('navigation'), 'Audit log')).toBeInViewport();
+});

@@ -8,7 +8,7 @@ declare module '../shell/section' {
   }
 }
 
-export const importsSection: OfficeSection | null = {
+export const importsSection: OfficeSection = {
   icon: 'file-import-outline',
   rootScreen: {
     name: 'Imports',

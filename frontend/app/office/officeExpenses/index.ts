@@ -14,7 +14,7 @@ declare module '../shell/section' {
   }
 }
 
-export const officeExpensesSection: OfficeSection | null = {
+export const officeExpensesSection: OfficeSection = {
   icon: 'receipt-text-outline',
   badgeQueues: ['submittedExpenses'],
   rootScreen: {

@@ -14,7 +14,7 @@ declare module '../shell/section' {
   }
 }
 
-export const scheduleSection: OfficeSection | null = {
+export const scheduleSection: OfficeSection = {
   icon: 'calendar-month-outline',
   rootScreen: {
     name: 'Schedule',

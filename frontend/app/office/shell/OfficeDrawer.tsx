@@ -18,6 +18,10 @@ function getBadgeCount({ badgeQueues = [] }: OfficeSection, counts: DecisionCoun
   return badgeQueues.reduce((total, queue) => total + counts[queue], 0);
 }
 
+function scrollToItem(element: HTMLElement | null): void {
+  element?.scrollIntoView({ block: 'nearest' });
+}
+
 export function OfficeDrawer({ state, navigation }: DrawerContentComponentProps): ReactElement {
   const translateTitle = useTitleTranslation();
   const { company } = useOfficeSession();
@@ -25,6 +29,7 @@ export function OfficeDrawer({ state, navigation }: DrawerContentComponentProps)
   const [stackRoute] = state.routes;
   const routeName = stackRoute && getFocusedRouteNameFromRoute(stackRoute);
   const activeSection = findSection(routeName ?? OFFICE_SCREENS[0]?.name);
+  const hasMouse = window.matchMedia('(pointer: fine)').matches;
 
   return (
     <DrawerContent caption={company.name}>
@@ -32,17 +37,22 @@ export function OfficeDrawer({ state, navigation }: DrawerContentComponentProps)
         <Fragment key={groupIndex}>
           {headingKey && <DrawerHeading label={translateTitle(headingKey)} />}
           {sections.map((section) => (
-            <DrawerItem
+            <div
               key={section.rootScreen.name}
-              label={translateTitle(section.rootScreen.titleKey)}
-              icon={section.icon}
-              badgeCount={decisionCounts && getBadgeCount(section, decisionCounts)}
-              isActive={section === activeSection}
-              onPress={() => {
-                navigation.closeDrawer();
-                openSection(section);
-              }}
-            />
+              ref={section === activeSection ? scrollToItem : null}
+            >
+              <DrawerItem
+                isCompact={hasMouse}
+                label={translateTitle(section.rootScreen.titleKey)}
+                icon={section.icon}
+                badgeCount={decisionCounts && getBadgeCount(section, decisionCounts)}
+                isActive={section === activeSection}
+                onPress={() => {
+                  navigation.closeDrawer();
+                  openSection(section);
+                }}
+              />
+            </div>
           ))}
         </Fragment>
       ))}
