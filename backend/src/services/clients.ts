@@ -5,6 +5,7 @@ import type {
   NewClient,
   OfficeClient,
   Page,
+  UpsertQuery,
 } from '@crewstamp/core/office';
 import { findClientBy, saveClient, selectAllClients, selectClientsPage } from '../data/clients';
 import type { Database } from '../data/database';
@@ -82,10 +83,12 @@ export function upsertClient(
   context: ServerContext,
   caller: OfficeCaller,
   input: NewClient,
+  { createOnly }: UpsertQuery = {},
 ): Promise<OfficeClient> {
-  return context.database.commit(() =>
-    writeClient(context, caller, findByExternalRef(context.database, caller, input), input),
-  );
+  return context.database.commit(() => {
+    const before = createOnly ? undefined : findByExternalRef(context.database, caller, input);
+    return writeClient(context, caller, before, input);
+  });
 }
 
 export function updateClient(

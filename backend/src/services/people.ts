@@ -1,5 +1,12 @@
 import type { Language } from '@crewstamp/core';
-import type { NewPerson, Page, PeopleQuery, Person, PersonChange } from '@crewstamp/core/office';
+import type {
+  NewPerson,
+  Page,
+  PeopleQuery,
+  Person,
+  PersonChange,
+  UpsertQuery,
+} from '@crewstamp/core/office';
 import { savePasswordHash } from '../data/access/accounts';
 import { deleteSecretsOfUser } from '../data/access/oneTimeSecrets';
 import type { Database } from '../data/database';
@@ -54,6 +61,12 @@ export function assertMayManage(caller: OfficeCaller, person: Person): void {
       message: 'An API key cannot create, promote or change an administrator.',
     });
   }
+}
+
+/** Throws unless the company has an active administrator other than `person`. */
+export function assertOtherAdministrator(database: Database, person: Person): void {
+  const administrators = listActiveAdministrators(database, person.companyId);
+  if (administrators.every(({ id }) => id === person.id)) throw new ApiError('LastAdministrator');
 }
 
 /** Which of a person's credentials a change invalidates: all, or only one-time codes and links. */
@@ -114,13 +127,9 @@ export function writePerson(
 ): Person {
   const { database } = context;
   const after = buildPerson(database, caller, before, input);
+  const isAdministrator = after.role === 'Admin' && after.active;
+  if (before?.role === 'Admin' && !isAdministrator) assertOtherAdministrator(database, before);
   savePerson(database, after);
-  if (
-    before?.role === 'Admin' &&
-    listActiveAdministrators(database, caller.companyId).length === 0
-  ) {
-    throw new ApiError('LastAdministrator');
-  }
   if (before && before.displayName !== after.displayName) republishCrewOrders(context, after);
   if (before) applyRevocation(context, after.id, getRevocation(before, after));
   recordAuditEvent(context, caller, {
@@ -157,11 +166,13 @@ export function upsertPerson(
   context: ServerContext,
   caller: OfficeCaller,
   { password, ...input }: NewPerson,
+  { createOnly }: UpsertQuery = {},
 ): Promise<Person> {
   return commitWithPassword(context, caller, password, () => {
-    const before = input.externalRef
-      ? findPersonBy(context.database, caller.companyId, 'external_ref', input.externalRef)
-      : undefined;
+    const before =
+      input.externalRef && !createOnly
+        ? findPersonBy(context.database, caller.companyId, 'external_ref', input.externalRef)
+        : undefined;
     return writePerson(context, caller, before, input);
   });
 }

@@ -6,6 +6,7 @@ import {
   type Page,
   type SiteChange,
   type SitesQuery,
+  type UpsertQuery,
 } from '@crewstamp/core/office';
 import { findClientName } from '../data/clients';
 import { getSitesVersion } from '../data/companies';
@@ -115,10 +116,12 @@ export function upsertSite(
   context: ServerContext,
   caller: OfficeCaller,
   input: NewSite,
+  { createOnly }: UpsertQuery = {},
 ): Promise<OfficeSite> {
-  return context.database.commit(() =>
-    writeSite(context, caller, findByExternalRef(context.database, caller, input), input),
-  );
+  return context.database.commit(() => {
+    const before = createOnly ? undefined : findByExternalRef(context.database, caller, input);
+    return writeSite(context, caller, before, input);
+  });
 }
 
 export function updateSite(

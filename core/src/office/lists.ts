@@ -17,6 +17,10 @@ export const listQuerySchema = z.object({
 });
 export type ListQuery = z.infer<typeof listQuerySchema>;
 
+/** With `createOnly`, a POST refuses an `externalRef` that exists instead of updating its record. */
+export const upsertQuerySchema = z.object({ createOnly: z.optional(z.stringbool()) });
+export type UpsertQuery = z.infer<typeof upsertQuerySchema>;
+
 export interface Page<Item> {
   items: Item[];
   /** Null on the last page. */

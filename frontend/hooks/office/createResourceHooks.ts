@@ -30,7 +30,7 @@ export function createResourceHooks<Item, Input = never>(
       useOfficeMutation(itemSchema, ({ id, data }) =>
         id
           ? { method: 'PATCH', url: getRecordPath(path, id), data }
-          : { method: 'POST', url: path, data },
+          : { method: 'POST', url: path, data, params: { createOnly: true } },
       ),
   };
 }

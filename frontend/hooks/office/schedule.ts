@@ -13,7 +13,7 @@ import {
   type OfficeWorkOrder,
   type WorkOrderChange,
 } from '@crewstamp/core/office';
-import { keepPreviousData } from '@tanstack/react-query';
+import { keepPreviousData, useMutation } from '@tanstack/react-query';
 import { createResourceHooks, getRecordPath } from './createResourceHooks';
 import type { OptionSource } from './recordOptions';
 import { useOfficeMutation, useOfficeQuery, type Mutation, type QueryParams } from './requests';
@@ -63,6 +63,16 @@ export function useScopedChange(): Mutation<{ id: string }, ScopedChange> {
     }
     const data = { ...change, includeFollowing: scope === 'Following' };
     return { method: 'PATCH', url: getRecordPath(JOBS_PATH, order.jobId), data };
+  });
+}
+
+/** Stops at the first refusal, so the remaining orders keep their assignee. */
+export function useReassignOrders(): Mutation<void, { ids: string[]; assigneeId: string }> {
+  const { mutateAsync: saveOrder } = useSaveWorkOrder();
+  return useMutation({
+    mutationFn: async ({ ids, assigneeId }) => {
+      for (const id of ids) await saveOrder({ id, data: { assigneeId } });
+    },
   });
 }
 

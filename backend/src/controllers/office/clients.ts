@@ -14,6 +14,6 @@ export const clientRoutes: Route[] = defineResourceRoutes({
   itemSchema: officeClientSchema,
   get: getClient,
   list: { query: listQuerySchema, run: listClients },
-  create: { body: newClientSchema, run: upsertClient },
+  create: { body: newClientSchema, run: upsertClient, acceptsCreateOnly: true },
   update: { body: clientChangeSchema, run: updateClient },
 });

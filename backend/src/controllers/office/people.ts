@@ -19,7 +19,7 @@ export const peopleRoutes: Route[] = [
     itemSchema: personSchema,
     get: getPerson,
     list: { query: peopleQuerySchema, run: listPeople },
-    create: { body: newPersonSchema, run: upsertPerson },
+    create: { body: newPersonSchema, run: upsertPerson, acceptsCreateOnly: true },
     update: { body: personChangeSchema, run: updatePerson },
   }),
   defineRoute({

@@ -1,5 +1,10 @@
 import { idParamsSchema, type Schema } from '@crewstamp/core';
-import { createPageSchema, type Page } from '@crewstamp/core/office';
+import {
+  createPageSchema,
+  upsertQuerySchema,
+  type Page,
+  type UpsertQuery,
+} from '@crewstamp/core/office';
 import type { OfficeCaller } from '../../services/callers';
 import type { ServerContext } from '../../services/context';
 import { API_PREFIX, defineRoute, type Route } from '../route';
@@ -18,7 +23,11 @@ interface Resource<Item, Query, NewItem, Change> {
   itemSchema: Schema<Item>;
   get: Service<[id: string], NoInfer<Item>>;
   list: { query: Schema<Query>; run: Service<[query: Query], Page<NoInfer<Item>>> };
-  create?: { body: Schema<NewItem>; run: Service<[input: NewItem], NoInfer<Item>> };
+  create?: {
+    body: Schema<NewItem>;
+    run: Service<[input: NewItem, query?: UpsertQuery], NoInfer<Item>>;
+    acceptsCreateOnly?: boolean;
+  };
   update?: { body: Schema<Change>; run: Service<[id: string, change: Change], NoInfer<Item>> };
 }
 
@@ -54,10 +63,11 @@ export function defineResourceRoutes<Item, Query, NewItem, Change>(
         path,
         summary: `Create ${itemName}`,
         access: 'office',
+        query: create.acceptsCreateOnly ? upsertQuerySchema : undefined,
         body: create.body,
         reply: itemSchema,
         status: 201,
-        handle: ({ context, caller, body }) => create.run(context, caller, body),
+        handle: ({ context, caller, body, query }) => create.run(context, caller, body, query),
       }),
     update &&
       defineRoute({

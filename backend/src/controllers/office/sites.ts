@@ -16,7 +16,7 @@ export const siteRoutes: Route[] = [
     itemSchema: officeSiteSchema,
     get: getSite,
     list: { query: sitesQuerySchema, run: listSites },
-    create: { body: newSiteSchema, run: upsertSite },
+    create: { body: newSiteSchema, run: upsertSite, acceptsCreateOnly: true },
     update: { body: siteChangeSchema, run: updateSite },
   }),
   defineRoute({

@@ -14,14 +14,14 @@ import {
   markDeletionRequestDone,
   selectDeletionRequestsPage,
 } from '../../data/deletionRequests';
-import { listActiveAdministrators, savePerson } from '../../data/people';
+import { savePerson } from '../../data/people';
 import { deletePasswordHash, ERASURE_STEPS } from '../../data/privacy/erasure';
 import { revokeCredentials } from '../access/sessions';
 import { recordAuditEvent } from '../audit';
 import type { OfficeCaller, PhoneCaller } from '../callers';
 import { getNow, type ServerContext } from '../context';
-import { ApiError, createFieldError, requireRecord } from '../errors';
-import { assertMayManage, getPerson } from '../people';
+import { createFieldError, requireRecord } from '../errors';
+import { assertMayManage, assertOtherAdministrator, getPerson } from '../people';
 import { enqueueNotice, notifyAdministrators } from './notices';
 
 export function getDeletionRequest(
@@ -64,8 +64,7 @@ export function requestDeletion(
 function getErasablePerson(context: ServerContext, caller: OfficeCaller, userId: string): Person {
   const person = getPerson(context, caller, userId);
   assertMayManage(caller, person);
-  const administrators = listActiveAdministrators(context.database, caller.companyId);
-  if (administrators.every(({ id }) => id === userId)) throw new ApiError('LastAdministrator');
+  assertOtherAdministrator(context.database, person);
   return person;
 }
 

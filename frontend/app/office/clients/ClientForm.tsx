@@ -57,7 +57,7 @@ function ClientForm({ client, onSaved }: ClientFormProps): ReactElement {
             autoFocus={!client}
           />
           <HourlyRateField {...getFieldProps('hourlyRateMinor')} owner="client" />
-          {client && <ExternalRefField {...getFieldProps('externalRef')} />}
+          <ExternalRefField {...getFieldProps('externalRef')} />
         </FieldColumns>
       </Fieldset>
     </FormFrame>

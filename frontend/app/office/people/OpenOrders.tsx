@@ -1,4 +1,4 @@
-import type { Person } from '@crewstamp/core/office';
+import type { Assignee, Person } from '@crewstamp/core/office';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -8,8 +8,7 @@ import { MutedText } from '../../../components/layouts/MutedText';
 import { Notice } from '../../../components/layouts/Notice';
 import { RecordField } from '../../../components/office/form/RecordField';
 import { QueryView } from '../../../components/office/QueryView';
-import { PERSON_OPTIONS } from '../../../hooks/office/people';
-import { useOpenOrders, useReassignOrders } from '../../../hooks/office/reassignment';
+import { ASSIGNEE_OPTIONS, useReassignOrders, useWorkOrders } from '../../../hooks/office/schedule';
 import { useOfficeSession } from '../../../hooks/office/session';
 import { useDescribeError } from '../../../hooks/office/useDescribeError';
 import { useFormat } from '../../../hooks/useFormat';
@@ -20,14 +19,14 @@ export function OpenOrders({ person }: { person: Person }): ReactElement {
   const { formatDateTime } = useFormat();
   const { company } = useOfficeSession();
   const describeError = useDescribeError({ InvalidInput: t('orders.refused') });
+  const openOrders = useWorkOrders({ assigneeId: person.id, open: true, order: 'asc' });
   const reassignment = useReassignOrders();
   const [assigneeId, setAssigneeId] = useState<string | null>(null);
   const [selection, setSelection] = useState<Record<string, boolean>>({});
   const isSelected = (id: string): boolean => selection[id] ?? true;
   const assigneeSource = {
-    ...PERSON_OPTIONS,
-    params: { active: true },
-    isOffered: ({ id, role }: Person) => id !== person.id && role !== 'Admin',
+    ...ASSIGNEE_OPTIONS,
+    isOffered: ({ id }: Assignee) => id !== person.id,
   };
 
   function reassignOrders(ids: string[]): void {
@@ -35,7 +34,7 @@ export function OpenOrders({ person }: { person: Person }): ReactElement {
   }
 
   return (
-    <QueryView query={useOpenOrders(person.id)}>
+    <QueryView query={openOrders}>
       {({ items, nextCursor }) => {
         if (items.length === 0)
           return <Notice tone="working" message={t('orders.none', { name: person.displayName })} />;

@@ -110,7 +110,7 @@ function PersonForm({ person, onSaved }: PersonFormProps): ReactElement {
             label={t('fields.payrollNumber')}
             hint={t('hints.payrollNumber')}
           />
-          {person && <ExternalRefField {...getFieldProps('externalRef')} />}
+          <ExternalRefField {...getFieldProps('externalRef')} />
         </FieldColumns>
         <TimeZoneField
           {...timeZoneProps}

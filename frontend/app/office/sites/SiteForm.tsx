@@ -68,7 +68,7 @@ function SiteForm({ site, notice, onSaved }: SiteFormProps): ReactElement {
           />
         </FieldColumns>
         <TextField {...getFieldProps('address')} label={t('fields.address')} autoComplete="off" />
-        {site && <ExternalRefField {...getFieldProps('externalRef')} />}
+        <ExternalRefField {...getFieldProps('externalRef')} />
       </Fieldset>
       <Fieldset legend={t('location')}>
         <LocationFields

@@ -3,7 +3,6 @@ import { useTranslation } from 'react-i18next';
 import { TextField } from '../../forms/TextField';
 import type { FieldProps } from '../../forms/types';
 
-/** Offer it only when editing: a POST with an existing `externalRef` overwrites that record. */
 export function ExternalRefField(props: Omit<FieldProps<string>, 'label'>): ReactElement {
   const { t } = useTranslation('office');
   return (
