@@ -4,10 +4,11 @@ import { createWebhookDispatcher } from '@crewstamp/backend/services/webhooks/di
 import { DAY_MS, SECOND_MS } from '@crewstamp/core';
 import type { CreatedWebhook, NewWebhook, Page, WebhookDelivery } from '@crewstamp/core/office';
 import { describe, expect, onTestFinished } from 'vitest';
-import type { TestCompany } from '../support/company';
+import { createTestCompany, type TestCompany } from '../support/company';
 import { START_INSTANT, type FakeServer } from '../support/fakeServer';
 import { readBody } from '../support/httpClient';
 import { buildInPunch } from '../support/punches';
+import { startServerProcess } from '../support/serverProcess';
 import { expectApiError, test as serverTest } from '../support/serverTest';
 import { waitUntil } from '../support/waitUntil';
 import { startWebhookReceiver, type WebhookReceiver } from '../support/webhookReceiver';
@@ -120,6 +121,31 @@ describe('with ALLOW_PRIVATE_WEBHOOKS', () => {
     await createWorkOrder(server, site, worker);
     await dispatchWebhooks(server);
     expect(receiver.requests).toEqual([]);
+  });
+
+  test('a receiver that never answers times out', async ({ server, receiver, webhook }) => {
+    receiver.sendResponse = () => undefined;
+    await webhook.sendTestEvent();
+    await dispatchWebhooks(server);
+    expect(await webhook.listDeliveries()).toMatchObject([
+      { status: 'Pending', failure: 'Timeout' },
+    ]);
+  });
+
+  test('a delivery that a crash interrupts is repeated with its id', async ({ receiver }) => {
+    const server = await startServerProcess({ environment: { ALLOW_PRIVATE_WEBHOOKS: 'true' } });
+    onTestFinished(server.close);
+    const webhook = await createWebhook(await createTestCompany(server), { url: receiver.url });
+    receiver.sendResponse = () => undefined;
+    const { id } = await webhook.sendTestEvent();
+    await waitUntil(() => receiver.requests.length > 0);
+
+    await server.stop('SIGKILL');
+    receiver.sendResponse = (response) => response.end();
+    await server.start();
+
+    await waitUntil(async () => (await webhook.listDeliveries())[0]?.status === 'Delivered');
+    expect(receiver.requests.map(({ headers }) => headers['webhook-id'])).toEqual([id, id]);
   });
 
   test('a failed delivery waits for its retry delay', async ({ server, receiver, webhook }) => {

@@ -1,15 +1,7 @@
-import { expect, type Page } from '@playwright/test';
+import { expect } from '@playwright/test';
 import { expectAccessible } from '../../support/browser/accessibility';
 import { test } from '../../support/browser/browserTest';
-import { getButton, openOffice } from '../../support/browser/office';
-
-async function chooseCsv(page: Page, buttonName: string, csv: string): Promise<void> {
-  const fileChooser = page.waitForEvent('filechooser');
-  await getButton(page, buttonName).click();
-  await (
-    await fileChooser
-  ).setFiles({ name: 'April.csv', mimeType: 'text/csv', buffer: Buffer.from(csv) });
-}
+import { chooseCsv, getButton, openOffice } from '../../support/browser/office';
 
 test('an administrator maps a column, settles the date order, corrects a row and imports', async ({
   page,

@@ -38,3 +38,11 @@ export async function expectPdfDownload(page: Page, buttonName: string): Promise
   const download = await downloadEvent;
   expect(await readFile(await download.path(), 'latin1')).toMatch(/^%PDF-/);
 }
+
+export async function chooseCsv(page: Page, buttonName: string, csv: string): Promise<void> {
+  const fileChooser = page.waitForEvent('filechooser');
+  await getButton(page, buttonName).click();
+  await (
+    await fileChooser
+  ).setFiles({ name: 'April.csv', mimeType: 'text/csv', buffer: Buffer.from(csv) });
+}
