@@ -109,7 +109,7 @@ export function selectEntriesPage(
         filter.userId && 'user_id = @userId AND extent_to >= @earliestStart',
         filter.siteId && 'site_id = @siteId',
         filter.status && `${CURRENT_STATUS} = @status`,
-        isUnexported(filter) && "status IN ('Closed', 'Approved')",
+        isUnexported(filter) && "status IN ('Closed', 'Approved') AND status = @status",
         isUnresolved(filter) && "status IN ('Open', 'NeedsReview')",
       ],
       parameters: { ...parameters, candidates },
