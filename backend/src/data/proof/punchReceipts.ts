@@ -27,12 +27,13 @@ export const HASHED_FIELDS = [
   'serverAt',
   'siteId',
   'workOrderId',
+  'leadId',
 ] as const;
 export type HashedPunch = Pick<StoredPunch, (typeof HASHED_FIELDS)[number]>;
 
 const HASHED_COLUMNS = `company_id AS companyId, user_id AS userId, id, type, method, reason,
   in_punch_id AS inPunchId, at, claimed_at AS claimedAt, server_at AS serverAt, site_id AS siteId,
-  work_order_id AS workOrderId`;
+  work_order_id AS workOrderId, lead_id AS leadId`;
 /** A row that was inserted without a receipt reads as number 0. */
 const RECEIPT_COLUMNS =
   "coalesce(receipt_number, 0) AS number, coalesce(receipt_hash, x'') AS hash";

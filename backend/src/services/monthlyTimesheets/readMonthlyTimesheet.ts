@@ -32,6 +32,7 @@ export interface TimesheetEntry extends StoredEntry {
 
 export interface MonthlyTimesheet extends TimesheetSubject {
   timeZone: string;
+  /** Only those with entries. */
   days: { date: string; entries: TimesheetEntry[] }[];
   /** Those that moved time into, within or out of the month, oldest first. */
   corrections: Correction[];
@@ -95,10 +96,12 @@ export function readMonthlyTimesheet(
   return {
     ...subject,
     timeZone,
-    days: listDatesOfMonth(month).map((date) => ({
-      date,
-      entries: entries.filter((entry) => entry.date === date),
-    })),
+    days: listDatesOfMonth(month)
+      .map((date) => ({
+        date,
+        entries: entries.filter((entry) => entry.date === date),
+      }))
+      .filter((day) => day.entries.length > 0),
     corrections,
     siteNamesById: new Map(
       [...siteIds].map((id) => [id, findSiteBy(database, company.id, 'id', id)?.name]),

@@ -93,7 +93,6 @@ function describeEntry(view: View, entry: TimesheetEntry): string {
 }
 
 function buildDayRows(view: View, { date, entries }: MonthlyTimesheet['days'][number]): TableRow[] {
-  if (entries.length === 0) return [{ cells: [view.formatDate(date)], style: 'muted' }];
   return entries.map((entry, index) => ({
     cells: [
       index === 0 ? view.formatDate(date) : '',
@@ -118,7 +117,7 @@ function drawDays(document: PDFKit.PDFDocument, view: View): void {
     { label: t('timesheet.breaks'), value: breakTotal },
     {
       label: t('timesheet.daysWorked'),
-      value: String(days.filter((day) => day.entries.length > 0).length),
+      value: String(days.length),
     },
     { label: t('timesheet.unapprovedHours'), value: formatTotal(unapprovedEntries, 'minutes') },
   ]);
@@ -162,7 +161,7 @@ function drawCorrections(document: PDFKit.PDFDocument, view: View): void {
   drawTable(
     document,
     [
-      { title: t('timesheet.columns.change'), flex: 2 },
+      { title: t('timesheet.columns.change'), flex: 2.5 },
       { title: t('timesheet.columns.reason'), flex: 1.2 },
       { title: t('timesheet.columns.changedBy'), flex: 1 },
     ],
