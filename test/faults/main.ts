@@ -1,20 +1,24 @@
 import { availableParallelism } from 'node:os';
 import { parseArgs } from 'node:util';
+import { killsSuite } from './server/kills';
+import { outageSuites } from './server/outages';
+import { storageSuites } from './server/storage';
 import { simulationSuite } from './simulation/suite';
 import type { FaultSuite, SuiteOptions } from './suite';
 
-const SUITES: FaultSuite[] = [simulationSuite];
+const SUITES: FaultSuite[] = [simulationSuite, killsSuite, ...storageSuites, ...outageSuites];
 
 const { values } = parseArgs({
   options: {
     suite: { type: 'string' },
     seed: { type: 'string', default: '1' },
     operations: { type: 'string', default: '1000000' },
+    kills: { type: 'string', default: '200' },
     workers: { type: 'string', default: String(availableParallelism()) },
   },
 });
 
-function readInteger(name: 'seed' | 'operations' | 'workers'): number {
+function readInteger(name: 'seed' | 'operations' | 'kills' | 'workers'): number {
   if (/^[1-9]\d*$/.test(values[name])) return Number(values[name]);
   throw new RangeError(`--${name} must be a positive integer; got "${values[name]}"`);
 }
@@ -22,6 +26,7 @@ function readInteger(name: 'seed' | 'operations' | 'workers'): number {
 const options: SuiteOptions = {
   seed: readInteger('seed'),
   operationCount: readInteger('operations'),
+  killCount: readInteger('kills'),
   workerCount: readInteger('workers'),
 };
 const suites = SUITES.filter(({ name }) => values.suite === undefined || name === values.suite);

@@ -2,6 +2,7 @@ export interface SuiteOptions {
   /** The first seed. A suite that needs several counts up from it. */
   seed: number;
   operationCount: number;
+  killCount: number;
   workerCount: number;
 }
 
