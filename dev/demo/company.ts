@@ -6,6 +6,7 @@ import { writeClient } from '@crewstamp/backend/services/clients';
 import type { ServerContext } from '@crewstamp/backend/services/context';
 import { joinCompany } from '@crewstamp/backend/services/deviceActivation';
 import { createJoinCode, registerDevice, updateDevice } from '@crewstamp/backend/services/devices';
+import { upsertMileageRate } from '@crewstamp/backend/services/expenses/mileageRates';
 import { writePerson } from '@crewstamp/backend/services/people';
 import { writeSite } from '@crewstamp/backend/services/sites';
 import { DAY_MS, deriveDeviceCode, HOUR_MS } from '@crewstamp/core';
@@ -105,6 +106,11 @@ export async function createDemoCompany(context: ServerContext): Promise<DemoRec
     siteIds: insertSites(setupContext, administrator),
     phones: insertCrew(setupContext, administrator, passwordHash),
   }));
+  await upsertMileageRate(setupContext, administrator, {
+    validFrom: '2022-09-01',
+    unit: 'km',
+    rate: '0.418',
+  });
   await addRevokedDevice(setupContext, administrator);
   await addPendingDevices(fixClock(context, context.getTime() - 3 * HOUR_MS), administrator);
   return records;

@@ -7,6 +7,7 @@ export interface Job {
   siteKey: SiteKey;
   title: string;
   description: string;
+  checklist?: string;
   contactNotes: string;
   startHour: number;
   endHour: number;
@@ -29,6 +30,7 @@ const JOBS = {
     breakHour: 14,
     title: 'End-of-tenancy clean',
     description: 'Two bedrooms. Oven, fridge and inside windows are included.',
+    checklist: 'Oven and fridge\nInside windows\nRubbish removed\nKeys back in the lockbox',
     contactNotes: 'The keys are in the lockbox by the side gate.',
   },
   shelving: {
@@ -38,6 +40,7 @@ const JOBS = {
     breakHour: 12,
     title: 'Assemble desks and shelving',
     description: 'Follow the floor plan on the door. Fix tall units to the wall.',
+    checklist: 'Desks assembled\nTall units fixed to the wall\nPackaging removed',
     contactNotes: 'Conor from facilities signs the work off.',
   },
   packOffice: {

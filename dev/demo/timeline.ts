@@ -12,16 +12,24 @@ import { deriveId } from '../seeding/random';
 import type { DemoRecords } from './company';
 import { CORRECTION_REQUESTS, planCorrectionRequests } from './correctionRequests';
 import { EXPENSES, planExpenses } from './expenses';
+import { planMileage } from './mileage';
 import { CREW_KEYS, TEST_LOGIN_KEYS, type CrewKey } from './people';
 import { INCIDENTS, planPunches } from './punches';
 import { getJobs, getLeadKey, isDayOff } from './roster';
+import { planSignOffs } from './signOffs';
 import { fixClock, type DemoEvent, type Workday } from './workday';
 import { ORDER_LEAD_DAY_COUNT, planWorkOrders } from './workOrders';
 
 export const HISTORY_DAY_COUNT = 14;
 
 /** What a person does on a workday. A new subject adds its planner here. */
-const ACTIVITY_PLANNERS = [planPunches, planCorrectionRequests, planExpenses];
+const ACTIVITY_PLANNERS = [
+  planPunches,
+  planCorrectionRequests,
+  planExpenses,
+  planMileage,
+  planSignOffs,
+];
 
 export interface Timeline extends DemoRecords {
   seededAtMs: number;

@@ -23,6 +23,7 @@ export function planWorkOrders({ caller, administrator, leadId, visits }: Workda
           assigneeId: caller.userId,
           title: job.title,
           description: job.description,
+          checklist: job.checklist ?? '',
           contactNotes: job.contactNotes,
           hourlyRateMinor: null,
           contactPhone: CONTACT_PHONE,

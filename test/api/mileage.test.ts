@@ -1,7 +1,9 @@
 import { expect } from 'vitest';
+import { createBillingSteps } from '../support/billing';
 import { buildExpense } from '../support/expenses';
 import { START_INSTANT } from '../support/fakeServer';
 import { buildMileageClaim, setMileageRate } from '../support/mileage';
+import { closePeriod, downloadFile, FIRST_WEEK, setPayRules } from '../support/payroll';
 import { expectApiError, test } from '../support/serverTest';
 
 const TODAY = START_INSTANT.slice(0, 10);
@@ -35,6 +37,26 @@ test('a claim is approved without a photo', async ({ company, worker, site }) =>
   expect(
     (await company.http.patch(`/api/v1/expenses/${claim.id}`, { status: 'Approved' })).body,
   ).toMatchObject({ status: 'Approved' });
+});
+
+test('an approved invoiceable claim is both repaid and billed', async ({
+  company,
+  worker,
+  site,
+}) => {
+  await setMileageRate(company);
+  await setPayRules(company, { preset: 'Plain' });
+  const claim = buildMileageClaim(site.clientId, START_INSTANT, {
+    date: FIRST_WEEK.to,
+    kind: 'Invoiceable',
+  });
+  await worker.http.post('/expenses/mileage', claim);
+  await company.http.patch(`/api/v1/expenses/${claim.id}`, { status: 'Approved' });
+
+  const payrollFile = await downloadFile(company, await closePeriod(company, FIRST_WEEK));
+  const { expenses } = await createBillingSteps(company, site, worker).issueStatement();
+  expect(payrollFile.toString()).toMatch(/Mileage 42\.5 km/);
+  expect(expenses).toMatchObject([{ category: 'Mileage', amountMinor: 3081 }]);
 });
 
 test('a replayed claim keeps its amount after the rate has changed', async ({

@@ -1,4 +1,5 @@
 import type { StoredWorkOrder } from '@crewstamp/backend/data/workOrders';
+import { strFromU8, unzipSync } from 'fflate';
 import { expect } from 'vitest';
 import { createJpeg } from '../support/expenses';
 import { readBody } from '../support/httpClient';
@@ -84,6 +85,19 @@ test('the PDF holds the checklist, notes, customer and photos', async ({
   expect((await readPdfPages(bytes)).join(' ')).toMatch(
     /Wrap the desks Done Return the keys Not done.*already scratched.*Aoife Byrne.*Before photos/,
   );
+});
+
+test("a person's export holds their sign-off and photos, but not the customer", async ({
+  company,
+  worker,
+  order,
+}) => {
+  const { id, notes, photos } = await deliverSignOff(worker, buildSignOff(order.id));
+  const files = unzipSync((await company.http.get(`/api/v1/people/${worker.id}/export`)).bytes);
+  const json = strFromU8(files['sign-offs.json']!);
+  expect(Object.keys(files)).toContain(`sign-offs/${id}/${photos[0]!.id}.jpg`);
+  expect(json).toContain(notes);
+  expect(json).not.toMatch(/customerName|signature/);
 });
 
 test("a signature needs the customer's name", async ({ worker, order }) => {

@@ -13,6 +13,11 @@ import type { ServerContext } from './context';
 import { ApiError, requireRecord } from './errors';
 import { getPhotoPath, writePhotoFile } from './external/photoFiles';
 
+/** The part of a `ServerContext` that locates photos, which a task can also provide. */
+export interface PhotoReadContext extends Pick<ServerContext, 'database'> {
+  settings: { dataDirectory: string };
+}
+
 const JPEG_SIGNATURE = Buffer.from([0xff, 0xd8, 0xff]);
 
 // Each photo is decoded once, so libvips' cache would only hold memory.
@@ -70,7 +75,7 @@ export async function receivePhoto(
 
 /** Access to the photo's owner must already have been checked. */
 export function getStoredPhotoPath(
-  { database, settings }: Pick<ServerContext, 'database' | 'settings'>,
+  { database, settings }: PhotoReadContext,
   key: PhotoKey,
 ): string {
   return getPhotoPath(

@@ -78,6 +78,11 @@ export type Statement = z.infer<typeof statementSchema>;
 export const statementsQuerySchema = z.extend(listQuerySchema, { clientId: z.optional(idSchema) });
 export type StatementsQuery = z.infer<typeof statementsQuerySchema>;
 
+export const statementPdfQuerySchema = z.object({
+  /** Appends the current report of each billed job that has been signed off. */
+  jobReports: z._default(z.stringbool(), false),
+});
+
 export const statementScopeSchema = z.object({
   clientId: idSchema,
   /** The last date to bill. Defaults to today. */

@@ -42,9 +42,11 @@ export function useStatementPreview(scope: StatementScope): UseQueryResult<State
 
 export function useDownloadStatement(
   format: keyof typeof FILE_EXTENSIONS,
+  params?: { jobReports: boolean },
 ): Mutation<void, StatementSummary> {
   return useDownload(({ id, number, clientName }) => ({
     url: `${getRecordPath(PATH, id)}/${format}`,
+    params,
     timeout: DOWNLOAD_TIMEOUT_MS,
     fileName: `${formatStatementNumber(number)} ${clientName}.${FILE_EXTENSIONS[format]}`,
   }));

@@ -12,7 +12,9 @@ import { readBody } from '../../support/httpClient';
 import { readPdfPages } from '../../support/pdf';
 import { buildInPunch } from '../../support/punches';
 import { expectApiError } from '../../support/serverTest';
+import { buildSignOff, deliverSignOff } from '../../support/signOffs';
 import { submitWithPhotos } from '../../support/submittedExpenses';
+import { createWorkOrder } from '../../support/workOrders';
 import { test as deletionTest, listTablesContaining } from './deletionTest';
 
 const RETENTION_END = '2032-06-15T10:00:00.000Z';
@@ -67,6 +69,38 @@ test('name, hours, expenses and photos are erased when the period ends', async (
   }
   expect(listTablesContaining(server, punch.id)).toEqual(['changes']);
   expect(existsSync(receipt.filePath)).toBe(false);
+});
+
+test('a sign-off and its photo are erased when the period ends', async ({
+  server,
+  site,
+  worker,
+  request,
+}) => {
+  await deliverSignOff(worker, buildSignOff((await createWorkOrder(server, site, worker)).id));
+  const filePath = getPhotoPath(server.dataDirectory, hashSha256(await createJpeg()));
+  utimesSync(filePath, 0, 0);
+  await readBody(request.complete());
+  await enforceRetentionAt(server, RETENTION_END);
+  expect(listTablesContaining(server, 'Aoife Byrne')).toEqual([]);
+  expect(existsSync(filePath)).toBe(false);
+});
+
+test("a photo file that a colleague's sign-off also uses stays", async ({
+  server,
+  company,
+  site,
+  receipt,
+  request,
+}) => {
+  const colleague = await company.createWorker();
+  await deliverSignOff(
+    colleague,
+    buildSignOff((await createWorkOrder(server, site, colleague)).id),
+  );
+  await readBody(request.complete());
+  await enforceRetentionAt(server, RETENTION_END);
+  expect(existsSync(receipt.filePath)).toBe(true);
 });
 
 test("the name is erased from a reassigned order's history", async ({

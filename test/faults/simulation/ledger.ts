@@ -1,3 +1,4 @@
+import { isDeepStrictEqual } from 'node:util';
 import type { TimeEntry } from '@crewstamp/core';
 import type { ConfirmedPunch } from '../../../frontend/services/time/recordPunches';
 
@@ -16,6 +17,10 @@ export interface Ledger {
   /** Each entry as the phone showed it after its clock-out. */
   closedEntries: TimeEntry[];
   expensesById: Map<string, ConfirmedExpense>;
+  /** Each `note` is unique in a run. */
+  mileageClaims: { userId: string; note: string; amountMinor: number }[];
+  /** Each `customerName` is unique in a run. */
+  signOffs: { userId: string; customerName: string; photoHashes: string[] }[];
   /** The reason of each correction request, which is unique in a run. */
   correctionReasons: string[];
 }
@@ -25,13 +30,26 @@ export function getPunchKey(userId: string, punch: ConfirmedPunch): string {
   return [userId, punch.type, punch.claimedAt ?? punch.at, punch.siteId, punch.reason].join(' ');
 }
 
+/** Returns a violation unless the server's `copies` are exactly one `expected`. */
+export function compareCopies(name: string, copies: unknown[], expected: unknown): string[] {
+  return isDeepStrictEqual(copies, [expected])
+    ? []
+    : [
+        `${name} is ${JSON.stringify(copies)} on the server; expected ${JSON.stringify([expected])}`,
+      ];
+}
+
 export function countConfirmedItems({
   punchKeysById,
   expensesById,
+  mileageClaims,
+  signOffs,
 }: Ledger): Record<string, number> {
   return {
     punches: punchKeysById.size,
     expenses: expensesById.size,
+    mileageClaims: mileageClaims.length,
+    signOffs: signOffs.length,
     photos: [...expensesById.values()].flatMap(({ photoHashes }) => photoHashes).length,
   };
 }

@@ -2,8 +2,10 @@ import { accessActions } from './actions/access';
 import { correctionRequestActions } from './actions/correctionRequests';
 import { crewActions } from './actions/crews';
 import { expenseActions } from './actions/expenses';
+import { mileageActions } from './actions/mileage';
 import { noteActions } from './actions/notes';
 import { punchActions } from './actions/punches';
+import { signOffActions } from './actions/signOffs';
 import { syncActions } from './actions/sync';
 import { clockFaults } from './faults/clocks';
 import { connectivityFaults } from './faults/connectivity';
@@ -20,6 +22,8 @@ export const OPERATIONS: Operation[] = [
   ...noteActions,
   ...correctionRequestActions,
   ...expenseActions,
+  ...mileageActions,
+  ...signOffActions,
   ...syncActions,
   ...requestFaults,
   ...connectivityFaults,

@@ -4,8 +4,10 @@ import { inspect } from 'node:util';
 import { SECOND_MS } from '@crewstamp/core';
 import { checkCorrectionRequests } from './checks/correctionRequests';
 import { checkExpenses } from './checks/expenses';
+import { checkMileage } from './checks/mileage';
 import { checkMinutes } from './checks/minutes';
 import { checkPunches } from './checks/punches';
+import { checkSignOffs } from './checks/signOffs';
 import { countConfirmedItems } from './ledger';
 import { OPERATIONS } from './operations';
 import type { PhoneEnvironment } from './phone';
@@ -13,7 +15,13 @@ import { recoverFromFaults, signInOnEveryPhone } from './recovery';
 import { createWorld, type World } from './world';
 
 const MAX_STEP_DURATION_MS = 10 * SECOND_MS;
-const DELIVERY_CHECKS = [checkPunches, checkCorrectionRequests, checkExpenses];
+const DELIVERY_CHECKS = [
+  checkPunches,
+  checkCorrectionRequests,
+  checkExpenses,
+  checkMileage,
+  checkSignOffs,
+];
 
 export interface SimulationOptions extends Pick<PhoneEnvironment, 'modifyPlatform'> {
   seed: number;

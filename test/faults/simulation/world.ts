@@ -8,6 +8,7 @@ import { createJpeg } from '../../support/expenses';
 import { startFakeServer, type FakeServer } from '../../support/fakeServer';
 import type { HttpClient } from '../../support/httpClient';
 import { startLoopbackServer } from '../../support/loopbackServers';
+import { setMileageRate } from '../../support/mileage';
 import { createWorkOrder } from '../../support/workOrders';
 import type { Ledger } from './ledger';
 import { createPhone, type Phone, type PhoneEnvironment } from './phone';
@@ -65,6 +66,7 @@ export async function createWorld(
       endAt: server.clock.getInstant(10_000 * DAY_MS),
     });
   }
+  await setMileageRate(company, { unit: 'km', rate: '0.725' });
   const jpeg = await createJpeg({ width: 24, height: 32 });
 
   const timers = installFakeTimers({
@@ -103,6 +105,8 @@ export async function createWorld(
       closedEntries: [],
       correctionReasons: [],
       expensesById: new Map(),
+      mileageClaims: [],
+      signOffs: [],
     },
     violations: [],
     advanceTime,

@@ -5,6 +5,7 @@ import {
   createPageSchema,
   formatStatementNumber,
   newStatementSchema,
+  statementPdfQuerySchema,
   statementPreviewSchema,
   statementSchema,
   statementScopeSchema,
@@ -12,6 +13,7 @@ import {
   statementSummarySchema,
   unbilledClientsSchema,
 } from '@crewstamp/core/office';
+import { getCompany } from '../../services/companies';
 import {
   getBillingSettings,
   updateBillingSettings,
@@ -99,11 +101,17 @@ export const statementRoutes: Route[] = [
     summary: 'Download a statement with its hours and receipts',
     access: 'office',
     params: idParamsSchema,
+    query: statementPdfQuerySchema,
     produces: 'application/pdf',
-    async handle({ context, caller, params, response }) {
+    async handle({ context, caller, params, query, response }) {
       const statement = getStatement(context, caller, params.id);
       const { dataDirectory } = context.settings;
-      const pdf = await runTask(context, caller, 'buildStatementPdf', { statement, dataDirectory });
+      const pdf = await runTask(context, caller, 'buildStatementPdf', {
+        statement,
+        dataDirectory,
+        includesJobReports: query.jobReports,
+        timeZone: getCompany(context, caller).timeZone,
+      });
       sendDownload(response, `${formatStatementNumber(statement.number)}.pdf`, Buffer.from(pdf));
     },
   }),

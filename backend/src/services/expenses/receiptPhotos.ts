@@ -22,7 +22,7 @@ export async function uploadReceiptPhoto(
 
 /** The caller must already have been checked against `expense`. */
 export function getReceiptPhotoPath(
-  context: Pick<ServerContext, 'database' | 'settings'>,
+  context: ServerContext,
   expense: { id: string },
   photoId: string,
 ): string {

@@ -7,12 +7,10 @@ import type { JobReportView } from '../../views/pdf/jobReport';
 import type { ServerContext } from '../context';
 import { requireRecord } from '../errors';
 import { getTranslator } from '../i18n';
-import { getStoredPhotoPath } from '../photos';
-
-type ReadContext = Pick<ServerContext, 'database' | 'settings'>;
+import { getStoredPhotoPath, type PhotoReadContext } from '../photos';
 
 export function getJobReport(
-  { database }: ReadContext,
+  { database }: Pick<ServerContext, 'database'>,
   { companyId }: { companyId: string },
   jobId: string,
 ): JobReport {
@@ -43,7 +41,7 @@ export function getJobReport(
 }
 
 export function getReportPhotoPath(
-  context: ReadContext,
+  context: PhotoReadContext,
   { signOffs }: JobReport,
   photoId: string,
 ): string {
@@ -54,7 +52,7 @@ export function getReportPhotoPath(
 }
 
 export function buildJobReportView(
-  context: ReadContext,
+  context: PhotoReadContext,
   report: JobReport,
   { language, timeZone }: { language: Language; timeZone: string },
 ): JobReportView {

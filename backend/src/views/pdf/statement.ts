@@ -3,6 +3,7 @@ import { formatStatementNumber, sumByCurrency } from '@crewstamp/core/office';
 import type { PrintedStatement } from '../../services/statements/statementFiles';
 import type { StatementText } from '../../services/statements/statementText';
 import { PDF_COLORS, PDF_MARGIN } from './document';
+import { drawJobReport } from './jobReport';
 import {
   drawHeading,
   drawLabeledValues,
@@ -196,5 +197,6 @@ export function renderStatement(statement: PrintedStatement, text: StatementText
     drawTotals(document, statement, text);
     if (statement.entries.length > 0) drawEntries(document, statement, text);
     drawReceipts(document, statement, text);
+    for (const report of statement.jobReports) drawJobReport(document.addPage(), report);
   });
 }

@@ -15,6 +15,7 @@ export function StatementScreen({ route }: OfficeScreenProps<'Statement'>): Reac
   const { t } = useTranslation('statements');
   const { formatCalendarDate } = useFormat();
   const downloadPdf = useDownloadStatement('pdf');
+  const downloadWithReports = useDownloadStatement('pdf', { jobReports: true });
   const downloadXero = useDownloadStatement('xero');
 
   return (
@@ -34,6 +35,13 @@ export function StatementScreen({ route }: OfficeScreenProps<'Statement'>): Reac
               label={t('issued.downloadPdf')}
               isLoading={downloadPdf.isPending}
               onPress={() => downloadPdf.mutate(statement)}
+            />
+            <Button
+              mode="outlined"
+              icon="draw-pen"
+              label={t('issued.downloadWithReports')}
+              isLoading={downloadWithReports.isPending}
+              onPress={() => downloadWithReports.mutate(statement)}
             />
             <Button
               mode="outlined"

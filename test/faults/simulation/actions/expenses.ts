@@ -24,7 +24,9 @@ interface ExpenseAction extends Pick<Operation, 'name' | 'weight'> {
 /** Defines an action on one of the user's expenses. */
 function defineExpenseAction({ appliesTo, run, ...operation }: ExpenseAction): Operation {
   const listCandidates = (phone: Phone): ExpenseView[] =>
-    selectExpenses(getRecords(phone)).filter(appliesTo);
+    selectExpenses(getRecords(phone)).filter(
+      (expense) => !expense.fields.trip && appliesTo(expense),
+    );
   return defineUserAction({
     ...operation,
     isEnabled: (phone) => listCandidates(phone).length > 0,
@@ -35,7 +37,7 @@ function defineExpenseAction({ appliesTo, run, ...operation }: ExpenseAction): O
 }
 
 /** Decoders ignore the bytes after the end of a JPEG, which make each photo unique. */
-function createPhotoUri({ jpeg, random }: World): string {
+export function createPhotoUri({ jpeg, random }: World): string {
   return encodeDataUri(Buffer.concat([jpeg, random.getBytes(8)]));
 }
 

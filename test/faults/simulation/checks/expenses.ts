@@ -1,10 +1,9 @@
 import { readFileSync } from 'node:fs';
-import { isDeepStrictEqual } from 'node:util';
 import type { ServerContext } from '@crewstamp/backend/services/context';
 import { getPhotoPath } from '@crewstamp/backend/services/external/photoFiles';
 import { hashSha256 } from '@crewstamp/backend/services/identifiers';
 import { formatDecimalAmount, type Expense } from '@crewstamp/core';
-import type { ConfirmedExpense } from '../ledger';
+import { compareCopies, type ConfirmedExpense } from '../ledger';
 import type { World } from '../world';
 
 function hashPhotoFiles({ database, settings }: ServerContext, expenseId: string): string[] {
@@ -36,8 +35,6 @@ function listServerCopies(context: ServerContext, supplier: string): ConfirmedEx
 export function checkExpenses({ server, ledger }: World): string[] {
   return [...ledger.expensesById].flatMap(([id, expected]) => {
     const copies = listServerCopies(server.context, expected.supplier);
-    return isDeepStrictEqual(copies, [expected])
-      ? []
-      : `Expense ${id} is ${JSON.stringify(copies)} on the server; expected ${JSON.stringify([expected])}`;
+    return compareCopies(`Expense ${id}`, copies, expected);
   });
 }
