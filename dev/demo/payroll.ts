@@ -10,6 +10,8 @@ const PAY_RULES = resolvePayRules({
   preset: 'EU',
   weekStartsOn: 1,
   weeklyOvertimeAfterMinutes: 39 * 60,
+  // Most of the demo crew clock no breaks, so the preset's limit would mark nearly every day.
+  maxMinutesWithoutBreak: 8.5 * 60,
 });
 
 /** Closes the week before last, and leaves last week for you to close. */

@@ -30,7 +30,7 @@ import { runTask, trackProgress } from '../tasks/runTask';
 import { toPayrollBatch } from './batches';
 import { markRecordsExported } from './exportMarks';
 import { getCurrentPaySettings } from './pricing';
-import { commitEach, ROWS_PER_COMMIT, splitIntoChunks } from './shortCommits';
+import { commitEach, splitIntoChunks } from './shortCommits';
 
 /** Bounds the lines that are in memory, and that the main thread receives at once. */
 const PEOPLE_PER_TASK = 10;

@@ -1,6 +1,7 @@
 import * as z from 'zod/mini';
 import { idParamsSchema } from '../../validation/fields';
 import { progressQuerySchema } from '../progress';
+import { currencyTotalsSchema } from '../rates';
 import { PAYROLL_FILE_TYPES, PAYROLL_FORMATS } from './formats';
 import { payMinutesSchema } from './minutes';
 import { hasOrderedDates, hasPayPeriodLength, periodShape, personHoursSchema } from './timesheets';
@@ -45,7 +46,7 @@ export type ManualLine = z.infer<typeof manualLineSchema>;
 
 const payrollTotalsSchema = z.extend(payMinutesSchema, {
   personCount: z.number(),
-  reimbursements: z.array(z.object({ currency: z.string(), amountMinor: z.number() })),
+  reimbursements: currencyTotalsSchema,
 });
 export type PayrollTotals = z.infer<typeof payrollTotalsSchema>;
 

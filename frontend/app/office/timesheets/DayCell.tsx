@@ -17,6 +17,8 @@ import {
 import { useAppTheme } from '../../../hooks/useAppTheme';
 import { useFormat } from '../../../hooks/useFormat';
 
+type MarkerName = EntryStatus | 'Warning' | 'Overtime';
+
 /** Most urgent first. A cell takes the colour of its first marker. */
 const MARKERS = [
   { name: 'NeedsReview', tone: 'error', icon: 'flag' },
@@ -26,7 +28,7 @@ const MARKERS = [
   { name: 'Approved', tone: 'neutral', icon: 'check' },
   { name: 'Exported', tone: 'neutral', icon: 'lock-outline' },
   { name: 'Overtime', tone: 'neutral', icon: 'chevron-double-up' },
-] as const satisfies { name: EntryStatus | 'Warning' | 'Overtime'; tone: Tone; icon: IconName }[];
+] as const satisfies { name: MarkerName; tone: Tone; icon: IconName }[];
 
 /** Returns `H:MM`, which fits a cell in every language. */
 export function formatHours(minutes: number): string {
@@ -45,12 +47,21 @@ function listMarkers(day: TimesheetDay): (typeof MARKERS)[number][] {
   });
 }
 
-export function MarkerLegend(): ReactElement {
+export function MarkerChip({ name }: { name: MarkerName }): ReactElement | undefined {
   const { t } = useTranslation('timesheets');
+  const marker = MARKERS.find((candidate) => candidate.name === name);
+  return (
+    marker && (
+      <StatusChip tone={marker.tone} icon={marker.icon} label={t(`markers.${marker.name}`)} />
+    )
+  );
+}
+
+export function MarkerLegend(): ReactElement {
   return (
     <Row style={styles.legend}>
-      {MARKERS.map(({ name, tone, icon }) => (
-        <StatusChip key={name} tone={tone} icon={icon} label={t(`markers.${name}`)} />
+      {MARKERS.map(({ name }) => (
+        <MarkerChip key={name} name={name} />
       ))}
     </Row>
   );
@@ -101,6 +112,7 @@ export function DayCell({ personName, day, onPress }: DayCellProps): ReactElemen
 
 const styles = StyleSheet.create({
   cell: {
+    width: '100%',
     minHeight: TOUCH_TARGET_SIZE,
     alignItems: 'center',
     justifyContent: 'center',

@@ -8,9 +8,10 @@ import { ListRow } from '../../../components/lists/ListRow';
 import { Dialog } from '../../../components/modals/Dialog';
 import { useApproveClean, useMarkTravel } from '../../../hooks/office/timesheets';
 import { useAction } from '../../../hooks/office/useAction';
+import { useBreakpoint } from '../../../hooks/useBreakpoint';
 import { useFormat } from '../../../hooks/useFormat';
-import { EntryStatusChip } from '../timeEntries/entryChips';
 import { useEntryText } from '../timeEntries/useEntryText';
+import { MarkerChip } from './DayCell';
 import { MinuteFigures } from './MinuteFigures';
 
 function GapRow({ entry: { id, gapBefore: gap } }: { entry: TimesheetEntry }): ReactElement | null {
@@ -53,6 +54,7 @@ export function DayDialog({
   const { t } = useTranslation(['timesheets', 'common']);
   const { formatCalendarDate, formatDuration } = useFormat();
   const { formatTimeRange } = useEntryText();
+  const isWide = useBreakpoint('wide');
   const approval = useAction(useApproveClean().mutateAsync);
   const { userId, displayName, timeZone } = timesheet;
 
@@ -87,10 +89,10 @@ export function DayDialog({
         <Fragment key={entry.id}>
           <GapRow entry={entry} />
           <ListRow
-            icon="pencil-outline"
+            icon={isWide ? 'pencil-outline' : undefined}
             label={formatTimeRange({ ...entry, timeZone, workDate: day.date })}
+            right={<MarkerChip name={entry.status} />}
             description={entry.siteName ?? undefined}
-            right={<EntryStatusChip status={entry.status} />}
             onPress={() => onOpenEntry(entry.id)}
           />
         </Fragment>
