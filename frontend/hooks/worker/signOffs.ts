@@ -1,4 +1,4 @@
-import type { FieldErrors, PhotoStage, WorkOrder } from '@crewstamp/core';
+import type { ChecklistItem, FieldErrors, PhotoStage, WorkOrder } from '@crewstamp/core';
 import { useEffect, useState } from 'react';
 import { useFieldServices } from '../../contexts/FieldServicesContext';
 import { getNow } from '../../services/fieldContext';
@@ -18,6 +18,7 @@ import {
 } from '../../services/signOffs/photos';
 import { submitSignOff, validateSignOff } from '../../services/signOffs/submission';
 import type { LocalSignOff } from '../../services/store/records';
+import { isPending } from '../../services/sync/userSync';
 import { usePhotoImport, type PhotoEditor } from './photos';
 import { useRecords } from './useFieldStore';
 import { useStorageWrite, type StorageWrite } from './useStorageWrite';
@@ -41,6 +42,24 @@ export function useSignOffDrafts(): LocalSignOff[] {
 
 export function useSignOffDraft(workOrderId: string): LocalSignOff | undefined {
   return useRecords((records) => selectSignOffDraft(records, workOrderId));
+}
+
+interface SignOffProgress {
+  hasDraft: boolean;
+  /** True while a submitted sign-off waits in the queue. */
+  isUnsent: boolean;
+  checklist: ChecklistItem[];
+}
+
+export function useSignOffProgress(order: WorkOrder): SignOffProgress {
+  const draft = useSignOffDraft(order.id);
+  const isUnsent = useRecords(({ signOffs }) =>
+    Object.values(signOffs).some(
+      ({ workOrderId, submission }) => workOrderId === order.id && isPending(submission),
+    ),
+  );
+  const checklist = refreshChecklist(draft?.fields.checklist ?? [], order);
+  return { hasDraft: draft !== undefined, isUnsent, checklist };
 }
 
 /** The stored draft or a new one, as it was at the first render. Undefined without a draft and an order. */

@@ -14,6 +14,7 @@ import {
 } from '../../services/expenses/drafts';
 import { createExpenseDraft, createMileageDraft } from '../../services/expenses/expenseOptions';
 import { selectExpense, type ExpenseView } from '../../services/expenses/expenseViews';
+import { parseTripFields } from '../../services/expenses/mileage';
 import {
   addReceiptPhoto,
   pickReceiptPhoto,
@@ -34,6 +35,8 @@ export interface ExpenseEditor extends ExpenseDraft, PhotoEditor {
   stored: ExpenseView | undefined;
   isLocked: boolean;
   dateRange: { min: string; max: string };
+  /** Null unless the expense is a mileage claim with a valid distance. */
+  distanceTenths: number | null;
   /** Empty until the first attempt to submit. */
   errors: FieldErrors;
   saveErrorMessage: string | null;
@@ -81,6 +84,7 @@ export function useExpenseEditor({
     hasTriedSubmit && !isLocked
       ? validateExpense({ ...draft, photos }, previous, nowMs, mileageRates)
       : null;
+  const readings = draft.fields.trip && parseTripFields(draft.fields.trip);
   const latestDate = getSubmittedAt(previous, nowMs).slice(0, 10);
 
   return {
@@ -90,6 +94,7 @@ export function useExpenseEditor({
     photoStatus,
     isLocked,
     dateRange: { min: addCalendarDays(latestDate, -MAX_EXPENSE_AGE_DAYS), max: latestDate },
+    distanceTenths: readings?.isValid ? readings.value.distanceTenths : null,
     errors: validation?.isValid === false ? validation.fields : {},
     saveErrorMessage: errorMessage,
     changeFields(change) {

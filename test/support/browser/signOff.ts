@@ -27,20 +27,19 @@ export async function drawSignature(page: Page): Promise<void> {
   await expect(getButton(page, 'Clear signature')).toBeEnabled();
 }
 
-/** On the sign-off screen, completes the order without clocking out. Ends on the order's screen. */
+/** On the sign-off screen, completes the order without clocking out. */
 export async function completeSignOff(page: Page): Promise<void> {
   await getButton(page, 'Complete order').click();
   await page
     .getByRole('dialog')
     .getByRole('button', { name: /^Complete( and stay clocked in)?$/ })
     .click();
-  await expect(getButton(page, 'Claim mileage')).toBeVisible();
+  await expect(page.getByText('Complete order')).toBeHidden();
 }
 
 /** Signs the order off without clocking out. Starts and ends on the order's screen. */
 export async function signOffJob(page: Page, customerName: string): Promise<void> {
-  await getButton(page, 'Complete').click();
-  await getButton(page, 'Sign off first').click();
+  await page.getByRole('button', { name: 'Job sign-off' }).click();
   await page.getByRole('textbox', { name: 'Customer’s name' }).fill(customerName);
   await drawSignature(page);
   await completeSignOff(page);

@@ -10,20 +10,23 @@ import { useFormat } from '../../../hooks/useFormat';
 import { useMileageFormat } from '../../../hooks/useMileageFormat';
 import { useMileageRates } from '../../../hooks/worker/expenses';
 import type { ExpenseEditor } from '../../../hooks/worker/useExpenseEditor';
-import { parseTripFields } from '../../../services/expenses/mileage';
 import type { TripFields } from '../../../services/store/records';
 
-function PricePreview({ trip, rate }: { trip: TripFields; rate: MileageRate }): ReactElement {
+function PricePreview({
+  distanceTenths,
+  rate,
+}: {
+  distanceTenths: number | null;
+  rate: MileageRate;
+}): ReactElement {
   const { t } = useTranslation('expenses');
   const { formatMoney } = useFormat();
   const { formatTenths, formatRate } = useMileageFormat();
-  const readings = parseTripFields(trip);
-  if (!readings.isValid)
+  if (distanceTenths === null)
     return (
       <Notice icon="car-outline" message={t('mileage.rateHint', { rate: formatRate(rate) })} />
     );
 
-  const { distanceTenths } = readings.value;
   return (
     <Notice
       icon="car-outline"
@@ -106,7 +109,7 @@ export function MileageFields({
         isDisabled={isLocked}
         onChange={(date) => changeFields({ date })}
       />
-      {!isLocked && rate && <PricePreview trip={trip} rate={rate} />}
+      {!isLocked && rate && <PricePreview distanceTenths={editor.distanceTenths} rate={rate} />}
       {!isLocked && !rate && <Notice tone="attention" message={t('mileage.noRate')} />}
     </Fieldset>
   );

@@ -9,28 +9,19 @@ import { IconDisc } from '../../../components/icons/IconDisc';
 import { Card } from '../../../components/layouts/Card';
 import { MutedText } from '../../../components/layouts/MutedText';
 import { Notice } from '../../../components/layouts/Notice';
-import { useSignOffDraft, useSignOffDrafts } from '../../../hooks/worker/signOffs';
-import { useRecords } from '../../../hooks/worker/useFieldStore';
+import { useSignOffDrafts, useSignOffProgress } from '../../../hooks/worker/signOffs';
 import { useWorkOrders } from '../../../hooks/worker/workOrders';
-import { refreshChecklist } from '../../../services/signOffs/drafts';
-import { isPending } from '../../../services/sync/userSync';
 import type { WorkerNavigation } from '../routes';
 
 /** Opens the sign-off of `order`, or says that a submitted one is still on the phone. */
 export function SignOffCard({ order }: { order: WorkOrder }): ReactElement | null {
   const { t } = useTranslation('workOrders');
   const navigation = useNavigation<WorkerNavigation>();
-  const draft = useSignOffDraft(order.id);
-  const isUnsent = useRecords(({ signOffs }) =>
-    Object.values(signOffs).some(
-      ({ workOrderId, submission }) => workOrderId === order.id && isPending(submission),
-    ),
-  );
+  const { hasDraft, isUnsent, checklist } = useSignOffProgress(order);
   if (isUnsent)
     return <Notice tone="attention" icon="cloud-upload-outline" message={t('signOff.pending')} />;
-  if (!draft && !isWorkOrderOpen(order)) return null;
+  if (!hasDraft && !isWorkOrderOpen(order)) return null;
 
-  const checklist = refreshChecklist(draft?.fields.checklist ?? [], order);
   const progress = {
     done: checklist.filter(({ isDone }) => isDone).length,
     total: checklist.length,
@@ -42,7 +33,7 @@ export function SignOffCard({ order }: { order: WorkOrder }): ReactElement | nul
     >
       <IconDisc icon="draw-pen" />
       <View style={styles.text}>
-        <Text variant="titleMedium">{t(draft ? 'signOff.continue' : 'signOff.start')}</Text>
+        <Text variant="titleMedium">{t(hasDraft ? 'signOff.continue' : 'signOff.start')}</Text>
         <MutedText>
           {progress.total > 0 ? t('signOff.progress', progress) : t('signOff.contents')}
         </MutedText>

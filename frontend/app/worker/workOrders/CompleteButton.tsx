@@ -37,7 +37,7 @@ export function CompleteButton({ workOrderId, ...buttonProps }: CompleteButtonPr
         onComplete={() => completeWorkOrder(workOrderId)}
         onDismiss={() => setIsOpen(false)}
       >
-        <Button mode="outlined" icon="draw-pen" label={t('signOff.first')} onPress={openSignOff} />
+        <Button mode="outlined" icon="draw-pen" label={t('signOff.add')} onPress={openSignOff} />
       </CompleteDialog>
     </>
   );

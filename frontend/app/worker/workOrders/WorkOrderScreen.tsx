@@ -19,7 +19,7 @@ import { useClientName, useWorkOrders, useWorkOrderSite } from '../../../hooks/w
 import { CallContactButton } from '../crew/CallContactButton';
 import { CrewCard } from '../crew/CrewCard';
 import type { WorkerNavigation, WorkerScreenProps } from '../routes';
-import { SignOffCard } from '../signOff/signOffLinks';
+import { SignOffCard, UnsentSignOffNotices } from '../signOff/signOffLinks';
 import { CompleteButton } from './CompleteButton';
 import { useWindowText } from './useWindowText';
 import { WorkOrderStatusChip } from './WorkOrderStatusChip';
@@ -76,6 +76,7 @@ export function WorkOrderScreen({
   if (!order) {
     return (
       <Screen>
+        <UnsentSignOffNotices />
         <EmptyState icon="clipboard-text-outline" title={t('missing')} message={t('missingHint')} />
       </Screen>
     );
