@@ -4,7 +4,7 @@ import { useCompanyToday } from '../../hooks/office/dates';
 import { useDownloadTimesheets } from '../../hooks/office/monthlyTimesheets';
 import { PERSON_OPTIONS } from '../../hooks/office/people';
 import { useDescribeError } from '../../hooks/office/useDescribeError';
-import { Button } from '../buttons/Button';
+import { PdfDialogButton } from '../buttons/PdfDialogButton';
 import { MonthField } from '../forms/MonthField';
 import { ConfirmDialog } from '../modals/ConfirmDialog';
 import { RecordField } from './form/RecordField';
@@ -50,16 +50,5 @@ function DownloadDialog({ onDismiss }: { onDismiss: () => void }): ReactElement 
 
 export function MonthlyPdfsButton(): ReactElement {
   const { t } = useTranslation('proof');
-  const [isOpen, setIsOpen] = useState(false);
-  return (
-    <>
-      <Button
-        mode="outlined"
-        icon="file-document-outline"
-        label={t('office.open')}
-        onPress={() => setIsOpen(true)}
-      />
-      {isOpen && <DownloadDialog onDismiss={() => setIsOpen(false)} />}
-    </>
-  );
+  return <PdfDialogButton label={t('office.open')} Dialog={DownloadDialog} />;
 }

@@ -1,7 +1,7 @@
 import { formatISO } from 'date-fns/formatISO';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button } from '../../../components/buttons/Button';
+import { PdfDialogButton } from '../../../components/buttons/PdfDialogButton';
 import { MonthField } from '../../../components/forms/MonthField';
 import { ConfirmDialog } from '../../../components/modals/ConfirmDialog';
 import { useStartOfToday } from '../../../hooks/worker/clock';
@@ -30,16 +30,5 @@ function MonthDialog({ onDismiss }: { onDismiss: () => void }): ReactElement {
 
 export function MonthlyPdfButton(): ReactElement {
   const { t } = useTranslation('proof');
-  const [isOpen, setIsOpen] = useState(false);
-  return (
-    <>
-      <Button
-        mode="outlined"
-        icon="file-document-outline"
-        label={t('monthly.open')}
-        onPress={() => setIsOpen(true)}
-      />
-      {isOpen && <MonthDialog onDismiss={() => setIsOpen(false)} />}
-    </>
-  );
+  return <PdfDialogButton label={t('monthly.open')} Dialog={MonthDialog} />;
 }
