@@ -2,7 +2,7 @@ import { resumeExportMarks } from '@crewstamp/backend/services/pay/closing';
 import { enforceRetention } from '@crewstamp/backend/services/privacy/retention';
 import { DAY_MS } from '@crewstamp/core';
 import { expect } from 'vitest';
-import type { TestCompany } from '../../support/company';
+import type { TestCompany, TestWorker } from '../../support/company';
 import { buildExpense } from '../../support/expenses';
 import { START_INSTANT, type FakeServer } from '../../support/fakeServer';
 import { readBody } from '../../support/httpClient';
@@ -57,6 +57,17 @@ async function interruptClose(
   );
   expectApiError(await company.http.post(BATCHES_PATH, FIRST_WEEK), 'InternalError');
   await runSql(server, 'DROP TRIGGER interruption');
+}
+
+async function expireRetention(
+  server: FakeServer,
+  company: TestCompany,
+  worker: TestWorker,
+): Promise<void> {
+  const id = createId();
+  await readBody(worker.http.post('/deletion-requests', { id }));
+  await readBody(company.http.patch(`/api/v1/deletion-requests/${id}`, { status: 'Done' }));
+  server.clock.advance(7 * 365 * DAY_MS);
 }
 
 test('a company without pay rules cannot close', async ({ otherCompany }) => {
@@ -257,14 +268,30 @@ test("the end of the retention period removes a person from a batch's files", as
   const apiKey = await company.createApiKey();
   const batch = await closePeriod(company, FIRST_WEEK);
   expect(await downloadRows(company, batch)).toHaveLength(1);
-  const id = createId();
-  await readBody(worker.http.post('/deletion-requests', { id }));
-  await readBody(company.http.patch(`/api/v1/deletion-requests/${id}`, { status: 'Done' }));
 
-  server.clock.advance(7 * 365 * DAY_MS);
+  await expireRetention(server, company, worker);
   await enforceRetention(server.context);
 
   expect(await downloadRows(apiKey, batch)).toEqual([]);
+});
+
+test('a person whose purge is half done is not paid again', async ({
+  server,
+  company,
+  worker,
+  site,
+}) => {
+  const apiKey = await company.createApiKey();
+  await createApprovedExpense(
+    company,
+    worker,
+    buildExpense(site.clientId, START_INSTANT, { date: FIRST_WEEK.to }),
+  );
+  await closePeriod(company, FIRST_WEEK);
+  await expireRetention(server, company, worker);
+  await runSql(server, 'DELETE FROM payroll_lines');
+
+  expect((await closePeriod(apiKey, SECOND_WEEK)).totals.personCount).toBe(0);
 });
 
 test("another company's batch is not found", async ({ company, otherCompany }) => {

@@ -19,7 +19,6 @@ import {
   type DraftBatch,
 } from '../../data/pay/batches';
 import { deleteDraftLines, getLastChangeSequence, insertLedgerLine } from '../../data/pay/ledger';
-import { listPayees } from '../../data/pay/payees';
 import { recordAuditEvent } from '../audit';
 import type { OfficeCaller } from '../callers';
 import { getCompany } from '../companies';
@@ -29,6 +28,7 @@ import { createId } from '../identifiers';
 import { runTask, trackProgress } from '../tasks/runTask';
 import { toPayrollBatch } from './batches';
 import { markRecordsExported } from './exportMarks';
+import { listBatchPayees } from './ledger';
 import { getCurrentPaySettings } from './pricing';
 import { commitEach, splitIntoChunks } from './shortCommits';
 
@@ -92,7 +92,7 @@ async function writeLines(
   reportFraction: (fraction: number) => void,
 ): Promise<void> {
   const { database } = context;
-  const chunks = splitIntoChunks(listPayees(database, draft.companyId), PEOPLE_PER_TASK);
+  const chunks = splitIntoChunks(listBatchPayees(database, draft), PEOPLE_PER_TASK);
   for (const [index, payees] of chunks.entries()) {
     const lines = await runTask(context, draft, 'calculatePayrollLines', { draft, payees });
     await commitEach(database, lines, (line) => insertLedgerLine(database, draft.id, line));

@@ -2,6 +2,7 @@
 import { compareStrings } from '@crewstamp/core';
 import { calculatePay, getLocalDateTime, MINUTE_FIELDS, NO_MINUTES } from '@crewstamp/core/office';
 import type { Database } from '../../data/database';
+import { listPeopleToPurge } from '../../data/deletionRequests';
 import { listClosedBatches, type ClosedBatch, type DraftBatch } from '../../data/pay/batches';
 import { listApprovedEntries } from '../../data/pay/entries';
 import {
@@ -11,7 +12,7 @@ import {
   listRepayableExpenses,
   type LedgerLine,
 } from '../../data/pay/ledger';
-import type { Payee } from '../../data/pay/payees';
+import { listPayees, type Payee } from '../../data/pay/payees';
 import { listTravelMarks } from '../../data/pay/travelMarks';
 import type { TaskContext } from '../tasks/taskContext';
 import {
@@ -91,6 +92,14 @@ function listUnsettledPeriods(
   return listPricingPeriods([...closedBatches, draft], userId).filter(
     ({ number, range }) => number === draft.number || (changedAt !== null && changedAt < range.to),
   );
+}
+
+/** A purge takes many commits. Between them, a person's expenses would appear never to have been repaid. */
+export function listBatchPayees(database: Database, draft: DraftBatch): Payee[] {
+  const purgedIds = new Set(
+    listPeopleToPurge(database, draft.createdAt).map(({ userId }) => userId),
+  );
+  return listPayees(database, draft.companyId).filter(({ userId }) => !purgedIds.has(userId));
 }
 
 interface LinesRequest {

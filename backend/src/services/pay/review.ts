@@ -10,12 +10,11 @@ import {
 import type { Database } from '../../data/database';
 import type { DraftBatch } from '../../data/pay/batches';
 import { readLinesByPerson } from '../../data/pay/ledger';
-import { listPayees } from '../../data/pay/payees';
 import { countUnresolvedByPerson } from '../../data/pay/unresolved';
 import type { TaskContext } from '../tasks/taskContext';
 import { getRangesByTimeZone } from '../time/entries';
 import { acceptsPayrollNumber, partitionLines } from './formats';
-import { calculateLinesByPerson } from './ledger';
+import { calculateLinesByPerson, listBatchPayees } from './ledger';
 import { addPersonLines, NO_TOTALS } from './totals';
 
 export type LinesReview = Omit<PayrollPreview, 'unresolved'>;
@@ -84,7 +83,7 @@ function listUnresolved(
 
 /** A task. Describes the batch that closing would make now. */
 export function buildPayrollPreview(context: TaskContext, draft: DraftBatch): PayrollPreview {
-  const payees = listPayees(context.database, draft.companyId);
+  const payees = listBatchPayees(context.database, draft);
   return {
     ...reviewLines(draft, calculateLinesByPerson(context, { draft, payees })),
     unresolved: listUnresolved(context.database, draft),
