@@ -9,11 +9,11 @@ import { useCurrentTime, useTimeSelector } from './useTimeSelector';
 
 interface CrewSelection {
   members: MemberState[];
+  /** The actions that at least one member can take. */
   actions: readonly CrewAction[];
   action: CrewAction;
   selectableIds: string[];
   selectedIds: string[];
-  /** Also resets the selection. */
   selectAction(action: CrewAction): void;
   selectMember(userId: string, isSelected: boolean): void;
 }
@@ -36,22 +36,28 @@ export function useCrewSelection(order: WorkOrder): CrewSelection {
   // Statuses expire with time alone. The rounded value would lie before a punch of this second.
   useCurrentTime(10 * SECOND_MS);
   const members = getMemberStates(records, order, clock.getTime());
-  const [action, setAction] = useState(() => suggestAction(members));
+  const [chosenAction, setChosenAction] = useState(() => suggestAction(members));
   const [choices, setChoices] = useState<Record<string, boolean>>({});
+
+  const actions = CREW_ACTIONS.filter((candidate) =>
+    members.some((member) => allowsAction(member, candidate)),
+  );
+  const action = actions.includes(chosenAction) ? chosenAction : suggestAction(members);
   const selectableMembers = members.filter((member) => allowsAction(member, action));
+  const getChoiceKey = (userId: string): string => `${action}.${userId}`;
   return {
     members,
-    actions: CREW_ACTIONS,
+    actions,
     action,
     selectableIds: selectableMembers.map(({ userId }) => userId),
     selectedIds: selectableMembers
-      .filter((member) => choices[member.userId] ?? isSelectedByDefault(member, action))
+      .filter(
+        (member) => choices[getChoiceKey(member.userId)] ?? isSelectedByDefault(member, action),
+      )
       .map(({ userId }) => userId),
-    selectAction(nextAction) {
-      setAction(nextAction);
-      setChoices({});
-    },
-    selectMember: (userId, isSelected) => setChoices({ ...choices, [userId]: isSelected }),
+    selectAction: setChosenAction,
+    selectMember: (userId, isSelected) =>
+      setChoices({ ...choices, [getChoiceKey(userId)]: isSelected }),
   };
 }
 
