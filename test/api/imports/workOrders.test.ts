@@ -173,3 +173,24 @@ test('a reassigned order leaves the first phone', async ({ server, company, site
     removedIds: [order.id],
   });
 });
+
+test('an imported cancellation reaches the phones of the rest of the crew', async ({
+  server,
+  company,
+  site,
+  worker,
+}) => {
+  const colleague = await company.createPerson({ displayName: 'Tom Weber' });
+  const order = await createWorkOrder(server, site, worker);
+  await createWorkOrder(server, site, colleague, { jobId: order.jobId, externalRef: 'W-2' });
+  const { nextSince } = await getDelta(worker);
+  const row = ['W-2', order.title, site.id, colleague.id, order.startAt, order.endAt, 'Cancelled'];
+
+  await runImport(
+    company,
+    'work-orders',
+    `externalRef,title,site,assignee,start,end,status\n${row}`,
+  );
+
+  expect((await getDelta(worker, nextSince)).items).toMatchObject([{ id: order.id }]);
+});

@@ -29,8 +29,8 @@ const BREAK_ENTRY_ROW = `
 
 // A clock-in that names no order leaves the order Assigned, so time at its site also counts as arrival.
 const LATE_ORDER_ROW = `
-  SELECT rowid FROM work_orders AS due INDEXED BY work_orders_by_assignee_and_start
-  WHERE assignee_id = users.id AND ${IS_DUE}
+  SELECT rowid FROM work_orders AS due INDEXED BY work_orders_not_started
+  WHERE assignee_id = users.id AND status = 'Assigned' AND end_at > @from AND start_at < @lateBefore
     AND (entry.site_id IS NULL OR entry.site_id <> due.site_id)
     AND NOT EXISTS (
       SELECT 1 FROM time_entries INDEXED BY time_entries_by_user

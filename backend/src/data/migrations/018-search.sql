@@ -49,7 +49,6 @@ CREATE INDEX time_entries_list_by_site ON time_entries (site_id, start_at, id, e
 CREATE INDEX time_entries_before_break ON time_entries (company_id, end_at) WHERE out_reason = 'Break';
 
 -- Each index that holds every order lengthens the commit of an import.
-DROP INDEX work_orders_not_started;
 DROP INDEX work_orders_by_duration;
 CREATE INDEX work_orders_by_duration
   ON work_orders (company_id, unixepoch(end_at) - unixepoch(start_at))

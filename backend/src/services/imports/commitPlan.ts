@@ -15,7 +15,7 @@ import type { OfficeCaller } from '../callers';
 import { getNow, type ServerContext } from '../context';
 import { createId } from '../identifiers';
 import { applyRevocation } from '../people';
-import { getNextUpdatedAt } from '../workOrders/versioning';
+import { getNextUpdatedAt, republishOrders } from '../workOrders/versioning';
 import type { ImportWrites } from './importers/importer';
 import type { ImportPlan } from './planImport';
 
@@ -28,7 +28,7 @@ const WRITERS: Record<ImportResource, Writer> = {
   },
   clients: (context, rows) => upsertEncodedClients(context.database, rows),
   sites: (context, rows) => upsertEncodedSites(context.database, rows, getNow(context)),
-  'work-orders'(context, rows, { reassignments = [], changedColumns = [] }) {
+  'work-orders'(context, rows, { reassignments = [], changedColumns = [], crewOrderIds = [] }) {
     const firstUpdatedAt = getNextUpdatedAt(context, rows.companyId);
     upsertEncodedWorkOrders(context.database, rows, firstUpdatedAt, changedColumns);
     for (const { index, userId, workOrderId } of reassignments) {
@@ -38,6 +38,7 @@ const WRITERS: Record<ImportResource, Writer> = {
         removedAt: addToInstant(firstUpdatedAt, index),
       });
     }
+    republishOrders(context, rows.companyId, [...new Set(crewOrderIds)]);
   },
 };
 

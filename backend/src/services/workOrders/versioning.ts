@@ -1,5 +1,6 @@
 import { toInstant } from '@crewstamp/core';
 import { listCrewMembers, listCrewOrderIds, saveOrderUpdatedAt } from '../../data/crews';
+import type { Database } from '../../data/database';
 import {
   getLatestUpdatedAt,
   listSiteWorkOrders,
@@ -37,8 +38,22 @@ export function republishCrewOrders(
   republishOrders(context, person.companyId, orderIds);
 }
 
-function getMemberId(order: StoredWorkOrder | undefined): string | undefined {
+type CrewOrder = Pick<StoredWorkOrder, 'id' | 'jobId' | 'assigneeId' | 'status'>;
+
+function getMemberId(order: CrewOrder | undefined): string | undefined {
   return order?.status === 'Cancelled' ? undefined : order?.assigneeId;
+}
+
+/** Lists the other orders of the job, if the change adds, removes or replaces a crew member. */
+export function listAffectedCrewOrderIds(
+  database: Database,
+  before: CrewOrder | undefined,
+  after: CrewOrder,
+): string[] {
+  if (getMemberId(before) === getMemberId(after)) return [];
+  return listCrewMembers(database, after.jobId)
+    .map(({ workOrderId }) => workOrderId)
+    .filter((id) => id !== after.id);
 }
 
 /**
@@ -62,12 +77,7 @@ export function publishWorkOrder(
       removedAt: updatedAt,
     });
   }
-  if (getMemberId(before) !== getMemberId(after)) {
-    const otherOrderIds = listCrewMembers(database, after.jobId)
-      .map(({ workOrderId }) => workOrderId)
-      .filter((id) => id !== after.id);
-    republishOrders(context, after.companyId, otherOrderIds);
-  }
+  republishOrders(context, after.companyId, listAffectedCrewOrderIds(database, before, after));
   return after;
 }
 

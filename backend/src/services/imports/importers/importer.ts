@@ -31,6 +31,8 @@ export interface ImportWrites {
   /** The rows for `data/imports.ts`. A string crosses threads much faster than objects do. */
   json: string;
   changedColumns?: WorkOrderColumn[];
+  /** Orders that the phones need again, because their crew changes. */
+  crewOrderIds?: string[];
   revocations?: { userId: string; revocation: Revocation }[];
   /** `index` is the position of the order in `json`, and `userId` is its previous assignee. */
   reassignments?: { index: number; workOrderId: string; userId: string }[];

@@ -4,6 +4,7 @@ import { selectAllPeople } from '../../../data/people';
 import { selectAllSites } from '../../../data/sites';
 import { findWorkOrderBy, listWorkOrdersStartingAt } from '../../../data/workOrders';
 import { buildWorkOrder, type UnpublishedWorkOrder } from '../../workOrders/buildWorkOrder';
+import { listAffectedCrewOrderIds } from '../../workOrders/versioning';
 import { memoize } from '../memoize';
 import type { RowValues } from '../reading/readTable';
 import { indexRecords, indexReferences, resolveReference } from '../recordIndex';
@@ -84,6 +85,9 @@ export function createWorkOrdersImporter(
     encodeChanges: (changes) => ({
       json: JSON.stringify(changes.map(({ after }) => encodeWorkOrder(after))),
       changedColumns: listChangedColumns(changes),
+      crewOrderIds: changes.flatMap(({ before, after }) =>
+        before ? listAffectedCrewOrderIds(database, before, after) : [],
+      ),
       reassignments: changes.flatMap(({ before, after }, index) =>
         before && before.assigneeId !== after.assigneeId
           ? [{ index, workOrderId: after.id, userId: before.assigneeId }]
