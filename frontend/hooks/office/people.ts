@@ -5,6 +5,8 @@ import {
   type Person,
   type PersonChange,
 } from '@crewstamp/core/office';
+import { useMutation } from '@tanstack/react-query';
+import { useOfficeApi } from '../../contexts/OfficeContext';
 import { createResourceHooks } from './createResourceHooks';
 import type { OptionSource } from './recordOptions';
 import { useDownload, useOfficeMutation, type Mutation } from './requests';
@@ -33,6 +35,25 @@ export function useInvitePerson(id: string): Mutation<Invitation, { sendEmail: b
     url: `${PATH}/${id}/invitation`,
     data,
   }));
+}
+
+/** Resolves to the people whose e-mail could not be sent. */
+export function useEmailInvitations(): Mutation<Person[], readonly Person[]> {
+  const api = useOfficeApi();
+  return useMutation({
+    mutationFn: async (people) => {
+      const failedPeople: Person[] = [];
+      for (const person of people) {
+        const { emailSent } = await api.requestJson(invitationSchema, {
+          method: 'POST',
+          url: `${PATH}/${person.id}/invitation`,
+          data: { sendEmail: true },
+        });
+        if (!emailSent) failedPeople.push(person);
+      }
+      return failedPeople;
+    },
+  });
 }
 
 export function useDownloadInvitationLetter(): Mutation<void, Person> {

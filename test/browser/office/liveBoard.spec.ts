@@ -6,15 +6,29 @@ import { getButton, openOffice } from '../../support/browser/office';
 import { createPendingDevice } from '../../support/pendingDevices';
 import { buildInPunch, buildOutPunch } from '../../support/punches';
 
-test('a new company sees a checklist that leads to a form and back', async ({ page, company }) => {
+const CHECKLIST_PATHS = {
+  'Add person': 'people/new',
+  'Import sites': 'imports?resource=sites',
+  'Add site': 'sites/new',
+  'Print posters': 'sites',
+  'Register device': 'devices/new',
+  'Import work orders': 'imports?resource=work-orders',
+};
+
+test('a new company sees a checklist that leads to each screen and back', async ({
+  page,
+  company,
+}) => {
   await company.createSite();
   await openOffice(page, company);
   await expect(page.getByText('1 of 4 steps done.')).toBeVisible();
   await expectAccessible(page);
-  await getButton(page, 'Add person').click();
-  await expect(page).toHaveURL('/office/people/new');
-  await page.goBack();
-  await expect(page.getByText('1 of 4 steps done.')).toBeVisible();
+  for (const [name, path] of Object.entries(CHECKLIST_PATHS)) {
+    await getButton(page, name).click();
+    await expect(page).toHaveURL(`/office/${path}`);
+    await page.goBack();
+    await expect(page.getByText('1 of 4 steps done.')).toBeVisible();
+  }
 });
 
 test('a pin on the map filters the list by its site', async ({ page, company, site, server }) => {

@@ -9,6 +9,7 @@ import {
   openOffice,
 } from '../../support/browser/office';
 import { readBody } from '../../support/httpClient';
+import { runImport } from '../../support/imports';
 import { createPendingDevice } from '../../support/pendingDevices';
 
 test('deactivation offers to reassign the open orders', async ({ page, company, site, server }) => {
@@ -71,4 +72,15 @@ test("a revoked device's hand-over is stopped", async ({ page, company }) => {
     status: 'Revoked',
     canHandOver: false,
   });
+});
+
+test('imported people are invited together', async ({ page, company, server }) => {
+  await runImport(company, 'people', 'name,email\nAna,ana@example.com\nBen,ben@example.com');
+  await openOffice(page, company, 'people');
+  await page.getByRole('checkbox', { name: 'Select all on this page' }).click();
+  await expectAccessible(page);
+  await confirmAction(page, 'Invite 2 people');
+  await expect
+    .poll(() => server.inbox.messages.map(({ to }) => to))
+    .toEqual(expect.arrayContaining(['ana@example.com', 'ben@example.com']));
 });

@@ -11,11 +11,14 @@ import { OptionFilter } from '../../../components/office/list/filters';
 import { ResourceList } from '../../../components/office/list/ResourceList';
 import { useListState } from '../../../hooks/office/listState';
 import { usePeople } from '../../../hooks/office/people';
+import { useOfficeSession } from '../../../hooks/office/session';
 import type { OfficeScreenProps } from '../shell/section';
+import { InvitePeopleButton } from './InvitePeopleButton';
 import { PersonStatusChip } from './PersonStatusChip';
 
 export function PeopleScreen({ navigation }: OfficeScreenProps<'People'>): ReactElement {
   const { t } = useTranslation(['people', 'office', 'common']);
+  const { canSendEmail } = useOfficeSession();
   const list = useListState();
   const query = usePeople(list.queryParams);
 
@@ -67,6 +70,13 @@ export function PeopleScreen({ navigation }: OfficeScreenProps<'People'>): React
           },
         ]}
         onOpen={({ id }) => navigation.navigate('Person', { id })}
+        renderBulkActions={
+          canSendEmail
+            ? (people, clearSelection) => (
+                <InvitePeopleButton people={people} onInvited={clearSelection} />
+              )
+            : undefined
+        }
         emptyState={{
           icon: 'account-group-outline',
           title: t('empty.title'),

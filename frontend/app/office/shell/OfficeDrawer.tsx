@@ -38,6 +38,7 @@ export function OfficeDrawer({ state, navigation }: DrawerContentComponentProps)
           {headingKey && <DrawerHeading label={translateTitle(headingKey)} />}
           {sections.map((section) => (
             <div
+              style={{ display: 'grid' }}
               key={section.rootScreen.name}
               ref={section === activeSection ? scrollToItem : null}
             >
