@@ -1,5 +1,6 @@
 import { randomBytes } from 'node:crypto';
 import { savePasswordHash } from '@crewstamp/backend/data/access/accounts';
+import { createApiKey } from '@crewstamp/backend/services/access/apiKeys';
 import { hashPassword } from '@crewstamp/backend/services/access/passwords';
 import type { AdministratorCaller, PhoneCaller } from '@crewstamp/backend/services/callers';
 import { writeClient } from '@crewstamp/backend/services/clients';
@@ -7,7 +8,9 @@ import type { ServerContext } from '@crewstamp/backend/services/context';
 import { joinCompany } from '@crewstamp/backend/services/deviceActivation';
 import { createJoinCode, registerDevice, updateDevice } from '@crewstamp/backend/services/devices';
 import { upsertMileageRate } from '@crewstamp/backend/services/expenses/mileageRates';
+import { createId } from '@crewstamp/backend/services/identifiers';
 import { writePerson } from '@crewstamp/backend/services/people';
+import { requestDeletion } from '@crewstamp/backend/services/privacy/deletionRequests';
 import { writeSite } from '@crewstamp/backend/services/sites';
 import { DAY_MS, deriveDeviceCode, HOUR_MS } from '@crewstamp/core';
 import { createAdministeredCompany } from '../seeding/company';
@@ -113,5 +116,11 @@ export async function createDemoCompany(context: ServerContext): Promise<DemoRec
   });
   await addRevokedDevice(setupContext, administrator);
   await addPendingDevices(fixClock(context, context.getTime() - 3 * HOUR_MS), administrator);
+  await createApiKey(setupContext, administrator, { name: 'Accounting', access: 'ReadOnly' });
+  await requestDeletion(
+    fixClock(context, context.getTime() - 2 * DAY_MS),
+    records.phones.jonas,
+    createId(),
+  );
   return records;
 }
