@@ -2,7 +2,8 @@ import { randomBytes } from 'node:crypto';
 import path from 'node:path';
 import { setTimeout as sleep } from 'node:timers/promises';
 import { openSnapshot } from '@crewstamp/backend/data/database';
-import { findExpense, findPhotoContent } from '@crewstamp/backend/data/expenses';
+import { findExpense } from '@crewstamp/backend/data/expenses';
+import { findPhotoContent } from '@crewstamp/backend/data/photos';
 import { findPunchSummary } from '@crewstamp/backend/data/time/punches';
 import { DATABASE_FILE_NAME } from '@crewstamp/backend/services/dataDirectory';
 import { hashSha256 } from '@crewstamp/backend/services/identifiers';
@@ -135,8 +136,10 @@ export async function listLosses(
 ): Promise<string[]> {
   const database = openSnapshot(path.join(dataDirectory, DATABASE_FILE_NAME));
   const lostWrites = writes.filter((write) => {
-    if (write.kind === 'photo')
-      return findPhotoContent(database, write.expenseId, write.id)?.sha256 !== write.sha256;
+    if (write.kind === 'photo') {
+      const key = { ownerType: 'Expense', ownerId: write.expenseId, photoId: write.id } as const;
+      return findPhotoContent(database, key)?.sha256 !== write.sha256;
+    }
     return write.kind === 'punch'
       ? !findPunchSummary(database, write.id)
       : !findExpense(database, write.id);
