@@ -1,17 +1,47 @@
 import { acknowledgementSchema, type Language } from '@crewstamp/core';
-import { getSession } from './access/session';
-import { createApiClient } from './api/client';
-import type { FieldContext } from './fieldContext';
+import { isRequestFailure } from './api/requestFailure';
+import type { FieldServices } from './fieldServices';
+import { selectServerState } from './store/selectors';
+import type { UserSync } from './sync/userSync';
 
-/** Sets the language of the user's e-mails. It is not queued, so it rejects when offline. */
-export async function sendAccountLanguage(
-  context: FieldContext,
+/**
+ * Queues `language` for the signed-in user's e-mails. Each change is sent once, so that two phones
+ * with different languages do not overwrite each other on every sync.
+ */
+export async function queueAccountLanguage(
+  { store, recordStore, sync }: FieldServices,
   language: Language,
 ): Promise<void> {
-  const session = await getSession(context);
-  await createApiClient(context.platform, session?.token).requestJson(acknowledgementSchema, {
-    method: 'PUT',
-    url: '/me/language',
-    data: { language },
-  });
+  const userId = store.getState().signedInUserId;
+  if (userId === null) return;
+  const previous = recordStore.getRecords(userId).accountLanguage.current;
+  if (previous?.language === language) return;
+  await recordStore.writeBestEffort(userId, 'accountLanguage', () => ({
+    current: { language, isSent: false },
+  }));
+  // The first language follows a sign-in, which has already started a run.
+  if (previous) void sync.requestRun();
+}
+
+/** Call it after a pull, because it compares the queued language with the stored profile. */
+export async function pushAccountLanguage({ api, recordStore, userId }: UserSync): Promise<void> {
+  const records = recordStore.getRecords(userId);
+  const queued = records.accountLanguage.current;
+  if (!queued || queued.isSent) return;
+  const { language } = queued;
+  if (selectServerState(records)?.profile.language !== language) {
+    try {
+      await api.requestJson(acknowledgementSchema, {
+        method: 'PUT',
+        url: '/me/language',
+        data: { language },
+      });
+    } catch (error) {
+      // A refused language would be refused again, and fail every later run.
+      if (!isRequestFailure(error, 'Refused')) throw error;
+    }
+  }
+  await recordStore.writeBestEffort(userId, 'accountLanguage', ({ current = queued }) => ({
+    current: { ...current, isSent: current.language === language },
+  }));
 }

@@ -48,3 +48,12 @@ test("a resubmission arrives after a lost reply and a proxy's refusal", async ({
     { status: 'Submitted', isPending: false, submitted: { revision: 2 } },
   ]);
 });
+
+test('an expense is delivered while an earlier change gets a 500', async ({ server, phone }) => {
+  await requestDataDeletion(phone);
+  server.proxy.injectFault('POST /deletion-requests', { type: 'Fail', status: 500 });
+  await reconnectPhone(phone);
+  expect(Object.values(getRecords(phone).expenses)).toMatchObject([
+    { submission: { syncState: 'Synced' } },
+  ]);
+});

@@ -1,34 +1,20 @@
-import type { Language } from '@crewstamp/core';
+import { useEffect } from 'react';
 import { useFieldServices } from '../../contexts/FieldServicesContext';
-import { sendAccountLanguage } from '../../services/accountLanguage';
+import { queueAccountLanguage } from '../../services/accountLanguage';
 import {
   requestDataDeletion,
   selectDeletionRequestState,
   type DeletionRequestState,
 } from '../../services/deletionRequest';
-import { getCurrentLanguage } from '../../services/i18n';
 import { selectServerState } from '../../services/store/selectors';
-import { usePreferences } from '../usePreferences';
+import { useLanguage } from '../useLanguage';
 import { useRecords } from './useFieldStore';
 
-interface LanguageSetting {
-  /** Null follows the device's language. */
-  language: Language | null;
-  changeLanguage(language: Language | null): Promise<void>;
-}
-
-export function useLanguageSetting(): LanguageSetting {
+/** Makes the user's e-mails follow the app's language, whether it is chosen or the device's. */
+export function useAccountLanguageSync(): void {
   const services = useFieldServices();
-  const { language, changePreferences } = usePreferences();
-  return {
-    language,
-    async changeLanguage(nextLanguage) {
-      await changePreferences({ language: nextLanguage });
-      await sendAccountLanguage(services, getCurrentLanguage()).catch((error: unknown) =>
-        console.warn('sendAccountLanguage failed', error),
-      );
-    },
-  };
+  const { language } = useLanguage();
+  useEffect(() => void queueAccountLanguage(services, language), [services, language]);
 }
 
 export function useDeletionRequest(): {

@@ -4,6 +4,7 @@ import type {
   DeviceStatus,
   ExpenseContent,
   FieldErrors,
+  Language,
   PhotoStage,
   Punch,
   SignOffSubmission,
@@ -135,6 +136,7 @@ export interface Collections {
   serverState: Versioned<Omit<WorkerState, 'token'>>;
   workOrdersSince: string;
   endedBreakPunchId: string;
+  accountLanguage: { language: Language; isSent: boolean };
 }
 
 export type CollectionName = keyof Collections;
@@ -156,6 +158,7 @@ export function createEmptyRecords(userId: string): UserRecords {
     serverState: {},
     workOrdersSince: {},
     endedBreakPunchId: {},
+    accountLanguage: {},
   };
 }
 

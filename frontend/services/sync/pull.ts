@@ -23,6 +23,7 @@ const PULLED_COLLECTIONS: CollectionName[] = [
   'serverState',
   'sites',
   'clients',
+  'accountLanguage',
 ];
 const RETENTION_MS = (MAX_EXPENSE_AGE_DAYS + 1) * DAY_MS;
 

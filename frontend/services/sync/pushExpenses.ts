@@ -1,6 +1,7 @@
 import { expenseSubmissionReplySchema } from '@crewstamp/core';
 import type { LocalExpense, QueuedSubmission } from '../store/records';
 import { pushPhotos, toUploadProgress } from './pushPhotos';
+import { runDespiteServerErrors } from './tasks';
 import { isPending, toRejectedVerdict, type UserSync } from './userSync';
 
 type SubmittedExpense = LocalExpense & { submission: QueuedSubmission };
@@ -28,24 +29,31 @@ function toRejectedSubmission(error: unknown): Partial<QueuedSubmission> {
   return verdict.rejection?.code === null ? { ...verdict, followsPhotoRefusal: true } : verdict;
 }
 
-export async function pushExpenses(sync: UserSync): Promise<void> {
-  for (const expense of listPendingExpenses(sync)) {
-    const { body, missingPhotoIds, followsPhotoRefusal } = expense.submission;
-    if (missingPhotoIds !== null) continue;
-    const request = body.mileage
-      ? { url: '/expenses/mileage', data: { ...body, ...body.mileage } }
-      : { url: '/expenses', data: { ...body, followsPhotoRefusal } };
-    const change = await sync.api
-      .requestJson(expenseSubmissionReplySchema, { method: 'POST', ...request })
-      .then((reply) => toUploadProgress(reply.missingPhotoIds), toRejectedSubmission);
-    await updateSubmission(sync, expense, change);
-  }
+async function pushExpense(sync: UserSync, expense: SubmittedExpense): Promise<void> {
+  const { body, missingPhotoIds, followsPhotoRefusal } = expense.submission;
+  if (missingPhotoIds !== null) return;
+  const request = body.mileage
+    ? { url: '/expenses/mileage', data: { ...body, ...body.mileage } }
+    : { url: '/expenses', data: { ...body, followsPhotoRefusal } };
+  const change = await sync.api
+    .requestJson(expenseSubmissionReplySchema, { method: 'POST', ...request })
+    .then((reply) => toUploadProgress(reply.missingPhotoIds), toRejectedSubmission);
+  await updateSubmission(sync, expense, change);
 }
 
-export async function pushReceiptPhotos(sync: UserSync): Promise<void> {
-  for (const expense of listPendingExpenses(sync)) {
-    await pushPhotos(sync, `/expenses/${expense.id}`, expense, (progress) =>
-      updateSubmission(sync, expense, progress),
-    );
-  }
+export function pushExpenses(sync: UserSync): Promise<void> {
+  return runDespiteServerErrors(
+    listPendingExpenses(sync).map((expense) => () => pushExpense(sync, expense)),
+  );
+}
+
+export function pushReceiptPhotos(sync: UserSync): Promise<void> {
+  return runDespiteServerErrors(
+    listPendingExpenses(sync).map(
+      (expense) => () =>
+        pushPhotos(sync, `/expenses/${expense.id}`, expense, (progress) =>
+          updateSubmission(sync, expense, progress),
+        ),
+    ),
+  );
 }

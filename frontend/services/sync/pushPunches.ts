@@ -5,18 +5,22 @@ import {
   type PunchBatch,
   type PunchResult,
 } from '@crewstamp/core';
-import { RequestFailure } from '../api/requestFailure';
+import { isRequestFailure, RequestFailure } from '../api/requestFailure';
 import { getNow } from '../fieldContext';
 import type { QueuedPunch } from '../store/records';
 import type { PunchLocator } from '../time/punchLocator';
+import { runDespiteServerErrors } from './tasks';
 import { isPending, type UserSync } from './userSync';
 
 /** Below the server's limit, so that a batch fits the request timeout on a weak connection. */
 const BATCH_SIZE = MAX_PUNCHES_PER_BATCH / 5;
 
-function getNextBatch({ recordStore, userId }: UserSync): QueuedPunch[] {
+function getNextBatch(
+  { recordStore, userId }: UserSync,
+  attemptedIds: ReadonlySet<string>,
+): QueuedPunch[] {
   return Object.values(recordStore.getRecords(userId).punches)
-    .filter(isPending)
+    .filter((queued) => isPending(queued) && !attemptedIds.has(queued.id))
     .sort((left, right) => compareStrings(left.punch.at, right.punch.at))
     .slice(0, BATCH_SIZE);
 }
@@ -42,11 +46,28 @@ async function pushBatch(sync: UserSync, batch: QueuedPunch[]): Promise<void> {
   await sync.recordStore.writeBestEffort(sync.userId, 'punches', () => Object.fromEntries(changes));
 }
 
-export async function pushPunches(sync: UserSync, punchLocator: PunchLocator): Promise<void> {
-  for (;;) {
-    while (punchLocator.isAttachingPositions()) await punchLocator.waitForPositions();
-    const batch = getNextBatch(sync);
-    if (batch.length === 0) return;
+/** One punch can cause an `InternalError` for its whole batch, so each is then sent alone. */
+async function pushBatchWithFallback(sync: UserSync, batch: QueuedPunch[]): Promise<void> {
+  try {
     await pushBatch(sync, batch);
+  } catch (error) {
+    const isInternalError =
+      isRequestFailure(error, 'ServerBusy') && error.details.code === 'InternalError';
+    if (!isInternalError || batch.length === 1) throw error;
+    await runDespiteServerErrors(batch.map((queued) => () => pushBatch(sync, [queued])));
   }
+}
+
+export function pushPunches(sync: UserSync, punchLocator: PunchLocator): Promise<void> {
+  const attemptedIds = new Set<string>();
+
+  async function pushRemainingBatches(): Promise<void> {
+    while (punchLocator.isAttachingPositions()) await punchLocator.waitForPositions();
+    const batch = getNextBatch(sync, attemptedIds);
+    if (batch.length === 0) return;
+    for (const { id } of batch) attemptedIds.add(id);
+    await runDespiteServerErrors([() => pushBatchWithFallback(sync, batch), pushRemainingBatches]);
+  }
+
+  return pushRemainingBatches();
 }

@@ -3,13 +3,16 @@ import { pushChanges } from './pushChanges';
 import { pushExpenses, pushReceiptPhotos } from './pushExpenses';
 import { pushPunches } from './pushPunches';
 import { pushSignOffPhotos, pushSignOffs } from './pushSignOffs';
+import { runDespiteServerErrors } from './tasks';
 import type { UserSync } from './userSync';
 
-export async function pushQueue(sync: UserSync, punchLocator: PunchLocator): Promise<void> {
-  await pushPunches(sync, punchLocator);
-  await pushChanges(sync);
-  await pushSignOffs(sync);
-  await pushExpenses(sync);
-  await pushReceiptPhotos(sync);
-  await pushSignOffPhotos(sync);
+export function pushQueue(sync: UserSync, punchLocator: PunchLocator): Promise<void> {
+  return runDespiteServerErrors([
+    () => pushPunches(sync, punchLocator),
+    () => pushChanges(sync),
+    () => pushSignOffs(sync),
+    () => pushExpenses(sync),
+    () => pushReceiptPhotos(sync),
+    () => pushSignOffPhotos(sync),
+  ]);
 }

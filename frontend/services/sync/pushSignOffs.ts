@@ -1,6 +1,7 @@
 import { signOffReplySchema } from '@crewstamp/core';
 import type { LocalSignOff, QueuedSignOff } from '../store/records';
 import { pushPhotos, toUploadProgress, type UploadProgress } from './pushPhotos';
+import { runDespiteServerErrors } from './tasks';
 import { isPending, toRejectedVerdict, type UserSync } from './userSync';
 
 type SubmittedSignOff = LocalSignOff & { submission: QueuedSignOff };
@@ -23,21 +24,28 @@ function saveProgress(
   }));
 }
 
-export async function pushSignOffs(sync: UserSync): Promise<void> {
-  for (const signOff of listPendingSignOffs(sync)) {
-    const { body, missingPhotoIds } = signOff.submission;
-    if (missingPhotoIds !== null) continue;
-    const progress = await sync.api
-      .requestJson(signOffReplySchema, { method: 'POST', url: '/sign-offs', data: body })
-      .then((reply) => toUploadProgress(reply.missingPhotoIds), toRejectedVerdict);
-    await saveProgress(sync, signOff, progress);
-  }
+async function pushSignOff(sync: UserSync, signOff: SubmittedSignOff): Promise<void> {
+  const { body, missingPhotoIds } = signOff.submission;
+  if (missingPhotoIds !== null) return;
+  const progress = await sync.api
+    .requestJson(signOffReplySchema, { method: 'POST', url: '/sign-offs', data: body })
+    .then((reply) => toUploadProgress(reply.missingPhotoIds), toRejectedVerdict);
+  await saveProgress(sync, signOff, progress);
 }
 
-export async function pushSignOffPhotos(sync: UserSync): Promise<void> {
-  for (const signOff of listPendingSignOffs(sync)) {
-    await pushPhotos(sync, `/sign-offs/${signOff.id}`, signOff, (progress) =>
-      saveProgress(sync, signOff, progress),
-    );
-  }
+export function pushSignOffs(sync: UserSync): Promise<void> {
+  return runDespiteServerErrors(
+    listPendingSignOffs(sync).map((signOff) => () => pushSignOff(sync, signOff)),
+  );
+}
+
+export function pushSignOffPhotos(sync: UserSync): Promise<void> {
+  return runDespiteServerErrors(
+    listPendingSignOffs(sync).map(
+      (signOff) => () =>
+        pushPhotos(sync, `/sign-offs/${signOff.id}`, signOff, (progress) =>
+          saveProgress(sync, signOff, progress),
+        ),
+    ),
+  );
 }

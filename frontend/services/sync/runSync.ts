@@ -1,13 +1,14 @@
 import { refreshDeviceStatus, selectDeviceStatus } from '../access/deviceStatus';
 import { endSession, getSession } from '../access/session';
 import { wipeDevice } from '../access/wipe';
+import { pushAccountLanguage } from '../accountLanguage';
 import { isRequestFailure } from '../api/requestFailure';
 import type { FieldContext } from '../fieldContext';
 import type { PunchLocator } from '../time/punchLocator';
 import { handOverQueue } from './handover';
 import { pullServerData } from './pull';
 import { pushQueue } from './pushQueue';
-import { runIndependently, waitForAll } from './tasks';
+import { runDespiteServerErrors, runIndependently, waitForAll } from './tasks';
 import { createUserSync } from './userSync';
 
 function isRevoked({ store }: FieldContext): boolean {
@@ -19,8 +20,10 @@ async function syncSignedInUser(context: FieldContext, punchLocator: PunchLocato
   if (!session) return;
   const sync = createUserSync(context, session);
   try {
-    await pushQueue(sync, punchLocator);
-    await pullServerData(sync);
+    await runDespiteServerErrors([
+      () => pushQueue(sync, punchLocator),
+      () => pullServerData(sync).then(() => pushAccountLanguage(sync)),
+    ]);
   } catch (error) {
     if (isRequestFailure(error, 'Unauthenticated'))
       return endSession(context, session, 'SessionExpired');

@@ -1,4 +1,4 @@
-import { RequestFailure } from '../api/requestFailure';
+import { isRequestFailure, RequestFailure } from '../api/requestFailure';
 
 function hasRetryAfter(error: unknown): boolean {
   return error instanceof RequestFailure && error.details.retryAfterMs !== undefined;
@@ -23,6 +23,23 @@ export async function runIndependently(tasks: (() => Promise<void>)[]): Promise<
   for (const runTask of tasks) {
     await runTask().catch((error: unknown) => errors.push(error));
     if (errors.some(hasRetryAfter)) break;
+  }
+  throwAnyError(errors);
+}
+
+/**
+ * Runs `tasks` in order, and rejects at the end if any failed. It continues after a server error,
+ * which one item can cause. Any other failure, or a Retry-After, applies to every task and ends it.
+ */
+export async function runDespiteServerErrors(tasks: (() => Promise<void>)[]): Promise<void> {
+  const errors: unknown[] = [];
+  for (const runTask of tasks) {
+    try {
+      await runTask();
+    } catch (error) {
+      if (!isRequestFailure(error, 'ServerBusy') || hasRetryAfter(error)) throw error;
+      errors.push(error);
+    }
   }
   throwAnyError(errors);
 }

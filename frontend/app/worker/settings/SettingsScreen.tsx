@@ -15,7 +15,6 @@ import { usePunchFlow } from '../../../contexts/PunchFlowContext';
 import { useLanguage } from '../../../hooks/useLanguage';
 import { usePreferences } from '../../../hooks/usePreferences';
 import { useAccount, useDevice } from '../../../hooks/worker/access';
-import { useLanguageSetting } from '../../../hooks/worker/settings';
 import { AutoDetectSetting } from '../arrival/AutoDetectSetting';
 import type { WorkerNavigation } from '../routes';
 import { DeletionRequestSetting } from './DeletionRequestSetting';
@@ -23,8 +22,7 @@ import { DeletionRequestSetting } from './DeletionRequestSetting';
 function DisplaySettings(): ReactElement {
   const { t } = useTranslation(['common', 'settings']);
   const { availableLanguages } = useLanguage();
-  const { language, changeLanguage } = useLanguageSetting();
-  const { theme, changePreferences } = usePreferences();
+  const { language, theme, changePreferences } = usePreferences();
 
   return (
     <Card title={t('settings:sections.display')}>
@@ -35,7 +33,7 @@ function DisplaySettings(): ReactElement {
           ...availableLanguages.map(getLanguageOption),
         ]}
         value={language ?? 'system'}
-        onChange={(value) => changeLanguage(value === 'system' ? null : value)}
+        onChange={(value) => changePreferences({ language: value === 'system' ? null : value })}
       />
       <ChoiceChips
         label={t('theme.label')}

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { ErrorBoundary } from '../../../components/layouts/ErrorBoundary';
 import { STACK_OPTIONS } from '../../../components/navigation/navigatorOptions';
 import { ThemedNavigationContainer } from '../../../components/navigation/ThemedNavigationContainer';
+import { useAccountLanguageSync } from '../../../hooks/worker/settings';
 import { ArrivalListener } from '../arrival/ArrivalListener';
 import { PunchFlowProvider } from '../punch/PunchFlowProvider';
 import type { WorkerStackParams } from '../routes';
@@ -17,6 +18,7 @@ const Stack = createNativeStackNavigator<WorkerStackParams>();
 export function WorkerNavigator(): ReactElement {
   const { t } = useTranslation('clock');
   useOfflinePreload();
+  useAccountLanguageSync();
   return (
     <ThemedNavigationContainer linking={workerLinking}>
       <PunchFlowProvider>
