@@ -49,6 +49,8 @@ const lightColors = {
   shellContainer: '#D6E4FF',
   onShellContainer: '#001955',
   shellOutline: 'rgba(255, 255, 255, 0.24)',
+  // It darkens, because a lighter `shell` gives `onShell` a contrast below 4.5.
+  shellRipple: 'rgba(0, 0, 0, 0.28)',
   badge: '#F5BE5B',
   onBadge: '#432C00',
   background: '#F7F9FC',
@@ -111,6 +113,7 @@ const darkColors: AppColors = {
   shellContainer: '#D6E4FF',
   onShellContainer: '#001955',
   shellOutline: 'rgba(255, 255, 255, 0.2)',
+  shellRipple: 'rgba(255, 255, 255, 0.2)',
   badge: '#F5BE5B',
   onBadge: '#432C00',
   background: '#101418',

@@ -12,8 +12,8 @@ export interface PunchFlow {
   /** Offers Scan QR, Tap NFC and Select site. While clocked in, the punch is a switch. */
   openClockInChoice(options?: { workOrderId?: string }): void;
   openClockOutChoice(): void;
-  /** Calls `onConfirm` at once, or, after a shift of over 10 h, when the worker is finishing now. */
-  confirmShiftEnd(onConfirm: () => void): void;
+  /** Calls `onConfirm` at once, or, after a shift of over 10 h, when the worker is still at work. */
+  confirmShiftEnd(onConfirm: () => void, confirmLabel?: string): void;
   confirmSignOut(): void;
 }
 

@@ -77,3 +77,9 @@ test('a press on the label of a switch toggles it', async () => {
   fireEvent.press(await screen.findByText('Reminders'));
   expect(onChange).toHaveBeenCalledWith(true);
 });
+
+test("the date picker uses the app's labels", async () => {
+  renderWithProviders(<DateField label="Date" value="2026-03-01" onChange={jest.fn()} />);
+  await pressButton(/^Date: /);
+  expect(await screen.findByLabelText('Type the date')).toBeOnTheScreen();
+});

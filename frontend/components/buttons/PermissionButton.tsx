@@ -10,6 +10,8 @@ interface PermissionButtonProps {
   label: string;
   status: PermissionStatus;
   onRequest: () => void;
+  /** Centres the hint that a browser shows instead of a link to the settings. */
+  isCentered?: boolean;
 }
 
 /** Requests a permission, or leads to the settings once the system shows no more prompts. */
@@ -17,6 +19,7 @@ export function PermissionButton({
   label,
   status,
   onRequest,
+  isCentered = false,
 }: PermissionButtonProps): ReactElement {
   const { t } = useTranslation(['camera', 'common']);
   const { openSettings } = usePlatform().system;
@@ -25,10 +28,10 @@ export function PermissionButton({
     return <Button icon="cog-outline" label={t('openSettings')} onPress={openSettings} />;
   return (
     <>
-      <MutedText style={styles.hint}>{t('browserSettingsHint')}</MutedText>
+      <MutedText style={isCentered && styles.centered}>{t('browserSettingsHint')}</MutedText>
       <Button icon="refresh" label={t('common:retry')} onPress={onRequest} />
     </>
   );
 }
 
-const styles = StyleSheet.create({ hint: { maxWidth: 380, textAlign: 'center' } });
+const styles = StyleSheet.create({ centered: { textAlign: 'center' } });

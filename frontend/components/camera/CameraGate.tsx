@@ -5,6 +5,7 @@ import { usePlatform } from '../../contexts/PlatformContext';
 import { usePermission } from '../../hooks/worker/usePermission';
 import { Button } from '../buttons/Button';
 import { PermissionButton } from '../buttons/PermissionButton';
+import { ButtonStack } from '../layouts/ButtonStack';
 import { EmptyState } from '../layouts/EmptyState';
 import { LoadingState } from '../layouts/LoadingState';
 
@@ -35,13 +36,17 @@ export function CameraGate({ explanation, alternatives, children }: CameraGatePr
           title={t('failed')}
           message={t('failedHint')}
         >
-          <Button icon="refresh" label={t('common:retry')} onPress={() => setHasFailed(false)} />
-          {alternatives}
+          <ButtonStack>
+            <Button icon="refresh" label={t('common:retry')} onPress={() => setHasFailed(false)} />
+            {alternatives}
+          </ButtonStack>
         </EmptyState>
       ) : (
         <EmptyState icon="camera-lock-outline" title={t('denied')} message={explanation}>
-          <PermissionButton label={t('allow')} status={status} onRequest={request} />
-          {alternatives}
+          <ButtonStack>
+            <PermissionButton isCentered label={t('allow')} status={status} onRequest={request} />
+            {alternatives}
+          </ButtonStack>
         </EmptyState>
       )}
     </ScrollView>

@@ -1,41 +1,16 @@
-import { resolveLanguage, type Language } from '@crewstamp/core';
+import { resolveLanguage } from '@crewstamp/core';
 import { lightFormat } from 'date-fns/lightFormat';
 import { parseISO } from 'date-fns/parseISO';
 import { useCalendars, Weekday } from 'expo-localization';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import {
-  DatePickerModal,
-  de,
-  en,
-  es,
-  fr,
-  pl,
-  pt,
-  registerTranslation,
-  ro,
-  TimePickerModal,
-  ukUA,
-  type TranslationsType,
-} from 'react-native-paper-dates';
+import { DatePickerModal, TimePickerModal } from 'react-native-paper-dates';
 import { useFormat } from '../../hooks/useFormat';
 import { FieldButton } from './FieldButton';
+import { registerPickerTranslations } from './pickerTranslations';
 import type { DateFieldProps, TimeFieldProps } from './types';
 
-const PICKER_TRANSLATIONS: Record<Language, TranslationsType> = {
-  en,
-  es,
-  'pt-BR': pt,
-  de,
-  fr,
-  pl,
-  ro,
-  uk: ukUA,
-};
-
-for (const [language, translations] of Object.entries(PICKER_TRANSLATIONS)) {
-  registerTranslation(language, translations);
-}
+registerPickerTranslations();
 
 function toLocalDate(date: string | undefined): Date | undefined {
   return date ? parseISO(date) : undefined;

@@ -22,7 +22,7 @@ export function FieldMessage({ id, error, hint }: FieldMessageProps): ReactEleme
 
   return (
     <MutedText id={id} role="alert" aria-live="polite" style={[styles.message, styles.error]}>
-      {typeof error === 'string' ? error : t(`field.${error.code}`, { limit: error.limit })}
+      {typeof error === 'string' ? error : t(`field.${error.code}`, { count: error.limit })}
     </MutedText>
   );
 }

@@ -85,7 +85,7 @@ export function DrawerItem({
       aria-label={badgeCount > 0 ? t('labelWithCount', { label, total: badgeCount }) : label}
       aria-current={isActive ? 'page' : undefined}
       accessibilityState={{ selected: isActive }}
-      rippleColor={colors.shellOutline}
+      rippleColor={colors.shellRipple}
       onPress={() => onPress()}
       style={[styles.item, isActive && styles.activeItem]}
     >

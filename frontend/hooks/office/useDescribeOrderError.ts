@@ -10,7 +10,7 @@ export function useDescribeOrderError(): (error: unknown) => string {
     const fields = error instanceof OfficeApiError ? error.details?.fields : undefined;
     const [fieldError] = Object.values(fields ?? {});
     return fieldError
-      ? t(`field.${fieldError.code}`, { limit: fieldError.limit })
+      ? t(`field.${fieldError.code}`, { count: fieldError.limit })
       : describeError(error);
   };
 }

@@ -56,7 +56,7 @@ export function useOfficeForm<Values extends FieldValues, Input>({
   const describeError = useDescribeError();
   const toFormError = ({ code, limit }: FieldError): { type: string; message: string } => ({
     type: code,
-    message: t(`field.${code}`, { limit }),
+    message: t(`field.${code}`, { count: limit }),
   });
 
   const form = useForm<Values, unknown, Input>({

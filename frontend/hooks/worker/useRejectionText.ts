@@ -13,7 +13,7 @@ export function useRejectionText(): (rejection: Rejection) => string {
     const rejectReason = PUNCH_REJECT_REASONS.find((reason) => reason === code);
     if (rejectReason) return t(`time:rejectReasons.${rejectReason}`);
     const [fieldError] = Object.values(fields);
-    if (fieldError) return t(`errors:field.${fieldError.code}`, { limit: fieldError.limit });
+    if (fieldError) return t(`errors:field.${fieldError.code}`, { count: fieldError.limit });
     if (isApiErrorCode(code)) return t(`errors:api.${code}`);
     return t(code === 'PhotoUnreadable' ? 'photoUnreadable' : 'refused');
   };

@@ -10,6 +10,13 @@ import type { TFunction } from 'i18next';
 const METERS_PER_FOOT = 0.3048;
 const METERS_PER_MILE = 1609.344;
 
+/** Round a distance `up` and a radius `down`, so that a worker outside a geofence reads a larger distance. */
+const DISTANCE_ROUNDINGS = {
+  nearest: { round: Math.round, meterStep: 1, footStep: 10 },
+  up: { round: Math.ceil, meterStep: 10, footStep: 50 },
+  down: { round: Math.floor, meterStep: 10, footStep: 50 },
+};
+
 const DATE_STYLES = {
   /** Jan 9, 2027 */
   medium: { year: 'numeric', month: 'short', day: 'numeric' },
@@ -45,7 +52,7 @@ export interface Formatter extends FormatSettings {
   formatCalendarDate(date: string, style?: DateStyle): string;
   formatDuration(totalMinutes: number): string;
   formatTimeAgo(instant: Instant, nowMs: number): string;
-  formatDistance(distanceM: number): string;
+  formatDistance(distanceM: number, rounding?: keyof typeof DISTANCE_ROUNDINGS): string;
   formatNumber(value: number, maximumFractionDigits?: number): string;
   formatMoney(amountMinor: number, currency: string): string;
 }
@@ -112,14 +119,19 @@ export function createFormatter(settings: FormatSettings, t: TFunction): Formatt
       return t('timeAgo.days', { count: Math.floor(ageMs / DAY_MS) });
     },
 
-    formatDistance(distanceM) {
+    formatDistance(distanceM, rounding = 'nearest') {
+      const { round, meterStep, footStep } = DISTANCE_ROUNDINGS[rounding];
+      const roundToStep = (value: number, step: number): number =>
+        round(Math.round(value) / step) * step;
       if (settings.usesMiles) {
+        const feet = roundToStep(distanceM / METERS_PER_FOOT, footStep);
         return distanceM < METERS_PER_MILE / 2
-          ? t('units.feet', { value: formatNumber(distanceM / METERS_PER_FOOT) })
+          ? t('units.feet', { value: formatNumber(feet) })
           : t('units.miles', { value: formatNumber(distanceM / METERS_PER_MILE, 1) });
       }
-      return Math.round(distanceM) < 1000
-        ? t('units.meters', { value: formatNumber(distanceM) })
+      const meters = roundToStep(distanceM, meterStep);
+      return meters < 1000
+        ? t('units.meters', { value: formatNumber(meters) })
         : t('units.kilometers', { value: formatNumber(distanceM / 1000, 1) });
     },
 

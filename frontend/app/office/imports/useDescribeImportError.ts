@@ -14,6 +14,8 @@ export function useDescribeImportError(): (error: ImportErrorDetails) => string 
       field: field && t(`fields.${field}`),
     };
     if (code === 'Invalid' && field === 'assigneeId') return t('errors.AdministratorAssigned');
-    return isFieldErrorCode(code) ? t(`errors:field.${code}`, values) : t(`errors.${code}`, values);
+    return isFieldErrorCode(code)
+      ? t(`errors:field.${code}`, { count: limit })
+      : t(`errors.${code}`, values);
   };
 }

@@ -70,7 +70,10 @@ export function GpsClockIn({
 
   const { distanceM, isInside } = checkGeofence(livePosition.position, site);
   const isClockedInHere = openEntry?.siteId === site.id;
-  const distances = { distance: formatDistance(distanceM), radius: formatDistance(site.radiusM) };
+  const distances = {
+    distance: formatDistance(distanceM, 'up'),
+    radius: formatDistance(site.radiusM, 'down'),
+  };
   const adviceKey = isInside ? 'distanceInside' : 'distanceOutside';
   return (
     <>

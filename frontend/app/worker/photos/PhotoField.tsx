@@ -139,7 +139,7 @@ export function PhotoField({
           </Row>
           <FieldMessage
             error={photoStatus === 'NotAnImage' ? t('errors:api.InvalidImage') : error}
-            hint={t('photos.hint', { limit: maxPhotoCount })}
+            hint={t('photos.hint', { count: maxPhotoCount })}
           />
         </View>
       )}

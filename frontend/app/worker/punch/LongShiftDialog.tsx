@@ -7,21 +7,27 @@ import { Dialog } from '../../../components/modals/Dialog';
 import type { WorkerNavigation } from '../routes';
 
 interface LongShiftDialogProps {
-  onFinishNow: () => void;
+  onConfirm: () => void;
+  /** Defaults to "Finishing now". */
+  confirmLabel?: string;
   onDismiss: () => void;
 }
 
-export function LongShiftDialog({ onFinishNow, onDismiss }: LongShiftDialogProps): ReactElement {
+export function LongShiftDialog({
+  onConfirm,
+  confirmLabel,
+  onDismiss,
+}: LongShiftDialogProps): ReactElement {
   const { t } = useTranslation(['clock', 'common']);
   const navigation = useNavigation<WorkerNavigation>();
   return (
     <Dialog isVisible title={t('longShift.title')} onDismiss={onDismiss}>
       <MutedText variant="bodyLarge">{t('longShift.message')}</MutedText>
       <Button
-        label={t('longShift.finishingNow')}
+        label={confirmLabel ?? t('longShift.finishingNow')}
         onPress={() => {
           onDismiss();
-          onFinishNow();
+          onConfirm();
         }}
       />
       <Button

@@ -1,9 +1,7 @@
 import { StackActions, useNavigation, useRoute, type RouteProp } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 import { Button } from '../../../components/buttons/Button';
-import { Row } from '../../../components/layouts/Row';
 import type { WorkerStackParams } from '../routes';
 import { usePunchMethods, type PunchMethodOption } from './punchMethods';
 
@@ -14,7 +12,7 @@ export function OtherMethods(): ReactElement {
   const route = useRoute<RouteProp<WorkerStackParams, PunchMethodOption['screen']>>();
   const methods = usePunchMethods(route.name);
   return (
-    <Row style={styles.methods}>
+    <>
       {methods.map(({ screen, icon }) => (
         <Button
           key={screen}
@@ -24,8 +22,6 @@ export function OtherMethods(): ReactElement {
           onPress={() => navigation.dispatch(StackActions.replace(screen, route.params))}
         />
       ))}
-    </Row>
+    </>
   );
 }
-
-const styles = StyleSheet.create({ methods: { justifyContent: 'center' } });

@@ -14,7 +14,7 @@ type DialogState =
   | { kind: 'Confirmation'; punch: ConfirmedPunch; crewNames?: string[] }
   | { kind: 'Refusal'; refusal: PunchRefusal; request?: SitePunchRequest }
   | { kind: 'Method'; params: PunchParams }
-  | { kind: 'LongShift'; onFinishNow: () => void }
+  | { kind: 'LongShift'; onConfirm: () => void; confirmLabel?: string }
   | { kind: 'SignOut' };
 
 function createPunchFlow(
@@ -35,8 +35,8 @@ function createPunchFlow(
     return outcome.result === 'Recorded';
   }
 
-  function confirmShiftEnd(onConfirm: () => void): void {
-    if (actions.isLongShift()) showDialog({ kind: 'LongShift', onFinishNow: onConfirm });
+  function confirmShiftEnd(onConfirm: () => void, confirmLabel?: string): void {
+    if (actions.isLongShift()) showDialog({ kind: 'LongShift', onConfirm, confirmLabel });
     else onConfirm();
   }
 

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../../components/buttons/Button';
+import { ButtonStack } from '../../../components/layouts/ButtonStack';
 import { EmptyState, type EmptyStateProps } from '../../../components/layouts/EmptyState';
 import { Screen } from '../../../components/layouts/Screen';
 import { useIsOnline } from '../../../hooks/worker/syncStatus';
@@ -11,8 +12,10 @@ export function PunchProblem({ children, ...props }: EmptyStateProps): ReactElem
   return (
     <Screen>
       <EmptyState {...props}>
-        {children}
-        <OtherMethods />
+        <ButtonStack>
+          {children}
+          <OtherMethods />
+        </ButtonStack>
       </EmptyState>
     </Screen>
   );

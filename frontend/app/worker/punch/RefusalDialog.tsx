@@ -50,8 +50,8 @@ function useRefusalText(
           site &&
           t('refusal.tooFarHint', {
             site: site.name,
-            distance: formatDistance(refusal.distanceM),
-            radius: formatDistance(site.radiusM),
+            distance: formatDistance(refusal.distanceM, 'up'),
+            radius: formatDistance(site.radiusM, 'down'),
           }),
       };
   }

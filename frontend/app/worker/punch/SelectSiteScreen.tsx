@@ -101,7 +101,12 @@ export function SelectSiteScreen(props: WorkerScreenProps<'SelectSite'>): ReactE
       title={t('location.Denied.title')}
       message={t('location.Denied.message')}
     >
-      <PermissionButton label={t('location.allow')} status={status} onRequest={request} />
+      <PermissionButton
+        isCentered
+        label={t('location.allow')}
+        status={status}
+        onRequest={request}
+      />
     </PunchProblem>
   );
 }

@@ -37,7 +37,7 @@ export function SiteRow({ site, distanceM, isInside, onSelect }: SiteRowProps): 
         {isInside ? (
           <StatusChip tone="working" icon="map-marker-check-outline" label={t('sites.here')} />
         ) : (
-          <StatusChip icon="map-marker-distance" label={formatDistance(distanceM)} />
+          <StatusChip icon="map-marker-distance" label={formatDistance(distanceM, 'up')} />
         )}
       </View>
       {isLocating ? (

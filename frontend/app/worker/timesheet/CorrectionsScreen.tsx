@@ -20,7 +20,7 @@ export function CorrectionsScreen(): ReactElement {
         ListHeaderComponent={
           <PageHeading
             title={t('history.title')}
-            subtitle={t('history.subtitle', { dayCount: CORRECTION_HISTORY_DAY_COUNT })}
+            subtitle={t('history.subtitle', { count: CORRECTION_HISTORY_DAY_COUNT })}
           />
         }
         ListEmptyComponent={

@@ -46,7 +46,7 @@ export function TimesheetScreen(): ReactElement {
           <>
             <PageHeading
               title={formatDuration(totalMinutes)}
-              subtitle={t('subtitle', { dayCount: TIMESHEET_DAY_COUNT })}
+              subtitle={t('subtitle', { count: TIMESHEET_DAY_COUNT })}
               actions={<MonthlyPdfButton />}
             />
             <CorrectionLinks />

@@ -48,7 +48,9 @@ export function PunchControls({ direction }: { direction: 'In' | 'Out' }): React
             icon="coffee-outline"
             tone="attention"
             label={t('break.start')}
-            onPress={() => runPunch(startBreak)}
+            onPress={() =>
+              confirmShiftEnd(() => void runPunch(startBreak), t('longShift.breakNow'))
+            }
           />
         )}
       </View>
