@@ -1,9 +1,9 @@
 import { LANGUAGES, type Language } from '@crewstamp/core';
+import i18next from 'i18next';
 import { registerTranslation, type TranslationsType } from 'react-native-paper-dates';
-import { i18n } from '../../services/i18n';
 
 function getPickerTranslations(language: Language): TranslationsType {
-  const t = i18n.getFixedT(language);
+  const t = i18next.getFixedT(language);
   const title = t('datePicker.title');
   return {
     save: t('done'),

@@ -43,7 +43,12 @@ export function WorkerNavigator(): ReactElement {
           <Stack.Screen name="SyncQueue" component={CLOCK_SCREENS.SyncQueue} />
           <Stack.Screen name="Arrival" component={SECONDARY_SCREENS.Arrival} />
           <Stack.Screen name="WorkOrder" component={SECONDARY_SCREENS.WorkOrder} />
-          <Stack.Screen name="SignOff" component={SECONDARY_SCREENS.SignOff} />
+          <Stack.Screen
+            name="SignOff"
+            component={SECONDARY_SCREENS.SignOff}
+            // On iOS, the swipe that goes back would compete with the strokes of a signature.
+            options={{ gestureEnabled: false }}
+          />
           <Stack.Screen name="Mileage" component={SECONDARY_SCREENS.Expense} />
           <Stack.Screen name="Expense" component={SECONDARY_SCREENS.Expense} />
           <Stack.Screen name="Privacy" component={SECONDARY_SCREENS.Privacy} />
