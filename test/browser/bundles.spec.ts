@@ -54,3 +54,12 @@ for (const [name, directory] of Object.entries(NATIVE_SCRIPT_DIRECTORIES)) {
     expect(findMarkers(OFFICE_MARKERS, listFiles(directory, /\.js$/))).toEqual([]);
   });
 }
+
+for (const [name, directory] of Object.entries({
+  web: BUNDLE_DIRECTORIES.web,
+  ...NATIVE_SCRIPT_DIRECTORIES,
+})) {
+  test(`the ${name} bundle holds no unused icon`, () => {
+    expect(findMarkers(['zodiac-aquarius'], listFiles(directory, /\.js$/))).toEqual([]);
+  });
+}

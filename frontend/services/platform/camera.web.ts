@@ -4,6 +4,7 @@ import { createBrowserPermission } from './browserPermission';
 
 // expo-camera prefers the browser's own detector and otherwise imports barcode-detector.
 const HAS_BUILT_IN_DECODER = 'BarcodeDetector' in globalThis;
+const BLANK_IMAGE_SIZE_PX = 64;
 
 let decoderLoad: Promise<void> | null = null;
 
@@ -23,12 +24,15 @@ async function requestCameraAccess(): Promise<boolean> {
 export const cameraPermission = createBrowserPermission('camera', requestCameraAccess);
 
 async function loadDecoder(): Promise<void> {
-  const { prepareZXingModule } = await import('barcode-detector');
+  const { BarcodeDetector, prepareZXingModule } = await import('barcode-detector');
   // Without `locateFile`, the library fetches its WebAssembly from a CDN.
   await prepareZXingModule({
     overrides: { locateFile: () => Asset.fromModule(decoderWasm).uri },
     fireImmediately: true,
   });
+  // Browsers compile WebAssembly at its first call, which would otherwise delay the first scan.
+  const blankImage = new ImageData(BLANK_IMAGE_SIZE_PX, BLANK_IMAGE_SIZE_PX);
+  await new BarcodeDetector({ formats: ['qr_code'] }).detect(blankImage);
 }
 
 export async function preloadScanner(): Promise<void> {

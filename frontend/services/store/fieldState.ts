@@ -1,5 +1,5 @@
 import type { SignInRefusal } from '@crewstamp/core';
-import { createStore, type StoreApi } from 'zustand/vanilla';
+import { createPausableStore, type PausableStore } from './pausableStore';
 import { createEmptyRecords, type DeviceRecords, type UserRecords } from './records';
 
 export type SignInNotice = SignInRefusal | 'SessionExpired' | 'Failed';
@@ -23,10 +23,10 @@ export interface FieldState {
   lastSyncAt: string | null;
 }
 
-export type FieldStore = StoreApi<FieldState>;
+export type FieldStore = PausableStore<FieldState>;
 
 export function createFieldStore(): FieldStore {
-  return createStore<FieldState>(() => ({
+  return createPausableStore<FieldState>({
     loadStatus: 'Loading',
     device: {},
     users: {},
@@ -39,7 +39,7 @@ export function createFieldStore(): FieldStore {
     isSyncing: false,
     syncProblem: null,
     lastSyncAt: null,
-  }));
+  });
 }
 
 const NO_RECORDS = createEmptyRecords('');

@@ -13,7 +13,7 @@ import {
 import { waitForOfflineCache } from '../../support/browser/offlineCache';
 import { closeConfirmation, scanSiteCode } from './clockSteps';
 
-const OTHER_TAB_TITLE = 'Open in another tab';
+const OTHER_TAB_TITLE = 'Already open in another tab';
 
 test.use({ serviceWorkers: 'allow' });
 

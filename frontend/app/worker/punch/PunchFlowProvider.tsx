@@ -1,6 +1,9 @@
 import { useMemo, useState, type PropsWithChildren, type ReactElement } from 'react';
+import { useFieldServices } from '../../../contexts/FieldServicesContext';
 import { PunchFlowContext, type PunchFlow } from '../../../contexts/PunchFlowContext';
+import { waitForPaint } from '../../../hooks/waitForPaint';
 import { useClockActions, type ClockActions } from '../../../hooks/worker/clock';
+import type { FieldStore } from '../../../services/store/fieldState';
 import type { SitePunchRequest } from '../../../services/time/punchActions';
 import type { ConfirmedPunch, PunchOutcome } from '../../../services/time/recordPunches';
 import type { PunchParams } from '../routes';
@@ -19,20 +22,27 @@ type DialogState =
 
 function createPunchFlow(
   actions: ClockActions,
+  store: FieldStore,
   showDialog: (dialog: DialogState) => void,
 ): PunchFlow {
-  async function runPunch(
+  /** Paints the dialog before the screens behind it re-render, which takes longer with more data. */
+  function runPunch(
     action: () => Promise<PunchOutcome>,
     request?: SitePunchRequest,
   ): Promise<boolean> {
-    const outcome = await action().catch((error: unknown): PunchRefusal => {
-      console.warn('Failed to store a punch', error);
-      return { result: 'NotStored' };
+    return store.runWithListenersPaused(async () => {
+      const outcome = await action().catch((error: unknown): PunchRefusal => {
+        console.warn('Failed to store a punch', error);
+        return { result: 'NotStored' };
+      });
+      if (outcome.result === 'Recorded')
+        showDialog({ kind: 'Confirmation', punch: outcome.punch, crewNames: outcome.crew?.names });
+      else showDialog({ kind: 'Refusal', refusal: outcome, request });
+      // A modal mounts in one frame and shows its content in the next.
+      await waitForPaint();
+      await waitForPaint();
+      return outcome.result === 'Recorded';
     });
-    if (outcome.result === 'Recorded')
-      showDialog({ kind: 'Confirmation', punch: outcome.punch, crewNames: outcome.crew?.names });
-    else showDialog({ kind: 'Refusal', refusal: outcome, request });
-    return outcome.result === 'Recorded';
   }
 
   function confirmShiftEnd(onConfirm: () => void, confirmLabel?: string): void {
@@ -75,8 +85,9 @@ function FlowDialog(props: DialogState & { onDismiss: () => void }): ReactElemen
 /** Must be mounted inside the navigation container. It shows one dialog at a time, as iOS requires. */
 export function PunchFlowProvider({ children }: PropsWithChildren): ReactElement {
   const actions = useClockActions();
+  const { store } = useFieldServices();
   const [dialog, setDialog] = useState<DialogState | null>(null);
-  const flow = useMemo(() => createPunchFlow(actions, setDialog), [actions]);
+  const flow = useMemo(() => createPunchFlow(actions, store, setDialog), [actions, store]);
   return (
     <PunchFlowContext value={flow}>
       {children}

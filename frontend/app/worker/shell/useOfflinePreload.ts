@@ -3,6 +3,7 @@ import { Platform } from 'react-native';
 import { loadAnimationPlayer } from '../../../components/animations/Animation';
 import { SiteMap } from '../../../components/maps/SiteMap';
 import { usePlatform } from '../../../contexts/PlatformContext';
+import { waitForPaint } from '../../../hooks/waitForPaint';
 import { useIsServerReachable } from '../../../hooks/worker/syncStatus';
 import { CLOCK_SCREENS, SECONDARY_SCREENS } from './lazyScreens';
 
@@ -19,6 +20,7 @@ export function useOfflinePreload(): void {
 
   useEffect(() => {
     async function preloadCode(): Promise<void> {
+      await waitForPaint();
       // Whatever fails here is fetched again after the next reconnection.
       await Promise.allSettled([preloadScreens(CLOCK_SCREENS), platform.preloadScanner()]);
       // Evaluating the rest would only delay the first tap.

@@ -1,6 +1,6 @@
 import type { WorkOrder } from '@crewstamp/core';
 import { useNavigation } from '@react-navigation/native';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Text } from 'react-native-paper';
 import { Icon } from '../../../components/icons/Icon';
@@ -18,7 +18,11 @@ interface WorkOrderCardProps {
   isDateHidden?: boolean;
 }
 
-export function WorkOrderCard({ order, isDateHidden }: WorkOrderCardProps): ReactElement {
+/** Memoised, because each punch re-renders the lists of cards. */
+export const WorkOrderCard = memo(function WorkOrderCard({
+  order,
+  isDateHidden,
+}: WorkOrderCardProps): ReactElement {
   const navigation = useNavigation<WorkerNavigation>();
   const site = useWorkOrderSite(order);
   const windowText = useWindowText(order, isDateHidden);
@@ -43,7 +47,7 @@ export function WorkOrderCard({ order, isDateHidden }: WorkOrderCardProps): Reac
       </View>
     </Card>
   );
-}
+});
 
 const styles = StyleSheet.create({
   card: { gap: SPACING.xs },
