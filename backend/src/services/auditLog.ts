@@ -1,9 +1,13 @@
-import type { AuditEvent, AuditEventsQuery, Page } from '@crewstamp/core/office';
+import {
+  getRangeOfDates,
+  type AuditEvent,
+  type AuditEventsQuery,
+  type Page,
+} from '@crewstamp/core/office';
 import { selectAuditEventsPage } from '../data/auditEvents';
 import type { OfficeCaller } from './callers';
 import { getCompany } from './companies';
 import type { ServerContext } from './context';
-import { getRangeOfDates } from './timeZones';
 
 export function listAuditEvents(
   context: ServerContext,

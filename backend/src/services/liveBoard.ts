@@ -1,15 +1,17 @@
 import { setImmediate as yieldToEventLoop } from 'node:timers/promises';
 import { addCalendarDays } from '@crewstamp/core';
-import type {
-  DecisionCounts,
-  LiveSite,
-  Page,
-  Presence,
-  PresenceCounts,
-  PresenceQuery,
-  PresenceSummary,
-  SetupProgress,
-  WeekHours,
+import {
+  getLocalDate,
+  getRangeOfDates,
+  type DecisionCounts,
+  type LiveSite,
+  type Page,
+  type Presence,
+  type PresenceCounts,
+  type PresenceQuery,
+  type PresenceSummary,
+  type SetupProgress,
+  type WeekHours,
 } from '@crewstamp/core/office';
 import { listTimeZones } from '../data/companies';
 import { selectPresencePage } from '../data/liveBoard/presence';
@@ -22,7 +24,6 @@ import type { OfficeCaller } from './callers';
 import { getCompany } from './companies';
 import { getNow, type ServerContext } from './context';
 import { getSite } from './sites';
-import { getLocalDate, getRangeOfDates } from './timeZones';
 
 const SUMMARY_BATCH_SIZE = 200;
 const DAYS_PER_WEEK = 7;

@@ -1,13 +1,8 @@
 import { expect } from '@playwright/test';
 import { expectAccessible } from '../../support/browser/accessibility';
 import { test } from '../../support/browser/browserTest';
-import {
-  confirmAction,
-  fillFields,
-  getButton,
-  openOffice,
-  openSection,
-} from '../../support/browser/office';
+import { getButton } from '../../support/browser/fieldApp';
+import { confirmAction, fillFields, openOffice, openSection } from '../../support/browser/office';
 import { createHttpClient } from '../../support/httpClient';
 import { createId } from '../../support/punches';
 

@@ -1,10 +1,10 @@
 import { expect } from '@playwright/test';
 import { expectAccessible } from '../../support/browser/accessibility';
 import { test } from '../../support/browser/browserTest';
+import { getButton } from '../../support/browser/fieldApp';
 import {
   expectPdfDownload,
   fillFields,
-  getButton,
   openOffice,
   openSection,
 } from '../../support/browser/office';

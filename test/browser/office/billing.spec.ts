@@ -2,11 +2,11 @@ import { expect } from '@playwright/test';
 import { createBillingSteps, WORK_DATE } from '../../support/billing';
 import { expectAccessible } from '../../support/browser/accessibility';
 import { test } from '../../support/browser/browserTest';
+import { getButton } from '../../support/browser/fieldApp';
 import {
   confirmAction,
   expectPdfDownload,
   fillFields,
-  getButton,
   openOffice,
 } from '../../support/browser/office';
 

@@ -1,7 +1,8 @@
 import { expect } from '@playwright/test';
 import { expectAccessible } from '../../support/browser/accessibility';
 import { test } from '../../support/browser/browserTest';
-import { fillFields, getButton, openOffice } from '../../support/browser/office';
+import { getButton } from '../../support/browser/fieldApp';
+import { fillFields, openOffice } from '../../support/browser/office';
 import { buildExpense } from '../../support/expenses';
 import { submitWithPhotos } from '../../support/submittedExpenses';
 

@@ -1,7 +1,8 @@
 import { expect } from '@playwright/test';
 import { expectAccessible } from '../../support/browser/accessibility';
 import { test } from '../../support/browser/browserTest';
-import { chooseCsv, getButton, openOffice } from '../../support/browser/office';
+import { getButton } from '../../support/browser/fieldApp';
+import { chooseCsv, openOffice } from '../../support/browser/office';
 
 test('an administrator maps a column, settles the date order, corrects a row and imports', async ({
   page,

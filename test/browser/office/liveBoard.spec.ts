@@ -2,7 +2,8 @@ import { HOUR_MS, MINUTE_MS } from '@crewstamp/core';
 import { expect } from '@playwright/test';
 import { expectAccessible } from '../../support/browser/accessibility';
 import { test } from '../../support/browser/browserTest';
-import { getButton, openOffice } from '../../support/browser/office';
+import { getButton } from '../../support/browser/fieldApp';
+import { openOffice } from '../../support/browser/office';
 import { createPendingDevice } from '../../support/pendingDevices';
 import { buildInPunch, buildOutPunch } from '../../support/punches';
 

@@ -2,7 +2,8 @@ import { readFile } from 'node:fs/promises';
 import { expect } from '@playwright/test';
 import { expectAccessible } from '../../support/browser/accessibility';
 import { test } from '../../support/browser/browserTest';
-import { confirmAction, fillFields, getButton, openOffice } from '../../support/browser/office';
+import { getButton } from '../../support/browser/fieldApp';
+import { confirmAction, fillFields, openOffice } from '../../support/browser/office';
 import { FIRST_WEEK, getJuneTimes, punchShift, setPayRules } from '../../support/payroll';
 
 test('an administrator marks a long gap as travel and approves the week', async ({

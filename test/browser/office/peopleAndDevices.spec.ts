@@ -2,12 +2,8 @@ import { HOUR_MS } from '@crewstamp/core';
 import { expect } from '@playwright/test';
 import { expectAccessible } from '../../support/browser/accessibility';
 import { test } from '../../support/browser/browserTest';
-import {
-  confirmAction,
-  expectPdfDownload,
-  getButton,
-  openOffice,
-} from '../../support/browser/office';
+import { getButton } from '../../support/browser/fieldApp';
+import { confirmAction, expectPdfDownload, openOffice } from '../../support/browser/office';
 import { readBody } from '../../support/httpClient';
 import { runImport } from '../../support/imports';
 import { createPendingDevice } from '../../support/pendingDevices';

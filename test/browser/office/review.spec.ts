@@ -1,7 +1,8 @@
 import { expect } from '@playwright/test';
 import { expectAccessible } from '../../support/browser/accessibility';
 import { test } from '../../support/browser/browserTest';
-import { confirmAction, fillFields, getButton, openOffice } from '../../support/browser/office';
+import { getButton } from '../../support/browser/fieldApp';
+import { confirmAction, fillFields, openOffice } from '../../support/browser/office';
 import {
   buildCorrectedTime,
   getOfficeEntry,

@@ -1,7 +1,8 @@
 import { expect, type Locator, type Page } from '@playwright/test';
 import { expectAccessible } from '../../support/browser/accessibility';
 import { test as browserTest } from '../../support/browser/browserTest';
-import { fillFields, getButton, openOffice } from '../../support/browser/office';
+import { getButton } from '../../support/browser/fieldApp';
+import { fillFields, openOffice } from '../../support/browser/office';
 import { createScheduleClient, JOB_DEFAULTS, type ScheduleClient } from '../../support/schedule';
 
 const BOARD_PATH = 'schedule?date=2026-06-15';

@@ -3,11 +3,11 @@ import type { OfficeSite } from '@crewstamp/core/office';
 import { expect, type Page } from '@playwright/test';
 import { expectAccessible } from '../../support/browser/accessibility';
 import { test } from '../../support/browser/browserTest';
+import { getButton } from '../../support/browser/fieldApp';
 import {
   confirmAction,
   expectPdfDownload,
   fillFields,
-  getButton,
   openOffice,
 } from '../../support/browser/office';
 import { installWebNfc } from '../../support/browser/webNfc';

@@ -1,10 +1,7 @@
 import { readFile } from 'node:fs/promises';
-import { expect, type Locator, type Page } from '@playwright/test';
+import { expect, type Page } from '@playwright/test';
 import type { TestCompany } from '../company';
-
-export function getButton(scope: Page | Locator, name: string): Locator {
-  return scope.getByRole('button', { name, exact: true });
-}
+import { getButton } from './fieldApp';
 
 /** Fills each text field whose label is a key of `values`. */
 export async function fillFields(page: Page, values: Record<string, string>): Promise<void> {

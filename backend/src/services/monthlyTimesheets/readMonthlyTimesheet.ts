@@ -9,12 +9,11 @@ import {
   type Correction,
   type TimeRange,
 } from '@crewstamp/core';
-import type { Company, Person } from '@crewstamp/core/office';
+import { getLocalDate, getRangeOfDates, type Company, type Person } from '@crewstamp/core/office';
 import type { Database } from '../../data/database';
 import { findSiteBy } from '../../data/sites';
 import { listCorrectionsOfUser } from '../../data/time/corrections';
 import { listEntriesByExtent, type StoredEntry } from '../../data/time/entries';
-import { getLocalDate, getRangeOfDates } from '../timeZones';
 
 const MAX_DAYS_PER_MONTH = 31;
 

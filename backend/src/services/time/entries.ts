@@ -7,7 +7,15 @@ import {
   type TimeEntry,
   type TimeRange,
 } from '@crewstamp/core';
-import type { OfficeTimeEntry, Page, SeenEntry, TimeEntriesQuery } from '@crewstamp/core/office';
+import {
+  getLocalDate,
+  getRangeOfDates,
+  getUtcOffsetMinutes,
+  type OfficeTimeEntry,
+  type Page,
+  type SeenEntry,
+  type TimeEntriesQuery,
+} from '@crewstamp/core/office';
 import { listTimeZones } from '../../data/companies';
 import type { Database } from '../../data/database';
 import type { StoredEntry } from '../../data/time/entries';
@@ -16,7 +24,6 @@ import type { OfficeCaller } from '../callers';
 import type { ServerContext } from '../context';
 import { ApiError, requireRecord } from '../errors';
 import { hashSha256 } from '../identifiers';
-import { getLocalDate, getRangeOfDates, getUtcOffsetMinutes } from '../timeZones';
 
 export const EARLIEST_DATE = '1899-01-01';
 export const LATEST_DATE = '3000-12-31';

@@ -1,5 +1,11 @@
 import { isDeepStrictEqual } from 'node:util';
-import type { NewWorkOrder, Page, WorkOrderChange, WorkOrdersQuery } from '@crewstamp/core/office';
+import {
+  getRangeOfDates,
+  type NewWorkOrder,
+  type Page,
+  type WorkOrderChange,
+  type WorkOrdersQuery,
+} from '@crewstamp/core/office';
 import {
   findNamedWorkOrderBy,
   selectWorkOrdersPage,
@@ -10,7 +16,6 @@ import type { OfficeCaller } from '../callers';
 import { getCompany } from '../companies';
 import { getNow, type ServerContext } from '../context';
 import { requireRecord } from '../errors';
-import { getRangeOfDates } from '../timeZones';
 import { buildWorkOrder } from './buildWorkOrder';
 import { publishWorkOrder } from './versioning';
 

@@ -1,7 +1,7 @@
 import { addCalendarDays, addToInstant, MINUTE_MS, SECOND_MS } from '@crewstamp/core';
+import { getInstantOfLocalTime } from '@crewstamp/core/office';
 import { findCompany } from '../../../data/companies';
 import { requireRecord } from '../../errors';
-import { getInstantOfLocalTime } from '../../timeZones';
 import { ImportError } from '../errors';
 import { memoize } from '../memoize';
 import type { RowValues } from '../reading/readTable';

@@ -1,7 +1,0 @@
-export {
-  getInstantOfLocalTime,
-  getLocalDate,
-  getLocalDateTime,
-  getRangeOfDates,
-  getUtcOffsetMinutes,
-} from '@crewstamp/core/office';
