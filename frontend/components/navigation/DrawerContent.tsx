@@ -103,7 +103,7 @@ export function DrawerItem({
   );
 }
 
-const COMPACT_ITEM_HEIGHT = 28;
+const COMPACT_ITEM_HEIGHT = 30;
 const CONTENT_INDENT = SPACING.md + SPACING.lg;
 
 const useStyles = createThemedStyles(({ colors }) => ({
