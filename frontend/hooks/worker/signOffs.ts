@@ -1,5 +1,5 @@
 import type { ChecklistItem, FieldErrors, PhotoStage, WorkOrder } from '@crewstamp/core';
-import { useEffect, useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
 import { useFieldServices } from '../../contexts/FieldServicesContext';
 import { getNow } from '../../services/fieldContext';
 import {
@@ -86,6 +86,8 @@ export function useSignOffEditor(initialDraft: LocalSignOff): SignOffEditor {
   const stored = useRecords((records) => records.signOffs[initialDraft.id]);
   // Kept apart from the store, so that typing never waits for a write and survives a failed one.
   const [fields, setFields] = useState(initialDraft.fields);
+  // A native gesture can call the handler of an earlier render, whose `fields` are stale.
+  const latestFields = useRef(fields);
   const [isValidated, setIsValidated] = useState(false);
   const draft = { ...initialDraft, fields, photos: stored?.photos ?? [] };
   const validation = isValidated ? validateSignOff(draft, getNow(services)) : null;
@@ -103,7 +105,8 @@ export function useSignOffEditor(initialDraft: LocalSignOff): SignOffEditor {
     isStored: stored !== undefined,
     errors: validation?.isValid === false ? validation.fields : {},
     changeFields(change) {
-      const changedFields = { ...fields, ...change };
+      const changedFields = { ...latestFields.current, ...change };
+      latestFields.current = changedFields;
       setFields(changedFields);
       void runWrite(() => saveSignOffDraft(services, { ...draft, fields: changedFields }));
     },
