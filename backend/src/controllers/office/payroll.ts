@@ -1,3 +1,4 @@
+import { pipeline } from 'node:stream/promises';
 import {
   listQuerySchema,
   newPayrollBatchSchema,
@@ -10,7 +11,6 @@ import {
 } from '@crewstamp/core/office';
 import { getPayrollBatch, getPayrollFile, listPayrollBatches } from '../../services/pay/batches';
 import { closePayPeriod, previewPayroll } from '../../services/pay/closing';
-import { sendDownload } from '../files';
 import { API_PREFIX, defineRoute, type Route } from '../route';
 import { defineResourceRoutes } from './resourceRoutes';
 
@@ -54,7 +54,7 @@ export const payrollRoutes: Route[] = [
     produces: 'application/octet-stream',
     async handle({ context, caller, params, response }) {
       const { name, content } = await getPayrollFile(context, caller, params);
-      sendDownload(response, name, content);
+      await pipeline(content, response.attachment(name));
     },
   }),
 ];

@@ -1,5 +1,5 @@
-import { promisify } from 'node:util';
-import { gunzip } from 'node:zlib';
+import type { Readable } from 'node:stream';
+import { createGunzip } from 'node:zlib';
 import type { ListQuery, Page, PayrollBatch, PayrollFileType } from '@crewstamp/core/office';
 import {
   findClosedBatch,
@@ -13,8 +13,6 @@ import type { ServerContext } from '../context';
 import { requireRecord } from '../errors';
 import { runTask } from '../tasks/runTask';
 import { listPayrollFiles } from './files';
-
-const decompress = promisify(gunzip);
 
 export function toPayrollBatch(batch: ClosedBatch): PayrollBatch {
   return { ...batch, ...batch.summary, files: listPayrollFiles(batch) };
@@ -56,10 +54,10 @@ export async function getPayrollFile(
   context: ServerContext,
   caller: OfficeCaller,
   { id, type }: { id: string; type: PayrollFileType },
-): Promise<{ name: string; content: Buffer }> {
+): Promise<{ name: string; content: Readable }> {
   const batch = requireRecord(findClosedBatch(context.database, caller.companyId, id));
   const { name } = requireRecord(listPayrollFiles(batch).find((file) => file.type === type));
   const gzip =
     findPayrollFile(context.database, id, type) ?? (await createFile(context, batch, type));
-  return { name, content: await decompress(gzip) };
+  return { name, content: createGunzip().end(gzip) };
 }

@@ -1,10 +1,12 @@
-import { gzipSync } from 'node:zlib';
+import { Readable } from 'node:stream';
+import { pipeline } from 'node:stream/promises';
+import { createGzip } from 'node:zlib';
 import type { PayrollBatch, PayrollFileType, PayrollFormat } from '@crewstamp/core/office';
 import type { Database } from '../../data/database';
 import type { ClosedBatch } from '../../data/pay/batches';
 import { readLinesByPerson } from '../../data/pay/ledger';
 import type { Cell } from '../spreadsheets/table';
-import { writeCsv } from '../spreadsheets/writeCsv';
+import { generateCsv } from '../spreadsheets/writeCsv';
 import type { TaskContext } from '../tasks/taskContext';
 import { FORMATS, partitionLines } from './formats';
 import type { MapPerson } from './formats/format';
@@ -42,16 +44,16 @@ function writeFile(
   context: TaskContext,
   batch: ClosedBatch,
   type: PayrollFileType,
-): Buffer | Promise<Buffer> {
+): Iterable<string> | Promise<Buffer> {
   const { database } = context;
   if (type === 'ManualLines')
-    return writeCsv({
+    return generateCsv({
       header: [...LINE_HEADER, 'Reason'],
       rows: generateManualRows(database, batch),
     });
   if (type === 'Subcontractors') {
     const { firms } = reviewPayrollBatch(context, batch);
-    return writeCsv({
+    return generateCsv({
       header: ['Firm', 'People', ...TOTALS_HEADER],
       rows: firms.flatMap((totals) => toTotalsRows([totals.firm, totals.personCount], totals)),
     });
@@ -70,5 +72,8 @@ export async function renderPayrollFile(
   context: TaskContext,
   { batch, type }: { batch: ClosedBatch; type: PayrollFileType },
 ): Promise<Uint8Array> {
-  return gzipSync(await writeFile(context, batch, type));
+  const content = Readable.from(await writeFile(context, batch, type));
+  const gzip = createGzip();
+  const [chunks] = await Promise.all([gzip.toArray(), pipeline(content, gzip)]);
+  return Buffer.concat(chunks);
 }

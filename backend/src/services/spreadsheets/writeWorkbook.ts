@@ -1,10 +1,10 @@
 import { PassThrough } from 'node:stream';
-import { buffer } from 'node:stream/consumers';
 import { setImmediate as yieldToEventLoop } from 'node:timers/promises';
 import type { Cell as ExcelCell } from 'exceljs';
 import type { Cell, Table } from './table';
 
 const COLUMN_WIDTH = 20;
+const COMPRESSION_LEVEL = 6;
 const ROWS_PER_YIELD = 20;
 
 export interface Sheet extends Table {
@@ -35,11 +35,12 @@ export async function writeWorkbook(sheets: readonly Sheet[]): Promise<Buffer> {
   // Imported on demand, because the library is large and most threads never need it.
   const { default: ExcelJS } = await import('exceljs');
   const stream = new PassThrough();
-  const content = buffer(stream);
+  const chunks = stream.toArray();
   const workbook = new ExcelJS.stream.xlsx.WorkbookWriter({
     stream,
     useStyles: true,
     useSharedStrings: true,
+    zip: { zlib: { level: COMPRESSION_LEVEL } },
   });
 
   for (const { name, header, rows } of sheets) {
@@ -58,5 +59,5 @@ export async function writeWorkbook(sheets: readonly Sheet[]): Promise<Buffer> {
     worksheet.commit();
   }
   await workbook.commit();
-  return content;
+  return Buffer.concat(await chunks);
 }

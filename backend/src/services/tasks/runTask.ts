@@ -10,6 +10,8 @@ import type { TaskContext } from './taskContext';
 import type { TaskInput, TaskName, TaskResult } from './taskTable';
 
 const MAX_HEAP_MB = 320;
+/** The default of 48 MB stays resident in each thread. */
+const MAX_YOUNG_GENERATION_MB = 12;
 const MAX_QUEUED_TASKS = 16;
 const TASK_TIMEOUT_MS = 10 * MINUTE_MS;
 const QUEUE_RETRY_SECONDS = 30;
@@ -20,7 +22,10 @@ const pool = new Piscina({
   minThreads: 0,
   maxThreads: 2,
   idleTimeout: 30 * SECOND_MS,
-  resourceLimits: { maxOldGenerationSizeMb: MAX_HEAP_MB },
+  resourceLimits: {
+    maxOldGenerationSizeMb: MAX_HEAP_MB,
+    maxYoungGenerationSizeMb: MAX_YOUNG_GENERATION_MB,
+  },
   recordTiming: false,
 });
 

@@ -1,7 +1,7 @@
 import { sumPayMinutes } from '@crewstamp/core/office';
 import { requireRecord } from '../../errors';
 import { toHoursCell } from '../../spreadsheets/table';
-import { writeCsv } from '../../spreadsheets/writeCsv';
+import { generateCsv } from '../../spreadsheets/writeCsv';
 import { toReimbursementCell, type FormatDefinition } from './format';
 
 const HEADER = [
@@ -40,6 +40,6 @@ export const adpFormat: FormatDefinition = {
         ],
       ];
     });
-    return writeCsv({ header: HEADER, rows }, { hasByteOrderMark: false });
+    return generateCsv({ header: HEADER, rows }, { hasByteOrderMark: false });
   },
 };

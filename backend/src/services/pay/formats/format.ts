@@ -18,7 +18,7 @@ export interface FormatDefinition {
   writeFile(
     batch: DraftBatch,
     generateRows: (mapPerson: MapPerson) => Iterable<Cell[]>,
-  ): Buffer | Promise<Buffer>;
+  ): Iterable<string> | Promise<Buffer>;
 }
 
 /** `lines` must not mix currencies. */

@@ -1,6 +1,6 @@
 import { RATE_FIELDS, sumPayMinutes } from '@crewstamp/core/office';
 import { toHoursCell } from '../../spreadsheets/table';
-import { writeCsv } from '../../spreadsheets/writeCsv';
+import { generateCsv } from '../../spreadsheets/writeCsv';
 import { toReimbursementCell, type FormatDefinition } from './format';
 
 const HEADER = [
@@ -40,6 +40,6 @@ export const gustoFormat: FormatDefinition = {
         ],
       ];
     });
-    return writeCsv({ header: HEADER, rows });
+    return generateCsv({ header: HEADER, rows });
   },
 };

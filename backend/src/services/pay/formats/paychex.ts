@@ -3,7 +3,7 @@ import { format, parseISO } from 'date-fns';
 import type { DraftBatch } from '../../../data/pay/batches';
 import { requireRecord } from '../../errors';
 import { toHoursCell, type Cell } from '../../spreadsheets/table';
-import { writeCsv } from '../../spreadsheets/writeCsv';
+import { generateCsv } from '../../spreadsheets/writeCsv';
 import { splitMinutes, toReimbursementCell, type FormatDefinition } from './format';
 
 const MAX_MINUTES_PER_ROW = 999 * 60;
@@ -68,6 +68,6 @@ export const paychexFormat: FormatDefinition = {
         );
       }),
     );
-    return writeCsv({ header: [...HEADER], rows }, { hasByteOrderMark: false });
+    return generateCsv({ header: [...HEADER], rows }, { hasByteOrderMark: false });
   },
 };

@@ -6,7 +6,7 @@ import {
 } from '@crewstamp/core/office';
 import type { DraftBatch } from '../../../data/pay/batches';
 import { toAmountCell, toHoursCell, type Cell } from '../../spreadsheets/table';
-import { writeCsv } from '../../spreadsheets/writeCsv';
+import { generateCsv } from '../../spreadsheets/writeCsv';
 import { writeWorkbook } from '../../spreadsheets/writeWorkbook';
 import { addPersonLines, NO_TOTALS } from '../totals';
 import type { FormatDefinition, MapPerson } from './format';
@@ -93,7 +93,7 @@ export const csvFormat: FormatDefinition = {
   negativeFigures: 'Allowed',
   getFileName: ({ number }) => `payroll-${number}.csv`,
   writeFile: (batch, generateRows) =>
-    writeCsv({ header: LINE_HEADER, rows: generateRows(createLineMapper(batch)) }),
+    generateCsv({ header: LINE_HEADER, rows: generateRows(createLineMapper(batch)) }),
 };
 
 export const excelFormat: FormatDefinition = {

@@ -2,7 +2,7 @@ import { RATE_FIELDS, type PayrollLine } from '@crewstamp/core/office';
 import { format, parseISO } from 'date-fns';
 import { requireRecord } from '../../errors';
 import type { Cell } from '../../spreadsheets/table';
-import { writeCsv } from '../../spreadsheets/writeCsv';
+import { generateCsv } from '../../spreadsheets/writeCsv';
 import { splitMinutes, type FormatDefinition } from './format';
 
 const MAX_MINUTES_PER_ROW = 24 * 60 - 1;
@@ -48,7 +48,7 @@ export const quickBooksFormat: FormatDefinition = {
   reimbursements: 'None',
   negativeFigures: 'None',
   getFileName: ({ number }) => `payroll-${number}.iif`,
-  writeFile({ number, settings }, generateRows) {
+  *writeFile({ number, settings }, generateRows) {
     const codes = requireRecord(settings.codes.QuickBooks);
     const payrollItems = {
       regularMinutes: codes.regularItem,
@@ -82,9 +82,7 @@ export const quickBooksFormat: FormatDefinition = {
     }
 
     const rows = generateRows((_person, lines) => lines.flatMap(toActivityRows));
-    return Buffer.concat([
-      writeCsv({ header: TIMER_HEADER, rows: [timerRow] }, IIF_OPTIONS),
-      writeCsv({ header: ACTIVITY_HEADER, rows }, IIF_OPTIONS),
-    ]);
+    yield* generateCsv({ header: TIMER_HEADER, rows: [timerRow] }, IIF_OPTIONS);
+    yield* generateCsv({ header: ACTIVITY_HEADER, rows }, IIF_OPTIONS);
   },
 };
