@@ -6,6 +6,7 @@ import type { ServerContext } from '../services/context';
 import { parseInput } from '../services/errors';
 import { hashSha256 } from '../services/identifiers';
 import { authorizeRequest } from './authorize';
+import { parseBody } from './parseBody';
 import type { Route } from './route';
 
 const MAX_FORM_BYTES = 10_000;
@@ -48,7 +49,7 @@ function createHandler(context: ServerContext, route: Route): RequestHandler {
       caller,
       params: route.params && parseInput(route.params, request.params),
       query: route.query && parseInput(route.query, getNonEmptyParameters(request)),
-      body: route.body && parseInput(route.body, request.body ?? {}),
+      body: route.body && parseBody(route.body, request.body ?? {}),
       request,
       response,
     });

@@ -6,15 +6,20 @@ export const SIGNATURE_HEIGHT = 450;
 export const SIGNATURE_STROKE_WIDTH = 6;
 export const MAX_SIGNATURE_POINT_COUNT = 4000;
 
+/** `abort` lets a validation stop at the first invalid point of a very long signature. */
+function createCoordinateSchema(maximum: number): z.ZodMiniNumberFormat {
+  return z.int().check(z.gte(0, { abort: true }), z.lte(maximum, { abort: true }));
+}
+
 const pointSchema = z.tuple([
-  z.int().check(z.gte(0), z.lte(SIGNATURE_WIDTH)),
-  z.int().check(z.gte(0), z.lte(SIGNATURE_HEIGHT)),
+  createCoordinateSchema(SIGNATURE_WIDTH),
+  createCoordinateSchema(SIGNATURE_HEIGHT),
 ]);
 export type SignaturePoint = z.infer<typeof pointSchema>;
 
 /** Strokes of [x, y] points. */
 export const signatureSchema = z
-  .array(z.array(pointSchema).check(z.minLength(1)))
+  .array(z.array(pointSchema).check(z.minLength(1, { abort: true })))
   .check(z.refine((strokes) => strokes.flat().length <= MAX_SIGNATURE_POINT_COUNT));
 export type Signature = z.infer<typeof signatureSchema>;
 

@@ -56,7 +56,7 @@ export interface ErrorDetails {
 /** Returns null when `body` is not one of the server's errors, such as a proxy's HTML page. */
 export function parseErrorReply(body: unknown): ErrorDetails | null {
   const result = errorReplySchema.safeParse(body);
-  return result.success && result.data.error.code in API_ERRORS
+  return result.success && Object.keys(API_ERRORS).includes(result.data.error.code)
     ? (result.data.error as ErrorDetails)
     : null;
 }

@@ -1,5 +1,7 @@
 import type * as z from 'zod/mini';
 
+const MAX_REPORTED_ISSUES = 100;
+
 /** Stable codes, which the apps translate, with the wording that API replies use. */
 export const FIELD_ERROR_MESSAGES = {
   Required: 'is required',
@@ -55,7 +57,7 @@ export type ValidationResult<Value> =
 
 /** A schema selects a specific code by using it as the message of a check. */
 export function isFieldErrorCode(message: string): message is FieldErrorCode {
-  return message in FIELD_ERROR_MESSAGES;
+  return Object.keys(FIELD_ERROR_MESSAGES).includes(message);
 }
 
 function toFieldError(issue: z.core.$ZodIssue): FieldError {
@@ -85,7 +87,7 @@ export function validateInput<Value>(
   const result = schema.safeParse(input, { reportInput: true });
   if (result.success) return { isValid: true, value: result.data };
   const fields: FieldErrors = {};
-  for (const issue of result.error.issues) {
+  for (const issue of result.error.issues.slice(0, MAX_REPORTED_ISSUES)) {
     fields[issue.path.join('.') || 'body'] ??= toFieldError(issue);
   }
   return { isValid: false, fields };
