@@ -1,3 +1,4 @@
+import { cp } from 'node:fs/promises';
 import { createApp } from '@crewstamp/backend/app';
 import { createApiKey } from '@crewstamp/backend/services/access/apiKeys';
 import { createOperatorCaller } from '@crewstamp/backend/services/callers';
@@ -17,6 +18,8 @@ export const START_INSTANT = '2026-06-15T10:00:00.000Z';
 
 export interface FakeServerOptions extends ServerOptions {
   services?: Partial<ExternalServices>;
+  /** The server runs on a copy of this directory, and on its database file. */
+  initialDataDirectory?: string;
 }
 
 export interface FakeServer extends TestServer {
@@ -38,7 +41,10 @@ export async function startFakeServer(options: FakeServerOptions = {}): Promise<
     getTime: clock.getTime,
     ...options.services,
   };
-  const context = createContext(settings, services, ':memory:');
+  const { initialDataDirectory } = options;
+  if (initialDataDirectory)
+    await cp(initialDataDirectory, settings.dataDirectory, { recursive: true });
+  const context = createContext(settings, services, initialDataDirectory ? undefined : ':memory:');
   const appServer = await startLoopbackServer(createApp(context));
   infrastructure.proxy.setUpstreamUrl(appServer.url);
 

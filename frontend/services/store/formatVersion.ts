@@ -4,15 +4,15 @@ const FORMAT_VERSION_KEY = 'formatVersion';
 
 /** `MIGRATIONS[index]` upgrades version `index + 1`. Each must be safe to repeat after a crash. */
 const MIGRATIONS: ((storage: KeyValueStorage) => Promise<void>)[] = [];
-const CURRENT_VERSION = MIGRATIONS.length + 1;
+export const STORE_FORMAT_VERSION = MIGRATIONS.length + 1;
 
 /** Brings `storage` to the current format. A store without a version key has version 1. */
 export async function migrateStorage(storage: KeyValueStorage): Promise<void> {
   const [entry] = await storage.multiGet([FORMAT_VERSION_KEY]);
   let version = Number(entry?.[1] ?? 1);
-  if (version > CURRENT_VERSION) {
+  if (version > STORE_FORMAT_VERSION) {
     throw new Error(
-      `The store has format version ${version}; this release reads up to ${CURRENT_VERSION}`,
+      `The store has format version ${version}; this release reads up to ${STORE_FORMAT_VERSION}`,
     );
   }
   for (const migrate of MIGRATIONS.slice(version - 1)) {

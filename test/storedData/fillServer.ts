@@ -1,0 +1,67 @@
+import { updateSearchIndexes } from '@crewstamp/backend/data/searchIndex';
+import { enforceRetention } from '@crewstamp/backend/services/privacy/retention';
+import { HOUR_MS } from '@crewstamp/core';
+import { createBillingSteps } from '../support/billing';
+import { createTestCompany } from '../support/company';
+import { buildExpense } from '../support/expenses';
+import { START_INSTANT, type FakeServer } from '../support/fakeServer';
+import { readBody } from '../support/httpClient';
+import { punchShift } from '../support/payroll';
+import { createId } from '../support/punches';
+import { seedCompany, type Seed } from '../support/routes/seedCompany';
+import { createScheduleClient } from '../support/schedule';
+import { buildAuthorizationRequest } from '../support/signIn';
+import { submitWithPhotos } from '../support/submittedExpenses';
+import { takeMessage } from '../support/waitUntil';
+
+/** Adds a company whose only worker was erased, and whose retention period has ended. */
+async function addErasedPerson(server: FakeServer): Promise<void> {
+  const { clock } = server;
+  clock.setTime('2010-06-15T10:00:00.000Z');
+  const company = await createTestCompany(server, { name: 'Bright Cleaners' });
+  const site = await company.createSite();
+  const worker = await company.createWorker();
+  await punchShift(worker, site, {
+    startAt: clock.getInstant(-HOUR_MS),
+    endAt: clock.getInstant(),
+  });
+  const id = createId();
+  await readBody(worker.http.post('/deletion-requests', { id }));
+  await readBody(company.http.patch(`/api/v1/deletion-requests/${id}`, { status: 'Done' }));
+  clock.setTime(START_INSTANT);
+  await enforceRetention(server.context);
+}
+
+async function replaceReceiptPhoto({ company, worker, ids }: Seed): Promise<void> {
+  const expense = await submitWithPhotos(worker, buildExpense(ids.client, START_INSTANT));
+  await readBody(
+    company.http.patch(`/api/v1/expenses/${expense.id}`, { status: 'Rejected', reason: 'Blurred' }),
+  );
+  await submitWithPhotos(worker, { ...expense, revision: 2, photoIds: [createId()] });
+}
+
+/** Puts at least one row into every table. */
+export async function fillServer(server: FakeServer): Promise<Seed> {
+  await addErasedPerson(server);
+  const seed = await seedCompany(server, 'Acme');
+  await updateSearchIndexes(server.context.database);
+  const { company, site, worker, ids } = seed;
+
+  const schedule = createScheduleClient(company, site, worker);
+  await readBody(schedule.postJob({ weekCount: 2 }));
+  const order = await readBody(schedule.postOrder());
+  await readBody(schedule.patchOrder(order.id, { assigneeId: ids.member }));
+
+  const secondSite = await company.createSite();
+  await readBody(company.http.post(`/api/v1/sites/${secondSite.id}/replace-token`));
+  await readBody(worker.http.put(`/time-entries/${ids.entry}/note`, { note: 'Lift broken' }));
+  await readBody(company.http.put(`/api/v1/time-entries/${ids.entry}/travel`, { isTravel: true }));
+  await readBody(company.http.patch('/api/v1/billing/settings', { dueDays: 14 }));
+  await createBillingSteps(company, site, worker).addTime(60);
+  await replaceReceiptPhoto(seed);
+
+  const { path } = buildAuthorizationRequest(worker.device.code);
+  await readBody(server.http.postForm(path, { email: worker.email, sendCodeBy: 'email' }));
+  await takeMessage(server.inbox, worker.email);
+  return seed;
+}
