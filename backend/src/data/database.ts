@@ -36,12 +36,16 @@ export function isTransientDatabaseError(error: unknown): boolean {
   return error instanceof Sqlite.SqliteError && /^SQLITE_(BUSY|LOCKED|FULL|IOERR)/.test(error.code);
 }
 
+function openConnection(source: DatabaseSource, options?: Sqlite.Options): Sqlite.Database {
+  return new Sqlite(typeof source === 'string' ? source : Buffer.from(source), options);
+}
+
 /** `migrateData` runs in the transaction of a schema upgrade, for changes that SQL cannot make. */
 export function openDatabase(
-  filePath: string,
+  source: DatabaseSource,
   migrateData?: (database: Database, previousVersion: number) => void,
 ): Database {
-  const connection = new Sqlite(filePath);
+  const connection = openConnection(source);
   connection.pragma('journal_mode = WAL');
   // With NORMAL, the default in WAL mode, a power cut can lose acknowledged commits.
   connection.pragma('synchronous = FULL');
@@ -56,9 +60,7 @@ export function openDatabase(
 
 /** Opens a read-only connection whose queries all see the state at the time of the first one. */
 export function openSnapshot(source: DatabaseSource): Database {
-  const connection = new Sqlite(typeof source === 'string' ? source : Buffer.from(source), {
-    readonly: true,
-  });
+  const connection = openConnection(source, { readonly: true });
   connection.exec('BEGIN');
   return wrapConnection(connection);
 }

@@ -1,5 +1,3 @@
-import { writeFileSync } from 'node:fs';
-import path from 'node:path';
 import { openDatabase } from '@crewstamp/backend/data/database';
 import { createRateLimiters } from '@crewstamp/backend/services/rateLimits';
 import { test as baseTest } from 'vitest';
@@ -72,7 +70,6 @@ async function seedServer(server: FakeServer): Promise<SeededServer> {
   const callers = await createCallers(server, seed);
   const seededRows = dumpRows(context.database);
   const snapshot = context.database.getSource();
-  const databasePath = path.join(server.dataDirectory, 'seeded.sqlite');
 
   const hasWrites = (): boolean => context.database.getValue<number>('SELECT total_changes()') > 0;
 
@@ -80,8 +77,7 @@ async function seedServer(server: FakeServer): Promise<SeededServer> {
     context.rateLimiters = createRateLimiters();
     if (!hasWrites()) return;
     context.database.close();
-    writeFileSync(databasePath, snapshot);
-    context.database = openDatabase(databasePath);
+    context.database = openDatabase(snapshot);
   }
 
   function listChangedRows(): string[] {
