@@ -275,12 +275,7 @@ test("the end of the retention period removes a person from a batch's files", as
   expect(await downloadRows(apiKey, batch)).toEqual([]);
 });
 
-test('a person whose purge is half done is not paid again', async ({
-  server,
-  company,
-  worker,
-  site,
-}) => {
+test('a half-purged person is not paid again', async ({ server, company, worker, site }) => {
   const apiKey = await company.createApiKey();
   await createApprovedExpense(
     company,
