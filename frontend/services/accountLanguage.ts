@@ -19,8 +19,9 @@ export async function queueAccountLanguage(
   await recordStore.writeBestEffort(userId, 'accountLanguage', () => ({
     current: { language, isSent: false },
   }));
-  // The first language follows a sign-in, which has already started a run.
-  if (previous) void sync.requestRun();
+  // Undefined before the first pull, whose own run then sends the language.
+  const account = previous ?? selectServerState(recordStore.getRecords(userId))?.profile;
+  if (account && account.language !== language) void sync.requestRun();
 }
 
 /** Call it after a pull, because it compares the queued language with the stored profile. */

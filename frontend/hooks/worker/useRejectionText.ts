@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import type { Rejection } from '../../services/store/records';
 
 function isApiErrorCode(code: string | null): code is ApiErrorCode {
-  return code !== null && code in API_ERRORS;
+  return code !== null && Object.keys(API_ERRORS).includes(code);
 }
 
 /** Returns a function that says why the server refused something, in the user's language. */
