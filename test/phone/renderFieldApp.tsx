@@ -11,6 +11,11 @@ import type { MemoryPlatform } from '../support/memoryPlatform';
 // Jest transforms each lazily loaded screen when it is first opened.
 configure({ asyncUtilTimeout: 30_000 });
 
+// React's setting for end-to-end tests: a real server replies at times that no act() call covers.
+beforeAll(() => {
+  Object.assign(globalThis, { IS_REACT_ACT_ENVIRONMENT: false });
+});
+
 let stopServices: (() => void) | undefined;
 afterEach(() => stopServices?.());
 
