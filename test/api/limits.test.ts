@@ -7,7 +7,7 @@ import { sendPastShift } from '../support/corrections';
 import { buildExpense, createJpeg } from '../support/expenses';
 import { readBody, type HttpReply } from '../support/httpClient';
 import { generateCsv, sendImport } from '../support/imports';
-import { setPayRules } from '../support/payroll';
+import { punchShift, setPayRules } from '../support/payroll';
 import { createId } from '../support/punches';
 import { startServerProcess, type ServerProcess } from '../support/serverProcess';
 import { buildSignOff } from '../support/signOffs';
@@ -172,4 +172,18 @@ test('a refusal names at most 100 fields', async () => {
   const signOff = buildSignOff(createId(), { signature: [Array(4000).fill([-1, -1])] });
   const { body } = await worker.http.post('/sign-offs', signOff);
   expect(Object.keys(parseErrorReply(body)?.fields ?? {})).toHaveLength(100);
+});
+
+test('reports are served after a shift whose clock-in is dated 1970', async () => {
+  const person = await company.createWorker();
+  const times = { startAt: '1970-01-01T08:00:00Z', endAt: '2026-05-02T16:00:00Z' };
+  await punchShift(person, await company.createSite(), times);
+  for (const path of [
+    'reports/hours?from=1900-01-01&to=2999-12-31',
+    'reports/work?from=1900-01-01&to=2999-12-31',
+    'timesheets?from=1970-01-01&to=1970-01-31',
+    'payroll-previews/Csv?from=2026-05-01&to=2026-05-07',
+  ]) {
+    expect((await company.http.get(`/api/v1/${path}`)).status, path).toBe(200);
+  }
 });
