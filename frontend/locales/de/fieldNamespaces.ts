@@ -1,7 +1,5 @@
-import clock from './clock.json';
-import common from './common.json';
-import expenses from './expenses.json';
-import settings from './settings.json';
-import workOrders from './workOrders.json';
-
-export default { clock, common, expenses, settings, workOrders };
+export { default as clock } from './clock.json';
+export { default as common } from './common.json';
+export { default as expenses } from './expenses.json';
+export { default as settings } from './settings.json';
+export { default as workOrders } from './workOrders.json';

@@ -1,35 +1,16 @@
-import access from './access.json';
-import arrival from './arrival.json';
-import camera from './camera.json';
-import clock from './clock.json';
-import common from './common.json';
-import crew from './crew.json';
-import errors from './errors.json';
-import expenses from './expenses.json';
-import map from './map.json';
-import notifications from './notifications.json';
-import proof from './proof.json';
-import settings from './settings.json';
-import sync from './sync.json';
-import time from './time.json';
-import timesheet from './timesheet.json';
-import workOrders from './workOrders.json';
-
-export default {
-  access,
-  arrival,
-  camera,
-  clock,
-  common,
-  crew,
-  errors,
-  expenses,
-  map,
-  notifications,
-  proof,
-  settings,
-  sync,
-  time,
-  timesheet,
-  workOrders,
-};
+export { default as access } from './access.json';
+export { default as arrival } from './arrival.json';
+export { default as camera } from './camera.json';
+export { default as clock } from './clock.json';
+export { default as common } from './common.json';
+export { default as crew } from './crew.json';
+export { default as errors } from './errors.json';
+export { default as expenses } from './expenses.json';
+export { default as map } from './map.json';
+export { default as notifications } from './notifications.json';
+export { default as proof } from './proof.json';
+export { default as settings } from './settings.json';
+export { default as sync } from './sync.json';
+export { default as time } from './time.json';
+export { default as timesheet } from './timesheet.json';
+export { default as workOrders } from './workOrders.json';

@@ -1,41 +1,19 @@
-import auditLog from './auditLog.json';
-import clients from './clients.json';
-import company from './company.json';
-import deletionRequests from './deletionRequests.json';
-import devices from './devices.json';
-import imports from './imports.json';
-import integrations from './integrations.json';
-import liveBoard from './liveBoard.json';
-import office from './office.json';
-import officeExpenses from './officeExpenses.json';
-import payroll from './payroll.json';
-import people from './people.json';
-import review from './review.json';
-import reports from './reports.json';
-import schedule from './schedule.json';
-import sites from './sites.json';
-import statements from './statements.json';
-import timeEntries from './timeEntries.json';
-import timesheets from './timesheets.json';
-
-export default {
-  auditLog,
-  clients,
-  company,
-  deletionRequests,
-  devices,
-  imports,
-  integrations,
-  liveBoard,
-  office,
-  officeExpenses,
-  payroll,
-  people,
-  review,
-  reports,
-  schedule,
-  sites,
-  statements,
-  timeEntries,
-  timesheets,
-};
+export { default as auditLog } from './auditLog.json';
+export { default as clients } from './clients.json';
+export { default as company } from './company.json';
+export { default as deletionRequests } from './deletionRequests.json';
+export { default as devices } from './devices.json';
+export { default as imports } from './imports.json';
+export { default as integrations } from './integrations.json';
+export { default as liveBoard } from './liveBoard.json';
+export { default as office } from './office.json';
+export { default as officeExpenses } from './officeExpenses.json';
+export { default as payroll } from './payroll.json';
+export { default as people } from './people.json';
+export { default as reports } from './reports.json';
+export { default as review } from './review.json';
+export { default as schedule } from './schedule.json';
+export { default as sites } from './sites.json';
+export { default as statements } from './statements.json';
+export { default as timeEntries } from './timeEntries.json';
+export { default as timesheets } from './timesheets.json';

@@ -1,6 +1,6 @@
 import type { Language } from '@crewstamp/core';
-import type fieldNamespaces from '../../locales/en/fieldNamespaces';
-import type officeNamespaces from '../../locales/en/officeNamespaces';
+import type * as fieldNamespaces from '../../locales/en/fieldNamespaces';
+import type * as officeNamespaces from '../../locales/en/officeNamespaces';
 
 declare module 'i18next' {
   interface CustomTypeOptions {
@@ -15,5 +15,5 @@ export type Namespaces = Record<string, object>;
 /** The translations of one part of the app. English is bundled, and the rest load on demand. */
 export interface Catalog {
   english: Namespaces;
-  loaders: Partial<Record<Language, () => Promise<{ default: Namespaces }>>>;
+  loaders: Partial<Record<Language, () => Promise<Namespaces>>>;
 }

@@ -1,4 +1,4 @@
-import english from '../../locales/en/fieldNamespaces';
+import * as english from '../../locales/en/fieldNamespaces';
 import type { Catalog } from './catalog';
 
 export const fieldCatalog: Catalog = {

@@ -51,8 +51,8 @@ export async function applyLanguage(override: Language | null): Promise<void> {
   requestedLanguage = language;
   await Promise.all(
     [...catalogs].map(async ({ loaders }) => {
-      const loadedModule = await loaders[language]?.();
-      if (loadedModule) addNamespaces(language, loadedModule.default);
+      const namespaces = await loaders[language]?.();
+      if (namespaces) addNamespaces(language, namespaces);
     }),
   );
   const isSuperseded = language !== requestedLanguage;
