@@ -1,10 +1,10 @@
 import { randomUUID } from 'node:crypto';
+import { writeWorkbook } from '@crewstamp/backend/services/spreadsheets/writeWorkbook';
 import { MAX_IMPORT_BYTES, MAX_IMPORT_ROWS } from '@crewstamp/core';
 import { IMPORT_FIELDS, IMPORT_RESOURCES, type Progress } from '@crewstamp/core/office';
 import fc from 'fast-check';
 import { strFromU8, strToU8, unzipSync, zipSync } from 'fflate';
 import { expect } from 'vitest';
-import writeXlsxFile from 'write-excel-file/node';
 import { readBody } from '../../support/httpClient';
 import { generateCsv, previewImport, runImport, sendImport } from '../../support/imports';
 import { expectApiError, test } from '../../support/serverTest';
@@ -12,7 +12,9 @@ import { expectApiError, test } from '../../support/serverTest';
 const SHEET_PATH = 'xl/worksheets/sheet1.xml';
 
 async function createWorkbook(editSheetXml = (xml: string) => xml): Promise<Buffer> {
-  const entries = unzipSync(await writeXlsxFile([['name'], ['Acme']]).toBuffer());
+  const entries = unzipSync(
+    await writeWorkbook([{ name: 'Sheet1', header: ['name'], rows: [['Acme']] }]),
+  );
   const sheetXml = editSheetXml(strFromU8(entries[SHEET_PATH]!));
   return Buffer.from(zipSync({ ...entries, [SHEET_PATH]: strToU8(sheetXml) }, { level: 1 }));
 }
@@ -87,10 +89,10 @@ test.for([
 ] as const)(
   'the sheet option %s selects the sheet that holds %s',
   async ([sheet, name], { company }) => {
-    const workbook = await writeXlsxFile([
-      { sheet: 'Archive', data: [['name'], ['Contoso']] },
-      { sheet: 'Kunden', data: [['name'], ['Acme']] },
-    ]).toBuffer();
+    const workbook = await writeWorkbook([
+      { name: 'Archive', header: ['name'], rows: [['Contoso']] },
+      { name: 'Kunden', header: ['name'], rows: [['Acme']] },
+    ]);
 
     expect(await runImport(company, 'clients', workbook, sheet && { sheet })).toMatchObject({
       sheetNames: ['Archive', 'Kunden'],

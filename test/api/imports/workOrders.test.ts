@@ -1,6 +1,6 @@
+import { writeWorkbook } from '@crewstamp/backend/services/spreadsheets/writeWorkbook';
 import type { WorkOrderDelta } from '@crewstamp/core';
 import { expect } from 'vitest';
-import writeXlsxFile from 'write-excel-file/node';
 import type { TestWorker } from '../../support/company';
 import { readBody } from '../../support/httpClient';
 import { generateCsv, previewImport, runImport } from '../../support/imports';
@@ -48,17 +48,16 @@ test("the API's field names, ids and instants are accepted", async ({ company, s
 });
 
 test("a workbook's date and time cells are wall-clock times", async ({ company, site, worker }) => {
-  const workbook = await writeXlsxFile([
-    HEADER.split(','),
-    [
-      '=1+1',
-      site.name,
-      worker.email,
-      { value: new Date('2026-07-01'), format: 'dd/mm/yyyy' },
-      { value: 8 / 24, format: 'hh:mm' },
-      { value: new Date('2026-07-01T16:10Z'), format: 'dd/mm/yyyy hh:mm' },
-    ],
-  ]).toBuffer();
+  const row = [
+    '=1+1',
+    site.name,
+    worker.email,
+    { date: '2026-07-01' },
+    // Excel stores a time without a date on its day zero.
+    { localDateTime: '1899-12-30T08:00' },
+    { localDateTime: '2026-07-01T16:10' },
+  ];
+  const workbook = await writeWorkbook([{ name: 'Jobs', header: HEADER.split(','), rows: [row] }]);
   await runImport(company, 'work-orders', workbook);
 
   expect((await getDelta(worker)).items).toMatchObject([

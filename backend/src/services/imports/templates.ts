@@ -1,7 +1,7 @@
 import type { Language } from '@crewstamp/core';
 import type { ImportField, ImportResource, TemplateFormat } from '@crewstamp/core/office';
-import Papa from 'papaparse';
-import writeXlsxFile from 'write-excel-file/node';
+import { writeCsv } from '../spreadsheets/writeCsv';
+import { writeWorkbook } from '../spreadsheets/writeWorkbook';
 import { IMPORT_LANGUAGES, listHeaderSpellings } from './headerSpellings';
 
 const COLUMN_WIDTH = 24;
@@ -37,15 +37,11 @@ export async function createTemplate(
   resource: ImportResource,
   format: TemplateFormat,
   language: Language,
-): Promise<Buffer | string> {
+): Promise<Buffer> {
   const headerLanguage = IMPORT_LANGUAGES.find((candidate) => candidate === language) ?? 'en';
-  const headers = TEMPLATE_FIELDS[resource].map(
+  const header = TEMPLATE_FIELDS[resource].map(
     (field) => listHeaderSpellings(headerLanguage, resource, field)[0] ?? field,
   );
-  // Without the byte-order mark, Excel neither reads nor saves the file as UTF-8.
-  if (format === 'csv') return `${Papa.BYTE_ORDER_MARK}${Papa.unparse([headers])}\r\n`;
-  return writeXlsxFile([headers.map((value) => ({ value, fontWeight: 'bold' as const }))], {
-    columns: headers.map(() => ({ width: COLUMN_WIDTH })),
-    stickyRowsCount: 1,
-  }).toBuffer();
+  const table = { header, rows: [] };
+  return format === 'csv' ? writeCsv(table) : writeWorkbook([{ ...table, name: resource }]);
 }
