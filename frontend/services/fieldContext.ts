@@ -30,7 +30,7 @@ export function getNow({ platform }: FieldContext): string {
   return toInstant(platform.clock.getTime());
 }
 
-export function createId({ platform }: FieldContext): string {
+export function createId({ platform }: Pick<FieldContext, 'platform'>): string {
   return createRecordId(platform.clock.getTime(), platform.system.getRandomBytes(UUID_BYTE_COUNT));
 }
 

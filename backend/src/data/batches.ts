@@ -1,3 +1,4 @@
+import type { ListQuery, Page } from '@crewstamp/core/office';
 import type { Database } from './database';
 
 /** The most rows that a long clean-up changes in one commit. Punches wait for each commit. */
@@ -13,4 +14,39 @@ export async function commitInBatches(database: Database, writeBatch: () => numb
 /** Returns a WHERE clause that selects up to `BATCH_SIZE` rows of `table` that meet `condition`. */
 export function buildBatchClause(table: string, condition: string): string {
   return `WHERE rowid IN (SELECT rowid FROM ${table} WHERE ${condition} LIMIT ${BATCH_SIZE})`;
+}
+
+/** A punch waits for the commit in progress, so each commit takes a few milliseconds at most. */
+export const ROWS_PER_COMMIT = 50;
+
+export function splitIntoChunks<Item>(items: readonly Item[], chunkSize: number): Item[][] {
+  return Array.from({ length: Math.ceil(items.length / chunkSize) }, (_, index) =>
+    items.slice(index * chunkSize, (index + 1) * chunkSize),
+  );
+}
+
+export async function commitEach<Item>(
+  database: Database,
+  items: readonly Item[],
+  writeItem: (item: Item) => void,
+): Promise<void> {
+  for (const chunk of splitIntoChunks(items, ROWS_PER_COMMIT))
+    await database.commit(() => chunk.forEach(writeItem));
+}
+
+/** Reads and writes each page in one commit, so that no item changes in between. */
+export async function commitEachPage<Item>(
+  database: Database,
+  limit: number,
+  selectItems: (query: ListQuery) => Page<Item>,
+  writeItems: (items: Item[]) => void,
+): Promise<void> {
+  let cursor: string | undefined;
+  do {
+    cursor = await database.commit(() => {
+      const { items, nextCursor } = selectItems({ cursor, limit });
+      writeItems(items);
+      return nextCursor ?? undefined;
+    });
+  } while (cursor);
 }

@@ -1,3 +1,4 @@
+import { setImmediate as yieldToEventLoop } from 'node:timers/promises';
 import { normalizeForSearch } from '@crewstamp/core';
 import type { ListQuery, Page } from '@crewstamp/core/office';
 import type { Database, SqlParameters } from './database';
@@ -71,4 +72,17 @@ export function selectPage<Row, Item = Row>(
       .map(({ cursorId, cursorValue, ...row }) => toItem(row as Row)),
     nextCursor: lastRow ? encodeCursor(lastRow.cursorId, lastRow.cursorValue) : null,
   };
+}
+
+/** Yields the items of each page. Between pages the event loop runs, so that punches are answered. */
+export async function* iteratePages<Item>(
+  getPage: (cursor: string | undefined) => Page<Item>,
+): AsyncIterable<Item[]> {
+  let cursor: string | undefined;
+  do {
+    const { items, nextCursor } = getPage(cursor);
+    yield items;
+    cursor = nextCursor ?? undefined;
+    await yieldToEventLoop();
+  } while (cursor);
 }

@@ -1,5 +1,5 @@
 import {
-  getRangeOfDates,
+  getOpenRangeOfDates,
   type AuditEvent,
   type AuditEventsQuery,
   type Page,
@@ -17,7 +17,6 @@ export function listAuditEvents(
   const { timeZone } = getCompany(context, caller);
   return selectAuditEventsPage(context.database, caller.companyId, {
     ...query,
-    from: from && getRangeOfDates(from, from, timeZone).from,
-    to: to && getRangeOfDates(to, to, timeZone).to,
+    ...getOpenRangeOfDates(from, to, timeZone),
   });
 }

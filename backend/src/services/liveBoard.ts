@@ -1,6 +1,7 @@
 import { setImmediate as yieldToEventLoop } from 'node:timers/promises';
 import { addCalendarDays } from '@crewstamp/core';
 import {
+  DAYS_PER_WEEK,
   getLocalDate,
   getRangeOfDates,
   type DecisionCounts,
@@ -20,13 +21,13 @@ import {
   selectSetupProgress,
   sumWorkedMinutes,
 } from '../data/liveBoard/totals';
+import { iteratePages } from '../data/pagination';
 import type { OfficeCaller } from './callers';
 import { getCompany } from './companies';
 import { getNow, type ServerContext } from './context';
 import { getSite } from './sites';
 
 const SUMMARY_BATCH_SIZE = 200;
-const DAYS_PER_WEEK = 7;
 
 export function listPresence(
   context: ServerContext,
@@ -40,18 +41,17 @@ function createEmptyCounts(): PresenceCounts {
   return { Working: 0, OnBreak: 0, Late: 0, Off: 0 };
 }
 
-/** Reads people in batches and yields between them, so that punches are answered meanwhile. */
 export async function getPresenceSummary(
   context: ServerContext,
   caller: OfficeCaller,
 ): Promise<PresenceSummary> {
   const counts = createEmptyCounts();
   const sitesById = new Map<string, LiveSite>();
-  let cursor: string | undefined;
-
-  do {
-    const page = listPresence(context, caller, { limit: SUMMARY_BATCH_SIZE, cursor });
-    for (const { status, siteId } of page.items) {
+  const pages = iteratePages((cursor) =>
+    listPresence(context, caller, { limit: SUMMARY_BATCH_SIZE, cursor }),
+  );
+  for await (const people of pages) {
+    for (const { status, siteId } of people) {
       counts[status] += 1;
       if (siteId === null) continue;
       const site = sitesById.get(siteId) ?? {
@@ -61,9 +61,7 @@ export async function getPresenceSummary(
       site.counts[status] += 1;
       sitesById.set(siteId, site);
     }
-    cursor = page.nextCursor ?? undefined;
-    await yieldToEventLoop();
-  } while (cursor);
+  }
 
   return { counts, sites: [...sitesById.values()] };
 }

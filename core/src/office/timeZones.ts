@@ -44,6 +44,18 @@ export function getRangeOfDates(firstDate: string, lastDate: string, timeZone: s
   };
 }
 
+/** Like `getRangeOfDates`, for a filter that can omit either date. */
+export function getOpenRangeOfDates(
+  firstDate: string | undefined,
+  lastDate: string | undefined,
+  timeZone: string,
+): Partial<TimeRange> {
+  return {
+    from: firstDate && getRangeOfDates(firstDate, firstDate, timeZone).from,
+    to: lastDate && getRangeOfDates(lastDate, lastDate, timeZone).to,
+  };
+}
+
 /** Moves `instant` by whole days and keeps its wall-clock time in `timeZone`. */
 export function addLocalDays(instant: string, dayCount: number, timeZone: string): string {
   // A wall-clock time can occur twice, so it does not always convert back to the same instant.

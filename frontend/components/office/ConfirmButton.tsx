@@ -1,5 +1,5 @@
-import { useState, type ReactElement, type ReactNode } from 'react';
-import { useAction } from '../../hooks/office/useAction';
+import type { ReactElement, ReactNode } from 'react';
+import { useActionDialog } from '../../hooks/office/useActionDialog';
 import { Button, type ButtonProps } from '../buttons/Button';
 import { ConfirmDialog } from '../modals/ConfirmDialog';
 
@@ -21,31 +21,18 @@ export function ConfirmButton({
   children,
   ...buttonProps
 }: ConfirmButtonProps): ReactElement {
-  const [isOpen, setIsOpen] = useState(false);
-  const action = useAction(async () => {
-    await onConfirm();
-    setIsOpen(false);
-  });
+  const { openDialog, runAction, dialogProps } = useActionDialog(() => onConfirm());
 
   return (
     <>
-      <Button
-        {...buttonProps}
-        onPress={() => {
-          action.clearError();
-          setIsOpen(true);
-        }}
-      />
+      <Button {...buttonProps} onPress={openDialog} />
       <ConfirmDialog
-        isVisible={isOpen}
+        {...dialogProps}
         title={question}
         message={message}
         confirmLabel={buttonProps.label}
         tone={buttonProps.tone}
-        isLoading={action.isRunning}
-        errorMessage={action.errorMessage}
-        onConfirm={action.runAction}
-        onDismiss={() => setIsOpen(false)}
+        onConfirm={runAction}
       >
         {children}
       </ConfirmDialog>

@@ -1,9 +1,10 @@
-import { useState, type ReactElement, type ReactNode } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Text } from 'react-native-paper';
 import { SPACING } from '../../constants/theme';
 import { useAction } from '../../hooks/office/useAction';
+import { useActionDialog } from '../../hooks/office/useActionDialog';
 import { Button } from '../buttons/Button';
 import type { IconName } from '../icons/Icon';
 import { IconDisc } from '../icons/IconDisc';
@@ -52,34 +53,19 @@ export function RejectButton({
   onReject,
 }: Rejection): ReactElement {
   const { t } = useTranslation('office');
-  const [isOpen, setIsOpen] = useState(false);
-  const action = useAction(async (reason: string) => {
-    await onReject(reason);
-    setIsOpen(false);
-  });
+  const { openDialog, runAction, dialogProps } = useActionDialog(onReject);
   const RejectDialog = isReasonOmitted ? ConfirmDialog : ReasonDialog;
 
   return (
     <>
-      <Button
-        mode="outlined"
-        tone="error"
-        label={label ?? t('reject')}
-        onPress={() => {
-          action.clearError();
-          setIsOpen(true);
-        }}
-      />
+      <Button mode="outlined" tone="error" label={label ?? t('reject')} onPress={openDialog} />
       <RejectDialog
-        isVisible={isOpen}
+        {...dialogProps}
         title={question}
         message={message}
         confirmLabel={label ?? t('reject')}
         tone="error"
-        isLoading={action.isRunning}
-        errorMessage={action.errorMessage}
-        onConfirm={(reason: string = '') => action.runAction(reason)}
-        onDismiss={() => setIsOpen(false)}
+        onConfirm={(reason: string = '') => runAction(reason)}
       />
     </>
   );

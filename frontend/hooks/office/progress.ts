@@ -1,15 +1,14 @@
-import { createRecordId } from '@crewstamp/core';
 import { progressSchema, type Progress } from '@crewstamp/core/office';
 import { usePlatform } from '../../contexts/PlatformContext';
+import { createId } from '../../services/fieldContext';
 import { useOfficeQuery } from './requests';
 
 const POLL_INTERVAL_MS = 400;
-const UUID_BYTE_COUNT = 16;
 
 /** Returns a function that creates the `progressId` of a long request. */
 export function useCreateProgressId(): () => string {
-  const { clock, system } = usePlatform();
-  return () => createRecordId(clock.getTime(), system.getRandomBytes(UUID_BYTE_COUNT));
+  const platform = usePlatform();
+  return () => createId({ platform });
 }
 
 /** Polls while mounted. Undefined until the request with `progressId` knows its total. */

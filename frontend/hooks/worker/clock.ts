@@ -16,7 +16,7 @@ import {
   type SitePunchRequest,
 } from '../../services/time/punchActions';
 import type { PunchOutcome } from '../../services/time/recordPunches';
-import { useRecords } from './useFieldStore';
+import { useAllRecords, useRecords } from './useFieldStore';
 import { useCurrentTime, useTimeSelector } from './useTimeSelector';
 
 /** Each promise rejects when the storage is full. */
@@ -63,7 +63,7 @@ export function useClockActions(): ClockActions {
 
 /** Also changes with time alone: a break ends after 120 minutes. */
 export function useClockState(): ClockState {
-  const records = useRecords((activeRecords) => activeRecords);
+  const records = useAllRecords();
   return useTimeSelector((nowMs) => selectClockState(records, nowMs));
 }
 

@@ -23,7 +23,7 @@ import {
   type InitialTimes,
   type TimeFormValues,
 } from '../../services/time/wallClock';
-import { useRecords } from './useFieldStore';
+import { useAllRecords, useRecords } from './useFieldStore';
 import { useStorageWrite } from './useStorageWrite';
 
 /** With `entryId`, the report is about that entry. The other fields prefill a report of missed time. */
@@ -65,7 +65,7 @@ function parseInitialTimes({ siteId, startAt, endAt }: ReportParams): InitialTim
 export function useReportForm(params: ReportParams): ReportForm {
   const services = useFieldServices();
   const { clock } = usePlatform();
-  const records = useRecords((activeRecords) => activeRecords);
+  const records = useAllRecords();
   const sitesById = useRecords(selectSitesById);
   const { runWrite, errorMessage } = useStorageWrite();
   const { entryId } = params;

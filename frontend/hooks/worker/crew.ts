@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { usePlatform } from '../../contexts/PlatformContext';
 import { allowsAction, CREW_ACTIONS, type CrewAction } from '../../services/time/crewActions';
 import { findActiveLead, getMemberStates, type MemberState } from '../../services/time/crewStates';
-import { useRecords } from './useFieldStore';
+import { useAllRecords, useRecords } from './useFieldStore';
 import { useCurrentTime, useTimeSelector } from './useTimeSelector';
 
 interface CrewSelection {
@@ -32,7 +32,7 @@ function isSelectedByDefault({ status }: MemberState, action: CrewAction): boole
 
 export function useCrewSelection(order: WorkOrder): CrewSelection {
   const { clock } = usePlatform();
-  const records = useRecords((activeRecords) => activeRecords);
+  const records = useAllRecords();
   // Statuses expire with time alone. The rounded value would lie before a punch of this second.
   useCurrentTime(10 * SECOND_MS);
   const members = getMemberStates(records, order, clock.getTime());
@@ -63,7 +63,7 @@ export function useCrewSelection(order: WorkOrder): CrewSelection {
 
 /** The name of the lead who may have clocked the worker in without this phone knowing. */
 export function useActiveLeadName(): string | undefined {
-  const records = useRecords((activeRecords) => activeRecords);
+  const records = useAllRecords();
   return useTimeSelector((nowMs) => findActiveLead(records, nowMs)?.name);
 }
 

@@ -10,7 +10,7 @@ import {
   selectRecentSuppliers,
   type RecentSupplier,
 } from '../../services/expenses/expenseOptions';
-import { useRecords } from './useFieldStore';
+import { useAllRecords, useRecords } from './useFieldStore';
 import { useCurrentTime } from './useTimeSelector';
 
 export function useExpenses(): ExpenseView[] {
@@ -26,7 +26,7 @@ export function useRecentSuppliers(): RecentSupplier[] {
 }
 
 export function useOfferedJobs(): { clients: Client[]; workOrders: WorkOrder[] } {
-  const records = useRecords((activeRecords) => activeRecords);
+  const records = useAllRecords();
   const nowMs = useCurrentTime(MINUTE_MS);
   return useMemo(
     () => ({

@@ -7,11 +7,11 @@ import {
   type TimesheetDay,
   type TimesheetEntry,
 } from '../../services/time/timesheet';
-import { useRecords } from './useFieldStore';
+import { useAllRecords } from './useFieldStore';
 import { useCurrentTime } from './useTimeSelector';
 
 export function useTimesheet(): TimesheetDay[] {
-  const records = useRecords((activeRecords) => activeRecords);
+  const records = useAllRecords();
   const nowMs = useCurrentTime(MINUTE_MS);
   return useMemo(() => buildTimesheet(records, nowMs), [records, nowMs]);
 }

@@ -12,3 +12,8 @@ export function useFieldStore<Value>(selector: (state: FieldState) => Value): Va
 export function useRecords<Value>(selector: (records: UserRecords) => Value): Value {
   return useFieldStore((state) => selector(selectActiveRecords(state)));
 }
+
+/** Returns all of the signed-in user's records, so the caller re-renders when any of them changes. */
+export function useAllRecords(): UserRecords {
+  return useFieldStore(selectActiveRecords);
+}

@@ -8,7 +8,7 @@ export interface WallClock {
   parseText(text: string): number;
 }
 
-export const WALL_CLOCK_LENGTH = 'YYYY-MM-DDTHH:mm'.length;
+const WALL_CLOCK_LENGTH = 'YYYY-MM-DDTHH:mm'.length;
 
 export const DEVICE_WALL_CLOCK: WallClock = {
   formatInstant: (instant) => formatISO(instant).slice(0, WALL_CLOCK_LENGTH),

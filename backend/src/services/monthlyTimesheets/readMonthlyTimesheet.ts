@@ -1,5 +1,4 @@
 import {
-  addCalendarDays,
   addToInstant,
   compareEntries,
   countEntryMinutes,
@@ -9,13 +8,18 @@ import {
   type Correction,
   type TimeRange,
 } from '@crewstamp/core';
-import { getLocalDate, getRangeOfDates, type Company, type Person } from '@crewstamp/core/office';
+import {
+  getCalendarMonth,
+  getLocalDate,
+  getRangeOfDates,
+  listPeriodDates,
+  type Company,
+  type Person,
+} from '@crewstamp/core/office';
 import type { Database } from '../../data/database';
 import { findSiteBy } from '../../data/sites';
 import { listCorrectionsOfUser } from '../../data/time/corrections';
 import { listEntriesByExtent, type StoredEntry } from '../../data/time/entries';
-
-const MAX_DAYS_PER_MONTH = 31;
 
 export interface TimesheetSubject {
   company: Company;
@@ -38,16 +42,10 @@ export interface MonthlyTimesheet extends TimesheetSubject {
   siteNamesById: ReadonlyMap<string | null, string | undefined>;
 }
 
-function listDatesOfMonth(month: string): string[] {
-  return Array.from({ length: MAX_DAYS_PER_MONTH }, (_value, index) =>
-    addCalendarDays(`${month}-01`, index),
-  ).filter((date) => date.startsWith(month));
-}
-
 /** `to` is exclusive. */
 export function getRangeOfMonth({ company, person, month }: TimesheetSubject): TimeRange {
-  const lastDate = `${month}-${listDatesOfMonth(month).length}`;
-  return getRangeOfDates(`${month}-01`, lastDate, person.timeZone ?? company.timeZone);
+  const { from, to } = getCalendarMonth(`${month}-01`);
+  return getRangeOfDates(from, to, person.timeZone ?? company.timeZone);
 }
 
 function countBreakMinutes({ outReason, endAt }: StoredEntry, next?: StoredEntry): number {
@@ -95,7 +93,7 @@ export function readMonthlyTimesheet(
   return {
     ...subject,
     timeZone,
-    days: listDatesOfMonth(month)
+    days: listPeriodDates(getCalendarMonth(`${month}-01`))
       .map((date) => ({
         date,
         entries: entries.filter((entry) => entry.date === date),

@@ -1,11 +1,11 @@
 import type { CleanApproval, CleanApprovalReply } from '@crewstamp/core/office';
+import { commitEachPage } from '../../data/batches';
 import { estimateEntryCount, selectCleanEntriesPage } from '../../data/pay/entries';
 import type { OfficeCaller } from '../callers';
 import type { ServerContext } from '../context';
 import { trackProgress } from '../tasks/runTask';
 import { approveEntries } from '../time/approval';
 import { EARLIEST_DATE, getRangesByTimeZone } from '../time/entries';
-import { commitEachPage } from './shortCommits';
 
 const APPROVALS_PER_COMMIT = 20;
 

@@ -7,7 +7,7 @@ import {
   type PayrollBatch,
   type PayrollPreview,
 } from '@crewstamp/core/office';
-import { commitInBatches } from '../../data/batches';
+import { commitEach, commitInBatches, splitIntoChunks } from '../../data/batches';
 import {
   deleteDraftBatch,
   findDraftBatchId,
@@ -30,7 +30,6 @@ import { toPayrollBatch } from './batches';
 import { markRecordsExported } from './exportMarks';
 import { listBatchPayees } from './ledger';
 import { getCurrentPaySettings } from './pricing';
-import { commitEach, splitIntoChunks } from './shortCommits';
 
 /** Bounds the lines that are in memory, and that the main thread receives at once. */
 const PEOPLE_PER_TASK = 10;

@@ -1,3 +1,4 @@
+import { commitEach, commitEachPage, ROWS_PER_COMMIT } from '../../data/batches';
 import { saveRecordsMarked, type ClosedBatch } from '../../data/pay/batches';
 import { estimateEntryCount, selectUnchangedEntriesPage } from '../../data/pay/entries';
 import { listRepaidExpenses, markExpenseRepaid } from '../../data/pay/ledger';
@@ -5,7 +6,6 @@ import { markEntriesExported } from '../../data/time/approvedTime';
 import type { ServerContext } from '../context';
 import { EARLIEST_DATE } from '../time/entries';
 import { getPeriodEnd } from './pricing';
-import { commitEach, commitEachPage, ROWS_PER_COMMIT } from './shortCommits';
 
 /** Sets what `batch` covers to `Exported`. No pay depends on that status, so this can be repeated. */
 export async function markRecordsExported(

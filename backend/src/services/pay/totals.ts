@@ -1,6 +1,7 @@
 import { compareStrings } from '@crewstamp/core';
 import {
   NO_MINUTES,
+  sumByCurrency,
   sumPayMinutes,
   type PayrollLine,
   type PayrollTotals,
@@ -13,15 +14,10 @@ export function addPersonLines(
   totals: PayrollTotals,
   lines: readonly PayrollLine[],
 ): PayrollTotals {
-  const amountsByCurrency = new Map<string, number>();
-  for (const { currency, amountMinor } of [...totals.reimbursements, ...lines]) {
-    if (currency)
-      amountsByCurrency.set(currency, (amountsByCurrency.get(currency) ?? 0) + amountMinor);
-  }
-  const reimbursements = Array.from(amountsByCurrency, ([currency, amountMinor]) => ({
-    currency,
-    amountMinor,
-  }));
+  const amounts = lines.flatMap(({ currency, amountMinor }) =>
+    currency ? { currency, amountMinor } : [],
+  );
+  const reimbursements = sumByCurrency([...totals.reimbursements, ...amounts]);
   return {
     ...sumPayMinutes([totals, ...lines]),
     personCount: totals.personCount + (lines.length > 0 ? 1 : 0),

@@ -1,7 +1,7 @@
 import { readFile } from 'node:fs/promises';
-import { setImmediate as yieldToEventLoop } from 'node:timers/promises';
 import type { ListQuery, Page, Person } from '@crewstamp/core/office';
 import { BATCH_SIZE } from '../../data/batches';
+import { iteratePages } from '../../data/pagination';
 import { selectPaidLinesPage } from '../../data/pay/ledger';
 import { listTravelMarks } from '../../data/pay/travelMarks';
 import {
@@ -27,13 +27,8 @@ import { listDeletionRequests } from './deletionRequests';
 
 async function readAllPages(getPage: (query: ListQuery) => Page<object>): Promise<object[]> {
   const items: object[] = [];
-  let cursor: string | undefined;
-  do {
-    const page = getPage({ cursor, limit: BATCH_SIZE, order: 'asc' });
-    items.push(...page.items);
-    cursor = page.nextCursor ?? undefined;
-    await yieldToEventLoop();
-  } while (cursor);
+  const pages = iteratePages((cursor) => getPage({ cursor, limit: BATCH_SIZE, order: 'asc' }));
+  for await (const pageItems of pages) items.push(...pageItems);
   return items;
 }
 

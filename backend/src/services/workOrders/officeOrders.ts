@@ -1,6 +1,6 @@
 import { isDeepStrictEqual } from 'node:util';
 import {
-  getRangeOfDates,
+  getOpenRangeOfDates,
   type NewWorkOrder,
   type Page,
   type WorkOrderChange,
@@ -35,8 +35,7 @@ export function listWorkOrders(
   const { timeZone } = getCompany(context, caller);
   return selectWorkOrdersPage(context.database, caller.companyId, {
     ...query,
-    from: from && getRangeOfDates(from, from, timeZone).from,
-    to: to && getRangeOfDates(to, to, timeZone).to,
+    ...getOpenRangeOfDates(from, to, timeZone),
   });
 }
 

@@ -6,7 +6,7 @@ import {
   type EntryTimes,
   type Language,
 } from '@crewstamp/core';
-import { getLocalDate, getUtcOffsetMinutes } from '@crewstamp/core/office';
+import { formatHoursAndMinutes, getLocalDate, getUtcOffsetMinutes } from '@crewstamp/core/office';
 import type { Translate } from '../../services/i18n';
 import type {
   MonthlyTimesheet,
@@ -62,8 +62,7 @@ function formatTotal(
   entries: readonly TimesheetEntry[],
   field: 'minutes' | 'breakMinutes',
 ): string {
-  const minutes = entries.reduce((sum, entry) => sum + entry[field], 0);
-  return `${Math.floor(minutes / 60)}:${String(minutes % 60).padStart(2, '0')}`;
+  return formatHoursAndMinutes(entries.reduce((sum, entry) => sum + entry[field], 0));
 }
 
 function formatEnd({ formatTime, timeZone }: View, { startAt, endAt }: EntryTimes): string {

@@ -127,3 +127,8 @@ export function calculatePay<Entry extends PayEntry>(input: PayInput<Entry>): En
     return { entry, gap, minutes };
   });
 }
+
+/** Formats `minutes`, which must not be negative, as `H:MM`. */
+export function formatHoursAndMinutes(minutes: number): string {
+  return `${Math.floor(minutes / 60)}:${String(minutes % 60).padStart(2, '0')}`;
+}

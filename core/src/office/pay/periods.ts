@@ -10,7 +10,8 @@ export interface PayPeriod {
   to: string;
 }
 
-function getMonth(date: string): PayPeriod {
+/** Returns the first and the last date of the month that contains `date`. */
+export function getCalendarMonth(date: string): PayPeriod {
   const from = `${date.slice(0, 7)}-01`;
   const nextMonthStart = `${addCalendarDays(from, 31).slice(0, 7)}-01`;
   return { from, to: addCalendarDays(nextMonthStart, -1) };
@@ -18,9 +19,9 @@ function getMonth(date: string): PayPeriod {
 
 /** Returns the pay period that contains `date`. */
 export function getPayPeriod(rules: PayRules, date: string): PayPeriod {
-  if (rules.payPeriod === 'Monthly') return getMonth(date);
+  if (rules.payPeriod === 'Monthly') return getCalendarMonth(date);
   if (rules.payPeriod === 'TwiceMonthly') {
-    const { from, to } = getMonth(date);
+    const { from, to } = getCalendarMonth(date);
     const fifteenth = addCalendarDays(from, 14);
     return date <= fifteenth
       ? { from, to: fifteenth }
@@ -40,6 +41,11 @@ export function listPeriodDates(period: PayPeriod): string[] {
   return Array.from({ length: countPeriodDays(period) }, (_, index) =>
     addCalendarDays(period.from, index),
   );
+}
+
+/** Returns the Monday on or before `date`. */
+export function getIsoWeekStart(date: string): string {
+  return toCalendarDate(getWeekStart(toDayNumber(date), MONDAY));
 }
 
 /** An ISO week belongs to the year of its Thursday. */

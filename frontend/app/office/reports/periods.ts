@@ -1,4 +1,5 @@
 import { addCalendarDays } from '@crewstamp/core';
+import { getCalendarMonth } from '@crewstamp/core/office';
 
 interface ReportPeriod {
   name: 'thisMonth' | 'lastMonth' | 'thisYear' | 'lastYear';
@@ -7,13 +8,12 @@ interface ReportPeriod {
 }
 
 export function listReportPeriods(today: string): ReportPeriod[] {
-  const getMonthStart = (date: string): string => `${date.slice(0, 7)}-01`;
   const getYearStart = (date: string): string => `${date.slice(0, 4)}-01-01`;
-  const lastMonthEnd = addCalendarDays(getMonthStart(today), -1);
+  const monthStart = getCalendarMonth(today).from;
   const lastYearEnd = addCalendarDays(getYearStart(today), -1);
   return [
-    { name: 'thisMonth', from: getMonthStart(today), to: today },
-    { name: 'lastMonth', from: getMonthStart(lastMonthEnd), to: lastMonthEnd },
+    { name: 'thisMonth', from: monthStart, to: today },
+    { name: 'lastMonth', ...getCalendarMonth(addCalendarDays(monthStart, -1)) },
     { name: 'thisYear', from: getYearStart(today), to: today },
     { name: 'lastYear', from: getYearStart(lastYearEnd), to: lastYearEnd },
   ];

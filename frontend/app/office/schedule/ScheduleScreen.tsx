@@ -1,5 +1,5 @@
 import { addCalendarDays } from '@crewstamp/core';
-import { DAYS_PER_WEEK } from '@crewstamp/core/office';
+import { DAYS_PER_WEEK, getIsoWeekStart } from '@crewstamp/core/office';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
@@ -19,7 +19,7 @@ import type { OfficeScreenProps } from '../shell/section';
 import { DayList } from './board/DayList';
 import type { BoardActions } from './board/types';
 import { WeekBoard } from './board/WeekBoard';
-import { getWeekStart, listWeekDays, parseDateParam } from './weekDays';
+import { listWeekDays, parseDateParam } from './weekDays';
 
 const PEOPLE_PER_PAGE = 75;
 
@@ -30,7 +30,7 @@ export function ScheduleScreen({ navigation }: OfficeScreenProps<'Schedule'>): R
   const today = useCompanyToday();
   const [params, setParams] = useListParams();
   const date = parseDateParam(params.date) ?? today;
-  const weekStart = getWeekStart(date);
+  const weekStart = getIsoWeekStart(date);
   const days = listWeekDays(weekStart, today, useOfficeSession().company.timeZone);
   const list = useListState();
   const { search, cursor } = list.queryParams;

@@ -11,12 +11,6 @@ export function parseDateParam(text: string | undefined): string | undefined {
   return validateInput(dateSchema, text).isValid ? text : undefined;
 }
 
-/** Returns the Monday on or before `date`. */
-export function getWeekStart(date: string): string {
-  const daysSinceMonday = (new Date(date).getUTCDay() + 6) % DAYS_PER_WEEK;
-  return addCalendarDays(date, -daysSinceMonday);
-}
-
 export function listWeekDays(weekStart: string, today: string, timeZone: string): Day[] {
   return Array.from({ length: DAYS_PER_WEEK }, (_, dayIndex) => {
     const date = addCalendarDays(weekStart, dayIndex);

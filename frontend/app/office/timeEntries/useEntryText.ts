@@ -1,7 +1,6 @@
 import { DAY_MS, getElapsedMs } from '@crewstamp/core';
-import type { OfficeTimeEntry } from '@crewstamp/core/office';
+import { getLocalDate, type OfficeTimeEntry } from '@crewstamp/core/office';
 import { useTranslation } from 'react-i18next';
-import { getDateInZone } from '../../../hooks/office/dates';
 import { useFormat } from '../../../hooks/useFormat';
 
 type EntryTimes = Pick<
@@ -31,7 +30,7 @@ export function useEntryText(): EntryText {
       if (endAt === null) return t('range.since', { start });
       const end = formatTime(endAt, timeZone);
       if (isStartMissing(entry)) return t('range.until', { end });
-      const dayCount = getElapsedMs(workDate, getDateInZone(Date.parse(endAt), timeZone)) / DAY_MS;
+      const dayCount = getElapsedMs(workDate, getLocalDate(endAt, timeZone)) / DAY_MS;
       return dayCount > 0
         ? t('range.overnight', { start, end, dayCount })
         : t('range.sameDay', { start, end });

@@ -1,5 +1,10 @@
 import type { EntryStatus } from '@crewstamp/core';
-import { getPaidMinutes, type PayMinutes, type TimesheetDay } from '@crewstamp/core/office';
+import {
+  formatHoursAndMinutes,
+  getPaidMinutes,
+  type PayMinutes,
+  type TimesheetDay,
+} from '@crewstamp/core/office';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable, StyleSheet, View } from 'react-native';
@@ -29,11 +34,6 @@ const MARKERS = [
   { name: 'Exported', tone: 'neutral', icon: 'lock-outline' },
   { name: 'Overtime', tone: 'neutral', icon: 'chevron-double-up' },
 ] as const satisfies { name: MarkerName; tone: Tone; icon: IconName }[];
-
-/** Returns `H:MM`, which fits a cell in every language. */
-export function formatHours(minutes: number): string {
-  return `${Math.floor(minutes / 60)}:${String(minutes % 60).padStart(2, '0')}`;
-}
 
 export function getAllOvertimeMinutes({ overtimeMinutes, doubleMinutes }: PayMinutes): number {
   return overtimeMinutes + doubleMinutes;
@@ -99,7 +99,7 @@ export function DayCell({ personName, day, onPress }: DayCellProps): ReactElemen
       ]}
     >
       <Text variant="labelLarge" style={{ color }}>
-        {formatHours(minutes)}
+        {formatHoursAndMinutes(minutes)}
       </Text>
       <View style={styles.markers}>
         {markers.map(({ name, icon }) => (

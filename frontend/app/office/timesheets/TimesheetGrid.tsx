@@ -1,4 +1,4 @@
-import { getPaidMinutes, type Timesheet } from '@crewstamp/core/office';
+import { formatHoursAndMinutes, getPaidMinutes, type Timesheet } from '@crewstamp/core/office';
 import type { CSSProperties, ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -8,7 +8,7 @@ import { MutedText } from '../../../components/layouts/MutedText';
 import { RADIUS, SPACING, TOUCH_TARGET_SIZE } from '../../../constants/theme';
 import { useAppTheme } from '../../../hooks/useAppTheme';
 import { useFormat } from '../../../hooks/useFormat';
-import { DayCell, formatHours, getAllOvertimeMinutes } from './DayCell';
+import { DayCell, getAllOvertimeMinutes } from './DayCell';
 
 const NAME_WIDTH = 168;
 const TOTAL_WIDTH = 112;
@@ -34,11 +34,11 @@ function PersonTotal({ timesheet }: { timesheet: Timesheet }): ReactElement {
   return (
     <View>
       <Text variant="titleMedium" style={styles.total}>
-        {formatHours(getPaidMinutes(timesheet))}
+        {formatHoursAndMinutes(getPaidMinutes(timesheet))}
       </Text>
       {overtimeMinutes > 0 && (
         <MutedText variant="bodySmall" style={styles.total}>
-          {t('overtime', { hours: formatHours(overtimeMinutes) })}
+          {t('overtime', { hours: formatHoursAndMinutes(overtimeMinutes) })}
         </MutedText>
       )}
     </View>

@@ -1,4 +1,4 @@
-import { RATE_FIELDS, type PayrollLine } from '@crewstamp/core/office';
+import { formatHoursAndMinutes, RATE_FIELDS, type PayrollLine } from '@crewstamp/core/office';
 import { format, parseISO } from 'date-fns';
 import { requireRecord } from '../../errors';
 import type { Cell } from '../../spreadsheets/table';
@@ -40,10 +40,6 @@ function formatJob({ clientName, description }: PayrollLine): string {
   return [clientName, description].flatMap((name) => name?.replaceAll(':', ' ') ?? []).join(':');
 }
 
-function formatDuration(minutes: number): string {
-  return `${Math.floor(minutes / 60)}:${String(minutes % 60).padStart(2, '0')}`;
-}
-
 export const quickBooksFormat: FormatDefinition = {
   reimbursements: 'None',
   negativeFigures: 'None',
@@ -73,7 +69,7 @@ export const quickBooksFormat: FormatDefinition = {
           ...[formatJob(line), line.displayName, codes.serviceItem, payrollItems[field]].map(
             toSingleLine,
           ),
-          formatDuration(minutes),
+          formatHoursAndMinutes(minutes),
           null,
           `Crewstamp batch ${number}`,
           NOT_BILLABLE,
