@@ -1,3 +1,4 @@
+import { i18n } from '../../frontend/services/i18n';
 import {
   loadPreferences,
   preferencesStore,
@@ -37,4 +38,10 @@ test('a failed write reverts the change', async () => {
   const storage = createStorage({ isFull: true });
   await expect(savePreferences(storage, { theme: 'dark' })).rejects.toThrow('disk is full');
   expect(preferencesStore.getState().theme).toBe('system');
+});
+
+test('a string that the chosen language lacks falls back to English', async () => {
+  await savePreferences(createStorage(), { language: 'de' });
+  i18n.removeResourceBundle('de', 'clock');
+  expect([i18n.language, i18n.t('directions.In', { ns: 'clock' })]).toEqual(['de', 'Clock in']);
 });

@@ -30,6 +30,14 @@ test('opening the app three times on site raises no further prompt', async ({
   }
 });
 
+test('arriving and leaving send nothing to the server', async ({ server, app, site }) => {
+  server.proxy.requests.length = 0;
+  await app.moveTo(site);
+  await app.moveTo(FAR_AWAY);
+  await app.sync.runNow();
+  expect(server.proxy.requests.filter((request) => !request.startsWith('GET '))).toEqual([]);
+});
+
 test('simultaneous Enter events raise one prompt', async ({ app, site }) => {
   await Promise.all([app.moveTo(site), app.moveTo(site)]);
   expect(app.platform.notifier.arrivals).toHaveLength(1);

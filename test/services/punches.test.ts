@@ -106,9 +106,21 @@ describe('site codes', () => {
       expect(server.proxy.requests).toEqual(expectedRequests);
     },
   );
+
+  test('an unknown code is refused when the site refresh hangs', async ({ server, phone }) => {
+    server.proxy.injectFault('GET /sites', { type: 'Hold', until: new Promise(() => {}) }, 1);
+    expect(await recogniseSiteCode(phone, [formatSiteCode('A'.repeat(24))])).toBeNull();
+  });
 });
 
 describe('evidence', () => {
+  test('a punch is uploaded when its position never arrives', async ({ company, phone, site }) => {
+    phone.platform.locator.getPosition = () => new Promise(() => {});
+    await scanSiteCode(phone, 'In', site);
+    await phone.sync.runNow();
+    expect(await listOfficeEntries(company)).toMatchObject([{ flags: ['NoLocation'] }]);
+  });
+
   test('a position that arrives after the confirmation is uploaded', async ({
     company,
     phone,

@@ -104,6 +104,18 @@ describe('work orders', () => {
     expect(selectWorkOrders(getRecords(phone))).toMatchObject([{ id }]);
   });
 
+  test('orders are sorted by start time', async ({ server, phone, site, person }) => {
+    const laterOrder = await createWorkOrder(server, site, person, {
+      startAt: server.clock.getInstant(MINUTE_MS),
+    });
+    const earlierOrder = await createWorkOrder(server, site, person);
+    await phone.sync.runNow();
+    expect(selectWorkOrders(getRecords(phone))).toMatchObject([
+      { id: earlierOrder.id },
+      { id: laterOrder.id },
+    ]);
+  });
+
   test('Cancelled beats an offline Complete', async ({ server, phone, site, person }) => {
     const order = await createWorkOrder(server, site, person);
     await phone.sync.runNow();

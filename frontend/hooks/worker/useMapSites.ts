@@ -17,7 +17,7 @@ export interface MapSite extends Site {
   openOrderCount: number;
 }
 
-const selectMapSites = createRecordsSelector(
+export const selectMapSites = createRecordsSelector(
   [
     selectActiveSites,
     selectOpenOrderCounts,
