@@ -40,6 +40,9 @@ test('Acceptance check 2: Registered device', async ({ company, phonePage: page 
   const code = await readDeviceCode(page);
   // Paused, so that polling cannot find the registration before the button does.
   await page.clock.pauseAt(Date.now() + 60_000);
+  // The jump fires a last poll. This check ends after it.
+  await getButton(page, 'Check again').click();
+  await expect(page.getByText('Checked. No change yet.')).toBeVisible();
   await company.registerDevice(code);
 
   await getButton(page, 'Check again').click();
