@@ -48,6 +48,13 @@ test('a batch sent three times gets the same results and makes one entry', async
   ]);
 });
 
+test('a punch that is repeated within one batch is stored once', async ({ worker, site }) => {
+  const punch = buildInPunch(site, START_INSTANT);
+  const expected = { id: punch.id, syncState: 'Synced', serverAt: START_INSTANT };
+  expect(await worker.sendPunches([punch, punch])).toEqual([expected, expected]);
+  expect((await worker.getState()).entries).toHaveLength(1);
+});
+
 test('the token decides the site of a QR punch', async ({ company, worker, site }) => {
   const otherSite = await company.createSite();
   await worker.sendPunches([buildInPunch(site, START_INSTANT, { siteId: otherSite.id })]);

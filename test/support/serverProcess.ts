@@ -1,22 +1,29 @@
 import { execFile, spawn, type ChildProcess } from 'node:child_process';
 import { once } from 'node:events';
+import { closeSync, openSync, readFileSync } from 'node:fs';
 import { createInterface } from 'node:readline';
 import { promisify } from 'node:util';
 import { systemClock } from './clock';
 import { PROJECT_DIRECTORY } from './project';
 import { startInfrastructure, type ServerOptions, type TestServer } from './testServer';
+import { waitUntil } from './waitUntil';
 
 const NODE_ARGUMENTS = {
   source: {
     main: ['--import', 'tsx', 'backend/src/main.ts'],
     admin: ['--import', 'tsx', 'backend/src/commands/admin.ts'],
   },
-  build: { main: ['backend/dist/main.js'], admin: ['backend/dist/admin.js'] },
+  build: {
+    main: ['--max-old-space-size=1024', 'backend/dist/main.js'],
+    admin: ['backend/dist/admin.js'],
+  },
 };
 
 export interface ServerProcessOptions extends ServerOptions {
   /** Defaults to `source`. `build` runs the output of `npm run build`. */
   entry?: keyof typeof NODE_ARGUMENTS;
+  /** The server logs to this file instead of to `logLines`, so that this process reads none of it. */
+  logFilePath?: string;
 }
 
 export interface ServerProcess extends TestServer {
@@ -30,12 +37,18 @@ export interface ServerProcess extends TestServer {
   start(): Promise<void>;
 }
 
+function findPort(logLines: string[]): number | undefined {
+  const line = logLines.find((candidate) => candidate.includes('"msg":"listening"'));
+  return line && JSON.parse(line).address.port;
+}
+
 function waitForPort(child: ChildProcess, logLines: string[]): Promise<number> {
   return new Promise((resolve, reject) => {
     child.once('exit', (code) => reject(new Error(`The server exited with code ${code}`)));
     createInterface(child.stdout!).on('line', (line) => {
       logLines.push(line);
-      if (line.includes('"msg":"listening"')) resolve(JSON.parse(line).address.port);
+      const port = findPort([line]);
+      if (port) resolve(port);
     });
   });
 }
@@ -54,11 +67,17 @@ export async function startServerProcess(
   let child: ChildProcess;
 
   async function start(): Promise<void> {
+    const { logFilePath } = options;
+    const stdout = logFilePath ? openSync(logFilePath, 'w') : 'pipe';
     child = spawn(process.execPath, nodeArguments.main, {
       ...processOptions,
-      stdio: ['ignore', 'pipe', 'inherit'],
+      stdio: ['ignore', stdout, 'inherit'],
     });
-    infrastructure.proxy.setUpstreamUrl(`http://127.0.0.1:${await waitForPort(child, logLines)}`);
+    if (stdout !== 'pipe') closeSync(stdout);
+    const port = await (logFilePath
+      ? waitUntil(() => findPort(readFileSync(logFilePath, 'utf8').split('\n')))
+      : waitForPort(child, logLines));
+    infrastructure.proxy.setUpstreamUrl(`http://127.0.0.1:${port}`);
   }
 
   async function stop(signal: NodeJS.Signals): Promise<number | null> {

@@ -2,9 +2,6 @@ import Sqlite from 'better-sqlite3';
 import { createGroupCommitter, type GroupCommitter } from './groupCommit';
 import { runMigrations } from './migrate';
 
-/** Holds the pages that the largest import changes, so that each is written once. */
-const PAGE_CACHE_KIB = 96 * 1024;
-
 /** Values for a statement's `@name` parameters. Properties that it does not name are ignored. */
 export type SqlParameters = object;
 
@@ -50,7 +47,6 @@ export function openDatabase(
   // With NORMAL, the default in WAL mode, a power cut can lose acknowledged commits.
   connection.pragma('synchronous = FULL');
   connection.pragma('foreign_keys = ON');
-  connection.pragma(`cache_size = -${PAGE_CACHE_KIB}`);
   const database = wrapConnection(connection);
   runMigrations(connection, (previousVersion) => migrateData?.(database, previousVersion));
   // SQLite would wait for a lock by blocking the event loop. `commit` retries on a timer instead.

@@ -4,13 +4,23 @@ const MIN_COMMIT_INTERVAL_MS = 5;
 /** How long a write waits for another process to release the write lock. */
 const LOCK_TIMEOUT_MS = 2000;
 
+const PRAGMAS_BY_WRITE_SIZE = {
+  // A savepoint's journal is fastest in memory, but its cost there is quadratic in the size of the write.
+  small: 'PRAGMA temp_store = MEMORY; PRAGMA cache_size = -16000',
+  medium: 'PRAGMA temp_store = FILE; PRAGMA cache_size = -16000',
+  // The cache holds the pages that the largest import changes, so that each is written once.
+  large: 'PRAGMA temp_store = FILE; PRAGMA cache_size = -96000',
+};
+type WriteSize = keyof typeof PRAGMAS_BY_WRITE_SIZE;
+
 export interface GroupCommitter {
   /**
    * Runs the synchronous `write` atomically, and resolves once it is on disk. Writes that arrive
    * together share one transaction and one fsync; one that throws is rolled back alone. Rejects with
-   * SQLITE_BUSY when the database stays locked for `LOCK_TIMEOUT_MS`.
+   * SQLITE_BUSY when the database stays locked for `LOCK_TIMEOUT_MS`. `size` affects only speed and
+   * memory, and defaults to `medium`.
    */
-  commit<Result>(write: () => Result): Promise<Result>;
+  commit<Result>(write: () => Result, size?: WriteSize): Promise<Result>;
   flush(): void;
 }
 
@@ -18,7 +28,13 @@ interface QueuedWrite {
   write(): unknown;
   resolve(result: unknown): void;
   reject(error: unknown): void;
+  size: WriteSize;
   lockDeadline: number;
+}
+
+function getLargestSize(writes: readonly QueuedWrite[]): WriteSize {
+  if (writes.some(({ size }) => size === 'large')) return 'large';
+  return writes.some(({ size }) => size === 'medium') ? 'medium' : 'small';
 }
 
 /** In WAL mode only BEGIN IMMEDIATE raises this, so no write of the transaction has run. */
@@ -51,6 +67,7 @@ export function createGroupCommitter(connection: Sqlite.Database): GroupCommitte
     queue = [];
     if (writes.length === 0) return;
     try {
+      connection.exec(PRAGMAS_BY_WRITE_SIZE[getLargestSize(writes)]);
       for (const settle of runInTransaction.immediate(writes)) settle();
     } catch (error) {
       for (const write of writes) {
@@ -69,10 +86,16 @@ export function createGroupCommitter(connection: Sqlite.Database): GroupCommitte
   }
 
   return {
-    commit: (write) =>
+    commit: (write, size = 'medium') =>
       new Promise((resolve, reject) => {
         if (queue.length === 0) scheduleFlush();
-        queue.push({ write, resolve, reject, lockDeadline: performance.now() + LOCK_TIMEOUT_MS });
+        queue.push({
+          write,
+          resolve,
+          reject,
+          size,
+          lockDeadline: performance.now() + LOCK_TIMEOUT_MS,
+        });
       }),
     flush,
   };

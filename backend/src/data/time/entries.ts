@@ -77,7 +77,7 @@ export function saveEntry(database: Database, companyId: string, entry: StoredEn
        out_punch_id = @outPunchId, end_at = @endAt, minutes = @minutes, out_site_id = @outSiteId,
        out_method = @outMethod, out_reason = @outReason, note = @note, flags = @flags,
        status = @status, extent_from = @from, extent_to = @to, out_lead_name = @outLeadName`,
-    { ...entry, ...entry.extent, companyId, flags: JSON.stringify(entry.flags) },
+    { companyId, ...entry, ...entry.extent, flags: JSON.stringify(entry.flags) },
   );
 }
 

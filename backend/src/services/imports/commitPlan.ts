@@ -67,5 +67,5 @@ export async function commitPlan(
       after: { created: report.created, updated: report.updated - report.unchanged },
     });
     return true;
-  });
+  }, 'large');
 }

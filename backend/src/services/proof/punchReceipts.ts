@@ -50,15 +50,20 @@ export function signReceipt(
     .digest();
 }
 
-/** Appends `punch` to its company's chain. The same commit must store the result with the punch. */
-export function issueReceipt(
+/** Appends one company's `punches` to its chain. `storeReceipt` must store each in the same commit. */
+export function issueReceipts<Punch extends HashedPunch>(
   { database, receiptKey }: ReceiptContext,
-  punch: HashedPunch,
-): StoredReceipt {
-  const previous = findChainHead(database, punch.companyId) ?? getChainStart(punch.companyId);
-  const receipt = computeReceipt(receiptKey, previous, punch);
-  saveChainHead(database, { ...receipt, signature: signReceipt(receiptKey, 'head', receipt) });
-  return receipt;
+  punches: readonly Punch[],
+  storeReceipt: (punch: Punch, receipt: StoredReceipt) => void,
+): void {
+  const companyId = punches[0]?.companyId;
+  if (companyId === undefined) return;
+  let receipt: StoredReceipt = findChainHead(database, companyId) ?? getChainStart(companyId);
+  for (const punch of punches) {
+    receipt = computeReceipt(receiptKey, receipt, punch);
+    storeReceipt(punch, receipt);
+  }
+  saveChainHead(database, { signature: signReceipt(receiptKey, 'head', receipt), ...receipt });
 }
 
 /** Issues the receipts of a database that predates them. SQL cannot, because it lacks the key. */
@@ -66,7 +71,7 @@ export function backfillReceipts(context: ReceiptContext, previousSchemaVersion:
   if (previousSchemaVersion >= FIRST_SCHEMA_VERSION_WITH_RECEIPTS) return;
   const { database } = context;
   for (let punch = findNextPunch(database, 0); punch; punch = findNextPunch(database, punch.rowId))
-    savePunchReceipt(database, punch.id, issueReceipt(context, punch));
+    issueReceipts(context, [punch], ({ id }, receipt) => savePunchReceipt(database, id, receipt));
 }
 
 /** Deletes a person's punches, and keeps each one's number and hash so that the chain stays whole. */

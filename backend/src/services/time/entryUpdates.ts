@@ -7,6 +7,7 @@ import {
   isEntrySubmitted,
   keepsApproval,
   MAX_BREAK_MS,
+  MAX_ENTRY_DURATION_MS,
   traceEntries,
   type CountedPunch,
   type EntryTrace,
@@ -107,7 +108,7 @@ export function updateEntriesInRange(
   const obsoleteEntries = new Map(storedEntries.map((entry) => [entry.id, entry]));
   for (const trace of traces) {
     const storedEntry = obsoleteEntries.get(trace.entry.id);
-    const entry = { ...trace.entry, userId, ...resolveStatus(database, trace, storedEntry) };
+    const entry = { userId, ...trace.entry, ...resolveStatus(database, trace, storedEntry) };
     if (!isDeepStrictEqual(entry, storedEntry)) saveEntry(database, companyId, entry);
     obsoleteEntries.delete(entry.id);
   }
@@ -124,6 +125,8 @@ export function updateEntries(
   const [firstTime, ...otherTimes] = [...inPunchIds].flatMap((id) =>
     listLinkedPunchTimes(database, owner.userId, id),
   );
-  if (firstTime !== undefined)
-    updateEntriesInRange(database, owner, getCoveringRange(firstTime, otherTimes));
+  if (firstTime === undefined) return;
+  const { from, to } = getCoveringRange(firstTime, otherTimes);
+  // Covering an open entry from the start saves most punches a second derivation.
+  updateEntriesInRange(database, owner, { from, to: addToInstant(to, MAX_ENTRY_DURATION_MS) });
 }

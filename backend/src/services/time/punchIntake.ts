@@ -16,6 +16,7 @@ import {
   type PunchSite,
 } from '@crewstamp/core';
 import type { Person } from '@crewstamp/core/office';
+import * as z from 'zod/mini';
 import type { Database } from '../../data/database';
 import { findPersonBy } from '../../data/people';
 import { findPunchSiteById, findPunchSiteByToken } from '../../data/sites';
@@ -26,41 +27,51 @@ import { wasEverAssigned } from '../../data/workOrders';
 import type { PhoneCaller } from '../callers';
 import { getNow, type ServerContext } from '../context';
 import { ApiError } from '../errors';
-import { issueReceipt } from '../proof/punchReceipts';
+import { memoize } from '../memoize';
+import { issueReceipts } from '../proof/punchReceipts';
 import { writeProgress } from '../workOrders/phoneOrders';
 import { findCrewRejectReason } from './crewPunches';
 import { updateEntries } from './entryUpdates';
 
+const compiledPunchSchema = z.compile(punchSchema);
+
+/** The state of one batch. It lives inside one commit. */
 interface Intake {
   database: Database;
   caller: PhoneCaller;
   delivery: PunchDelivery;
+  findSiteById(siteId: string): PunchSite | undefined;
+  findSiteByToken(siteToken: string): PunchSite | undefined;
+  /** The ids in the batch that have corrections, as the id of an entry that the office added has. */
+  correctedIds: ReadonlySet<string>;
+  /** The punches that are accepted and not stored yet. */
+  newPunchesById: Map<string, StoredPunch>;
 }
 
-interface PunchOutcome {
-  result: PunchResult;
-  /** Set when the punch was stored by this call. */
-  newPunch?: StoredPunch;
-}
-
-/** The only way by which a punch comes to count. Must be followed by `updateEntries` in the same commit. */
-export function acceptPunch(context: ServerContext, punch: StoredPunch): void {
-  insertPunch(context.database, punch, issueReceipt(context, punch));
-  deleteRejectedPunch(context.database, punch.userId, punch.id);
-  if (punch.type === 'In' && punch.workOrderId) {
-    writeProgress(context, punch, punch.workOrderId, { status: 'InProgress', at: punch.at });
+/** The only way by which a company's punches come to count. Must be called inside a commit. */
+export function acceptPunches(context: ServerContext, punches: readonly StoredPunch[]): void {
+  const { database } = context;
+  issueReceipts(context, punches, (punch, receipt) => insertPunch(database, punch, receipt));
+  for (const punch of punches) {
+    deleteRejectedPunch(database, punch.userId, punch.id);
+    if (punch.type === 'In' && punch.workOrderId)
+      writeProgress(context, punch, punch.workOrderId, { status: 'InProgress', at: punch.at });
   }
+  const ownersById = new Map(punches.map((punch) => [punch.userId, punch]));
+  for (const [userId, owner] of ownersById)
+    updateEntries(
+      database,
+      owner,
+      punches.filter((punch) => punch.userId === userId),
+    );
 }
 
-function findNamedSite({ database, caller }: Intake, { siteId }: Punch): PunchSite | undefined {
-  return siteId ? findPunchSiteById(database, caller.companyId, siteId) : undefined;
+function findNamedSite(intake: Intake, { siteId }: Punch): PunchSite | undefined {
+  return siteId ? intake.findSiteById(siteId) : undefined;
 }
 
-function findScannedSite(
-  { database, caller }: Intake,
-  { siteToken }: Punch,
-): PunchSite | undefined {
-  return siteToken ? findPunchSiteByToken(database, caller.companyId, siteToken) : undefined;
+function findScannedSite(intake: Intake, { siteToken }: Punch): PunchSite | undefined {
+  return siteToken ? intake.findSiteByToken(siteToken) : undefined;
 }
 
 /**
@@ -80,12 +91,20 @@ function evaluatePunch(
   const crewRejectReason = member && findCrewRejectReason(database, caller, member, punch);
   const isOrderUnknown =
     punch.workOrderId !== null && !wasEverAssigned(database, userId, punch.workOrderId);
-  const { siteToken, memberId, mocked, locationDisabled, clockJumpedBack, ...storedFields } = punch;
 
   return {
     rejectReason: crewRejectReason ?? rejectReason ?? (isOrderUnknown ? 'UnknownWorkOrder' : null),
     storedPunch: {
-      ...storedFields,
+      id: punch.id,
+      type: punch.type,
+      method: punch.method,
+      reason: punch.reason,
+      at: punch.at,
+      claimedAt: punch.claimedAt,
+      lat: punch.lat,
+      lng: punch.lng,
+      accuracyM: punch.accuracyM,
+      note: punch.note,
       siteId: (site ?? findNamedSite(intake, punch))?.id ?? null,
       workOrderId: isOrderUnknown ? null : punch.workOrderId,
       inPunchId: punch.type === 'Out' ? punch.inPunchId : null,
@@ -102,8 +121,8 @@ function evaluatePunch(
   };
 }
 
-function receiveValidPunch(context: ServerContext, intake: Intake, punch: Punch): PunchOutcome {
-  const { database, caller, delivery } = intake;
+function receiveValidPunch(intake: Intake, punch: Punch): PunchResult {
+  const { database, caller, delivery, correctedIds, newPunchesById } = intake;
   const { id } = punch;
   const userId = punch.memberId ?? caller.userId;
   const isOwnPunch = userId === caller.userId;
@@ -111,37 +130,26 @@ function receiveValidPunch(context: ServerContext, intake: Intake, punch: Punch)
   if (!isOwnPunch && !member)
     return receiveMalformedPunch(intake, punch, { memberId: { code: 'NotFound' } });
 
-  const existingPunch = findPunchSummary(database, id);
+  const existingPunch = newPunchesById.get(id) ?? findPunchSummary(database, id);
   if (existingPunch?.userId === userId)
-    return { result: { id, syncState: 'Synced', serverAt: existingPunch.serverAt } };
-  // An entry that the office added has corrections under an id that is not a punch's.
-  if (existingPunch || listCorrectionsOfEntries(database, [id]).length > 0)
-    return {
-      result: {
-        id,
-        syncState: 'Rejected',
-        serverAt: delivery.serverAt,
-        rejectReason: 'IdConflict',
-      },
-    };
+    return { id, syncState: 'Synced', serverAt: existingPunch.serverAt };
+  if (existingPunch || correctedIds.has(id))
+    return { id, syncState: 'Rejected', serverAt: delivery.serverAt, rejectReason: 'IdConflict' };
 
   const { storedPunch, rejectReason } = evaluatePunch(intake, punch, member);
   if (rejectReason) {
     const serverAt = saveRejectedPunch(database, storedPunch, rejectReason);
-    return { result: { id, syncState: 'Rejected', serverAt, rejectReason } };
+    return { id, syncState: 'Rejected', serverAt, rejectReason };
   }
-  acceptPunch(context, storedPunch);
-  return {
-    result: { id, syncState: 'Synced', serverAt: delivery.serverAt },
-    newPunch: storedPunch,
-  };
+  newPunchesById.set(id, storedPunch);
+  return { id, syncState: 'Synced', serverAt: delivery.serverAt };
 }
 
 function receiveMalformedPunch(
   { database, caller, delivery }: Intake,
   item: unknown,
   fields: FieldErrors,
-): PunchOutcome {
+): PunchResult {
   const { id, ...validFields } = malformedPunchSchema.parse(item);
   const { companyId, userId } = caller;
   const { serverAt } = delivery;
@@ -153,15 +161,8 @@ function receiveMalformedPunch(
       'Malformed',
     );
   }
-  return {
-    result: {
-      id,
-      syncState: 'Rejected',
-      serverAt,
-      rejectReason: 'Malformed',
-      message: describeFieldErrors(fields),
-    },
-  };
+  const message = describeFieldErrors(fields);
+  return { id, syncState: 'Rejected', serverAt, rejectReason: 'Malformed', message };
 }
 
 /** Resolves to one result per item, in order, once the whole batch is on disk. */
@@ -181,23 +182,27 @@ export function receivePunches(
     serverAt: getNow(context),
     isHandover: caller.isHandover,
   };
-  const intake: Intake = { database, caller, delivery };
+  const validations = batch.punches.map((item) => validateInput(compiledPunchSchema, item));
+  const validIds = validations.flatMap((parsed) => (parsed.isValid ? parsed.value.id : []));
 
   return database.commit(() => {
-    const outcomes = batch.punches.map((item) => {
-      const parsed = validateInput(punchSchema, item);
-      return parsed.isValid
-        ? receiveValidPunch(context, intake, parsed.value)
-        : receiveMalformedPunch(intake, item, parsed.fields);
-    });
-    const newPunches = outcomes.flatMap(({ newPunch }) => newPunch ?? []);
-    for (const userId of new Set(newPunches.map((punch) => punch.userId))) {
-      updateEntries(
-        database,
-        { companyId: caller.companyId, userId },
-        newPunches.filter((punch) => punch.userId === userId),
-      );
-    }
-    return outcomes.map(({ result }) => result);
-  });
+    const intake: Intake = {
+      database,
+      caller,
+      delivery,
+      findSiteById: memoize((id) => findPunchSiteById(database, caller.companyId, id)),
+      findSiteByToken: memoize((token) => findPunchSiteByToken(database, caller.companyId, token)),
+      correctedIds: new Set(
+        listCorrectionsOfEntries(database, validIds).map(({ entryId }) => entryId),
+      ),
+      newPunchesById: new Map(),
+    };
+    const results = validations.map((parsed, index) =>
+      parsed.isValid
+        ? receiveValidPunch(intake, parsed.value)
+        : receiveMalformedPunch(intake, batch.punches[index], parsed.fields),
+    );
+    acceptPunches(context, [...intake.newPunchesById.values()]);
+    return results;
+  }, 'small');
 }

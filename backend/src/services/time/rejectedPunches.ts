@@ -10,8 +10,7 @@ import type { OfficeCaller } from '../callers';
 import type { ServerContext } from '../context';
 import { ApiError, requireRecord } from '../errors';
 import { getPerson } from '../people';
-import { updateEntries } from './entryUpdates';
-import { acceptPunch } from './punchIntake';
+import { acceptPunches } from './punchIntake';
 
 export function listRejectedPunches(
   context: ServerContext,
@@ -34,8 +33,7 @@ export function acceptRejectedPunch(
       message: 'A malformed punch cannot be reinstated.',
     });
   if (findPunchSummary(database, id)) throw new ApiError('Conflict');
-  acceptPunch(context, punch);
-  updateEntries(database, punch, [punch]);
+  acceptPunches(context, [punch]);
   recordAuditEvent(context, caller, {
     subject: { type: 'Punch', id, name: getPerson(context, caller, punch.userId).displayName },
     action: 'Reinstated',

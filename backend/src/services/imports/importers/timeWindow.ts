@@ -3,7 +3,7 @@ import { getInstantOfLocalTime } from '@crewstamp/core/office';
 import { findCompany } from '../../../data/companies';
 import { requireRecord } from '../../errors';
 import { ImportError } from '../errors';
-import { memoize } from '../memoize';
+import { memoize } from '../../memoize';
 import type { RowValues } from '../reading/readTable';
 import { inferDateOrder, parseDateTime, type DateTimeParts } from '../values/dates';
 import { parseCell, type ImporterContext } from './importer';

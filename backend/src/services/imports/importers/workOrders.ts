@@ -5,7 +5,7 @@ import { selectAllSites } from '../../../data/sites';
 import { findWorkOrderBy, listWorkOrdersStartingAt } from '../../../data/workOrders';
 import { buildWorkOrder, type UnpublishedWorkOrder } from '../../workOrders/buildWorkOrder';
 import { listAffectedCrewOrderIds } from '../../workOrders/versioning';
-import { memoize } from '../memoize';
+import { memoize } from '../../memoize';
 import type { RowValues } from '../reading/readTable';
 import { indexRecords, indexReferences, resolveReference } from '../recordIndex';
 import { parseWorkOrderStatus } from '../values/choices';
