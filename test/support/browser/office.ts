@@ -1,6 +1,6 @@
 import { readFile } from 'node:fs/promises';
 import { expect, type Page } from '@playwright/test';
-import type { TestCompany } from '../company';
+import type { Credentials } from '../signIn';
 import { getButton } from './fieldApp';
 
 /** Fills each text field whose label is a key of `values`. */
@@ -11,7 +11,11 @@ export async function fillFields(page: Page, values: Record<string, string>): Pr
 }
 
 /** Opens /office/`path` and signs the company's administrator in. */
-export async function openOffice(page: Page, company: TestCompany, path = ''): Promise<void> {
+export async function openOffice(
+  page: Page,
+  company: { administrator: Credentials },
+  path = '',
+): Promise<void> {
   const { email, password } = company.administrator;
   await page.goto(`/office/${path}`);
   await fillFields(page, { 'E-mail': email, Password: password });
