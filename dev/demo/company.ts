@@ -6,9 +6,10 @@ import type { AdministratorCaller, PhoneCaller } from '@crewstamp/backend/servic
 import { writeClient } from '@crewstamp/backend/services/clients';
 import type { ServerContext } from '@crewstamp/backend/services/context';
 import { joinCompany } from '@crewstamp/backend/services/deviceActivation';
-import { createJoinCode, registerDevice, updateDevice } from '@crewstamp/backend/services/devices';
+import { registerDevice, updateDevice } from '@crewstamp/backend/services/devices';
 import { upsertMileageRate } from '@crewstamp/backend/services/expenses/mileageRates';
 import { createId } from '@crewstamp/backend/services/identifiers';
+import { createJoinCode } from '@crewstamp/backend/services/joinCodes';
 import { writePerson } from '@crewstamp/backend/services/people';
 import { requestDeletion } from '@crewstamp/backend/services/privacy/deletionRequests';
 import { writeSite } from '@crewstamp/backend/services/sites';

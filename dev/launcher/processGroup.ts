@@ -17,17 +17,17 @@ export function createProcessGroup(): ProcessGroup {
   const controller = new AbortController();
   const children: ChildProcess[] = [];
 
-  function stop(): void {
+  function stopProcesses(): void {
     if (controller.signal.aborted) return;
     controller.abort();
     for (const child of children) child.kill();
   }
-  for (const event of ['SIGINT', 'SIGTERM', 'SIGHUP', 'exit']) process.on(event, stop);
+  for (const event of ['SIGINT', 'SIGTERM', 'SIGHUP', 'exit']) process.on(event, stopProcesses);
 
   // npm passes SIGTERM to its shell, and dash exits without passing it on.
   const parentId = process.ppid;
   setInterval(() => {
-    if (process.ppid !== parentId) stop();
+    if (process.ppid !== parentId) stopProcesses();
   }, PARENT_POLL_INTERVAL_MS).unref();
 
   return {
@@ -43,7 +43,7 @@ export function createProcessGroup(): ProcessGroup {
         if (controller.signal.aborted) return;
         console.error(`${name} exited with ${signal ?? `code ${exitCode}`}.`);
         process.exitCode = 1;
-        stop();
+        stopProcesses();
       });
     },
   };

@@ -2,12 +2,11 @@ import { HOUR_MS, SECOND_MS } from '@crewstamp/core';
 import type { ChangesPage } from '@crewstamp/core/office';
 import { expect } from 'vitest';
 import type { TestCompany } from '../support/company';
-import { buildExpense } from '../support/expenses';
+import { buildExpense, submitWithPhotos } from '../support/expenses';
 import { START_INSTANT } from '../support/fakeServer';
 import { readBody } from '../support/httpClient';
 import { buildInPunch, buildOutPunch } from '../support/punches';
 import { expectApiError, test } from '../support/serverTest';
-import { submitWithPhotos } from '../support/submittedExpenses';
 import { createWorkOrder, updateWorkOrder } from '../support/workOrders';
 
 function getChanges(company: TestCompany, cursor = '', limit = 50): Promise<ChangesPage> {

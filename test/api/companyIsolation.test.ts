@@ -38,12 +38,12 @@ test("an Out cannot close the entry of another company's worker", async ({
 }) => {
   const inPunch = buildInPunch(site, START_INSTANT);
   await worker.sendPunches([inPunch]);
-  const stranger = await otherCompany.createWorker();
-  await stranger.sendPunches([
+  const foreignWorker = await otherCompany.createWorker();
+  await foreignWorker.sendPunches([
     buildOutPunch(inPunch, START_INSTANT, { method: 'Manual', reason: 'Away', siteId: null }),
   ]);
   expect((await worker.getState()).openEntry?.id).toBe(inPunch.id);
-  expect((await stranger.getState()).entries).toMatchObject([
+  expect((await foreignWorker.getState()).entries).toMatchObject([
     { flags: expect.arrayContaining(['MissingClockIn']) },
   ]);
 });

@@ -6,9 +6,10 @@ import { LEAD_NAME } from '../support/countedPunches';
 import { createCrewJob, type CrewJob } from '../support/crews';
 import { readBody } from '../support/httpClient';
 import { buildInPunch, createId } from '../support/punches';
+import { getDelta } from '../support/schedule';
 import { expectApiError } from '../support/serverTest';
 import { listTablesContaining } from './privacy/deletionTest';
-import { getDelta, test as scheduleTest } from './schedule/scheduleTest';
+import { test as scheduleTest } from './schedule/scheduleTest';
 
 interface CrewFixtures {
   lead: TestWorker;
@@ -169,13 +170,13 @@ describe('a crew punch', () => {
     lead,
     sendCrewIns,
   }) => {
-    const stranger = await otherCompany.createWorker();
+    const foreignWorker = await otherCompany.createWorker();
     const [foreign, unknown] = await sendCrewIns(
-      { memberId: stranger.id },
+      { memberId: foreignWorker.id },
       { memberId: createId() },
     );
     expect(foreign).toEqual({ ...unknown, id: foreign?.id, syncState: 'Rejected' });
-    expect(await stranger.getState()).toMatchObject({ entries: [], rejectedPunches: [] });
+    expect(await foreignWorker.getState()).toMatchObject({ entries: [], rejectedPunches: [] });
     expect(await listItems<OfficeRejectedPunch>(company, 'rejected-punches')).toMatchObject([
       { userId: lead.id },
       { userId: lead.id },

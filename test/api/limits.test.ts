@@ -7,8 +7,8 @@ import { sendPastShift } from '../support/corrections';
 import { buildExpense, createJpeg } from '../support/expenses';
 import { readBody, type HttpReply } from '../support/httpClient';
 import { generateCsv, sendImport } from '../support/imports';
-import { punchShift, setPayRules } from '../support/payroll';
-import { createId } from '../support/punches';
+import { setPayRules } from '../support/payroll';
+import { createId, punchShift } from '../support/punches';
 import { startServerProcess, type ServerProcess } from '../support/serverProcess';
 import { buildSignOff } from '../support/signOffs';
 

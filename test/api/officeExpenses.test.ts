@@ -2,11 +2,10 @@ import type { ExpenseSubmission } from '@crewstamp/core';
 import type { OfficeExpense, Page } from '@crewstamp/core/office';
 import { describe, expect } from 'vitest';
 import type { TestCompany } from '../support/company';
-import { buildExpense, createJpeg } from '../support/expenses';
+import { buildExpense, createJpeg, submitWithPhotos } from '../support/expenses';
 import { START_INSTANT } from '../support/fakeServer';
 import { readBody } from '../support/httpClient';
 import { expectApiError, test as serverTest } from '../support/serverTest';
-import { submitWithPhotos } from '../support/submittedExpenses';
 
 const APPROVAL = { status: 'Approved' };
 const REJECTION = { status: 'Rejected', reason: 'The total is unreadable' };

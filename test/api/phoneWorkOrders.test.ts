@@ -1,16 +1,13 @@
-import { HOUR_MS, type WorkOrderDelta } from '@crewstamp/core';
+import { HOUR_MS } from '@crewstamp/core';
 import { expect } from 'vitest';
 import type { TestWorker } from '../support/company';
 import { buildExpense } from '../support/expenses';
 import { START_INSTANT } from '../support/fakeServer';
 import { readBody } from '../support/httpClient';
 import { buildInPunch } from '../support/punches';
+import { getDelta } from '../support/schedule';
 import { expectApiError, test } from '../support/serverTest';
 import { createWorkOrder, updateWorkOrder } from '../support/workOrders';
-
-function getDelta(worker: TestWorker, since = ''): Promise<WorkOrderDelta> {
-  return readBody(worker.http.get<WorkOrderDelta>(`/workorders?since=${since}`));
-}
 
 function reportStatus(worker: TestWorker, orderId: string, status: string) {
   return worker.http.post(`/workorders/${orderId}/status`, { status, at: START_INSTANT });

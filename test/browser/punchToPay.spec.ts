@@ -7,9 +7,9 @@ import { test } from '../support/browser/browserTest';
 import { getButton, openDrawerScreen, openSignedIn } from '../support/browser/fieldApp';
 import { confirmAction, fillFields, openOffice } from '../support/browser/office';
 import { systemClock } from '../support/clock';
-import { punchShift, setPayRules } from '../support/payroll';
+import { setPayRules } from '../support/payroll';
 import { readPdfPages } from '../support/pdf';
-import { buildInPunch } from '../support/punches';
+import { buildInPunch, punchShift } from '../support/punches';
 import { expectServerEntries } from './field/clockSteps';
 
 test.use({ timezoneId: 'UTC' });

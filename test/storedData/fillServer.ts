@@ -3,15 +3,13 @@ import { enforceRetention } from '@crewstamp/backend/services/privacy/retention'
 import { HOUR_MS } from '@crewstamp/core';
 import { createBillingSteps } from '../support/billing';
 import { createTestCompany } from '../support/company';
-import { buildExpense } from '../support/expenses';
+import { buildExpense, submitWithPhotos } from '../support/expenses';
 import { START_INSTANT, type FakeServer } from '../support/fakeServer';
 import { readBody } from '../support/httpClient';
-import { punchShift } from '../support/payroll';
-import { createId } from '../support/punches';
+import { createId, punchShift } from '../support/punches';
 import { seedCompany, type Seed } from '../support/routes/seedCompany';
 import { createScheduleClient } from '../support/schedule';
 import { buildAuthorizationRequest } from '../support/signIn';
-import { submitWithPhotos } from '../support/submittedExpenses';
 import { takeMessage } from '../support/waitUntil';
 
 /** Adds a company whose only worker was erased, and whose retention period has ended. */

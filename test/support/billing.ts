@@ -1,9 +1,8 @@
 import { addToInstant, MINUTE_MS, type ExpenseSubmission } from '@crewstamp/core';
 import type { NewStatement, OfficeSite, Statement, StatementPreview } from '@crewstamp/core/office';
 import type { TestCompany, TestWorker } from './company';
-import { buildExpense } from './expenses';
+import { buildExpense, createApprovedExpense } from './expenses';
 import { readBody } from './httpClient';
-import { submitWithPhotos } from './submittedExpenses';
 
 export const WORK_DATE = '2025-03-03';
 
@@ -60,15 +59,13 @@ export function createBillingSteps(
       readBody(http.post(`/api/v1/time-entries/${entryId}/amend`, buildTime(minutes, options))),
     voidTime: (entryId) =>
       readBody(http.post(`/api/v1/time-entries/${entryId}/void`, { reason: 'Entered twice' })),
-    async addExpense(overrides) {
+    addExpense(overrides) {
       const expense = buildExpense(clientId, `${WORK_DATE}T12:00:00Z`, {
         kind: 'Invoiceable',
         paidBy: 'Company',
         ...overrides,
       });
-      await submitWithPhotos(worker, expense);
-      await readBody(http.patch(`/api/v1/expenses/${expense.id}`, { status: 'Approved' }));
-      return expense.id;
+      return createApprovedExpense({ http }, worker, expense);
     },
     getPreview: () => readBody(http.get(`/api/v1/billing/preview?clientId=${clientId}`)),
     issueStatement: (overrides) =>

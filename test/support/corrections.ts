@@ -2,7 +2,7 @@ import type { CorrectedTime, PunchInput } from '@crewstamp/core';
 import type { OfficeSite, OfficeTimeEntry } from '@crewstamp/core/office';
 import type { TestCompany, TestWorker } from './company';
 import { readBody } from './httpClient';
-import { buildInPunch, buildOutPunch, createId } from './punches';
+import { createId, punchShift } from './punches';
 
 /** Expands `hh:mm` or `hh:mm:ss` to an instant on 1 May 2026, which is older than any timesheet in tests. */
 export function getPastInstant(time: string): string {
@@ -23,15 +23,14 @@ export function buildCorrectedTime(
 }
 
 /** Resolves to the id of the entry. */
-export async function sendPastShift(
+export function sendPastShift(
   worker: TestWorker,
   site: OfficeSite,
   [startTime, endTime]: [string, string],
   overrides: Partial<PunchInput> = {},
 ): Promise<string> {
-  const inPunch = buildInPunch(site, getPastInstant(startTime), overrides);
-  await worker.sendPunches([inPunch, buildOutPunch(inPunch, getPastInstant(endTime))]);
-  return inPunch.id;
+  const times = { startAt: getPastInstant(startTime), endAt: getPastInstant(endTime) };
+  return punchShift(worker, site, times, overrides);
 }
 
 /** Resolves to the id of the request. */

@@ -1,17 +1,13 @@
-import type { ExpenseSubmission, PunchInput } from '@crewstamp/core';
 import type {
   NewPayrollBatch,
-  OfficeSite,
   PayrollBatch,
   PayrollFileType,
   PayrollPreview,
   PayRulesInput,
 } from '@crewstamp/core/office';
 import Papa from 'papaparse';
-import type { TestCompany, TestWorker } from './company';
+import type { TestCompany } from './company';
 import { readBody } from './httpClient';
-import { buildInPunch, buildOutPunch } from './punches';
-import { submitWithPhotos } from './submittedExpenses';
 
 type Office = Pick<TestCompany, 'http'>;
 
@@ -29,33 +25,11 @@ export function setPayRules({ http }: Office, rules: Omit<PayRulesInput, 'weekSt
   return readBody(http.patch('/api/v1/company', { payRules: { weekStartsOn: 1, ...rules } }));
 }
 
-/** Clocks in and out, and resolves to the entry's id. */
-export async function punchShift(
-  worker: TestWorker,
-  site: OfficeSite,
-  { startAt, endAt }: { startAt: string; endAt: string },
-  overrides?: Partial<PunchInput>,
-): Promise<string> {
-  const inPunch = buildInPunch(site, startAt, overrides);
-  await worker.sendPunches([inPunch, buildOutPunch(inPunch, endAt)]);
-  return inPunch.id;
-}
-
 export function approveClean(
   { http }: Office,
   period: { from?: string; to: string } = { to: SECOND_WEEK.to },
 ) {
   return readBody(http.post('/api/v1/timesheets/approve-clean', period));
-}
-
-export async function createApprovedExpense(
-  { http }: Office,
-  worker: TestWorker,
-  expense: ExpenseSubmission,
-): Promise<string> {
-  await submitWithPhotos(worker, expense);
-  await readBody(http.patch(`/api/v1/expenses/${expense.id}`, { status: 'Approved' }));
-  return expense.id;
 }
 
 export function previewPayroll({ http }: Office, { from, to, format }: NewPayrollBatch) {

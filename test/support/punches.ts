@@ -1,6 +1,7 @@
 import { randomBytes } from 'node:crypto';
 import { createRecordId, type Coordinates, type PunchInput } from '@crewstamp/core';
 import type { OfficeSite } from '@crewstamp/core/office';
+import type { TestWorker } from './company';
 
 /** On the sphere that `measureDistanceM` uses. */
 const METERS_PER_DEGREE_OF_LATITUDE = 111_319.49;
@@ -49,4 +50,16 @@ export function buildOutPunch(
     reason: null,
     ...overrides,
   };
+}
+
+/** Clocks in and out, and resolves to the entry's id. */
+export async function punchShift(
+  worker: TestWorker,
+  site: OfficeSite,
+  { startAt, endAt }: { startAt: string; endAt: string },
+  overrides?: Partial<PunchInput>,
+): Promise<string> {
+  const inPunch = buildInPunch(site, startAt, overrides);
+  await worker.sendPunches([inPunch, buildOutPunch(inPunch, endAt)]);
+  return inPunch.id;
 }

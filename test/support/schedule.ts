@@ -1,3 +1,4 @@
+import { HOUR_MS, type WorkOrder, type WorkOrderDelta } from '@crewstamp/core';
 import type {
   Job,
   JobChange,
@@ -7,7 +8,8 @@ import type {
   Page,
   WorkOrderChange,
 } from '@crewstamp/core/office';
-import type { TestCompany } from './company';
+import { systemClock } from './clock';
+import type { TestCompany, TestWorker } from './company';
 import { readBody, type HttpReply } from './httpClient';
 
 /** Monday, 08:00 to 12:00 in Berlin. */
@@ -42,4 +44,23 @@ export function createScheduleClient(
     listOrders: async (query = '') =>
       (await readBody(http.get<Page<OfficeWorkOrder>>(`/api/v1/work-orders?${query}`))).items,
   };
+}
+
+/** Assigns, through the API, an order whose window contains the current system time. */
+export function assignWorkOrder(
+  company: TestCompany,
+  input: Pick<NewWorkOrder, 'siteId' | 'assigneeId'> & Partial<NewWorkOrder>,
+): Promise<WorkOrder> {
+  return readBody(
+    company.http.post<WorkOrder>('/api/v1/work-orders', {
+      title: JOB_DEFAULTS.title,
+      startAt: systemClock.getInstant(-HOUR_MS),
+      endAt: systemClock.getInstant(HOUR_MS),
+      ...input,
+    }),
+  );
+}
+
+export function getDelta(worker: TestWorker, since = ''): Promise<WorkOrderDelta> {
+  return readBody(worker.http.get<WorkOrderDelta>(`/workorders?since=${since}`));
 }

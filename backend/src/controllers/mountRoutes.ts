@@ -14,10 +14,11 @@ const ACKNOWLEDGEMENT: Acknowledgement = { ok: true };
 
 function createBodyParser({ bodyFormat }: Route): ReturnType<typeof express.json> {
   // Each route has one format, so the Content-Type header is not consulted.
-  const type = (): boolean => true;
-  if (bodyFormat === 'form') return express.urlencoded({ type, limit: MAX_FORM_BYTES });
-  if (bodyFormat) return express.raw({ type, limit: bodyFormat.maxBytes });
-  return express.json({ type, limit: MAX_JSON_BYTES });
+  const acceptsContentType = (): boolean => true;
+  if (bodyFormat === 'form')
+    return express.urlencoded({ type: acceptsContentType, limit: MAX_FORM_BYTES });
+  if (bodyFormat) return express.raw({ type: acceptsContentType, limit: bodyFormat.maxBytes });
+  return express.json({ type: acceptsContentType, limit: MAX_JSON_BYTES });
 }
 
 /** Sets the ETag, and ends the response with 304 when the caller has that version. */

@@ -1,4 +1,3 @@
-import { createHash } from 'node:crypto';
 import { createReadStream, createWriteStream, existsSync } from 'node:fs';
 import { mkdir, readdir, readFile, rename, writeFile } from 'node:fs/promises';
 import path from 'node:path';
@@ -6,6 +5,7 @@ import { pipeline } from 'node:stream/promises';
 import * as z from 'zod/mini';
 import { copyDatabase, MIGRATION_BACKUPS_DIRECTORY_NAME } from '../data/databaseCopies';
 import { DATABASE_FILE_NAME, requireDatabasePath } from './dataDirectory';
+import { hashFile } from './hashFile';
 
 const MANIFEST_FILE_NAME = 'backup.json';
 /** The root of a mounted file system has this directory, which only root can read. */
@@ -47,14 +47,6 @@ async function* iterateStoredFiles(root: string, subdirectory = ''): AsyncIterab
     if (entry.isDirectory()) yield* iterateStoredFiles(root, relativePath);
     else yield relativePath;
   }
-}
-
-/** Resolves to null when the file does not exist. */
-export async function hashFile(filePath: string): Promise<string | null> {
-  if (!existsSync(filePath)) return null;
-  const hash = createHash('sha256');
-  for await (const chunk of createReadStream(filePath)) hash.update(chunk);
-  return hash.digest('hex');
 }
 
 async function copyFileAtomically(sourcePath: string, targetPath: string): Promise<void> {

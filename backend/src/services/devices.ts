@@ -1,20 +1,8 @@
-import { randomBytes } from 'node:crypto';
-import { addToInstant, DAY_MS, encodeShortCode, SHORT_CODE_BYTE_COUNT } from '@crewstamp/core';
-import type {
-  Device,
-  DeviceChange,
-  DevicesQuery,
-  JoinCode,
-  NewDevice,
-  Page,
-} from '@crewstamp/core/office';
+import type { Device, DeviceChange, DevicesQuery, NewDevice, Page } from '@crewstamp/core/office';
 import { disableHandover } from '../data/access/sessions';
 import {
-  deleteJoinCodes,
   findDevice,
   findDeviceByCode,
-  findValidJoinCodeBy,
-  insertJoinCode,
   saveDevice,
   selectDevicesPage,
   type StoredDevice,
@@ -24,8 +12,6 @@ import type { OfficeCaller } from './callers';
 import { getNow, type ServerContext } from './context';
 import { buildPendingDevice } from './deviceActivation';
 import { ApiError, createFieldError, requireRecord } from './errors';
-
-const JOIN_CODE_LIFETIME_MS = 7 * DAY_MS;
 
 function toAuditSubject(device: Device): AuditedChange['subject'] {
   return { type: 'Device', id: device.id, name: device.code };
@@ -117,26 +103,5 @@ export function stopHandover(
       action: 'HandoverStopped',
     });
     return { ...device, canHandOver: false };
-  });
-}
-
-export function findJoinCode(context: ServerContext, caller: OfficeCaller): JoinCode | null {
-  return (
-    findValidJoinCodeBy(context.database, 'company_id', caller.companyId, getNow(context)) ?? null
-  );
-}
-
-/** Creates the company's join code. The previous one stops working. */
-export function createJoinCode(context: ServerContext, caller: OfficeCaller): Promise<JoinCode> {
-  const joinCode = encodeShortCode(randomBytes(SHORT_CODE_BYTE_COUNT));
-  const expiresAt = addToInstant(getNow(context), JOIN_CODE_LIFETIME_MS);
-  return context.database.commit(() => {
-    deleteJoinCodes(context.database, caller.companyId);
-    insertJoinCode(context.database, caller.companyId, { joinCode, expiresAt });
-    recordAuditEvent(context, caller, {
-      subject: { type: 'JoinCode', id: caller.companyId, name: '' },
-      after: { expiresAt },
-    });
-    return { joinCode, expiresAt };
   });
 }

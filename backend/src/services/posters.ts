@@ -5,9 +5,9 @@ import { invitePerson } from './access/passwordLinks';
 import type { OfficeCaller } from './callers';
 import { getCompany } from './companies';
 import type { ServerContext } from './context';
-import { findJoinCode } from './devices';
 import { ApiError } from './errors';
 import { getTranslator } from './i18n';
+import { findJoinCode } from './joinCodes';
 import { getPerson } from './people';
 import { getSite, listSites } from './sites';
 

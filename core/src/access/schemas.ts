@@ -6,7 +6,7 @@ import { normalizeShortCode, SHORT_CODE_PATTERN } from './codes';
 export const ROLES = ['Worker', 'Subcontractor', 'Admin'] as const;
 export type Role = (typeof ROLES)[number];
 
-export const DEVICE_STATUSES = ['Unregistered', 'Pending', 'Registered', 'Revoked'] as const;
+const DEVICE_STATUSES = ['Unregistered', 'Pending', 'Registered', 'Revoked'] as const;
 export type DeviceStatus = (typeof DEVICE_STATUSES)[number];
 
 export const NATIVE_REDIRECT_URI = 'crewstamp://signed-in';

@@ -22,10 +22,8 @@ export const EXPENSE_CATEGORIES = [...RECEIPT_CATEGORIES, 'Mileage'] as const;
 export type ExpenseCategory = (typeof EXPENSE_CATEGORIES)[number];
 
 export const EXPENSE_KINDS = ['Reimbursement', 'Invoiceable'] as const;
-export type ExpenseKind = (typeof EXPENSE_KINDS)[number];
 
 export const EXPENSE_PAYERS = ['Worker', 'Company'] as const;
-export type ExpensePayer = (typeof EXPENSE_PAYERS)[number];
 
 /** A draft exists only on the phone. */
 export const SUBMITTED_EXPENSE_STATUSES = [
@@ -37,7 +35,7 @@ export const SUBMITTED_EXPENSE_STATUSES = [
 export type ExpenseStatus = 'Draft' | (typeof SUBMITTED_EXPENSE_STATUSES)[number];
 
 export const MAX_PHOTOS_PER_EXPENSE = 3;
-export const MAX_SUPPLIER_LENGTH = 80;
+const MAX_SUPPLIER_LENGTH = 80;
 
 /** The shape of a submission. `findExpenseErrors` holds the rules that span several fields. */
 export const expenseSubmissionSchema = z.object({
@@ -109,7 +107,6 @@ export const expenseSubmissionReplySchema = z.pick(expenseSchema, {
   revision: true,
   missingPhotoIds: true,
 });
-export type ExpenseSubmissionReply = z.infer<typeof expenseSubmissionReplySchema>;
 
 export const photoParamsSchema = z.object({ id: idSchema, photoId: idSchema });
 

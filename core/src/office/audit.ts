@@ -24,7 +24,7 @@ export const AUDIT_SUBJECT_TYPES = [
 ] as const;
 export type AuditSubjectType = (typeof AUDIT_SUBJECT_TYPES)[number];
 
-export const AUDIT_ACTIONS = [
+const AUDIT_ACTIONS = [
   'Created',
   'Updated',
   'Deleted',

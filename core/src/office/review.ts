@@ -11,7 +11,6 @@ import { listQuerySchema, MAX_PAGE_SIZE } from './lists';
 import { officeTimeEntrySchema, seenVersionSchema } from './timeEntries';
 
 export const REVIEW_KINDS = ['Entry', 'Punch', 'Request'] as const;
-export type ReviewKind = (typeof REVIEW_KINDS)[number];
 
 /** A punch as it was received. A malformed one lacks most fields. */
 export const punchEvidenceSchema = z.object({

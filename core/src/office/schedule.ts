@@ -7,7 +7,7 @@ import { addLocalDays } from './timeZones';
 import { newWorkOrderSchema, officeWorkOrderSchema, type OfficeWorkOrder } from './workOrders';
 
 export const DAYS_PER_WEEK = 7;
-export const MAX_CREW_SIZE = 50;
+const MAX_CREW_SIZE = 50;
 export const MAX_WEEK_COUNT = 52;
 /** Bounds crew size times week count, because all orders are written in one transaction. */
 export const MAX_ORDERS_PER_SERIES = 1000;

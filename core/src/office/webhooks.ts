@@ -4,7 +4,7 @@ import { listQuerySchema } from './lists';
 
 export const MAX_WEBHOOK_COUNT = 20;
 
-export const WEBHOOK_EVENT_TYPES = [
+const WEBHOOK_EVENT_TYPES = [
   'time_entry.changed',
   'time_entry.deleted',
   'expense.changed',

@@ -16,7 +16,7 @@ export const siteShape = {
 };
 
 /** Phones receive only the SHA-256 of the token, so that they cannot reproduce a site's code. */
-export const siteSchema = z.object({ ...siteShape, siteTokenHash: z.string() });
+const siteSchema = z.object({ ...siteShape, siteTokenHash: z.string() });
 export type Site = z.infer<typeof siteSchema>;
 
 export const clientsReplySchema = z.object({ items: z.array(clientSchema) });

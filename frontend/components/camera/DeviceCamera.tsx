@@ -1,2 +1,2 @@
-// Phones need nothing around the preview. The browser's twin adds the QR decoder.
+// Phones need nothing around the preview. DeviceCamera.web.tsx adds the QR decoder.
 export { CameraPreview as DeviceCamera } from './CameraPreview';

@@ -12,7 +12,7 @@ import type { DateFieldProps, TimeFieldProps } from './types';
 
 registerPickerTranslations();
 
-function toLocalDate(date: string | undefined): Date | undefined {
+function parseOptionalDate(date: string | undefined): Date | undefined {
   return date ? parseISO(date) : undefined;
 }
 
@@ -43,8 +43,8 @@ export function DateField({
           locale={resolveLanguage([i18n.language])}
           label={fieldProps.label}
           saveLabel={t('done')}
-          date={toLocalDate(value)}
-          validRange={{ startDate: toLocalDate(min), endDate: toLocalDate(max) }}
+          date={parseOptionalDate(value)}
+          validRange={{ startDate: parseOptionalDate(min), endDate: parseOptionalDate(max) }}
           startWeekOnMonday={firstWeekday === Weekday.MONDAY}
           onDismiss={() => setIsOpen(false)}
           onConfirm={({ date }) => {

@@ -4,7 +4,7 @@ import { Text } from 'react-native-paper';
 import { RADIUS } from '../../constants/theme';
 import { createThemedStyles } from '../../hooks/useAppTheme';
 
-export const MAX_BADGE_COUNT = 99;
+const MAX_BADGE_COUNT = 99;
 
 /** Renders nothing when `count` is 0. */
 export function CountBadge({ count }: { count: number }): ReactElement | null {

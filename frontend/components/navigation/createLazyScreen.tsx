@@ -20,7 +20,7 @@ export function createLazyScreen<Props extends object>(
 ): LazyScreen<Props> {
   let LoadedComponent: ComponentType<Props> | undefined;
 
-  async function preload(): Promise<boolean> {
+  async function preloadScreen(): Promise<boolean> {
     try {
       LoadedComponent ??= await loadComponent();
       return true;
@@ -38,7 +38,7 @@ export function createLazyScreen<Props extends object>(
 
     useEffect(() => {
       if (status !== 'Loading') return;
-      void preload().then((isLoaded) => setStatus(isLoaded ? 'Loaded' : 'Failed'));
+      void preloadScreen().then((isLoaded) => setStatus(isLoaded ? 'Loaded' : 'Failed'));
     }, [status]);
 
     if (LoadedComponent) return <LoadedComponent {...props} />;
@@ -46,5 +46,5 @@ export function createLazyScreen<Props extends object>(
     return <ErrorState message={t('offline')} onRetry={() => setStatus('Loading')} />;
   }
 
-  return Object.assign(LazyScreenLoader, { preload });
+  return Object.assign(LazyScreenLoader, { preload: preloadScreen });
 }

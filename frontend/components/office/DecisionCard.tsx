@@ -4,7 +4,6 @@ import { StyleSheet, View } from 'react-native';
 import { Text } from 'react-native-paper';
 import { SPACING } from '../../constants/theme';
 import { useAction } from '../../hooks/office/useAction';
-import { useActionDialog } from '../../hooks/office/useActionDialog';
 import { Button } from '../buttons/Button';
 import type { IconName } from '../icons/Icon';
 import { IconDisc } from '../icons/IconDisc';
@@ -12,18 +11,7 @@ import { Card } from '../layouts/Card';
 import { MutedText } from '../layouts/MutedText';
 import { Notice } from '../layouts/Notice';
 import { Row } from '../layouts/Row';
-import { ConfirmDialog } from '../modals/ConfirmDialog';
-import { ReasonDialog } from '../modals/ReasonDialog';
-
-interface Rejection {
-  /** Defaults to "Reject". */
-  label?: string;
-  question: string;
-  message?: string;
-  /** Pass true when the server stores no reason. `onReject` then gets an empty string. */
-  isReasonOmitted?: boolean;
-  onReject: (reason: string) => Promise<unknown>;
-}
+import { RejectButton, type Rejection } from './RejectButton';
 
 interface DecisionCardProps {
   icon: IconName;
@@ -43,32 +31,6 @@ interface DecisionCardProps {
   otherActions?: ReactNode;
   /** Shown before the icon, such as a checkbox that selects the card. */
   headerControl?: ReactNode;
-}
-
-export function RejectButton({
-  label,
-  question,
-  message,
-  isReasonOmitted,
-  onReject,
-}: Rejection): ReactElement {
-  const { t } = useTranslation('office');
-  const { openDialog, runAction, dialogProps } = useActionDialog(onReject);
-  const RejectDialog = isReasonOmitted ? ConfirmDialog : ReasonDialog;
-
-  return (
-    <>
-      <Button mode="outlined" tone="error" label={label ?? t('reject')} onPress={openDialog} />
-      <RejectDialog
-        {...dialogProps}
-        title={question}
-        message={message}
-        confirmLabel={label ?? t('reject')}
-        tone="error"
-        onConfirm={(reason: string = '') => runAction(reason)}
-      />
-    </>
-  );
 }
 
 /** A request that waits for a decision. The card shows the progress and errors of its actions. */

@@ -15,7 +15,7 @@ interface ClaimedEndForm {
   submit(): void;
 }
 
-function toLocalDate(timeMs: number): string {
+function formatLocalDate(timeMs: number): string {
   return formatISO(timeMs, { representation: 'date' });
 }
 
@@ -24,7 +24,7 @@ export function useClaimedEndForm(startAt: string): ClaimedEndForm {
   const { runPunch } = usePunchFlow();
   const { clockOutForgotten } = useClockActions();
   const nowMs = useCurrentTime(MINUTE_MS);
-  const startDate = toLocalDate(Date.parse(startAt));
+  const startDate = formatLocalDate(Date.parse(startAt));
   const [date, setDate] = useState(startDate);
   const [time, setTime] = useState('');
   const [wasSubmitted, setWasSubmitted] = useState(false);
@@ -37,7 +37,7 @@ export function useClaimedEndForm(startAt: string): ClaimedEndForm {
       onChange: setDate,
       error: errors.date,
       min: startDate,
-      max: toLocalDate(nowMs),
+      max: formatLocalDate(nowMs),
     },
     timeField: { value: time, onChange: setTime, error: errors.time },
     entryMinutes: end.isValid ? Math.floor(getElapsedMs(startAt, end.value) / MINUTE_MS) : null,

@@ -32,7 +32,7 @@ export function useJoinForm(): JoinForm {
   const joinCode = validateInput(shortCodeSchema, codeText);
   const name = validateInput(nameSchema, nameText);
 
-  async function submit(): Promise<void> {
+  async function submitJoinRequest(): Promise<void> {
     setWasSubmitted(true);
     setFailureMessage(null);
     if (!joinCode.isValid || !name.isValid) return;
@@ -59,6 +59,6 @@ export function useJoinForm(): JoinForm {
     },
     failureMessage,
     isSubmitting,
-    submit,
+    submit: submitJoinRequest,
   };
 }

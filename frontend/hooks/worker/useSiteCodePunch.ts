@@ -32,13 +32,13 @@ export function useSiteCodePunch(method: 'QR' | 'NFC', params: PunchParams): Sit
     if (!code) return setPhase('Unrecognised');
     await punchAtSite({ ...params, proof: { ...code, method } });
     if (navigation.isFocused()) navigation.goBack();
-    else reset();
+    else resumeReading();
   }
 
-  function reset(): void {
+  function resumeReading(): void {
     hasRead.current = false;
     setPhase('Reading');
   }
 
-  return { phase, handleRead, reset };
+  return { phase, handleRead, reset: resumeReading };
 }

@@ -66,7 +66,7 @@ export function startArrivalService(
     mustRegister = false;
   });
 
-  async function refresh(): Promise<void> {
+  async function refreshMonitoring(): Promise<void> {
     await updatePermissions();
     await updateRegions();
     await updateNotifications();
@@ -74,28 +74,28 @@ export function startArrivalService(
 
   store.subscribe((state, previous) => {
     const hasSyncEnded = previous.isSyncing && !state.isSyncing;
-    if (hasSyncEnded || state.signedInUserId !== previous.signedInUserId) void refresh();
+    if (hasSyncEnded || state.signedInUserId !== previous.signedInUserId) void refreshMonitoring();
     if (state.users !== previous.users) void updateNotifications();
   });
-  lifecycle.onForeground(() => void refresh());
-  void refresh();
+  lifecycle.onForeground(() => void refreshMonitoring());
+  void refreshMonitoring();
 
   return {
     permissions,
-    refresh,
+    refresh: refreshMonitoring,
     async handleGeofenceEvent(event) {
       if ((await ensureLoaded()) && canMonitor(store.getState())) {
         if (event.regionId !== REFRESH_REGION_ID) await recordTransition(services, event);
         else if (event.transition === 'Exit')
           await updateArrivalRecord(services, { isInRefreshRegion: false });
-        // First, because `refresh` can wait for a position.
+        // First, because `refreshMonitoring` can wait for a position.
         await updateNotifications();
       }
-      await refresh();
+      await refreshMonitoring();
     },
     async setEnabled(isEnabled) {
       await recordStore.writeDeviceRecord('isAutoDetectDisabled', !isEnabled);
-      await refresh();
+      await refreshMonitoring();
     },
     async dismissPrompt() {
       await dismissPrompts(services);

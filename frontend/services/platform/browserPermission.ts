@@ -23,7 +23,7 @@ export function createBrowserPermission(
     return state === 'granted' || wasGranted ? 'Granted' : 'Undetermined';
   }
 
-  async function request(): Promise<PermissionStatus> {
+  async function requestPermission(): Promise<PermissionStatus> {
     const previousStatus = await getStatus();
     if (previousStatus !== 'Undetermined') return previousStatus;
     wasGranted = await requestAccess();
@@ -31,5 +31,5 @@ export function createBrowserPermission(
     return status === 'Undetermined' ? 'Denied' : status;
   }
 
-  return { getStatus, request };
+  return { getStatus, request: requestPermission };
 }

@@ -19,7 +19,7 @@ import type { Platform } from './types';
 
 const HTTP_TIMEOUT_MS = 15_000;
 
-/** Assembles the real device services. In browsers, Metro resolves each module's `.web.ts` twin. */
+/** Assembles the real device services. In browsers, Metro resolves each module's `.web.ts` variant. */
 export function createPlatform(): Platform {
   const serverUrl = getServerUrl();
   return {

@@ -58,7 +58,7 @@ export function createRecordStore(storage: KeyValueStorage, store: FieldStore): 
     );
   }
 
-  async function load(): Promise<void> {
+  async function loadRecords(): Promise<void> {
     await migrateStorage(storage);
     const device: DeviceRecords = {};
     const users: Record<string, UserRecords> = {};
@@ -127,7 +127,7 @@ export function createRecordStore(storage: KeyValueStorage, store: FieldStore): 
   }
 
   return {
-    load,
+    load: loadRecords,
     getRecords,
     write: createWriter({ isBestEffort: false }),
     writeBestEffort: createWriter({ isBestEffort: true }),

@@ -64,15 +64,15 @@ export function buildPunches(services: FieldServices, drafts: readonly PunchDraf
 /** Queues `punches` and requests a sync. Rejects when the storage is full. */
 export async function storePunches(services: FieldServices, punches: Punch[]): Promise<void> {
   const { userId } = getActiveRecords(services);
-  const write = (): Promise<void> => writePunches(services, userId, punches);
+  const writeRecords = (): Promise<void> => writePunches(services, userId, punches);
   try {
     if (punches.some(needsLatePosition))
       await services.punchLocator.storeAndLocate(
         userId,
         punches.map(({ id }) => id),
-        write,
+        writeRecords,
       );
-    else await write();
+    else await writeRecords();
     services.clockMonitor.resetJump();
   } finally {
     void services.sync.requestRun();

@@ -1,6 +1,7 @@
 import { expect } from 'vitest';
-import { approveClean, getJuneTimes, punchShift } from '../../support/payroll';
+import { approveClean, getJuneTimes } from '../../support/payroll';
 import { readPdfPages } from '../../support/pdf';
+import { punchShift } from '../../support/punches';
 import { buildSignOff, deliverSignOff } from '../../support/signOffs';
 import { createWorkOrder } from '../../support/workOrders';
 import { test } from './billingTest';

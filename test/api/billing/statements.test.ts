@@ -1,11 +1,10 @@
 import { expect } from 'vitest';
 import { WORK_DATE } from '../../support/billing';
-import { buildExpense } from '../../support/expenses';
+import { buildExpense, submitWithPhotos } from '../../support/expenses';
 import { START_INSTANT } from '../../support/fakeServer';
 import { readBody } from '../../support/httpClient';
 import { buildInPunch } from '../../support/punches';
 import { expectApiError } from '../../support/serverTest';
-import { submitWithPhotos } from '../../support/submittedExpenses';
 import { test, toEuroTotals } from './billingTest';
 
 const PATH = '/api/v1/statements';

@@ -1,9 +1,7 @@
 import { writeWorkbook } from '@crewstamp/backend/services/spreadsheets/writeWorkbook';
-import type { WorkOrderDelta } from '@crewstamp/core';
 import { expect } from 'vitest';
-import type { TestWorker } from '../../support/company';
-import { readBody } from '../../support/httpClient';
 import { generateCsv, previewImport, runImport } from '../../support/imports';
+import { getDelta } from '../../support/schedule';
 import { test } from '../../support/serverTest';
 import { createWorkOrder } from '../../support/workOrders';
 
@@ -15,10 +13,6 @@ function createCsv(...times: string[]): string {
     times.length,
     (index) => `Job ${index},Harbour Depot,Maria Silva,${times[index]}`,
   );
-}
-
-function getDelta(worker: TestWorker, since = ''): Promise<WorkOrderDelta> {
-  return readBody(worker.http.get<WorkOrderDelta>(`/workorders?since=${since}`));
 }
 
 test("wall-clock times are in the company's zone, across a clock change", async ({

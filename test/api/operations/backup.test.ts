@@ -4,10 +4,9 @@ import { createBackup, restoreBackup } from '@crewstamp/backend/services/backups
 import type { OfficeSite } from '@crewstamp/core/office';
 import { afterAll, beforeAll, expect, onTestFinished, test } from 'vitest';
 import { createTestCompany, type TestCompany, type TestWorker } from '../../support/company';
-import { buildExpense } from '../../support/expenses';
+import { buildExpense, submitWithPhotos } from '../../support/expenses';
 import { createHttpClient } from '../../support/httpClient';
 import { startServerProcess, type ServerProcess } from '../../support/serverProcess';
-import { submitWithPhotos } from '../../support/submittedExpenses';
 import { createTemporaryDirectory } from '../../support/temporaryDirectory';
 import { listLosses, startWriteLoad } from '../../support/writeLoad';
 

@@ -11,12 +11,11 @@ import { DAY_MS, HOUR_MS, type PunchInput } from '@crewstamp/core';
 import Sqlite from 'better-sqlite3';
 import { describe, expect } from 'vitest';
 import type { TestCompany, TestWorker } from '../../support/company';
-import { buildExpense, createJpeg } from '../../support/expenses';
+import { buildExpense, createJpeg, submitWithPhotos } from '../../support/expenses';
 import { START_INSTANT, type FakeServer } from '../../support/fakeServer';
 import { readBody } from '../../support/httpClient';
 import { buildInPunch, buildOutPunch, createId } from '../../support/punches';
 import { test as serverTest } from '../../support/serverTest';
-import { submitWithPhotos } from '../../support/submittedExpenses';
 
 const test = serverTest.extend<{ punches: PunchInput[]; photoPath: string }>({
   punches: [
@@ -92,7 +91,7 @@ describe('receipts', () => {
   });
 });
 
-describe('lawful changes leave no finding', () => {
+describe('authorized changes leave no finding', () => {
   test('added, amended and voided entries', async ({ server, company, site, worker, punches }) => {
     const buildTimes = (hour: number) => ({
       userId: worker.id,

@@ -3,23 +3,21 @@ import { enforceRetention } from '@crewstamp/backend/services/privacy/retention'
 import { DAY_MS } from '@crewstamp/core';
 import { expect } from 'vitest';
 import type { TestCompany, TestWorker } from '../../support/company';
-import { buildExpense } from '../../support/expenses';
+import { buildExpense, createApprovedExpense } from '../../support/expenses';
 import { START_INSTANT, type FakeServer } from '../../support/fakeServer';
 import { readBody } from '../../support/httpClient';
 import {
   approveClean,
   closePeriod,
-  createApprovedExpense,
   downloadFile,
   downloadRows,
   FIRST_WEEK,
   getJuneTimes,
   previewPayroll,
-  punchShift,
   SECOND_WEEK,
   setPayRules,
 } from '../../support/payroll';
-import { buildInPunch, createId, moveNorth } from '../../support/punches';
+import { buildInPunch, createId, moveNorth, punchShift } from '../../support/punches';
 import { expectApiError, test as serverTest } from '../../support/serverTest';
 
 const BATCHES_PATH = '/api/v1/payroll-batches';

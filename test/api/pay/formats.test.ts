@@ -2,22 +2,21 @@ import type { PayrollCodes, PayrollFormat } from '@crewstamp/core/office';
 import { readSheet } from 'read-excel-file/node';
 import { expect } from 'vitest';
 import type { TestCompany } from '../../support/company';
-import { buildExpense } from '../../support/expenses';
+import { buildExpense, createApprovedExpense } from '../../support/expenses';
 import { START_INSTANT } from '../../support/fakeServer';
 import { readBody } from '../../support/httpClient';
 import {
   approveClean,
   closePeriod,
-  createApprovedExpense,
   downloadFile,
   downloadRows,
   FIRST_WEEK,
   getJuneTimes,
   previewPayroll,
-  punchShift,
   SECOND_WEEK,
   setPayRules,
 } from '../../support/payroll';
+import { punchShift } from '../../support/punches';
 import { expectApiError, test as serverTest } from '../../support/serverTest';
 
 const PAYROLL_CODES: PayrollCodes = {

@@ -3,18 +3,17 @@ import { addCalendarDays, addToInstant, getElapsedMs, MINUTE_MS } from '@crewsta
 import fc from 'fast-check';
 import { expect } from 'vitest';
 import { createTestCompany } from '../../support/company';
-import { buildExpense } from '../../support/expenses';
+import { buildExpense, createApprovedExpense } from '../../support/expenses';
 import { START_INSTANT, type FakeServer } from '../../support/fakeServer';
 import type { HttpReply } from '../../support/httpClient';
 import {
   approveClean,
   closePeriod,
-  createApprovedExpense,
   downloadRows,
   FIRST_WEEK,
-  punchShift,
   setPayRules,
 } from '../../support/payroll';
+import { punchShift } from '../../support/punches';
 import { test } from '../../support/serverTest';
 
 const SEED = Number(process.env.PROPERTY_SEED ?? 1);

@@ -2,14 +2,8 @@ import type { Page, Timesheet } from '@crewstamp/core/office';
 import { expect } from 'vitest';
 import type { TestCompany } from '../../support/company';
 import { readBody } from '../../support/httpClient';
-import {
-  approveClean,
-  FIRST_WEEK,
-  getJuneTimes,
-  punchShift,
-  setPayRules,
-} from '../../support/payroll';
-import { buildInPunch, createId, moveNorth } from '../../support/punches';
+import { approveClean, FIRST_WEEK, getJuneTimes, setPayRules } from '../../support/payroll';
+import { buildInPunch, createId, moveNorth, punchShift } from '../../support/punches';
 import { expectApiError, test } from '../../support/serverTest';
 
 async function listFirstWeek(

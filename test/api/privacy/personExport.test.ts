@@ -1,10 +1,9 @@
 import { strFromU8, unzipSync } from 'fflate';
 import { expect } from 'vitest';
-import { buildExpense, createJpeg } from '../../support/expenses';
+import { buildExpense, createJpeg, submitWithPhotos } from '../../support/expenses';
 import { START_INSTANT } from '../../support/fakeServer';
 import { buildInPunch } from '../../support/punches';
 import { expectApiError, test } from '../../support/serverTest';
-import { submitWithPhotos } from '../../support/submittedExpenses';
 
 test("an export holds the person's records and photos, and nobody else's", async ({
   company,

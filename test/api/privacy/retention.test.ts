@@ -6,14 +6,13 @@ import { enforceRetention } from '@crewstamp/backend/services/privacy/retention'
 import { addToInstant, DAY_MS, HOUR_MS } from '@crewstamp/core';
 import { expect } from 'vitest';
 import { createBillingSteps } from '../../support/billing';
-import { buildExpense, createJpeg } from '../../support/expenses';
+import { buildExpense, createJpeg, submitWithPhotos } from '../../support/expenses';
 import { START_INSTANT, type FakeServer } from '../../support/fakeServer';
 import { readBody } from '../../support/httpClient';
 import { readPdfPages } from '../../support/pdf';
 import { buildInPunch } from '../../support/punches';
 import { expectApiError } from '../../support/serverTest';
 import { buildSignOff, deliverSignOff } from '../../support/signOffs';
-import { submitWithPhotos } from '../../support/submittedExpenses';
 import { createWorkOrder } from '../../support/workOrders';
 import { test as deletionTest, listTablesContaining } from './deletionTest';
 

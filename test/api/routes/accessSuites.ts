@@ -20,7 +20,7 @@ const AUTHENTICATED_CALLERS = [
   'readOnlyKey',
 ] as const;
 const UNAUTHENTICATED_CALLERS = [
-  ['stranger', 'Unauthenticated'],
+  ['anonymous', 'Unauthenticated'],
   ['deactivatedUser', 'Unauthenticated'],
   ['tileKey', 'Unauthenticated'],
   ['revokedDevice', 'DeviceRevoked'],

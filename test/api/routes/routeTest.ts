@@ -44,7 +44,7 @@ async function createCallers(server: FakeServer, { company, worker, secrets }: S
   const revokedSession = await company.signInWorker(worker);
   await company.revokeDevice(revokedSession.device);
   return {
-    stranger: server.http,
+    anonymous: server.http,
     worker: worker.http,
     handoverToken: worker.handoverHttp,
     colleague: (await company.createWorker()).http,

@@ -2,9 +2,9 @@ import { randomUUID } from 'node:crypto';
 import { expect } from 'vitest';
 import { createTestCompany } from '../../support/company';
 import { readBody } from '../../support/httpClient';
-import { createScheduleClient, JOB_DEFAULTS } from '../../support/schedule';
+import { createScheduleClient, getDelta, JOB_DEFAULTS } from '../../support/schedule';
 import { expectApiError } from '../../support/serverTest';
-import { getDelta, test } from './scheduleTest';
+import { test } from './scheduleTest';
 
 test('each crew member gets one order of the same job', async ({ schedule, worker, colleague }) => {
   const { id: jobId, orders } = await readBody(

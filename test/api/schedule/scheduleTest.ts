@@ -1,6 +1,4 @@
-import type { WorkOrderDelta } from '@crewstamp/core';
-import type { TestPerson, TestWorker } from '../../support/company';
-import { readBody } from '../../support/httpClient';
+import type { TestPerson } from '../../support/company';
 import { createScheduleClient, type ScheduleClient } from '../../support/schedule';
 import { test as serverTest } from '../../support/serverTest';
 
@@ -11,9 +9,3 @@ export const test = serverTest.extend<{ schedule: ScheduleClient; colleague: Tes
   colleague: async ({ company }, provide) =>
     provide(await company.createPerson({ displayName: 'Jörg Brandt' })),
 });
-
-export function getDelta(worker: TestWorker, since?: string): Promise<WorkOrderDelta> {
-  return readBody(
-    worker.http.get<WorkOrderDelta>(since ? `/workorders?since=${since}` : '/workorders'),
-  );
-}

@@ -1,8 +1,8 @@
 import { expect } from 'vitest';
 import { readBody } from '../../support/httpClient';
-import { JOB_DEFAULTS } from '../../support/schedule';
+import { getDelta, JOB_DEFAULTS } from '../../support/schedule';
 import { expectApiError } from '../../support/serverTest';
-import { getDelta, test } from './scheduleTest';
+import { test } from './scheduleTest';
 
 test('a new order is returned with its names and reaches the phone', async ({
   schedule,

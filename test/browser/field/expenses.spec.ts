@@ -1,13 +1,12 @@
 import { expect, type Page } from '@playwright/test';
 import sharp from 'sharp';
-import { assignWorkOrder } from '../../support/assignWorkOrder';
 import { expectAccessible } from '../../support/browser/accessibility';
 import { test as browserTest } from '../../support/browser/browserTest';
 import { getButton, openDrawerScreen, openSignedIn } from '../../support/browser/fieldApp';
 import { fillFields } from '../../support/browser/office';
 import type { TestWorker } from '../../support/company';
-import { buildExpense } from '../../support/expenses';
-import { submitWithPhotos } from '../../support/submittedExpenses';
+import { buildExpense, submitWithPhotos } from '../../support/expenses';
+import { assignWorkOrder } from '../../support/schedule';
 
 const RECEIVED_NOTICE = 'The office has this expense and its photos.';
 

@@ -16,7 +16,7 @@ import { closeConfirmation, scanSiteCode } from './clockSteps';
 test.use({ serviceWorkers: 'allow' });
 
 /** Leaves the service worker as the only source of files. */
-async function disconnect(page: Page, server: ServerProcess): Promise<void> {
+async function disconnectPage(page: Page, server: ServerProcess): Promise<void> {
   await waitForOfflineCache(page);
   server.proxy.injectFault('*', { type: 'Refuse' });
   const session = await page.context().newCDPSession(page);
@@ -56,7 +56,7 @@ test('Today opens with its fonts while every request hangs', async ({
   await openSignedIn(page, await company.createWorker());
   await waitForOfflineCache(page);
   server.proxy.injectFault('*', { type: 'Hold', until: new Promise(() => undefined) });
-  await disconnect(page, server);
+  await disconnectPage(page, server);
 
   await page.reload();
 
@@ -74,7 +74,7 @@ test('a QR code is scanned after an offline start', async ({
   camera,
 }) => {
   await openSignedIn(page, await company.createWorker());
-  await disconnect(page, server);
+  await disconnectPage(page, server);
   await page.reload();
 
   await scanSiteCode(page, camera, site);
@@ -89,7 +89,7 @@ test('an unvisited screen and an unused language load offline', async ({
   server,
 }) => {
   await openSignedIn(page, await company.createWorker());
-  await disconnect(page, server);
+  await disconnectPage(page, server);
   await page.reload();
 
   await openDrawerScreen(page, 'Settings');
@@ -109,7 +109,7 @@ test('viewed tiles show after an offline start', async ({
   await openSignedIn(page, await company.createWorker());
   await page.goto(`/app/map?siteId=${site.id}`);
   await expect(loadedTile).toBeVisible();
-  await disconnect(page, server);
+  await disconnectPage(page, server);
 
   await page.reload();
 

@@ -1,11 +1,11 @@
 import { expect } from '@playwright/test';
-import { assignWorkOrder } from '../../support/assignWorkOrder';
 import { expectAccessible } from '../../support/browser/accessibility';
 import { test } from '../../support/browser/browserTest';
 import { getButton, openSignedIn, waitForSync } from '../../support/browser/fieldApp';
 import { claimMileage } from '../../support/browser/mileage';
 import { expectPdfDownload, fillFields, openOffice } from '../../support/browser/office';
 import { completeSignOff, drawSignature, signOffJob } from '../../support/browser/signOff';
+import { assignWorkOrder } from '../../support/schedule';
 import { fetchJobReport } from '../../support/signOffs';
 import { goOfflineAfterPreload } from './clockSteps';
 

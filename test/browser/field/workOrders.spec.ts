@@ -1,6 +1,5 @@
 import { HOUR_MS } from '@crewstamp/core';
 import { expect } from '@playwright/test';
-import { assignWorkOrder } from '../../support/assignWorkOrder';
 import { expectAccessible } from '../../support/browser/accessibility';
 import { test } from '../../support/browser/browserTest';
 import {
@@ -9,6 +8,7 @@ import {
   openSignedIn,
   waitForSync,
 } from '../../support/browser/fieldApp';
+import { assignWorkOrder } from '../../support/schedule';
 import { goOfflineAfterPreload } from './clockSteps';
 
 test('an order is started and completed offline', async ({ phonePage: page, company, site }) => {

@@ -3,8 +3,7 @@ import { expectAccessible } from '../../support/browser/accessibility';
 import { test } from '../../support/browser/browserTest';
 import { getButton } from '../../support/browser/fieldApp';
 import { fillFields, openOffice } from '../../support/browser/office';
-import { buildExpense } from '../../support/expenses';
-import { submitWithPhotos } from '../../support/submittedExpenses';
+import { buildExpense, submitWithPhotos } from '../../support/expenses';
 
 const SUBMITTED_AT = '2026-06-15T10:00:00Z';
 

@@ -24,28 +24,28 @@ export async function startTcpProxy(): Promise<TcpProxy> {
       pipeline(socket, connect(upstreamPort, '127.0.0.1'), socket, () => socket.destroy());
   });
 
-  async function listen(port: number): Promise<void> {
+  async function startListening(port: number): Promise<void> {
     if (!server.listening) await once(server.listen(port, '127.0.0.1'), 'listening');
   }
 
-  async function close(): Promise<void> {
+  async function closeProxy(): Promise<void> {
     for (const socket of sockets) socket.destroy();
     if (server.listening) await once(server.close(), 'close');
   }
 
-  await listen(0);
+  await startListening(0);
   const { port } = server.address() as AddressInfo;
   return {
     host: `127.0.0.1:${port}`,
     async startOutage(outage) {
       upstreamPort = null;
-      await close();
-      if (outage === 'hanging') await listen(port);
+      await closeProxy();
+      if (outage === 'hanging') await startListening(port);
     },
     async forwardTo(upstreamUrl) {
       upstreamPort = Number(new URL(upstreamUrl).port);
-      await listen(port);
+      await startListening(port);
     },
-    close,
+    close: closeProxy,
   };
 }

@@ -16,7 +16,7 @@ export interface PhoneEnvironment {
   serverUrl: string;
   serverClock: TestClock;
   random: Random;
-  /** Changes each new platform. Tests plant a fault with it. */
+  /** Changes each new platform. Tests inject a fault with it. */
   modifyPlatform?(platform: MemoryPlatform): void;
 }
 

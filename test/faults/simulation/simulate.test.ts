@@ -25,7 +25,7 @@ test('nothing that the app confirmed is lost or duplicated', async () => {
   expect(Math.min(...Object.values(confirmedCounts))).toBeGreaterThan(5);
 });
 
-test('a planted loss of punches is caught, and its seed reproduces it', async () => {
+test('an injected loss of punches is caught, and its seed reproduces it', async () => {
   const options = { seed: 2, operationCount: 400, modifyPlatform: skipPunchWrites };
   const firstRun = await runSimulation(options);
   const secondRun = await runSimulation(options);
@@ -34,7 +34,7 @@ test('a planted loss of punches is caught, and its seed reproduces it', async ()
   expect(secondRun.violations).toHaveLength(firstRun.violations.length);
 });
 
-test('a planted corruption of photos is caught', async () => {
+test('an injected corruption of photos is caught', async () => {
   const { violations } = await runSimulation({
     seed: 3,
     operationCount: 500,

@@ -7,7 +7,7 @@ import type { SampleTable } from './sampleRequest';
 import { WAGE_READ_SAMPLES, WAGE_WRITE_SAMPLES } from './wageSamples';
 
 export type PermittedCaller =
-  'stranger' | 'worker' | 'handoverToken' | 'administrator' | 'readWriteKey' | 'readOnlyKey';
+  'anonymous' | 'worker' | 'handoverToken' | 'administrator' | 'readWriteKey' | 'readOnlyKey';
 
 export interface RouteSample {
   /** `METHOD /path`. */
@@ -20,7 +20,7 @@ export interface RouteSample {
 
 /** Stated here, and never read from `route.access`, so that a wrong declaration fails a test. */
 const EXPECTED_ACCESS: [SampleTable, RouteSample['permittedCallers']][] = [
-  [PUBLIC_SAMPLES, ['stranger']],
+  [PUBLIC_SAMPLES, ['anonymous']],
   [PHONE_SAMPLES, ['worker']],
   [UPLOAD_SAMPLES, ['worker', 'handoverToken']],
   [ADMINISTRATOR_SAMPLES, ['administrator']],
@@ -50,7 +50,7 @@ export const ROUTE_SAMPLES: RouteSample[] = EXPECTED_ACCESS.flatMap(([table, per
 );
 
 export const PROTECTED_SAMPLES = ROUTE_SAMPLES.filter(
-  ({ permittedCallers }) => !permittedCallers.includes('stranger'),
+  ({ permittedCallers }) => !permittedCallers.includes('anonymous'),
 );
 
 export const READ_SAMPLES = PROTECTED_SAMPLES.filter(({ route }) => route.method === 'get');

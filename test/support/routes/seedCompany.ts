@@ -4,23 +4,15 @@ import { createBillingSteps } from '../billing';
 import { createTestCompany, type TestCompany, type TestWorker } from '../company';
 import { buildCorrectedTime, sendCorrectionRequest } from '../corrections';
 import { createCrewJob } from '../crews';
-import { buildExpense, createJpeg } from '../expenses';
+import { buildExpense, createJpeg, submitWithPhotos } from '../expenses';
 import { START_INSTANT, type FakeServer } from '../fakeServer';
 import { readBody } from '../httpClient';
 import { setMileageRate } from '../mileage';
-import {
-  approveClean,
-  closePeriod,
-  FIRST_WEEK,
-  getJuneTimes,
-  punchShift,
-  setPayRules,
-} from '../payroll';
+import { approveClean, closePeriod, FIRST_WEEK, getJuneTimes, setPayRules } from '../payroll';
 import { createPendingDevice } from '../pendingDevices';
-import { buildInPunch, createId } from '../punches';
+import { buildInPunch, createId, punchShift } from '../punches';
 import { buildAuthorizationRequest, readRedirectParameters } from '../signIn';
 import { buildSignOff, deliverSignOff } from '../signOffs';
-import { submitWithPhotos } from '../submittedExpenses';
 
 export type Seed = Awaited<ReturnType<typeof seedCompany>>;
 

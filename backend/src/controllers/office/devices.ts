@@ -10,14 +10,13 @@ import {
 import * as z from 'zod/mini';
 import {
   approveDevices,
-  createJoinCode,
-  findJoinCode,
   getDevice,
   listDevices,
   registerDevice,
   stopHandover,
   updateDevice,
 } from '../../services/devices';
+import { createJoinCode, findJoinCode } from '../../services/joinCodes';
 import { API_PREFIX, defineRoute, type Route } from '../route';
 import { defineResourceRoutes } from './resourceRoutes';
 

@@ -29,7 +29,7 @@ export const EARLIEST_DATE = '1899-01-01';
 export const LATEST_DATE = '3000-12-31';
 const VERSION_LENGTH = 16;
 
-export function getEntryVersion(entry: StoredEntry): string {
+function getEntryVersion(entry: StoredEntry): string {
   const values = [APPROVED_FIELDS.map((field) => entry[field]), entry.flags, entry.correction];
   return hashSha256(JSON.stringify(values)).slice(0, VERSION_LENGTH);
 }

@@ -25,7 +25,7 @@ function* checkGap({ companyId, number }: StoredReceipt, nextNumber: number): It
   yield { code: 'PunchMissing', companyId, message };
 }
 
-/** Checks that every number between the cursor and `nextNumber` is a lawful erasure. */
+/** Checks that every number between the cursor and `nextNumber` is a signed erasure. */
 function* checkErasures(
   { database, receiptKey }: ReceiptContext,
   cursor: ChainCursor,

@@ -8,9 +8,9 @@ import {
   listAllIds,
 } from '../../data/proof/integrity';
 import { findChainHead } from '../../data/proof/punchReceipts';
-import { hashFile } from '../backups';
 import { readKey, requireDatabasePath } from '../dataDirectory';
 import { getPhotoPath } from '../external/photoFiles';
+import { hashFile } from '../hashFile';
 import type { ReceiptContext } from '../proof/punchReceipts';
 import { checkEntries } from './checkEntries';
 import { checkReceiptChains } from './checkReceiptChains';

@@ -8,11 +8,10 @@ import { payMinutesSchema } from './minutes';
 import { countPeriodDays, type PayPeriod } from './periods';
 import { payWarningSchema } from './warnings';
 
-export const MAX_PAY_PERIOD_DAYS = 31;
+const MAX_PAY_PERIOD_DAYS = 31;
 
 /** The statuses that need a decision, most urgent first. */
 export const UNAPPROVED_STATUSES = ['NeedsReview', 'Open', 'Closed'] as const;
-export type UnapprovedStatus = (typeof UNAPPROVED_STATUSES)[number];
 
 export const periodShape = { from: dateSchema, to: dateSchema };
 export const hasOrderedDates = z.refine<PayPeriod>(({ from, to }) => from <= to, {

@@ -46,7 +46,7 @@ export function LocationFields({ lat, lng, radiusM }: LocationFieldsProps): Reac
   const shownRadiusM = radius.isValid ? radius.value : DEFAULT_SITE_RADIUS_M;
   const isPasteInvalid = pastedText.trim() !== '' && parseCoordinates(pastedText) === null;
 
-  function placePin(coordinates: Coordinates): void {
+  function setPinPosition(coordinates: Coordinates): void {
     lat.onChange(formatDegrees(coordinates.lat));
     lng.onChange(formatDegrees(coordinates.lng));
   }
@@ -55,7 +55,7 @@ export function LocationFields({ lat, lng, radiusM }: LocationFieldsProps): Reac
     setPastedText(text);
     const coordinates = parseCoordinates(text);
     if (!coordinates) return;
-    placePin(coordinates);
+    setPinPosition(coordinates);
     focusPin();
   }
 
@@ -79,7 +79,7 @@ export function LocationFields({ lat, lng, radiusM }: LocationFieldsProps): Reac
         }}
         onMapPress={(coordinates) => {
           setPastedText('');
-          placePin(coordinates);
+          setPinPosition(coordinates);
         }}
       />
       {/* These use the text keyboard, because the decimal keypad of iOS has no minus sign. */}

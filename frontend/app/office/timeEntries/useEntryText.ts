@@ -15,7 +15,7 @@ interface EntryText {
   describeClockChange: (entry: OfficeTimeEntry) => string | null;
 }
 
-export function isStartMissing({ inPunchId, startAt, endAt }: EntryTimes): boolean {
+function isStartMissing({ inPunchId, startAt, endAt }: EntryTimes): boolean {
   return inPunchId === null && startAt === endAt;
 }
 
