@@ -1,0 +1,16 @@
+export { default as access } from './access.json';
+export { default as arrival } from './arrival.json';
+export { default as camera } from './camera.json';
+export { default as clock } from './clock.json';
+export { default as common } from './common.json';
+export { default as crew } from './crew.json';
+export { default as errors } from './errors.json';
+export { default as expenses } from './expenses.json';
+export { default as map } from './map.json';
+export { default as notifications } from './notifications.json';
+export { default as proof } from './proof.json';
+export { default as settings } from './settings.json';
+export { default as sync } from './sync.json';
+export { default as time } from './time.json';
+export { default as timesheet } from './timesheet.json';
+export { default as workOrders } from './workOrders.json';
