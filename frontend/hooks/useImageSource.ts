@@ -4,7 +4,7 @@ import type { LoadedImage } from '../services/photos/types';
 
 export type ImageState = Pick<ImageProps, 'source' | 'onError'> | 'Loading' | 'Failed';
 
-/** Runs `loadImage`, which must be memoised, again whenever it or `reloadKey` changes. */
+/** Runs `loadImage`, which must be memoized, again whenever it or `reloadKey` changes. */
 export function useImageSource(
   loadImage: () => Promise<LoadedImage>,
   reloadKey?: unknown,

@@ -12,7 +12,7 @@ export interface FieldContext {
   platform: Platform;
   store: FieldStore;
   recordStore: RecordStore;
-  /** Serialises changes to the stored tokens, so that a late reply cannot undo a newer sign-in. */
+  /** Serializes changes to the stored tokens, so that a late reply cannot undo a newer sign-in. */
   withTokenLock: LimitFunction;
 }
 

@@ -14,7 +14,7 @@ export interface FieldServices extends FieldContext {
   sync: SyncScheduler;
   clockMonitor: ClockMonitor;
   punchLocator: PunchLocator;
-  /** Serialises punches, so that the second tap of a double tap sees the first. */
+  /** Serializes punches, so that the second tap of a double tap sees the first. */
   withPunchLock: LimitFunction;
   /** Reads the stored state, unless it has been read. Resolves to false when storage is unreadable. */
   ensureLoaded(): Promise<boolean>;

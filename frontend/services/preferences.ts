@@ -3,6 +3,7 @@ import { createStore } from 'zustand/vanilla';
 import { THEME_PREFERENCES, type ThemePreference } from '../constants/preferences';
 import { applyLanguage } from './i18n';
 import type { KeyValueStorage } from './platform/types';
+import { readItem } from './store/readItem';
 
 const STORAGE_KEY = 'preferences';
 
@@ -18,8 +19,8 @@ const DEFAULT_PREFERENCES: Preferences = { language: null, theme: 'system' };
 export const preferencesStore = createStore<Preferences>(() => DEFAULT_PREFERENCES);
 
 async function readPreferences(storage: KeyValueStorage): Promise<Preferences> {
-  const [entry] = await storage.multiGet([STORAGE_KEY]);
-  const stored: Record<string, unknown> = JSON.parse(entry?.[1] ?? '{}');
+  const json = await readItem(storage, STORAGE_KEY);
+  const stored: Record<string, unknown> = JSON.parse(json ?? '{}');
   return {
     language: LANGUAGES.find((language) => language === stored.language) ?? null,
     theme: THEME_PREFERENCES.find((theme) => theme === stored.theme) ?? 'system',

@@ -12,7 +12,7 @@ import {
   startBreak,
 } from '../../frontend/services/time/punchActions';
 import type { PunchOutcome } from '../../frontend/services/time/recordPunches';
-import { recogniseSiteCode } from '../../frontend/services/time/siteCodes';
+import { recognizeSiteCode } from '../../frontend/services/time/siteCodes';
 import {
   getRecords,
   reconnectPhone,
@@ -90,7 +90,7 @@ describe('while clocked out', () => {
 describe('site codes', () => {
   test('a site that is newer than the last sync is recognised', async ({ company, phone }) => {
     const { id, siteToken } = await company.createSite();
-    expect(await recogniseSiteCode(phone, ['a note', formatSiteCode(siteToken)])).toMatchObject({
+    expect(await recognizeSiteCode(phone, ['a note', formatSiteCode(siteToken)])).toMatchObject({
       site: { id },
     });
   });
@@ -102,14 +102,14 @@ describe('site codes', () => {
     '$text is refused after the requests $expectedRequests',
     async ({ text, expectedRequests }, { server, phone }) => {
       server.proxy.requests.length = 0;
-      expect(await recogniseSiteCode(phone, [text])).toBeNull();
+      expect(await recognizeSiteCode(phone, [text])).toBeNull();
       expect(server.proxy.requests).toEqual(expectedRequests);
     },
   );
 
   test('an unknown code is refused when the site refresh hangs', async ({ server, phone }) => {
     server.proxy.injectFault('GET /sites', { type: 'Hold', until: new Promise(() => {}) }, 1);
-    expect(await recogniseSiteCode(phone, [formatSiteCode('A'.repeat(24))])).toBeNull();
+    expect(await recognizeSiteCode(phone, [formatSiteCode('A'.repeat(24))])).toBeNull();
   });
 });
 

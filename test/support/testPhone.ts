@@ -7,7 +7,7 @@ import { selectActiveRecords } from '../../frontend/services/store/fieldState';
 import type { UserRecords } from '../../frontend/services/store/records';
 import { punchAtSite, type SitePunchRequest } from '../../frontend/services/time/punchActions';
 import type { PunchOutcome } from '../../frontend/services/time/recordPunches';
-import { recogniseSiteCode } from '../../frontend/services/time/siteCodes';
+import { recognizeSiteCode } from '../../frontend/services/time/siteCodes';
 import type { TestCompany } from './company';
 import { type MemoryPlatform } from './memoryPlatform';
 import type { Credentials } from './signIn';
@@ -47,7 +47,7 @@ export async function scanSiteCode(
   direction: SitePunchRequest['direction'],
   { siteToken }: OfficeSite,
 ): Promise<PunchOutcome> {
-  const code = await recogniseSiteCode(phone, [formatSiteCode(siteToken)]);
+  const code = await recognizeSiteCode(phone, [formatSiteCode(siteToken)]);
   if (!code) throw new Error(`siteToken "${siteToken}" was not recognised`);
   return punchAtSite(phone, { direction, proof: { ...code, method: 'QR' } });
 }

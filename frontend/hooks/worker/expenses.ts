@@ -37,7 +37,7 @@ export function useOfferedJobs(): { clients: Client[]; workOrders: WorkOrder[] }
   );
 }
 
-/** Attaches a gallery choice that Android interrupted. `onRecovered` must be memoised. */
+/** Attaches a gallery choice that Android interrupted. `onRecovered` must be memoized. */
 export function usePickedPhotoRecovery(onRecovered: (expenseId: string) => void): void {
   const services = useFieldServices();
   useEffect(() => {

@@ -3,7 +3,7 @@ import { useFieldServices } from '../../contexts/FieldServicesContext';
 import { selectActiveRecords, type FieldState } from '../../services/store/fieldState';
 import type { UserRecords } from '../../services/store/records';
 
-/** `selector` must return a stable value: memoise it, or wrap it in zustand's `useShallow`. */
+/** `selector` must return a stable value: memoize it, or wrap it in zustand's `useShallow`. */
 export function useFieldStore<Value>(selector: (state: FieldState) => Value): Value {
   return useStore(useFieldServices().store, selector);
 }

@@ -3,10 +3,10 @@ import { useEffect, useRef, useState } from 'react';
 import type { PunchParams } from '../../app/worker/routes';
 import { useFieldServices } from '../../contexts/FieldServicesContext';
 import { usePunchFlow } from '../../contexts/PunchFlowContext';
-import { recogniseSiteCode } from '../../services/time/siteCodes';
+import { recognizeSiteCode } from '../../services/time/siteCodes';
 
 interface SiteCodePunch {
-  phase: 'Reading' | 'Checking' | 'Unrecognised';
+  phase: 'Reading' | 'Checking' | 'Unrecognized';
   /** Takes the texts of a QR code or NFC tag. Calls after the first are ignored until `reset`. */
   handleRead(texts: string[]): Promise<void>;
   reset(): void;
@@ -28,8 +28,8 @@ export function useSiteCodePunch(method: 'QR' | 'NFC', params: PunchParams): Sit
     hasRead.current = true;
     setPhase('Checking');
     // It rejects when the session ends during the site refresh.
-    const code = await recogniseSiteCode(services, texts).catch(() => null);
-    if (!code) return setPhase('Unrecognised');
+    const code = await recognizeSiteCode(services, texts).catch(() => null);
+    if (!code) return setPhase('Unrecognized');
     await punchAtSite({ ...params, proof: { ...code, method } });
     if (navigation.isFocused()) navigation.goBack();
     else resumeReading();

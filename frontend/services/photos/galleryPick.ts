@@ -1,4 +1,5 @@
 import type { FieldContext } from '../fieldContext';
+import { readItem } from '../store/readItem';
 import type { PhotoImportResult } from './localPhotos';
 
 export type PhotoPickResult = PhotoImportResult | 'Cancelled';
@@ -35,8 +36,7 @@ export async function takeInterruptedPick(
   { platform }: FieldContext,
   targetKey: string,
 ): Promise<{ target: string; uri: string } | null> {
-  const [entry] = await platform.keyValueStorage.multiGet([targetKey]);
-  const target = entry?.[1];
+  const target = await readItem(platform.keyValueStorage, targetKey);
   if (!target) return null;
   const uri = await platform.photoSource.getPendingPick();
   await platform.keyValueStorage.multiRemove([targetKey]);

@@ -1,4 +1,5 @@
 import type { KeyValueStorage } from '../platform/types';
+import { readItem } from './readItem';
 
 const FORMAT_VERSION_KEY = 'formatVersion';
 
@@ -8,8 +9,8 @@ export const STORE_FORMAT_VERSION = MIGRATIONS.length + 1;
 
 /** Brings `storage` to the current format. A store without a version key has version 1. */
 export async function migrateStorage(storage: KeyValueStorage): Promise<void> {
-  const [entry] = await storage.multiGet([FORMAT_VERSION_KEY]);
-  let version = Number(entry?.[1] ?? 1);
+  const storedVersion = await readItem(storage, FORMAT_VERSION_KEY);
+  let version = Number(storedVersion ?? 1);
   if (version > STORE_FORMAT_VERSION) {
     throw new Error(
       `The store has format version ${version}; this release reads up to ${STORE_FORMAT_VERSION}`,

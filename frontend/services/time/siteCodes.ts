@@ -8,7 +8,7 @@ import { createUserSync } from '../sync/userSync';
 
 const SITE_REFRESH_TIMEOUT_MS = 3 * SECOND_MS;
 
-export interface RecognisedCode {
+export interface RecognizedCode {
   site: Site;
   siteToken: string;
 }
@@ -26,10 +26,10 @@ async function refreshSites(context: FieldContext): Promise<void> {
 }
 
 /** Finds the active site among the texts of a QR code or NFC tag. Null means "Code not recognised." */
-export async function recogniseSiteCode(
+export async function recognizeSiteCode(
   context: FieldContext,
   texts: readonly string[],
-): Promise<RecognisedCode | null> {
+): Promise<RecognizedCode | null> {
   const siteToken = texts.map(parseSiteCode).find((token) => token !== null);
   if (!siteToken) return null;
   if (!findSiteByToken(context, siteToken)) {

@@ -21,7 +21,7 @@ export function PunchProblem({ children, ...props }: EmptyStateProps): ReactElem
   );
 }
 
-export function UnrecognisedCode({ onRetry }: { onRetry: () => void }): ReactElement {
+export function UnrecognizedCode({ onRetry }: { onRetry: () => void }): ReactElement {
   const { t } = useTranslation('clock');
   const isOnline = useIsOnline();
   return (

@@ -8,7 +8,7 @@ import { QrViewfinder } from '../../../components/camera/QrViewfinder';
 import { useSiteCodePunch } from '../../../hooks/worker/useSiteCodePunch';
 import type { WorkerScreenProps } from '../routes';
 import { OtherMethods } from './OtherMethods';
-import { UnrecognisedCode } from './PunchProblem';
+import { UnrecognizedCode } from './PunchProblem';
 
 export function ScanQrScreen({ route }: WorkerScreenProps<'ScanQr'>): ReactElement | null {
   const { t } = useTranslation('clock');
@@ -18,7 +18,7 @@ export function ScanQrScreen({ route }: WorkerScreenProps<'ScanQr'>): ReactEleme
 
   // A covered screen must release the camera.
   if (!isFocused) return null;
-  if (phase === 'Unrecognised') return <UnrecognisedCode onRetry={reset} />;
+  if (phase === 'Unrecognized') return <UnrecognizedCode onRetry={reset} />;
   return (
     <SafeAreaView role="main" edges={['bottom']} style={styles.screen}>
       <CameraGate explanation={t('code.cameraExplanation')} alternatives={<OtherMethods />}>

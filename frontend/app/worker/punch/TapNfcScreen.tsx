@@ -15,7 +15,7 @@ import { useAppTheme } from '../../../hooks/useAppTheme';
 import { useNfcStatus } from '../../../hooks/worker/useNfcStatus';
 import { useSiteCodePunch } from '../../../hooks/worker/useSiteCodePunch';
 import type { WorkerScreenProps } from '../routes';
-import { PunchProblem, UnrecognisedCode } from './PunchProblem';
+import { PunchProblem, UnrecognizedCode } from './PunchProblem';
 
 const ARTWORK_SIZE = 240;
 
@@ -78,7 +78,7 @@ export function TapNfcScreen({ route }: WorkerScreenProps<'TapNfc'>): ReactEleme
         message={t(`nfc.${status}.message`)}
       />
     );
-  if (phase === 'Unrecognised') return <UnrecognisedCode onRetry={reset} />;
+  if (phase === 'Unrecognized') return <UnrecognizedCode onRetry={reset} />;
   if (hasFailed) {
     return (
       <PunchProblem

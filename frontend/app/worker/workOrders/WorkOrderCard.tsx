@@ -18,7 +18,7 @@ interface WorkOrderCardProps {
   isDateHidden?: boolean;
 }
 
-/** Memoised, because each punch re-renders the lists of cards. */
+/** Memoized, because each punch re-renders the lists of cards. */
 export const WorkOrderCard = memo(function WorkOrderCard({
   order,
   isDateHidden,

@@ -11,7 +11,7 @@ import {
   type SiteProof,
 } from '../../../../frontend/services/time/punchActions';
 import type { PunchOutcome } from '../../../../frontend/services/time/recordPunches';
-import { recogniseSiteCode } from '../../../../frontend/services/time/siteCodes';
+import { recognizeSiteCode } from '../../../../frontend/services/time/siteCodes';
 import { getPunchKey } from '../ledger';
 import { defineUserAction, type Operation } from '../operation';
 import { getRecords, type Phone } from '../phone';
@@ -85,7 +85,7 @@ export const punchActions: Operation[] = [
       const { app } = phone;
       app.platform.locator.setPosition(site);
       app.punchLocator.startLocating();
-      const code = await recogniseSiteCode(app, [formatSiteCode(site.siteToken)]);
+      const code = await recognizeSiteCode(app, [formatSiteCode(site.siteToken)]);
       return code && !app.isKilled ? presentProof(phone, world, { ...code, method }) : [];
     },
   }),

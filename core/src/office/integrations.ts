@@ -1,3 +1,0 @@
-export * from './apiKeys';
-export * from './changes';
-export * from './webhooks';
