@@ -18,7 +18,13 @@ const DEV_MARKERS = [
   'SMTP inbox',
 ];
 
-const OFFICE_MARKERS = ['/api/v1', 'rejected-punches', 'Print QR poster', 'NewClient'];
+const OFFICE_MARKERS = [
+  '/api/v1',
+  'rejected-punches',
+  'Print QR poster',
+  'QR-Aushang drucken',
+  'NewClient',
+];
 
 const BUNDLE_DIRECTORIES = {
   server: 'backend/dist',

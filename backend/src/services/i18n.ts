@@ -23,5 +23,5 @@ void i18n.init({
 export function getTranslator(language: Language): Translate {
   // i18next's own key types are global to a program, and dev/ compiles the app and the server together.
   const translate = i18n.getFixedT(language) as unknown as (key: string, options: object) => string;
-  return (key, values) => translate(key, { replace: values });
+  return (key, values) => translate(key, { replace: values, count: values?.count });
 }

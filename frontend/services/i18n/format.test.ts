@@ -1,7 +1,8 @@
-import { DAY_MS, HOUR_MS, MINUTE_MS } from '@crewstamp/core';
+import { DAY_MS, HOUR_MS, MINUTE_MS, type Language } from '@crewstamp/core';
 import { createInstance } from 'i18next';
 import { afterEach, expect, test, vi } from 'vitest';
 import common from '../../locales/en/common.json';
+import { fieldCatalog } from './fieldCatalog';
 import { createFormatter, type FormatSettings } from './format';
 
 const t = await createInstance().init({
@@ -15,6 +16,16 @@ function createTestFormatter(settings: Partial<FormatSettings> = {}) {
     { locale: 'en-US', uses24HourClock: null, usesMiles: false, ...settings },
     t,
   );
+}
+
+async function createLocalizedFormatter(language: Language) {
+  const namespaces = await fieldCatalog.loaders[language]?.();
+  const translate = await createInstance().init({
+    lng: language,
+    defaultNS: 'common',
+    resources: { [language]: { ...namespaces } },
+  });
+  return createFormatter({ locale: language, uses24HourClock: null, usesMiles: false }, translate);
 }
 
 afterEach(() => vi.unstubAllEnvs());
@@ -87,4 +98,41 @@ test.each([
   ['KWD', /^KWD\s123\.456$/],
 ])('%s uses its ISO 4217 exponent', (currency, expected) => {
   expect(createTestFormatter().formatMoney(123456, currency)).toMatch(expected);
+});
+
+test.each([
+  ['es-MX', 'domingo, 1 de marzo'],
+  ['pt-BR', 'domingo, 1 de março'],
+  ['de-DE', 'Sonntag, 1. März'],
+  ['pl-PL', 'niedziela, 1 marca'],
+])('a date in %s is shown as %s', (locale, expected) => {
+  expect(createTestFormatter({ locale }).formatCalendarDate('2026-03-01', 'long')).toBe(expected);
+});
+
+test.each([
+  ['es-MX', 'MXN', /^\$12,345\.67$/],
+  ['pt-BR', 'BRL', /^R\$\s12\.345,67$/],
+  ['de-DE', 'EUR', /^12\.345,67\s€$/],
+  ['pl-PL', 'PLN', /^12\s345,67\szł$/],
+])(
+  'an amount in %s has the local separators and the symbol of %s',
+  (locale, currency, expected) => {
+    expect(createTestFormatter({ locale }).formatMoney(1234567, currency)).toMatch(expected);
+  },
+);
+
+test.each([
+  ['de', /^2,5\skm$/],
+  ['uk', /^2,5\sкм$/],
+] as const)('a distance in %s has the local separator and unit', async (language, expected) => {
+  expect((await createLocalizedFormatter(language)).formatDistance(2500)).toMatch(expected);
+});
+
+test.each([
+  [2, /^2\sдні тому$/],
+  [5, /^5\sднів тому$/],
+  [21, /^21\sдень тому$/],
+])('an age of %i days takes its Ukrainian plural form', async (dayCount, expected) => {
+  const formatter = await createLocalizedFormatter('uk');
+  expect(formatter.formatTimeAgo(0, dayCount * DAY_MS)).toMatch(expected);
 });

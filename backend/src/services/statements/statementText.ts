@@ -33,11 +33,13 @@ export function createStatementText(language: Language): StatementText {
     },
     formatMoney(amountMinor, currency) {
       const amount = Number(formatDecimalAmount(amountMinor, currency));
-      return amount.toLocaleString(language, {
+      const text = amount.toLocaleString(language, {
         style: 'currency',
         currency,
         minimumFractionDigits: getCurrencyExponent(currency),
       });
+      // French groups digits with U+202F, for which the PDF's font has no glyph.
+      return text.replaceAll('\u202f', '\u00a0');
     },
     describeLine({ siteName, orderTitle, correctedNumber }) {
       const work = orderTitle ? `${siteName} · ${orderTitle}` : siteName;
