@@ -124,11 +124,11 @@ function drawDays(document: PDFKit.PDFDocument, view: View): void {
     document,
     [
       { title: t('timesheet.columns.date'), flex: 74 },
-      { title: t('timesheet.columns.site'), flex: 156 },
+      { title: t('timesheet.columns.site'), flex: 137 },
       { title: t('timesheet.columns.start'), flex: 55 },
       { title: t('timesheet.columns.end'), flex: 68 },
-      { title: t('timesheet.columns.break'), flex: 46, align: 'right' },
-      { title: t('timesheet.columns.worked'), flex: 48, align: 'right' },
+      { title: t('timesheet.columns.break'), flex: 52, align: 'right' },
+      { title: t('timesheet.columns.worked'), flex: 61, align: 'right' },
       { title: t('timesheet.columns.dayTotal'), flex: 53, align: 'right' },
     ],
     [
