@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { useContext, type ReactElement } from 'react';
 import { ActivityIndicator, StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import { Text, TouchableRipple } from 'react-native-paper';
 import {
@@ -11,6 +11,7 @@ import {
 } from '../../constants/theme';
 import { useAppTheme } from '../../hooks/useAppTheme';
 import { Icon, type IconName } from '../icons/Icon';
+import { ButtonFillContext } from './ButtonRow';
 
 type ButtonMode = 'contained' | 'tonal' | 'outlined' | 'text';
 
@@ -52,6 +53,7 @@ export function Button({
   style,
 }: ButtonProps): ReactElement {
   const { backgroundColor, color } = getButtonColors(mode, useAppTheme().tones[tone]);
+  const fillsLine = useContext(ButtonFillContext);
   return (
     <TouchableRipple
       borderless
@@ -65,6 +67,7 @@ export function Button({
         { backgroundColor, borderColor: color },
         mode === 'outlined' && styles.outlined,
         isLarge && styles.large,
+        fillsLine && styles.filling,
         isDisabled && styles.disabled,
         style,
       ]}
@@ -89,6 +92,7 @@ const styles = StyleSheet.create({
   },
   outlined: { borderWidth: 1 },
   large: { minHeight: 64, borderRadius: RADIUS.lg },
+  filling: { flexGrow: 1, minWidth: '45%' },
   disabled: { opacity: DISABLED_OPACITY },
   content: {
     flexDirection: 'row',

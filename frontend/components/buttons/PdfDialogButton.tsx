@@ -12,7 +12,7 @@ export function PdfDialogButton({ label, Dialog }: PdfDialogButtonProps): ReactE
   return (
     <>
       <Button
-        mode="outlined"
+        mode="tonal"
         icon="file-document-outline"
         label={label}
         onPress={() => setIsOpen(true)}

@@ -3,6 +3,8 @@ import { View } from 'react-native';
 import { Text } from 'react-native-paper';
 import { SPACING } from '../../constants/theme';
 import { createThemedStyles } from '../../hooks/useAppTheme';
+import { useBreakpoint } from '../../hooks/useBreakpoint';
+import { ButtonRow } from '../buttons/ButtonRow';
 import { MutedText } from './MutedText';
 import { Row } from './Row';
 
@@ -10,26 +12,34 @@ interface PageHeadingProps {
   /** Must differ from the app bar's title. */
   title: string;
   subtitle?: string;
+  /** Chips below the subtitle. */
+  status?: ReactNode;
+  /** Tonal buttons, then the main one. */
   actions?: ReactNode;
 }
 
-export function PageHeading({ title, subtitle, actions }: PageHeadingProps): ReactElement {
+export function PageHeading({ title, subtitle, status, actions }: PageHeadingProps): ReactElement {
   const styles = useStyles();
+  const isWide = useBreakpoint('wide');
   return (
-    <Row style={styles.heading}>
-      <View style={styles.text}>
+    <View style={[styles.heading, isWide && styles.wideHeading]}>
+      <View style={[styles.text, isWide && styles.wideText]}>
         <Text role="heading" aria-level={2} variant="headlineSmall" style={styles.title}>
           {title}
         </Text>
         {subtitle ? <MutedText>{subtitle}</MutedText> : null}
+        {status ? <Row style={styles.status}>{status}</Row> : null}
       </View>
-      {actions ? <Row>{actions}</Row> : null}
-    </Row>
+      {actions ? <ButtonRow>{actions}</ButtonRow> : null}
+    </View>
   );
 }
 
 const useStyles = createThemedStyles(({ colors }) => ({
   heading: { gap: SPACING.md },
-  text: { flexGrow: 1, flexShrink: 1, flexBasis: 220, gap: 2 },
+  wideHeading: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center' },
+  text: { gap: 2 },
+  wideText: { flexGrow: 1, flexShrink: 1, flexBasis: 280 },
+  status: { marginTop: SPACING.xs },
   title: { color: colors.primary },
 }));

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View, type ViewProps } from 'react-native';
 import { SPACING } from '../../constants/theme';
 
-/** Lays chips or buttons out side by side, and wraps them when they do not fit. */
+/** Lays its children out side by side, and wraps them when they do not fit. */
 export function Row({ style, ...viewProps }: ViewProps): ReactElement {
   return <View {...viewProps} style={[styles.row, style]} />;
 }

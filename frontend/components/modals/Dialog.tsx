@@ -2,7 +2,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 import { Text } from 'react-native-paper';
 import { SPACING } from '../../constants/theme';
-import { Row } from '../layouts/Row';
+import { ButtonRow } from '../buttons/ButtonRow';
 import { ModalFrame } from './ModalFrame';
 
 export interface DialogProps {
@@ -48,7 +48,7 @@ export function Dialog({
         )}
         {children}
       </ScrollView>
-      {actions ? <Row style={styles.actions}>{actions}</Row> : null}
+      {actions ? <ButtonRow style={styles.actions}>{actions}</ButtonRow> : null}
     </ModalFrame>
   );
 }

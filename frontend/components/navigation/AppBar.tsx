@@ -5,6 +5,7 @@ import { Text } from 'react-native-paper';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { APP_BAR_HEIGHT, SPACING } from '../../constants/theme';
 import { createThemedStyles } from '../../hooks/useAppTheme';
+import { useBreakpoint } from '../../hooks/useBreakpoint';
 import { IconButton } from '../buttons/IconButton';
 
 interface AppBarProps {
@@ -19,6 +20,7 @@ export function AppBar({ title, onBack, onOpenMenu, right }: AppBarProps): React
   const { t } = useTranslation();
   const styles = useStyles();
   const insets = useSafeAreaInsets();
+  const isNarrow = !useBreakpoint('regular');
   return (
     <View
       role="banner"
@@ -37,9 +39,13 @@ export function AppBar({ title, onBack, onOpenMenu, right }: AppBarProps): React
         <Text
           role="heading"
           variant="titleLarge"
-          numberOfLines={1}
+          numberOfLines={isNarrow ? 2 : 1}
           maxFontSizeMultiplier={1.4}
-          style={[styles.title, !onBack && !onOpenMenu && styles.leadingTitle]}
+          style={[
+            styles.title,
+            isNarrow && styles.narrowTitle,
+            !onBack && !onOpenMenu && styles.leadingTitle,
+          ]}
         >
           {title}
         </Text>
@@ -58,5 +64,6 @@ const useStyles = createThemedStyles(({ colors }) => ({
     paddingHorizontal: SPACING.xs,
   },
   title: { flex: 1, marginHorizontal: SPACING.xs, fontSize: 20, color: colors.onShell },
+  narrowTitle: { fontSize: 18, lineHeight: 21 },
   leadingTitle: { marginLeft: SPACING.xl - SPACING.xs },
 }));

@@ -5,6 +5,7 @@ import { Text } from 'react-native-paper';
 import { SPACING } from '../../constants/theme';
 import { useAction } from '../../hooks/office/useAction';
 import { Button } from '../buttons/Button';
+import { ButtonRow } from '../buttons/ButtonRow';
 import type { IconName } from '../icons/Icon';
 import { IconDisc } from '../icons/IconDisc';
 import { Card } from '../layouts/Card';
@@ -64,7 +65,7 @@ export function DecisionCard({
             </View>
             {children}
           </View>
-          <Row style={styles.actions}>
+          <ButtonRow style={styles.actions}>
             {rejection && <RejectButton {...rejection} />}
             {otherActions}
             <Button
@@ -75,7 +76,7 @@ export function DecisionCard({
               isLoading={approval.isRunning}
               onPress={approval.runAction}
             />
-          </Row>
+          </ButtonRow>
         </Row>
         {approval.errorMessage ? <Notice tone="error" message={approval.errorMessage} /> : null}
       </Card>
@@ -85,9 +86,10 @@ export function DecisionCard({
 
 const styles = StyleSheet.create({
   layout: { alignItems: 'flex-end', justifyContent: 'flex-end', gap: SPACING.md },
-  request: { flexGrow: 1, flexShrink: 1, flexBasis: 320, gap: SPACING.md },
+  // The buttons get the spare width only when they wrap to a line of their own.
+  request: { flexGrow: 1000, flexShrink: 1, flexBasis: 320, gap: SPACING.md },
   wideRequest: { flexBasis: '100%' },
   header: { minHeight: 48, flexDirection: 'row', alignItems: 'center', gap: SPACING.md },
-  actions: { flexShrink: 1, justifyContent: 'flex-end' },
+  actions: { flexGrow: 1, flexShrink: 1, justifyContent: 'flex-end' },
   headerText: { flex: 1 },
 });

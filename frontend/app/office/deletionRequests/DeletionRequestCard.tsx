@@ -2,6 +2,7 @@ import type { OfficeDeletionRequest } from '@crewstamp/core/office';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { ButtonRow } from '../../../components/buttons/ButtonRow';
 import { Card } from '../../../components/layouts/Card';
 import { DetailRow } from '../../../components/layouts/DetailRow';
 import { FieldColumns } from '../../../components/layouts/Fieldset';
@@ -56,7 +57,7 @@ export function DeletionRequestCard({ request, nowMs }: DeletionRequestCardProps
             value={t('kept.items')}
           />
         </FieldColumns>
-        <Row style={styles.actions}>
+        <ButtonRow style={styles.actions}>
           <ExportPersonButton person={{ id: userId, displayName: name }} />
           <ConfirmButton
             tone="error"
@@ -71,7 +72,7 @@ export function DeletionRequestCard({ request, nowMs }: DeletionRequestCardProps
               message={t(canSendEmail ? 'erase.email' : 'erase.noEmail', { name })}
             />
           </ConfirmButton>
-        </Row>
+        </ButtonRow>
       </Card>
     </View>
   );

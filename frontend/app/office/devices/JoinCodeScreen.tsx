@@ -5,11 +5,11 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Text } from 'react-native-paper';
 import { Button } from '../../../components/buttons/Button';
+import { ButtonRow } from '../../../components/buttons/ButtonRow';
 import { Card } from '../../../components/layouts/Card';
 import { MutedText } from '../../../components/layouts/MutedText';
 import { Notice } from '../../../components/layouts/Notice';
 import { PageHeading } from '../../../components/layouts/PageHeading';
-import { Row } from '../../../components/layouts/Row';
 import { Screen } from '../../../components/layouts/Screen';
 import { ConfirmButton } from '../../../components/office/ConfirmButton';
 import { QrCode } from '../../../components/office/QrCode';
@@ -39,7 +39,7 @@ function ValidJoinCode({ joinCode, expiresAt }: JoinCode): ReactElement {
       <MutedText style={styles.centered}>
         {t('join.expiry', { time: formatDateTime(expiresAt, company.timeZone) })}
       </MutedText>
-      <Row style={styles.actions}>
+      <ButtonRow style={styles.actions}>
         <Button
           icon="printer-outline"
           label={t('join.print')}
@@ -53,7 +53,7 @@ function ValidJoinCode({ joinCode, expiresAt }: JoinCode): ReactElement {
           message={t('join.replaceMessage')}
           onConfirm={createJoinCode.mutateAsync}
         />
-      </Row>
+      </ButtonRow>
     </Card>
   );
 }
@@ -65,14 +65,14 @@ function MissingJoinCode(): ReactElement {
   return (
     <Card>
       <MutedText>{t('join.missing')}</MutedText>
-      <Row>
+      <ButtonRow>
         <Button
           icon="qrcode"
           label={t('join.create')}
           isLoading={creation.isRunning}
           onPress={creation.runAction}
         />
-      </Row>
+      </ButtonRow>
       {creation.errorMessage ? <Notice tone="error" message={creation.errorMessage} /> : null}
     </Card>
   );

@@ -4,8 +4,8 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Button } from '../../../components/buttons/Button';
+import { ButtonRow } from '../../../components/buttons/ButtonRow';
 import { EmptyState } from '../../../components/layouts/EmptyState';
-import { Row } from '../../../components/layouts/Row';
 import { Screen } from '../../../components/layouts/Screen';
 import { ImportCounts } from './ImportCounts';
 
@@ -35,7 +35,7 @@ export function ImportResult({ resource, report, onContinue }: ImportResultProps
         message={t(`resources.${resource}.doneHint`)}
       >
         <ImportCounts report={report} />
-        <Row style={styles.actions}>
+        <ButtonRow style={styles.actions}>
           <Button
             mode="outlined"
             label={t(`resources.${resource}.view`)}
@@ -45,7 +45,7 @@ export function ImportResult({ resource, report, onContinue }: ImportResultProps
             label={t(`resources.${resource}.continue`)}
             onPress={() => onContinue(nextResource)}
           />
-        </Row>
+        </ButtonRow>
       </EmptyState>
     </Screen>
   );

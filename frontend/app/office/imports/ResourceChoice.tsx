@@ -1,11 +1,11 @@
 import { IMPORT_RESOURCES, TEMPLATE_FORMATS, type ImportResource } from '@crewstamp/core/office';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { ButtonRow } from '../../../components/buttons/ButtonRow';
 import { ChoiceChips } from '../../../components/forms/ChoiceChips';
 import { Button } from '../../../components/buttons/Button';
 import type { FieldProps } from '../../../components/forms/types';
 import { MutedText } from '../../../components/layouts/MutedText';
-import { Row } from '../../../components/layouts/Row';
 import { useTemplateDownload } from '../../../hooks/office/imports';
 
 export function ResourceChoice(props: Omit<FieldProps<ImportResource>, 'label'>): ReactElement {
@@ -20,7 +20,7 @@ export function ResourceChoice(props: Omit<FieldProps<ImportResource>, 'label'>)
         options={IMPORT_RESOURCES.map((value) => ({ value, label: t(`resources.${value}.name`) }))}
       />
       <MutedText>{t(`resources.${props.value}.hint`)}</MutedText>
-      <Row>
+      <ButtonRow>
         {TEMPLATE_FORMATS.map((format) => (
           <Button
             key={format}
@@ -31,7 +31,7 @@ export function ResourceChoice(props: Omit<FieldProps<ImportResource>, 'label'>)
             onPress={() => download.mutate(format)}
           />
         ))}
-      </Row>
+      </ButtonRow>
     </>
   );
 }

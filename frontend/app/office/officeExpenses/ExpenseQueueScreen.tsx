@@ -37,12 +37,6 @@ export function ExpenseQueueScreen({
         subtitle={t('queue.subtitle')}
         actions={
           <>
-            {expensesWithoutWarnings.length > 1 && (
-              <ApproveManyButton
-                label={t('many.withoutWarnings', { total: expensesWithoutWarnings.length })}
-                expenses={expensesWithoutWarnings}
-              />
-            )}
             <Button
               mode="tonal"
               icon="format-list-bulleted"
@@ -55,6 +49,12 @@ export function ExpenseQueueScreen({
               label={t('rates.title')}
               onPress={() => navigation.navigate('MileageRates')}
             />
+            {expensesWithoutWarnings.length > 1 && (
+              <ApproveManyButton
+                label={t('many.withoutWarnings', { total: expensesWithoutWarnings.length })}
+                expenses={expensesWithoutWarnings}
+              />
+            )}
           </>
         }
       />

@@ -17,7 +17,7 @@ export function OfficeExpenseScreen({ route }: OfficeScreenProps<'OfficeExpense'
         <Screen width="wide">
           <PageHeading
             title={expense.userName}
-            actions={<ExpenseStatusChip status={expense.status} />}
+            status={<ExpenseStatusChip status={expense.status} />}
           />
           {expense.rejectReason ? (
             <Notice tone="neutral" title={t('reason')} message={expense.rejectReason} />

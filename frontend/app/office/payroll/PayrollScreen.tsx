@@ -55,9 +55,10 @@ export function PayrollScreen({ navigation, route }: OfficeScreenProps<'Payroll'
       subtitle={t('subtitle')}
       actions={
         <>
-          <Button mode="outlined" label={t('rules.title')} onPress={openRules} />
+          <Button mode="tonal" icon="cog-outline" label={t('rules.title')} onPress={openRules} />
           <Button
-            mode="outlined"
+            mode="tonal"
+            icon="history"
             label={t('batches.title')}
             onPress={() => navigation.navigate('PayrollBatches')}
           />

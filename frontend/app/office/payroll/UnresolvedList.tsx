@@ -2,10 +2,10 @@ import type { UnresolvedGroup, UnresolvedType } from '@crewstamp/core/office';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { ButtonRow } from '../../../components/buttons/ButtonRow';
 import { Icon, type IconName } from '../../../components/icons/Icon';
 import { MutedText } from '../../../components/layouts/MutedText';
 import { Notice } from '../../../components/layouts/Notice';
-import { Row } from '../../../components/layouts/Row';
 import { ListRow } from '../../../components/lists/ListRow';
 import { useOpenPath } from '../../../hooks/office/useOpenPath';
 import { useAppTheme } from '../../../hooks/useAppTheme';
@@ -65,9 +65,9 @@ export function UnresolvedList({
         ))}
       </View>
       {groups.some(({ type }) => type === 'UnapprovedEntries') && (
-        <Row>
+        <ButtonRow>
           <ApproveCleanButton to={lastDate} />
-        </Row>
+        </ButtonRow>
       )}
     </>
   );

@@ -2,10 +2,10 @@ import type { Person } from '@crewstamp/core/office';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../../components/buttons/Button';
+import { ButtonRow } from '../../../components/buttons/ButtonRow';
 import { Card } from '../../../components/layouts/Card';
 import { MutedText } from '../../../components/layouts/MutedText';
 import { Notice } from '../../../components/layouts/Notice';
-import { Row } from '../../../components/layouts/Row';
 import { CopyableText } from '../../../components/office/CopyableText';
 import { useDownloadInvitationLetter, useInvitePerson } from '../../../hooks/office/people';
 import { useOfficeSession } from '../../../hooks/office/session';
@@ -35,7 +35,7 @@ export function InvitationCard({ person }: { person: Person }): ReactElement {
           ? t('invitation.resetMessage', { name })
           : t('invitation.message', { name })}
       </MutedText>
-      <Row>
+      <ButtonRow>
         {canSendEmail && (
           <Button
             icon="email-outline"
@@ -58,7 +58,7 @@ export function InvitationCard({ person }: { person: Person }): ReactElement {
           isLoading={downloadLetter.isPending}
           onPress={() => downloadLetter.mutate(person)}
         />
-      </Row>
+      </ButtonRow>
       {error && <Notice tone="error" message={describeError(error)} />}
       {invitation && (
         <>

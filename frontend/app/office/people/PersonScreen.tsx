@@ -2,11 +2,11 @@ import type { Person } from '@crewstamp/core/office';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../../components/buttons/Button';
+import { ButtonRow } from '../../../components/buttons/ButtonRow';
 import { Card } from '../../../components/layouts/Card';
 import { DetailRow } from '../../../components/layouts/DetailRow';
 import { Notice } from '../../../components/layouts/Notice';
 import { PageHeading } from '../../../components/layouts/PageHeading';
-import { Row } from '../../../components/layouts/Row';
 import { Screen } from '../../../components/layouts/Screen';
 import { ActivationButton } from '../../../components/office/activeStatus';
 import { ExportPersonButton } from '../../../components/office/ExportPersonButton';
@@ -45,7 +45,6 @@ function PersonDetails({ person }: { person: Person }): ReactElement {
 
   return (
     <Card>
-      <PersonStatusChip person={person} />
       {details.map(({ icon, label, value }) =>
         value ? <DetailRow key={icon} icon={icon} label={label} value={value} /> : null,
       )}
@@ -67,10 +66,11 @@ export function PersonScreen({ navigation, route }: OfficeScreenProps<'Person'>)
             <PageHeading
               title={person.displayName}
               subtitle={t(`common:roles.${person.role}`)}
+              status={<PersonStatusChip person={person} />}
               actions={
                 <>
                   <Button
-                    mode="text"
+                    mode="tonal"
                     icon="clock-outline"
                     label={t('office:viewHours')}
                     onPress={() => navigation.navigate('TimeEntries', { userId: id })}
@@ -95,7 +95,7 @@ export function PersonScreen({ navigation, route }: OfficeScreenProps<'Person'>)
                 <OpenOrders person={person} />
               </Card>
             )}
-            <Row>
+            <ButtonRow>
               {!isErased && (
                 <ActivationButton
                   name={person.displayName}
@@ -107,7 +107,7 @@ export function PersonScreen({ navigation, route }: OfficeScreenProps<'Person'>)
                 </ActivationButton>
               )}
               <ExportPersonButton person={person} />
-            </Row>
+            </ButtonRow>
           </Screen>
         );
       }}

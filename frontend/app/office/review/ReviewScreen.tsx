@@ -89,7 +89,7 @@ export function ReviewScreen({ navigation }: OfficeScreenProps<'Review'>): React
         subtitle={t('subtitle')}
         actions={
           <Button
-            mode="text"
+            mode="tonal"
             icon="history"
             label={t('allRejectedPunches')}
             onPress={() => navigation.navigate('RejectedPunches')}

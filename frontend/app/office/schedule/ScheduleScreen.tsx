@@ -54,7 +54,8 @@ export function ScheduleScreen({ navigation }: OfficeScreenProps<'Schedule'>): R
         actions={
           <>
             <Button
-              mode="outlined"
+              mode="tonal"
+              icon="format-list-bulleted"
               label={t('list.open')}
               onPress={() => navigation.navigate('WorkOrders', { from: weekStart })}
             />

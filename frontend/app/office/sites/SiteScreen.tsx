@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Button } from '../../../components/buttons/Button';
+import { ButtonRow } from '../../../components/buttons/ButtonRow';
 import { Card } from '../../../components/layouts/Card';
 import { DetailRow } from '../../../components/layouts/DetailRow';
 import { PageHeading } from '../../../components/layouts/PageHeading';
@@ -31,10 +32,11 @@ export function SiteScreen({ navigation, route }: OfficeScreenProps<'Site'>): Re
           <PageHeading
             title={site.name}
             subtitle={site.clientName}
+            status={<ActiveChip isActive={site.active} />}
             actions={
               <>
                 <Button
-                  mode="text"
+                  mode="tonal"
                   icon="clock-outline"
                   label={t('office:viewHours')}
                   onPress={() => navigation.navigate('TimeEntries', { siteId: id })}
@@ -51,7 +53,6 @@ export function SiteScreen({ navigation, route }: OfficeScreenProps<'Site'>): Re
           <Row style={styles.columns}>
             <View style={styles.column}>
               <Card>
-                <ActiveChip isActive={site.active} />
                 <DetailRow
                   icon="map-marker-outline"
                   label={t('fields.address')}
@@ -85,7 +86,7 @@ export function SiteScreen({ navigation, route }: OfficeScreenProps<'Site'>): Re
               <NfcTagCard key={site.siteToken} siteCode={formatSiteCode(site.siteToken)} />
             </View>
           </Row>
-          <Row>
+          <ButtonRow>
             <ConfirmButton
               mode="outlined"
               tone="error"
@@ -100,7 +101,7 @@ export function SiteScreen({ navigation, route }: OfficeScreenProps<'Site'>): Re
               message={site.active ? t('deactivateMessage') : t('reactivateMessage')}
               onChange={(active) => saveSite.mutateAsync({ id, data: { active } })}
             />
-          </Row>
+          </ButtonRow>
         </Screen>
       )}
     </QueryView>

@@ -2,8 +2,8 @@ import { formatStatementNumber } from '@crewstamp/core/office';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../../components/buttons/Button';
+import { ButtonRow } from '../../../components/buttons/ButtonRow';
 import { PageHeading } from '../../../components/layouts/PageHeading';
-import { Row } from '../../../components/layouts/Row';
 import { Screen } from '../../../components/layouts/Screen';
 import { QueryView } from '../../../components/office/QueryView';
 import { useDownloadStatement, useStatement } from '../../../hooks/office/statements';
@@ -29,7 +29,7 @@ export function StatementScreen({ route }: OfficeScreenProps<'Statement'>): Reac
               dueDate: formatCalendarDate(statement.dueDate),
             })}
           />
-          <Row>
+          <ButtonRow>
             <Button
               icon="download"
               label={t('issued.downloadPdf')}
@@ -50,7 +50,7 @@ export function StatementScreen({ route }: OfficeScreenProps<'Statement'>): Reac
               isLoading={downloadXero.isPending}
               onPress={() => downloadXero.mutate(statement)}
             />
-          </Row>
+          </ButtonRow>
           <Charges charges={statement} />
         </Screen>
       )}

@@ -79,7 +79,7 @@ export function StatementsScreen({ navigation }: OfficeScreenProps<'Statements'>
         subtitle={t('subtitle')}
         actions={
           <Button
-            mode="outlined"
+            mode="tonal"
             icon="cog-outline"
             label={t('settings.title')}
             onPress={() => navigation.navigate('BillingSettings')}

@@ -2,12 +2,12 @@ import type { OfficeTimeEntry } from '@crewstamp/core/office';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../../components/buttons/Button';
+import { ButtonRow } from '../../../components/buttons/ButtonRow';
 import { Card } from '../../../components/layouts/Card';
 import { DetailRow } from '../../../components/layouts/DetailRow';
 import { MutedText } from '../../../components/layouts/MutedText';
 import { Notice } from '../../../components/layouts/Notice';
 import { PageHeading } from '../../../components/layouts/PageHeading';
-import { Row } from '../../../components/layouts/Row';
 import { Screen } from '../../../components/layouts/Screen';
 import { formatTimeZone } from '../../../components/office/form/TimeZoneField';
 import { QueryView } from '../../../components/office/QueryView';
@@ -35,7 +35,7 @@ function EntryActions({ entry }: EntryProps): ReactElement {
 
   return (
     <>
-      <Row>
+      <ButtonRow>
         {entry.status !== 'Voided' && (
           <RejectButton
             label={t('void.action')}
@@ -59,7 +59,7 @@ function EntryActions({ entry }: EntryProps): ReactElement {
             onPress={approval.runAction}
           />
         )}
-      </Row>
+      </ButtonRow>
       {approval.errorMessage ? <Notice tone="error" message={approval.errorMessage} /> : null}
       {entry.exported && <MutedText>{t('exportedHint')}</MutedText>}
     </>
@@ -103,7 +103,7 @@ export function TimeEntryScreen({ route }: OfficeScreenProps<'TimeEntry'>): Reac
           <PageHeading
             title={entry.userName}
             subtitle={formatCalendarDate(entry.workDate, 'long')}
-            actions={<EntryStatusChip status={entry.status} />}
+            status={<EntryStatusChip status={entry.status} />}
           />
           <Card>
             {entry.siteName ? (

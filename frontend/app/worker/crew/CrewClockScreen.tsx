@@ -4,13 +4,13 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Button } from '../../../components/buttons/Button';
+import { ButtonRow } from '../../../components/buttons/ButtonRow';
 import { Checkbox } from '../../../components/forms/Checkbox';
 import { ChoiceChips } from '../../../components/forms/ChoiceChips';
 import { Card } from '../../../components/layouts/Card';
 import { EmptyState } from '../../../components/layouts/EmptyState';
 import { MutedText } from '../../../components/layouts/MutedText';
 import { PageHeading } from '../../../components/layouts/PageHeading';
-import { Row } from '../../../components/layouts/Row';
 import { Screen } from '../../../components/layouts/Screen';
 import { SPACING } from '../../../constants/theme';
 import { usePunchFlow } from '../../../contexts/PunchFlowContext';
@@ -64,18 +64,18 @@ function CrewControls({ request, includesLead }: CrewControlsProps): ReactElemen
         label={t('clock:screens.ScanQr')}
         onPress={() => openMethod('ScanQr')}
       />
-      <Row>
-        {otherMethods.map(({ screen }) => (
+      <ButtonRow isAlwaysFilled>
+        {otherMethods.map(({ screen, icon }) => (
           <Button
             key={screen}
             mode="tonal"
+            icon={icon}
             isDisabled={isDisabled}
             label={t(`clock:screens.${screen}`)}
-            style={styles.method}
             onPress={() => openMethod(screen)}
           />
         ))}
-      </Row>
+      </ButtonRow>
     </View>
   );
 }
@@ -136,5 +136,4 @@ export function CrewClockScreen({ route }: WorkerScreenProps<'CrewClock'>): Reac
 
 const styles = StyleSheet.create({
   controls: { gap: SPACING.sm },
-  method: { flexGrow: 1 },
 });

@@ -1,10 +1,10 @@
 import { useEffect, useRef, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Keyboard, StyleSheet, View, type ScrollView } from 'react-native';
+import { Keyboard, View, type ScrollView } from 'react-native';
 import { Button } from '../../../components/buttons/Button';
+import { ButtonRow } from '../../../components/buttons/ButtonRow';
 import { DeleteDraftButton } from '../../../components/buttons/DeleteDraftButton';
 import { Notice } from '../../../components/layouts/Notice';
-import { Row } from '../../../components/layouts/Row';
 import { Screen } from '../../../components/layouts/Screen';
 import { UnsavedChangesGuard } from '../../../components/navigation/UnsavedChangesGuard';
 import { useOfferedJobs } from '../../../hooks/worker/expenses';
@@ -51,20 +51,18 @@ export function ExpenseScreen({
   const editorActions = (
     <>
       {saveErrorMessage ? <Notice tone="error" message={saveErrorMessage} /> : null}
-      <Row>
+      <ButtonRow isAlwaysFilled>
         <Button
           mode="outlined"
           label={t('saveDraft')}
-          style={styles.action}
           onPress={() => editor.saveDraft().then(setIsFinished)}
         />
         <Button
           label={t('submit')}
           isDisabled={editor.photoStatus === 'Importing'}
-          style={styles.action}
           onPress={submitExpense}
         />
-      </Row>
+      </ButtonRow>
     </>
   );
 
@@ -106,7 +104,3 @@ export function ExpenseScreen({
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({
-  action: { flexGrow: 1, minWidth: '45%' },
-});

@@ -25,7 +25,7 @@ export function ExpenseSummary({ expense }: { expense: ExpenseView }): ReactElem
       <PageHeading
         title={amountText}
         subtitle={`${name} · ${formatCalendarDate(fields.date)}`}
-        actions={<ExpenseStatusChip status={status} />}
+        status={<ExpenseStatusChip status={status} />}
       />
       {isPending && (
         <Notice

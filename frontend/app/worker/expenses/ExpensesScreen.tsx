@@ -3,8 +3,8 @@ import { useCallback, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList, StyleSheet } from 'react-native';
 import { Button } from '../../../components/buttons/Button';
+import { ButtonRow } from '../../../components/buttons/ButtonRow';
 import { EmptyState } from '../../../components/layouts/EmptyState';
-import { Row } from '../../../components/layouts/Row';
 import { Screen } from '../../../components/layouts/Screen';
 import { SPACING } from '../../../constants/theme';
 import { useExpenses, usePickedPhotoRecovery } from '../../../hooks/worker/expenses';
@@ -25,15 +25,14 @@ export function ExpensesScreen(): ReactElement {
     <Screen
       isScrollable={false}
       footer={
-        <Row>
+        <ButtonRow isAlwaysFilled>
           <Button
             mode="outlined"
             label={t('mileage.claim')}
-            style={styles.action}
             onPress={() => navigation.navigate('Mileage', {})}
           />
-          <Button icon="plus" label={t('new')} style={styles.action} onPress={openEditor} />
-        </Row>
+          <Button icon="plus" label={t('new')} onPress={openEditor} />
+        </ButtonRow>
       }
     >
       <FlatList
@@ -51,6 +50,5 @@ export function ExpensesScreen(): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  action: { flexGrow: 1, minWidth: '45%' },
   list: { flexGrow: 1, gap: SPACING.sm, padding: SPACING.lg },
 });

@@ -3,6 +3,7 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, View } from 'react-native';
 import { Button } from '../../../components/buttons/Button';
+import { ButtonRow } from '../../../components/buttons/ButtonRow';
 import { IconButton } from '../../../components/buttons/IconButton';
 import { FieldMessage } from '../../../components/forms/FieldMessage';
 import { Fieldset } from '../../../components/layouts/Fieldset';
@@ -119,13 +120,12 @@ export function PhotoField({
       )}
       {canAddPhoto && (
         <View>
-          <Row>
+          <ButtonRow isAlwaysFilled>
             <Button
               mode={isRequired && photos.length === 0 ? 'contained' : 'tonal'}
               icon="camera"
               label={t('photos.take')}
               isLoading={photoStatus === 'Importing'}
-              style={styles.action}
               onPress={openCamera}
             />
             <Button
@@ -133,10 +133,9 @@ export function PhotoField({
               icon="image-outline"
               label={t('photos.pick')}
               isDisabled={photoStatus === 'Importing'}
-              style={styles.action}
               onPress={editor.pickPhoto}
             />
-          </Row>
+          </ButtonRow>
           <FieldMessage
             error={photoStatus === 'NotAnImage' ? t('errors:api.InvalidImage') : error}
             hint={t('photos.hint', { count: maxPhotoCount })}
@@ -166,5 +165,4 @@ const useStyles = createThemedStyles(({ colors }) => ({
     borderColor: colors.outlineVariant,
     backgroundColor: colors.surface,
   },
-  action: { flexGrow: 1 },
 }));

@@ -9,7 +9,6 @@ import { EmptyState } from '../../../components/layouts/EmptyState';
 import { MutedText } from '../../../components/layouts/MutedText';
 import { Notice } from '../../../components/layouts/Notice';
 import { PageHeading } from '../../../components/layouts/PageHeading';
-import { Row } from '../../../components/layouts/Row';
 import { Screen } from '../../../components/layouts/Screen';
 import { useFormat } from '../../../hooks/useFormat';
 import { useSiteName, useWorkOrderTitle } from '../../../hooks/worker/clock';
@@ -55,10 +54,11 @@ function EntryDetails({ entry }: { entry: TimesheetEntry }): ReactElement {
 
   return (
     <>
-      <PageHeading title={duration} subtitle={formatDate(entry.startAt, 'long')} />
-      <Row>
-        <EntryChips entry={entry} />
-      </Row>
+      <PageHeading
+        title={duration}
+        subtitle={formatDate(entry.startAt, 'long')}
+        status={<EntryChips entry={entry} />}
+      />
       <Card>
         <DetailRow icon="map-marker-outline" label={t('site')} value={siteName} />
         {orderTitle ? (

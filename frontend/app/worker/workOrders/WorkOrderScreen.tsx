@@ -4,13 +4,13 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Button } from '../../../components/buttons/Button';
+import { ButtonRow } from '../../../components/buttons/ButtonRow';
 import { Card } from '../../../components/layouts/Card';
 import { DetailRow } from '../../../components/layouts/DetailRow';
 import { EmptyState } from '../../../components/layouts/EmptyState';
 import { MutedText } from '../../../components/layouts/MutedText';
 import { Notice } from '../../../components/layouts/Notice';
 import { PageHeading } from '../../../components/layouts/PageHeading';
-import { Row } from '../../../components/layouts/Row';
 import { Screen } from '../../../components/layouts/Screen';
 import { SPACING } from '../../../constants/theme';
 import { usePunchFlow } from '../../../contexts/PunchFlowContext';
@@ -85,26 +85,17 @@ export function WorkOrderScreen({
   const isCurrentJob =
     clockState.status === 'ClockedIn' && clockState.entry.workOrderId === workOrderId;
   const actions = (
-    <Row>
-      <CompleteButton
-        workOrderId={workOrderId}
-        mode={isCurrentJob ? 'contained' : 'outlined'}
-        style={styles.action}
-      />
+    <ButtonRow isAlwaysFilled>
+      <CompleteButton workOrderId={workOrderId} mode={isCurrentJob ? 'contained' : 'outlined'} />
       {!isCurrentJob && (
-        <Button
-          icon="play"
-          label={t('start')}
-          style={styles.action}
-          onPress={() => openClockInChoice({ workOrderId })}
-        />
+        <Button icon="play" label={t('start')} onPress={() => openClockInChoice({ workOrderId })} />
       )}
-    </Row>
+    </ButtonRow>
   );
 
   return (
     <Screen footer={isWorkOrderOpen(order) && actions}>
-      <PageHeading title={order.title} actions={<WorkOrderStatusChip status={order.status} />} />
+      <PageHeading title={order.title} status={<WorkOrderStatusChip status={order.status} />} />
       {order.status === 'Cancelled' && <Notice tone="attention" message={t('cancelledNotice')} />}
       {isCurrentJob && (
         <Notice tone="working" icon="timer-outline" message={t('clockedInNotice')} />
@@ -113,23 +104,20 @@ export function WorkOrderScreen({
       <CallContactButton order={order} />
       <CrewCard order={order} />
       <SignOffCard order={order} />
-      <Row>
-        {' '}
+      <ButtonRow isAlwaysFilled>
         <Button
           mode="outlined"
           icon="receipt-text-plus-outline"
           label={t('addExpense')}
-          style={styles.action}
           onPress={() => navigation.navigate('Expense', { workOrderId })}
         />
         <Button
           mode="outlined"
           icon="car-outline"
           label={t('claimMileage')}
-          style={styles.action}
           onPress={() => navigation.navigate('Mileage', { workOrderId })}
         />
-      </Row>
+      </ButtonRow>
     </Screen>
   );
 }
@@ -137,5 +125,4 @@ export function WorkOrderScreen({
 const styles = StyleSheet.create({
   details: { gap: SPACING.lg },
   mapButton: { alignSelf: 'flex-start', marginTop: SPACING.sm },
-  action: { flexGrow: 1, minWidth: '45%' },
 });

@@ -4,9 +4,9 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import type { FormStatus } from '../../../hooks/office/useOfficeForm';
 import { Button } from '../../buttons/Button';
+import { ButtonRow } from '../../buttons/ButtonRow';
 import { SubmitContext } from '../../forms/TextField';
 import { Notice } from '../../layouts/Notice';
-import { Row } from '../../layouts/Row';
 import { Screen } from '../../layouts/Screen';
 import { UnsavedChangesGuard } from '../../navigation/UnsavedChangesGuard';
 
@@ -35,7 +35,7 @@ export function FormFrame({ form, submitLabel, children }: FormFrameProps): Reac
       footer={
         <>
           {errorMessage ? <Notice tone="error" message={errorMessage} /> : null}
-          <Row style={styles.actions}>
+          <ButtonRow style={styles.actions}>
             {navigation.canGoBack() && (
               <Button mode="text" label={t('cancel')} onPress={navigation.goBack} />
             )}
@@ -45,7 +45,7 @@ export function FormFrame({ form, submitLabel, children }: FormFrameProps): Reac
               onPress={form.submitForm}
               style={styles.submitButton}
             />
-          </Row>
+          </ButtonRow>
         </>
       }
     >

@@ -4,7 +4,6 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../../../components/buttons/Button';
 import { PageHeading } from '../../../../components/layouts/PageHeading';
-import { Row } from '../../../../components/layouts/Row';
 import { StatusChip } from '../../../../components/layouts/StatusChip';
 import { useSnackbar } from '../../../../contexts/SnackbarContext';
 import {
@@ -57,6 +56,15 @@ export function OrderHeading({
       <PageHeading
         title={order.title}
         subtitle={`${order.assigneeName} · ${formatTimeWindow(order)}`}
+        status={
+          <>
+            <OrderStatusChip status={order.status} />
+            {order.seriesId ? <StatusChip icon="repeat" label={t('board.weekly')} /> : null}
+            {order.externalRef ? (
+              <StatusChip icon="link-variant" label={order.externalRef} />
+            ) : null}
+          </>
+        }
         actions={
           <>
             {isWorkOrderOpen(order) && (
@@ -78,11 +86,6 @@ export function OrderHeading({
           </>
         }
       />
-      <Row>
-        <OrderStatusChip status={order.status} />
-        {order.seriesId ? <StatusChip icon="repeat" label={t('board.weekly')} /> : null}
-        {order.externalRef ? <StatusChip icon="link-variant" label={order.externalRef} /> : null}
-      </Row>
       {isCancelling && (
         <ScopeDialog
           title={t('cancel.question', { title: order.title })}
