@@ -79,9 +79,10 @@ test.each([
 });
 
 test.each([
-  [152, 'up', false, '160 m'],
+  [152, 'up', false, '152 m'],
   [400.2, 'up', false, '400 m'],
-  [155, 'down', false, '150 m'],
+  [400.6, 'up', false, '401 m'],
+  [155, 'down', false, '155 m'],
   [400, 'up', true, '1,350 ft'],
   [150, 'down', true, '450 ft'],
 ] as const)(

@@ -11,10 +11,10 @@ const METERS_PER_FOOT = 0.3048;
 const METERS_PER_MILE = 1609.344;
 
 /** Round a distance `up` and a radius `down`, so that a worker outside a geofence reads a larger distance. */
-const DISTANCE_ROUNDINGS = {
-  nearest: { round: Math.round, meterStep: 1, footStep: 10 },
-  up: { round: Math.ceil, meterStep: 10, footStep: 50 },
-  down: { round: Math.floor, meterStep: 10, footStep: 50 },
+const FOOT_ROUNDINGS = {
+  nearest: { round: Math.round, footStep: 10 },
+  up: { round: Math.ceil, footStep: 50 },
+  down: { round: Math.floor, footStep: 50 },
 };
 
 const DATE_STYLES = {
@@ -52,7 +52,7 @@ export interface Formatter extends FormatSettings {
   formatCalendarDate(date: string, style?: DateStyle): string;
   formatDuration(totalMinutes: number): string;
   formatTimeAgo(instant: Instant, nowMs: number): string;
-  formatDistance(distanceM: number, rounding?: keyof typeof DISTANCE_ROUNDINGS): string;
+  formatDistance(distanceM: number, rounding?: keyof typeof FOOT_ROUNDINGS): string;
   formatNumber(value: number, maximumFractionDigits?: number): string;
   formatMoney(amountMinor: number, currency: string): string;
 }
@@ -120,16 +120,14 @@ export function createFormatter(settings: FormatSettings, t: TFunction): Formatt
     },
 
     formatDistance(distanceM, rounding = 'nearest') {
-      const { round, meterStep, footStep } = DISTANCE_ROUNDINGS[rounding];
-      const roundToStep = (value: number, step: number): number =>
-        round(Math.round(value) / step) * step;
       if (settings.usesMiles) {
-        const feet = roundToStep(distanceM / METERS_PER_FOOT, footStep);
+        const { round, footStep } = FOOT_ROUNDINGS[rounding];
+        const feet = round(Math.round(distanceM / METERS_PER_FOOT) / footStep) * footStep;
         return distanceM < METERS_PER_MILE / 2
           ? t('units.feet', { value: formatNumber(feet) })
           : t('units.miles', { value: formatNumber(distanceM / METERS_PER_MILE, 1) });
       }
-      const meters = roundToStep(distanceM, meterStep);
+      const meters = Math.round(distanceM);
       return meters < 1000
         ? t('units.meters', { value: formatNumber(meters) })
         : t('units.kilometers', { value: formatNumber(distanceM / 1000, 1) });
