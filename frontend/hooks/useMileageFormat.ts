@@ -12,6 +12,8 @@ import { useFormat } from './useFormat';
 interface MileageFormatter {
   formatTenths(tenths: number, unit: DistanceUnit): string;
   formatRate(rate: Pick<MileageRate, 'rate' | 'unit' | 'currency'>): string;
+  /** Returns an empty string for a trip without odometer readings. */
+  formatOdometer(mileage: NonNullable<ExpenseContent['mileage']>): string;
   /** Returns a receipt's supplier, or "Mileage" with the distance. */
   formatExpenseName(expense: Pick<ExpenseContent, 'supplier' | 'mileage'>): string;
 }
@@ -36,6 +38,11 @@ export function useMileageFormat(): MileageFormatter {
       });
       return t(`mileage.ratePer.${unit}`, { amount });
     },
+    formatOdometer: ({ odometerStartTenths, odometerEndTenths, unit }) =>
+      [odometerStartTenths, odometerEndTenths]
+        .filter((tenths) => tenths !== null)
+        .map((tenths) => formatTenths(tenths, unit))
+        .join(' – '),
     formatExpenseName: ({ supplier, mileage }) =>
       mileage
         ? t('mileage.name', { distance: formatTenths(mileage.distanceTenths, mileage.unit) })

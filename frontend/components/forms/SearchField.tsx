@@ -28,7 +28,7 @@ export function SearchField({ label, value, onChange }: SearchFieldProps): React
         autoCapitalize="none"
         autoCorrect={false}
         enterKeyHint="search"
-        style={styles.input}
+        style={[styles.input, value === '' && styles.emptyInput]}
       />
       <View style={styles.icon}>
         <Icon name="magnify" size={22} />
@@ -49,7 +49,8 @@ const useStyles = createThemedStyles(({ colors, fonts }) => ({
   field: { justifyContent: 'center' },
   input: {
     minHeight: TOUCH_TARGET_SIZE,
-    paddingHorizontal: 44,
+    paddingLeft: 44,
+    paddingRight: TOUCH_TARGET_SIZE,
     borderRadius: RADIUS.md,
     borderWidth: 1,
     borderColor: colors.outline,
@@ -58,6 +59,7 @@ const useStyles = createThemedStyles(({ colors, fonts }) => ({
     fontFamily: FONT_FAMILIES.regular,
     fontSize: fonts.bodyLarge.fontSize,
   },
+  emptyInput: { paddingRight: SPACING.sm },
   icon: { position: 'absolute', left: SPACING.md, pointerEvents: 'none' },
   clearButton: { position: 'absolute', right: 0 },
 }));

@@ -52,11 +52,12 @@ function LiveBoard(): ReactElement {
           <QueryView query={summaryQuery}>
             {({ sites }) => <LiveMap sites={sites} onSelect={(siteId) => filterList({ siteId })} />}
           </QueryView>
-          <WeekHoursCard />
+          {hasSidebar && <WeekHoursCard />}
         </View>
         <View ref={listRef} style={hasSidebar && styles.main}>
           <PresenceList />
         </View>
+        {!hasSidebar && <WeekHoursCard />}
       </View>
     </Screen>
   );

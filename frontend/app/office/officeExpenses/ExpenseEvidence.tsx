@@ -8,6 +8,7 @@ import { PhotoButton } from '../../../components/photos/PhotoButton';
 import { SPACING } from '../../../constants/theme';
 import { useOfficeReceiptPhoto } from '../../../hooks/office/expenses';
 import { useOfficeSession } from '../../../hooks/office/session';
+import { useBreakpoint } from '../../../hooks/useBreakpoint';
 import { useFormat } from '../../../hooks/useFormat';
 import { useMileageFormat } from '../../../hooks/useMileageFormat';
 import { ExpenseWarnings } from './expenseWarnings';
@@ -37,11 +38,8 @@ function useMileageDetails({
   currency,
 }: OfficeExpense): { label: string; value: string }[] {
   const { t } = useTranslation(['officeExpenses', 'expenses']);
-  const { formatRate, formatTenths } = useMileageFormat();
+  const { formatRate, formatOdometer } = useMileageFormat();
   if (!mileage) return [];
-  const readings = [mileage.odometerStartTenths, mileage.odometerEndTenths].filter(
-    (tenths) => tenths !== null,
-  );
   return [
     {
       label: t('rates.rate'),
@@ -49,7 +47,7 @@ function useMileageDetails({
     },
     {
       label: t('expenses:mileage.methods.Odometer'),
-      value: readings.map((tenths) => formatTenths(tenths, mileage.unit)).join(' – '),
+      value: formatOdometer(mileage),
     },
   ];
 }
@@ -59,6 +57,7 @@ export function ExpenseEvidence({ expense }: { expense: OfficeExpense }): ReactE
   const { t } = useTranslation(['expenses', 'officeExpenses']);
   const { formatCalendarDate, formatDateTime } = useFormat();
   const { timeZone } = useOfficeSession().company;
+  const isWide = useBreakpoint('wide');
   const photoIds = expense.photoIds.filter((id) => !expense.missingPhotoIds.includes(id));
   const mileageDetails = useMileageDetails(expense);
   const details = [
@@ -88,7 +87,7 @@ export function ExpenseEvidence({ expense }: { expense: OfficeExpense }): ReactE
         <Row style={styles.layout}>
           {details.map(({ label, value }) =>
             value ? (
-              <View key={label} style={styles.detail}>
+              <View key={label} style={isWide ? styles.wideDetail : styles.narrowDetail}>
                 <DetailRow label={label} value={value} />
               </View>
             ) : null,
@@ -107,5 +106,6 @@ const styles = StyleSheet.create({
   firstReceipt: { width: RECEIPT_WIDTH, aspectRatio: 3 / 4 },
   otherReceipt: { width: (RECEIPT_WIDTH - SPACING.sm) / 2, aspectRatio: 1 },
   fields: { flexGrow: 1, flexShrink: 1, flexBasis: 220, gap: SPACING.md },
-  detail: { width: 176 },
+  wideDetail: { width: 176 },
+  narrowDetail: { width: '46%' },
 });

@@ -69,6 +69,7 @@ export function OfficeSignInScreen(): ReactElement {
                 isPasswordVisible ? t('signIn.hidePassword') : t('signIn.showPassword')
               }
               onPress={() => setIsPasswordVisible(!isPasswordVisible)}
+              style={{ width: TOUCH_TARGET_SIZE, height: TOUCH_TARGET_SIZE }}
             />
           }
         />

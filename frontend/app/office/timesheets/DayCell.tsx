@@ -80,6 +80,8 @@ export function DayCell({ personName, day, onPress }: DayCellProps): ReactElemen
   const tone = markers[0]?.tone ?? 'neutral';
   const { container, onContainer: color } = useAppTheme().tones[tone];
   const minutes = getPaidMinutes(day);
+  // An open entry counts only once it ends, and 0:00 would read as no work.
+  const hasTotal = minutes > 0 || day.status !== 'Open';
   const labelParts = [
     personName,
     formatCalendarDate(day.date, 'long'),
@@ -98,12 +100,14 @@ export function DayCell({ personName, day, onPress }: DayCellProps): ReactElemen
         pressed && styles.pressed,
       ]}
     >
-      <Text variant="labelLarge" style={{ color }}>
-        {formatHoursAndMinutes(minutes)}
-      </Text>
+      {hasTotal && (
+        <Text variant="labelLarge" style={{ color }}>
+          {formatHoursAndMinutes(minutes)}
+        </Text>
+      )}
       <View style={styles.markers}>
         {markers.map(({ name, icon }) => (
-          <Icon key={name} name={icon} size={13} color={color} />
+          <Icon key={name} name={icon} size={hasTotal ? 13 : 20} color={color} />
         ))}
       </View>
     </Pressable>

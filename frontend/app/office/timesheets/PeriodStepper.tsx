@@ -9,6 +9,7 @@ import { MutedText } from '../../../components/layouts/MutedText';
 import { RADIUS } from '../../../constants/theme';
 import { useCompanyToday } from '../../../hooks/office/dates';
 import { createThemedStyles } from '../../../hooks/useAppTheme';
+import { useBreakpoint } from '../../../hooks/useBreakpoint';
 import { usePeriodText } from './usePeriodText';
 
 interface PeriodStepperProps {
@@ -21,11 +22,12 @@ interface PeriodStepperProps {
 export function PeriodStepper({ period, minDate, onChange }: PeriodStepperProps): ReactElement {
   const { t } = useTranslation('timesheets');
   const styles = useStyles();
+  const isWide = useBreakpoint('wide');
   const today = useCompanyToday();
   const { formatDates, formatWeeks } = usePeriodText();
   const weeks = formatWeeks(period);
   return (
-    <View style={styles.stepper}>
+    <View style={[styles.stepper, isWide && styles.wideStepper]}>
       <IconButton
         icon="chevron-left"
         label={t('period.previous')}
@@ -54,8 +56,7 @@ export function PeriodStepper({ period, minDate, onChange }: PeriodStepperProps)
 
 const useStyles = createThemedStyles(({ colors }) => ({
   stepper: {
-    width: 300,
-    maxWidth: '100%',
+    width: '100%',
     flexDirection: 'row',
     alignItems: 'center',
     borderRadius: RADIUS.pill,
@@ -63,6 +64,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
     borderColor: colors.outlineVariant,
     backgroundColor: colors.surface,
   },
+  wideStepper: { width: 300 },
   label: { flex: 1 },
   centered: { textAlign: 'center' },
 }));

@@ -1,7 +1,7 @@
 import { formatHoursAndMinutes, getPaidMinutes, type Timesheet } from '@crewstamp/core/office';
 import type { CSSProperties, ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Text } from 'react-native-paper';
 import { Card } from '../../../components/layouts/Card';
 import { MutedText } from '../../../components/layouts/MutedText';
@@ -12,6 +12,8 @@ import { DayCell, getAllOvertimeMinutes } from './DayCell';
 
 const NAME_WIDTH = 168;
 const TOTAL_WIDTH = 112;
+/** The window width from which a card holds seven touch targets in one row. */
+const WEEK_ROW_BREAKPOINT = 390;
 
 interface GridProps {
   timesheets: readonly Timesheet[];
@@ -118,8 +120,9 @@ export function TimesheetTable({ timesheets, dates, onOpenDay }: GridProps): Rea
   );
 }
 
-/** A small calendar for each person, for narrow screens. */
+/** A small calendar for each person. Where a week does not fit, it has only the days worked. */
 export function TimesheetCards({ timesheets, dates, onOpenDay }: GridProps): ReactElement[] {
+  const fitsWeek = useWindowDimensions().width >= WEEK_ROW_BREAKPOINT;
   return timesheets.map((timesheet) => (
     <Card key={timesheet.userId}>
       <View style={styles.cardHeading}>
@@ -128,8 +131,8 @@ export function TimesheetCards({ timesheets, dates, onOpenDay }: GridProps): Rea
       </View>
       {timesheet.days.length > 0 && (
         <View style={styles.calendar}>
-          {dates.map((date) => (
-            <View key={date} style={styles.calendarDay}>
+          {(fitsWeek ? dates : timesheet.days.map(({ date }) => date)).map((date) => (
+            <View key={date} style={[styles.calendarDay, !fitsWeek && styles.workedDay]}>
               <DateLabel date={date} />
               <DaySlot timesheet={timesheet} date={date} onOpenDay={onOpenDay} />
             </View>
@@ -172,5 +175,6 @@ const styles = StyleSheet.create({
   date: { alignItems: 'center', paddingVertical: SPACING.xs },
   cardHeading: { flexDirection: 'row', justifyContent: 'space-between', gap: SPACING.md },
   calendar: { flexDirection: 'row', flexWrap: 'wrap', marginHorizontal: -SPACING.md },
-  calendarDay: { width: '14.28%', paddingHorizontal: 1 },
+  calendarDay: { width: '14.28%', paddingHorizontal: 0.5 },
+  workedDay: { width: '20%', paddingHorizontal: 2 },
 });

@@ -10,6 +10,7 @@ import { UnsavedChangesGuard } from '../../../components/navigation/UnsavedChang
 import { useOfferedJobs } from '../../../hooks/worker/expenses';
 import { useExpenseEditor } from '../../../hooks/worker/useExpenseEditor';
 import type { WorkerScreenProps } from '../routes';
+import { ExpenseDetails } from './ExpenseDetails';
 import { ExpenseSummary } from './ExpenseSummary';
 import { JOB_FIELD_NAMES, JobFields } from './JobFields';
 import { MileageFields } from './MileageFields';
@@ -48,6 +49,19 @@ export function ExpenseScreen({
     scrollRef.current?.scrollTo({ y: hasOnlyJobErrors ? jobFieldsOffset.current : 0 });
   }
 
+  if (stored && isLocked) {
+    return (
+      <Screen
+        scrollRef={scrollRef}
+        footer={<Button label={t('common:done')} onPress={() => setIsFinished(true)} />}
+      >
+        <ExpenseSummary expense={stored} />
+        {!stored.fields.trip && <ReceiptFields editor={editor} />}
+        <ExpenseDetails expense={stored} />
+      </Screen>
+    );
+  }
+
   const editorActions = (
     <>
       {saveErrorMessage ? <Notice tone="error" message={saveErrorMessage} /> : null}
@@ -67,16 +81,7 @@ export function ExpenseScreen({
   );
 
   return (
-    <Screen
-      scrollRef={scrollRef}
-      footer={
-        isLocked ? (
-          <Button label={t('common:done')} onPress={() => setIsFinished(true)} />
-        ) : (
-          editorActions
-        )
-      }
-    >
+    <Screen scrollRef={scrollRef} footer={editorActions}>
       {stored && <ExpenseSummary expense={stored} />}
       {hasNoClient && <Notice tone="attention" message={t('noClients')} />}
       {editor.fields.trip ? (

@@ -19,7 +19,7 @@ export function JobFields({ editor }: { editor: ExpenseEditor }): ReactElement {
   const { t } = useTranslation('expenses');
   const { formatDateTime } = useFormat();
   const { clients, workOrders } = useOfferedJobs();
-  const { fields, errors, isLocked, changeFields } = editor;
+  const { fields, errors, changeFields } = editor;
   const clientName = useClientName(fields.clientId);
   const workOrderTitle = useWorkOrderTitle(fields.workOrderId);
 
@@ -42,7 +42,6 @@ export function JobFields({ editor }: { editor: ExpenseEditor }): ReactElement {
           value={fields.clientId}
           valueLabel={clientName}
           error={errors.clientId}
-          isDisabled={isLocked}
           onChange={selectClient}
         />
         <PickerField
@@ -56,7 +55,6 @@ export function JobFields({ editor }: { editor: ExpenseEditor }): ReactElement {
             }))}
           value={fields.workOrderId}
           valueLabel={workOrderTitle}
-          isDisabled={isLocked}
           onChange={selectWorkOrder}
           onClear={() => changeFields({ workOrderId: null })}
         />
@@ -69,7 +67,6 @@ export function JobFields({ editor }: { editor: ExpenseEditor }): ReactElement {
           description: t(fields.trip ? `mileage.kindHints.${value}` : `kindHints.${value}`),
         }))}
         value={fields.kind}
-        isDisabled={isLocked}
         onChange={(kind) => changeFields({ kind })}
       />
       {fields.kind === 'Invoiceable' && !fields.trip && (
@@ -79,7 +76,6 @@ export function JobFields({ editor }: { editor: ExpenseEditor }): ReactElement {
           hint={t('paidByHint')}
           value={fields.paidBy}
           error={errors.paidBy}
-          isDisabled={isLocked}
           onChange={(paidBy) => changeFields({ paidBy })}
         />
       )}
@@ -88,7 +84,6 @@ export function JobFields({ editor }: { editor: ExpenseEditor }): ReactElement {
         label={t('fields.note')}
         value={fields.note}
         error={errors.note}
-        isDisabled={isLocked}
         onChange={(note) => changeFields({ note })}
       />
     </Fieldset>

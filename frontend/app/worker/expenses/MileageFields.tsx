@@ -48,15 +48,10 @@ export function MileageFields({
 }): ReactElement {
   const { t } = useTranslation('expenses');
   const { usesMiles } = useFormat();
-  const { fields, errors, isLocked, changeFields } = editor;
+  const { fields, errors, changeFields } = editor;
   const rate = findMileageRate(useMileageRates(), fields.date);
-  const knownUnit = isLocked ? editor.stored?.submitted?.mileage?.unit : rate?.unit;
-  const unit = t(`mileage.units.${knownUnit ?? (usesMiles ? 'mi' : 'km')}`);
-  const numberProps = {
-    inputMode: 'decimal',
-    returnKeyType: 'done',
-    isDisabled: isLocked,
-  } as const;
+  const unit = t(`mileage.units.${rate?.unit ?? (usesMiles ? 'mi' : 'km')}`);
+  const numberProps = { inputMode: 'decimal', returnKeyType: 'done' } as const;
 
   function changeTrip(change: Partial<TripFields>): void {
     changeFields({ trip: { ...trip, ...change } });
@@ -72,7 +67,6 @@ export function MileageFields({
           { value: 'Odometer', label: t('mileage.methods.Odometer'), icon: 'counter' },
         ]}
         value={trip.method}
-        isDisabled={isLocked}
         onChange={(method) => changeTrip({ method })}
       />
       {trip.method === 'Distance' ? (
@@ -106,11 +100,10 @@ export function MileageFields({
         label={t('fields.date')}
         value={fields.date}
         error={errors.date}
-        isDisabled={isLocked}
         onChange={(date) => changeFields({ date })}
       />
-      {!isLocked && rate && <PricePreview distanceTenths={editor.distanceTenths} rate={rate} />}
-      {!isLocked && !rate && <Notice tone="attention" message={t('mileage.noRate')} />}
+      {rate && <PricePreview distanceTenths={editor.distanceTenths} rate={rate} />}
+      {!rate && <Notice tone="attention" message={t('mileage.noRate')} />}
     </Fieldset>
   );
 }

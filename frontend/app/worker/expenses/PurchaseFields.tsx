@@ -49,7 +49,7 @@ function SupplierSuggestions({ editor }: { editor: ExpenseEditor }): ReactElemen
 
 export function PurchaseFields({ editor }: { editor: ExpenseEditor }): ReactElement {
   const { t } = useTranslation('expenses');
-  const { fields, errors, isLocked, changeFields } = editor;
+  const { fields, errors, changeFields } = editor;
 
   return (
     <Fieldset legend={t('sections.purchase')}>
@@ -61,7 +61,6 @@ export function PurchaseFields({ editor }: { editor: ExpenseEditor }): ReactElem
             returnKeyType="done"
             value={fields.amountText}
             error={errors.amountMinor}
-            isDisabled={isLocked}
             onChange={(amountText) => changeFields({ amountText })}
           />
         </View>
@@ -71,7 +70,6 @@ export function PurchaseFields({ editor }: { editor: ExpenseEditor }): ReactElem
             options={CURRENCY_OPTIONS}
             value={fields.currency}
             error={errors.currency}
-            isDisabled={isLocked}
             onChange={(currency) => changeFields({ currency })}
           />
         </View>
@@ -84,17 +82,15 @@ export function PurchaseFields({ editor }: { editor: ExpenseEditor }): ReactElem
             autoCorrect={false}
             value={fields.supplier}
             error={errors.supplier}
-            isDisabled={isLocked}
             onChange={(supplier) => changeFields({ supplier })}
           />
-          {!isLocked && <SupplierSuggestions editor={editor} />}
+          <SupplierSuggestions editor={editor} />
         </View>
         <DateField
           {...editor.dateRange}
           label={t('fields.date')}
           value={fields.date}
           error={errors.date}
-          isDisabled={isLocked}
           onChange={(date) => changeFields({ date })}
         />
       </FieldColumns>
@@ -106,7 +102,6 @@ export function PurchaseFields({ editor }: { editor: ExpenseEditor }): ReactElem
           icon: CATEGORY_ICONS[value],
         }))}
         value={fields.category}
-        isDisabled={isLocked}
         onChange={(category) => changeFields({ category })}
       />
     </Fieldset>

@@ -34,12 +34,15 @@ export function SiteRow({ site, distanceM, isInside, onSelect }: SiteRowProps): 
           <Text variant="titleMedium">{site.name}</Text>
           <MutedText>{site.address}</MutedText>
         </View>
-        {isInside ? (
+        {isInside && (
           <StatusChip tone="working" icon="map-marker-check-outline" label={t('sites.here')} />
-        ) : (
-          <StatusChip icon="map-marker-distance" label={formatDistance(distanceM, 'up')} />
         )}
       </View>
+      {!isInside && (
+        <MutedText variant="labelLarge" maxFontSizeMultiplier={1.4}>
+          {formatDistance(distanceM, 'up')}
+        </MutedText>
+      )}
       {isLocating ? (
         <ActivityIndicator color={colors.primary} aria-label={t('location.locating')} />
       ) : (
@@ -50,6 +53,6 @@ export function SiteRow({ site, distanceM, isInside, onSelect }: SiteRowProps): 
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', alignItems: 'center' },
+  row: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
   details: { flex: 1, gap: SPACING.sm },
 });

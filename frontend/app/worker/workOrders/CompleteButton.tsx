@@ -7,12 +7,12 @@ import { useCompleteWorkOrder } from '../../../hooks/worker/workOrders';
 import type { WorkerNavigation } from '../routes';
 import { CompleteDialog } from './CompleteDialog';
 
-interface CompleteButtonProps extends Pick<ButtonProps, 'mode' | 'style'> {
+interface CompleteButtonProps extends Pick<ButtonProps, 'mode'> {
   workOrderId: string;
 }
 
 /** Opens a sign-off that has been started, so that completing the order does not leave it unsent. */
-export function CompleteButton({ workOrderId, ...buttonProps }: CompleteButtonProps): ReactElement {
+export function CompleteButton({ workOrderId, mode }: CompleteButtonProps): ReactElement {
   const { t } = useTranslation('workOrders');
   const navigation = useNavigation<WorkerNavigation>();
   const completeWorkOrder = useCompleteWorkOrder();
@@ -27,7 +27,7 @@ export function CompleteButton({ workOrderId, ...buttonProps }: CompleteButtonPr
   return (
     <>
       <Button
-        {...buttonProps}
+        mode={mode}
         icon="check"
         label={t('complete.label')}
         onPress={hasDraft ? openSignOff : () => setIsOpen(true)}

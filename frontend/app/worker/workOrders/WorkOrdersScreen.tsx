@@ -1,12 +1,13 @@
 import { WORK_ORDER_STATUSES, type WorkOrder } from '@crewstamp/core';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { FlatList, StyleSheet } from 'react-native';
+import { FlatList, StyleSheet, type ListRenderItemInfo } from 'react-native';
 import { Text } from 'react-native-paper';
 import { ChoiceChips } from '../../../components/forms/ChoiceChips';
 import { EmptyState } from '../../../components/layouts/EmptyState';
 import { Screen } from '../../../components/layouts/Screen';
 import { SPACING } from '../../../constants/theme';
+import { useFormat } from '../../../hooks/useFormat';
 import { useStartOfToday } from '../../../hooks/worker/clock';
 import { useWorkOrders } from '../../../hooks/worker/workOrders';
 import { UnsentSignOffNotices } from '../signOff/signOffLinks';
@@ -15,23 +16,33 @@ import { WorkOrderCard } from './WorkOrderCard';
 const FILTERS = ['All', ...WORK_ORDER_STATUSES] as const;
 
 export function WorkOrdersScreen(): ReactElement {
-  const { t } = useTranslation('workOrders');
+  const { t } = useTranslation(['workOrders', 'clock']);
+  const { formatDate } = useFormat();
   const [filter, setFilter] = useState<(typeof FILTERS)[number]>('All');
   const startOfToday = useStartOfToday();
   const orders = useWorkOrders().filter(({ status }) => filter === 'All' || status === filter);
   const upcomingOrders = orders.filter(({ endAt }) => endAt > startOfToday);
   const earlierOrders = orders.filter(({ endAt }) => endAt <= startOfToday).reverse();
+  const listedOrders = [...upcomingOrders, ...earlierOrders];
 
-  function renderOrder({ item: order }: { item: WorkOrder }): ReactElement {
-    const isFirstOfGroup = order === upcomingOrders[0] || order === earlierOrders[0];
+  function getGroupTitle({ startAt, endAt }: WorkOrder): string {
+    if (endAt <= startOfToday) return t('list.earlier');
+    const isToday = startAt < startOfToday || formatDate(startAt) === formatDate(startOfToday);
+    return isToday ? t('clock:screens.Today') : formatDate(startAt, 'long');
+  }
+
+  function renderOrder({ item: order, index }: ListRenderItemInfo<WorkOrder>): ReactElement {
+    const groupTitle = getGroupTitle(order);
+    const previousOrder = listedOrders[index - 1];
+    const isFirstOfGroup = !previousOrder || getGroupTitle(previousOrder) !== groupTitle;
     return (
       <>
         {isFirstOfGroup && (
           <Text role="heading" aria-level={2} variant="titleMedium" style={styles.heading}>
-            {t(order === upcomingOrders[0] ? 'list.upcoming' : 'list.earlier')}
+            {groupTitle}
           </Text>
         )}
-        <WorkOrderCard order={order} />
+        <WorkOrderCard order={order} isDateHidden={order.endAt > startOfToday} />
       </>
     );
   }
@@ -39,7 +50,7 @@ export function WorkOrdersScreen(): ReactElement {
   return (
     <Screen isScrollable={false}>
       <FlatList
-        data={[...upcomingOrders, ...earlierOrders]}
+        data={listedOrders}
         renderItem={renderOrder}
         contentContainerStyle={styles.list}
         ListHeaderComponentStyle={styles.header}
