@@ -69,7 +69,10 @@ async function closeAndReadLines(
   week = FIRST_WEEK,
 ): Promise<string[]> {
   const content = await downloadFile(company, await closePeriod(company, { ...week, format }));
-  return content.toString().split('\r\n').slice(0, -1);
+  return content
+    .toString(format === 'QuickBooks' ? 'latin1' : 'utf8')
+    .split('\r\n')
+    .slice(0, -1);
 }
 
 async function voidAfterClosing(company: TestCompany, entryId: string): Promise<void> {
@@ -130,7 +133,7 @@ test('Paychex gets negative hours under their own date', async ({ company, entry
 });
 
 test('QuickBooks gets a time activity for each entry and rate', async ({ company }) => {
-  const activity = `TIMEACT\t06/01/26\tNorthwind Offices:Harbour Depot\tŞükrü Yılmaz\t"'=1+1"`;
+  const activity = `TIMEACT\t06/01/26\tNorthwind Offices:Harbour Depot\tSükrü Yilmaz\t"'=1+1"`;
   expect(await closeAndReadLines(company, 'QuickBooks')).toEqual([
     '!TIMERHDR\tVER\tREL\tCOMPANYNAME\tIMPORTEDBEFORE\tFROMTIMER\tCOMPANYCREATETIME',
     'TIMERHDR\t8\t0\tAcme\tN\tY\t1200000000',
@@ -139,6 +142,15 @@ test('QuickBooks gets a time activity for each entry and rate', async ({ company
     `${activity}\tOvertime\t4:00\t\tCrewstamp batch 1\t0`,
     `${activity}\tDouble\t1:00\t\tCrewstamp batch 1\t0`,
   ]);
+});
+
+test.for([
+  ['Šimon O’Neill', '\x8Aimon O\x92Neill'],
+  ['Łukasz Żółć', 'Lukasz Z\xF3lc'],
+  ['Олена Бондар', 'Olena Bondar'],
+])('QuickBooks gets %s in Windows-1252', async ([displayName, expected], { company, worker }) => {
+  await readBody(company.http.patch(`/api/v1/people/${worker.id}`, { displayName }));
+  expect((await closeAndReadLines(company, 'QuickBooks'))[3]?.split('\t')[3]).toBe(expected);
 });
 
 test('QuickBooks gets an entry of over 23:59 as two activities', async ({

@@ -44,7 +44,7 @@ function writeFile(
   context: TaskContext,
   batch: ClosedBatch,
   type: PayrollFileType,
-): Iterable<string> | Promise<Buffer> {
+): Iterable<string | Buffer> | Promise<Buffer> {
   const { database } = context;
   if (type === 'ManualLines')
     return generateCsv({

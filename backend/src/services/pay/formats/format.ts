@@ -18,7 +18,7 @@ export interface FormatDefinition {
   writeFile(
     batch: DraftBatch,
     generateRows: (mapPerson: MapPerson) => Iterable<Cell[]>,
-  ): Iterable<string> | Promise<Buffer>;
+  ): Iterable<string | Buffer> | Promise<Buffer>;
 }
 
 /** `lines` must not mix currencies. */

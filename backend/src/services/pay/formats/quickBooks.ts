@@ -1,12 +1,16 @@
 import { formatHoursAndMinutes, RATE_FIELDS, type PayrollLine } from '@crewstamp/core/office';
+import anyAscii from 'any-ascii';
 import { format, parseISO } from 'date-fns';
+import iconv from 'iconv-lite';
 import { requireRecord } from '../../errors';
-import type { Cell } from '../../spreadsheets/table';
+import type { Cell, Table } from '../../spreadsheets/table';
 import { generateCsv } from '../../spreadsheets/writeCsv';
 import { splitMinutes, type FormatDefinition } from './format';
 
 const MAX_MINUTES_PER_ROW = 24 * 60 - 1;
 const NOT_BILLABLE = 0;
+/** QuickBooks Desktop does not read UTF-8. */
+const ENCODING = 'windows-1252';
 const IIF_OPTIONS = { delimiter: '\t', hasByteOrderMark: false };
 const TIMER_HEADER = [
   '!TIMERHDR',
@@ -30,9 +34,22 @@ const ACTIVITY_HEADER = [
   'BILLINGSTATUS',
 ];
 
+/** Transliterates a character that `ENCODING` lacks, because question marks would make names equal. */
+function toEncodable(character: string): string {
+  const isEncodable = iconv.decode(iconv.encode(character, ENCODING), ENCODING) === character;
+  return isEncodable ? character : anyAscii(character);
+}
+
 /** A field of an IIF file can hold neither a tab nor a line break. */
-function toSingleLine(text: string): string {
-  return text.replace(/[\t\r\n]+/g, ' ');
+function toIifField(text: string): string {
+  return text
+    .normalize()
+    .replace(/\P{ASCII}/gu, toEncodable)
+    .replace(/[\t\r\n]+/g, ' ');
+}
+
+function* generateIif(table: Table): Generator<Buffer> {
+  for (const chunk of generateCsv(table, IIF_OPTIONS)) yield iconv.encode(chunk, ENCODING);
 }
 
 /** Returns `Customer:Job`. A colon inside a name would add a level. */
@@ -55,7 +72,7 @@ export const quickBooksFormat: FormatDefinition = {
       'TIMERHDR',
       8,
       0,
-      toSingleLine(codes.companyName),
+      toIifField(codes.companyName),
       'N',
       'Y',
       codes.companyCreateTime,
@@ -67,7 +84,7 @@ export const quickBooksFormat: FormatDefinition = {
           'TIMEACT',
           format(parseISO(line.date), 'MM/dd/yy'),
           ...[formatJob(line), line.displayName, codes.serviceItem, payrollItems[field]].map(
-            toSingleLine,
+            toIifField,
           ),
           formatHoursAndMinutes(minutes),
           null,
@@ -78,7 +95,7 @@ export const quickBooksFormat: FormatDefinition = {
     }
 
     const rows = generateRows((_person, lines) => lines.flatMap(toActivityRows));
-    yield* generateCsv({ header: TIMER_HEADER, rows: [timerRow] }, IIF_OPTIONS);
-    yield* generateCsv({ header: ACTIVITY_HEADER, rows }, IIF_OPTIONS);
+    yield* generateIif({ header: TIMER_HEADER, rows: [timerRow] });
+    yield* generateIif({ header: ACTIVITY_HEADER, rows });
   },
 };
