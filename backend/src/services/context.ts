@@ -5,7 +5,7 @@ import { toInstant } from '@crewstamp/core';
 import { pino, type Logger } from 'pino';
 import { openDatabase, type Database } from '../data/database';
 import type { Settings } from '../settings';
-import { DATABASE_FILE_NAME, readOrCreateKey } from './dataDirectory';
+import { DATABASE_FILE_NAME, loadReceiptKey, readOrCreateKey } from './dataDirectory';
 import type { ExternalServices } from './external';
 import { backfillReceipts } from './proof/punchReceipts';
 import { createRateLimiters, type RateLimiters } from './rateLimits';
@@ -26,13 +26,15 @@ export function createContext(
   databasePath = path.join(settings.dataDirectory, DATABASE_FILE_NAME),
 ): ServerContext {
   mkdirSync(settings.dataDirectory, { recursive: true, mode: 0o700 });
-  const receiptKey = readOrCreateKey(settings.dataDirectory, 'receipt');
+  const database = openDatabase(databasePath, (migratedDatabase, previousVersion) => {
+    const receiptKey = loadReceiptKey(settings.dataDirectory, migratedDatabase);
+    backfillReceipts({ database: migratedDatabase, receiptKey }, previousVersion);
+  });
+  const receiptKey = loadReceiptKey(settings.dataDirectory, database);
   return {
     ...externalServices,
     settings,
-    database: openDatabase(databasePath, (database, previousVersion) =>
-      backfillReceipts({ database, receiptKey }, previousVersion),
-    ),
+    database,
     signingKey: readOrCreateKey(settings.dataDirectory, 'signing'),
     receiptKey,
     rateLimiters: createRateLimiters(),

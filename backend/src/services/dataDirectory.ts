@@ -1,6 +1,8 @@
 import { createSecretKey, randomBytes, type KeyObject } from 'node:crypto';
 import { existsSync, readFileSync, writeFileSync } from 'node:fs';
 import path from 'node:path';
+import type { Database } from '../data/database';
+import { hasReceipts } from '../data/proof/punchReceipts';
 
 export const DATABASE_FILE_NAME = 'crewstamp.sqlite';
 const KEY_BYTE_COUNT = 32;
@@ -29,6 +31,18 @@ export function readOrCreateKey(dataDirectory: string, name: KeyName): KeyObject
     writeFileSync(keyPath, randomBytes(KEY_BYTE_COUNT), { flag: 'wx', mode: 0o600, flush: true });
   }
   return readKey(dataDirectory, name);
+}
+
+/** Creates the key only while `database` has no receipts, because a new key would verify none of them. */
+export function loadReceiptKey(dataDirectory: string, database: Database): KeyObject {
+  const keyPath = getKeyPath(dataDirectory, 'receipt');
+  if (!existsSync(keyPath) && hasReceipts(database)) {
+    throw new Error(
+      `${keyPath} does not exist, but the database has punch receipts. Restore it from a backup. ` +
+        `If no copy exists, write ${KEY_BYTE_COUNT} random bytes to it; admin verify then reports all earlier punches as altered.`,
+    );
+  }
+  return readOrCreateKey(dataDirectory, 'receipt');
 }
 
 /** For commands that must not mistake a wrong `DATA_DIR` for an empty installation. */

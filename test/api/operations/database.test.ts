@@ -1,4 +1,4 @@
-import { readdirSync, readFileSync } from 'node:fs';
+import { readdirSync, readFileSync, rmSync } from 'node:fs';
 import path from 'node:path';
 import { setTimeout as sleep } from 'node:timers/promises';
 import type { Database } from '@crewstamp/backend/data/database';
@@ -86,4 +86,15 @@ describe('while another connection holds the write lock', () => {
       await database.commit(() => database.run(INSERT_COMPANY)).catch(toApiError),
     ).toMatchObject({ status: 503, retryAfterSeconds: 5 });
   });
+});
+
+test('a database with receipts does not open without receipt.key', async () => {
+  const directory = createTemporaryDirectory();
+  const database = openDataDirectory(directory);
+  await database.commit(() => {
+    database.run(INSERT_COMPANY);
+    database.run("INSERT INTO receipt_chain_heads VALUES ('company', 1, x'00', x'00')");
+  });
+  rmSync(path.join(directory, 'receipt.key'));
+  expect(() => openDataDirectory(directory)).toThrow(/receipt\.key .* Restore it from a backup/);
 });

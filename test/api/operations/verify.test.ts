@@ -16,6 +16,8 @@ import { START_INSTANT, type FakeServer } from '../../support/fakeServer';
 import { readBody } from '../../support/httpClient';
 import { buildInPunch, buildOutPunch, createId } from '../../support/punches';
 import { test as serverTest } from '../../support/serverTest';
+import { buildSignOff, deliverSignOff } from '../../support/signOffs';
+import { createWorkOrder } from '../../support/workOrders';
 
 const test = serverTest.extend<{ punches: PunchInput[]; photoPath: string }>({
   punches: [
@@ -219,6 +221,12 @@ describe('findings', () => {
 
   test('a deleted photo file', async ({ server, photoPath }) => {
     rmSync(photoPath);
+    expect(await listFindingCodes(server)).toEqual(['PhotoMissing']);
+  });
+
+  test('a deleted sign-off photo', async ({ server, site, worker }) => {
+    await deliverSignOff(worker, buildSignOff((await createWorkOrder(server, site, worker)).id));
+    rmSync(getPhotoPath(server.dataDirectory, hashSha256(await createJpeg())));
     expect(await listFindingCodes(server)).toEqual(['PhotoMissing']);
   });
 

@@ -46,6 +46,10 @@ export function findChainHead(database: Database, companyId: string): SignedRece
   );
 }
 
+export function hasReceipts(database: Database): boolean {
+  return database.getValue('SELECT EXISTS (SELECT 1 FROM receipt_chain_heads)') === 1;
+}
+
 export function saveChainHead(database: Database, head: SignedReceipt): void {
   database.run(
     `INSERT INTO receipt_chain_heads (company_id, number, hash, signature)
