@@ -1,7 +1,9 @@
+import { buffer } from 'node:stream/consumers';
+import { streamMonthlyTimesheets } from '@crewstamp/backend/services/monthlyTimesheets/downloads';
 import type { PunchInput } from '@crewstamp/core';
 import type { OfficeSite } from '@crewstamp/core/office';
 import { unzipSync } from 'fflate';
-import { expect } from 'vitest';
+import { expect, vi } from 'vitest';
 import { shareMonthlyTimesheet } from '../../frontend/services/time/monthlyTimesheet';
 import type { TestWorker } from '../support/company';
 import { readBody } from '../support/httpClient';
@@ -117,6 +119,18 @@ test('the zip holds one PDF per person with time, also for equal names', async (
   );
   expect(Object.keys(files).sort()).toEqual(expectedNames.sort());
   expect(await readText(files[expectedNames[0]!]!)).toContain('Total 0:00 4:00');
+});
+
+test('the zip reports how many PDFs are finished', async ({ server, company, site }) => {
+  for (const worker of [await company.createWorker(), await company.createWorker()])
+    await worker.sendPunches(buildShift(site, '06-02T06:00', '06-02T10:00'));
+  const reportProgress = vi.fn();
+  const request = { companyId: company.id, month: '2026-06', language: 'en' } as const;
+  await buffer(await streamMonthlyTimesheets(server.context, request, reportProgress));
+  expect(reportProgress.mock.calls).toEqual([
+    [1, 2],
+    [2, 2],
+  ]);
 });
 
 test('the zip of a month without time is refused', async ({ company }) => {

@@ -1,10 +1,12 @@
 import { pipeline } from 'node:stream/promises';
 import { idParamsSchema } from '@crewstamp/core';
+import { progressQuerySchema } from '@crewstamp/core/office';
 import * as z from 'zod/mini';
 import {
   getMonthlyTimesheet,
   streamMonthlyTimesheets,
 } from '../services/monthlyTimesheets/downloads';
+import { trackProgress } from '../services/tasks/runTask';
 import { sendDownload } from './files';
 import { getRequestLanguage } from './language';
 import { API_PREFIX, defineRoute, type Route, type RouteInput } from './route';
@@ -53,12 +55,21 @@ export const monthlyTimesheetRoutes: Route[] = [
     path: `${API_PREFIX}/monthly-timesheets`,
     summary: 'Download the timesheets of everyone with time in a month (YYYY-MM)',
     access: 'office',
-    query: monthQuerySchema,
+    query: z.extend(monthQuerySchema, progressQuerySchema.shape),
     produces: 'application/zip',
-    async handle({ context, caller: { companyId }, query: { month }, request, response }) {
+    async handle({
+      context,
+      caller: { companyId },
+      query: { month, progressId },
+      request,
+      response,
+    }) {
       const language = getRequestLanguage(request);
-      const chunks = await streamMonthlyTimesheets(context, { companyId, month, language });
-      await pipeline(chunks, response.attachment(`timesheets-${month}.zip`));
+      await trackProgress({ companyId, progressId }, async (reportProgress) => {
+        const options = { companyId, month, language };
+        const chunks = await streamMonthlyTimesheets(context, options, reportProgress);
+        await pipeline(chunks, response.attachment(`timesheets-${month}.zip`));
+      });
     },
   }),
 ];

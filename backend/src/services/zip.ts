@@ -6,16 +6,20 @@ export interface ZipEntry {
 }
 
 /** Holds one entry in memory at a time. Nothing is compressed, since that would block the event loop. */
-export async function* streamZip(entries: readonly ZipEntry[]): AsyncIterable<Uint8Array> {
+export async function* streamZip(
+  entries: readonly ZipEntry[],
+  reportProgress?: (completedCount: number, totalCount: number) => void,
+): AsyncIterable<Uint8Array> {
   const chunks: Uint8Array[] = [];
   const zip = new Zip((error, chunk) => {
     if (error) throw error;
     chunks.push(chunk);
   });
-  for (const entry of entries) {
+  for (const [index, entry] of entries.entries()) {
     const file = new ZipPassThrough(entry.name);
     zip.add(file);
     file.push(await entry.readContent(), true);
+    reportProgress?.(index + 1, entries.length);
     yield* chunks.splice(0);
   }
   zip.end();

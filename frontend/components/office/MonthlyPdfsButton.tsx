@@ -3,11 +3,13 @@ import { useTranslation } from 'react-i18next';
 import { useCompanyToday } from '../../hooks/office/dates';
 import { useDownloadTimesheets } from '../../hooks/office/monthlyTimesheets';
 import { PERSON_OPTIONS } from '../../hooks/office/people';
+import { useCreateProgressId } from '../../hooks/office/progress';
 import { useDescribeError } from '../../hooks/office/useDescribeError';
 import { PdfDialogButton } from '../buttons/PdfDialogButton';
 import { MonthField } from '../forms/MonthField';
 import { ConfirmDialog } from '../modals/ConfirmDialog';
 import { RecordField } from './form/RecordField';
+import { TaskProgress } from './TaskProgress';
 
 function DownloadDialog({ onDismiss }: { onDismiss: () => void }): ReactElement {
   const { t } = useTranslation('proof');
@@ -15,7 +17,8 @@ function DownloadDialog({ onDismiss }: { onDismiss: () => void }): ReactElement 
   const [month, setMonth] = useState(currentMonth);
   const [userId, setUserId] = useState<string | null>(null);
   const [abortController] = useState(() => new AbortController());
-  const download = useDownloadTimesheets(month, userId);
+  const [progressId] = useState(useCreateProgressId());
+  const download = useDownloadTimesheets(month, userId, progressId);
   const describeError = useDescribeError({ NotFound: t('office.emptyMonth') });
 
   function cancelDownload(): void {
@@ -44,6 +47,9 @@ function DownloadDialog({ onDismiss }: { onDismiss: () => void }): ReactElement 
         onChange={setUserId}
         onClear={() => setUserId(null)}
       />
+      {download.isPending && !userId && (
+        <TaskProgress label={t('office.progress')} progressId={progressId} />
+      )}
     </ConfirmDialog>
   );
 }

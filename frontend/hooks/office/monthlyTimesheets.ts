@@ -10,6 +10,7 @@ import type { Mutation } from './requests';
 export function useDownloadTimesheets(
   month: string,
   userId: string | null,
+  progressId: string,
 ): Mutation<void, AbortSignal> {
   const { t } = useTranslation('proof');
   const api = useOfficeApi();
@@ -18,8 +19,9 @@ export function useDownloadTimesheets(
   return useMutation({
     async mutationFn(signal: AbortSignal) {
       const url = userId ? `/people/${userId}/timesheet` : '/monthly-timesheets';
+      const params = userId ? { month } : { month, progressId };
       // No timeout, because the zip of a large company streams for minutes.
-      const blob = await api.requestBlob({ url, params: { month }, signal, timeout: 0 });
+      const blob = await api.requestBlob({ url, params, signal, timeout: 0 });
       saveFile(blob, `${baseName}.${userId ? 'pdf' : 'zip'}`);
     },
   });

@@ -29,7 +29,9 @@ export const WAGE_READ_SAMPLES: SampleTable = {
     params: [ids.worker],
     query: { month: '2026-06' },
   }),
-  'GET /api/v1/monthly-timesheets': () => ({ query: { month: '2026-06' } }),
+  'GET /api/v1/monthly-timesheets': ({ unusedId }) => ({
+    query: { month: '2026-06', progressId: unusedId },
+  }),
   'GET /api/v1/payroll-previews/:format': () => ({ params: ['Csv'], query: SECOND_WEEK }),
   'GET /api/v1/payroll-batches': () => ({ query: PAGE }),
   'GET /api/v1/payroll-batches/:id': ({ ids }) => ({ params: [ids.payrollBatch] }),

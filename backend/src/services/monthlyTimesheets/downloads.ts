@@ -4,6 +4,7 @@ import { getNow, type ServerContext } from '../context';
 import { ApiError } from '../errors';
 import { getPerson } from '../people';
 import { runTask } from '../tasks/runTask';
+import type { TaskContext } from '../tasks/taskContext';
 import { streamZip, type ZipEntry } from '../zip';
 import type { TimesheetSubject } from './readMonthlyTimesheet';
 
@@ -55,6 +56,7 @@ export async function getMonthlyTimesheet(
 export async function streamMonthlyTimesheets(
   context: ServerContext,
   request: TimesheetRequest,
+  reportProgress: TaskContext['reportProgress'],
 ): Promise<AsyncIterable<Uint8Array>> {
   const { month, language } = request;
   const company = getCompany(context, request);
@@ -63,5 +65,6 @@ export async function streamMonthlyTimesheets(
     throw new ApiError('NotFound', { message: `Nobody has a time entry in ${month}.` });
   return streamZip(
     people.map((person) => createFile(context, { company, person, month }, language)),
+    reportProgress,
   );
 }
