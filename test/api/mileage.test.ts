@@ -113,3 +113,16 @@ test("another company's rate cannot be deleted", async ({ company, otherCompany 
   const { id } = await setMileageRate(company);
   expectApiError(await otherCompany.http.delete(`/api/v1/mileage-rates/${id}`), 'NotFound');
 });
+
+test.for(['Mileage', '42.5 km'])(
+  'the office finds a claim by %s',
+  async (search, { company, worker, site }) => {
+    await setMileageRate(company);
+    const claim = buildMileageClaim(site.clientId, START_INSTANT);
+    await worker.http.post('/expenses/mileage', claim);
+    await worker.http.post('/expenses', buildExpense(site.clientId, START_INSTANT));
+    expect(
+      (await company.http.get(`/api/v1/expenses?${new URLSearchParams({ search })}`)).body,
+    ).toMatchObject({ items: [{ id: claim.id }] });
+  },
+);

@@ -1,6 +1,10 @@
 import type { Expense } from '@crewstamp/core';
+import { MESSAGES } from '../locales';
 import type { Database } from './database';
 import { buildSearchText } from './pagination';
+
+/** The supplier of a mileage claim is only its distance, so a search also matches these. */
+const MILEAGE_WORDS = Object.values(MESSAGES).map(({ billing }) => billing.categories.Mileage);
 
 export interface StoredExpense extends Expense {
   companyId: string;
@@ -86,7 +90,7 @@ export function saveExpense(
       ...expense,
       handedOver: Number(expense.handedOver),
       mileage: expense.mileage ? JSON.stringify(expense.mileage) : null,
-      searchText: buildSearchText(expense.supplier),
+      searchText: buildSearchText(expense.supplier, ...(expense.mileage ? MILEAGE_WORDS : [])),
     },
   );
 }
