@@ -10,6 +10,7 @@ interface TimeOptions {
   startAt?: string;
   siteId?: string;
   userId?: string;
+  workOrderId?: string;
 }
 
 /** Steps for the client of one site. */

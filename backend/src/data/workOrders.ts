@@ -1,4 +1,4 @@
-import type { WorkOrder } from '@crewstamp/core';
+import type { TimeRange, WorkOrder } from '@crewstamp/core';
 import type { Database } from './database';
 import { buildSearchText } from './pagination';
 
@@ -41,6 +41,22 @@ export function listWorkOrdersStartingAt(
      WHERE assignee_id = @assigneeId AND start_at = @startAt`,
     { assigneeId, startAt },
   );
+}
+
+/** Lists the user's orders at the site that overlap `range` and are not cancelled. */
+export function listPlannedOrderIds(
+  database: Database,
+  { userId, siteId }: { userId: string; siteId: string },
+  range: TimeRange,
+): string[] {
+  return database
+    .getRows<{ id: string }>(
+      `SELECT id FROM work_orders
+       WHERE assignee_id = @userId AND site_id = @siteId AND status <> 'Cancelled'
+         AND start_at < @to AND end_at > @from`,
+      { userId, siteId, ...range },
+    )
+    .map(({ id }) => id);
 }
 
 /** True when the order is assigned to the user, or was before it was given to someone else. */

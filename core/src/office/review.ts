@@ -56,6 +56,8 @@ export const reviewItemSchema = z.object({
   entry: z.nullable(officeTimeEntrySchema),
   /** The person's other entries during the flagged or requested time. */
   overlappingEntries: z.array(officeTimeEntrySchema),
+  /** For an Out without an In: the person's last entry of the 16 hours before it. */
+  precedingEntry: z.nullable(officeTimeEntrySchema),
   punches: z.array(punchEvidenceSchema),
   rejectReason: z.nullable(z.enum(PUNCH_REJECT_REASONS)),
   request: z.nullable(z.extend(correctionRequestSchema, { handedOver: z.boolean() })),

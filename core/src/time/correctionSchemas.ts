@@ -9,6 +9,7 @@ const entryTimesSchema = z.object({
   startAt: z.string(),
   endAt: z.nullable(z.string()),
   siteId: z.nullable(z.string()),
+  workOrderId: z.nullish(z.string()),
 });
 export type EntryTimes = z.infer<typeof entryTimesSchema>;
 
@@ -27,17 +28,24 @@ export const correctionSchema = z.object({
 });
 export type Correction = z.infer<typeof correctionSchema>;
 
-export const correctedTimeSchema = z.object({
+const reportedTimeSchema = z.object({
   siteId: idSchema,
   startAt: instantSchema,
   endAt: instantSchema,
   reason: reasonSchema,
 });
+
+export const correctedTimeSchema = z.extend(reportedTimeSchema, {
+  /** Defaults to the entry's order while its site stays, or else to the person's only one there that day. */
+  workOrderId: z.nullish(idSchema),
+});
 export type CorrectedTime = z.infer<typeof correctedTimeSchema>;
 
-export const correctionRequestInputSchema = z.extend(correctedTimeSchema, {
+export const correctionRequestInputSchema = z.extend(reportedTimeSchema, {
   /** The entry that is wrong, or null for time that is missing. */
   entryId: defaultToNull(idSchema),
+  /** Asks to void the entry, whose site and times the request then repeats. */
+  wasAbsent: z.optional(z.boolean()),
 });
 export type CorrectionRequestInput = z.output<typeof correctionRequestInputSchema>;
 
@@ -48,6 +56,7 @@ export const correctionRequestSchema = z.object({
   startAt: z.string(),
   endAt: z.string(),
   reason: z.string(),
+  wasAbsent: z.optional(z.boolean()),
   requestedAt: z.string(),
   /** `Amended` is accepted with other times or another site than requested. */
   status: z.enum(['Open', 'Accepted', 'Amended', 'Rejected']),

@@ -91,7 +91,7 @@ export function applyCorrections(
     minutes: isVoided ? 0 : countEntryMinutes(startAt, endAt),
     siteId,
     outSiteId: isSameSite && entry.outPunchId ? entry.outSiteId : siteId,
-    workOrderId: isSameSite ? entry.workOrderId : null,
+    workOrderId: times.workOrderId ?? (isSameSite ? entry.workOrderId : null),
     correction: latest.kind,
     flags: addFlags(
       entry.flags.filter((flag) => !FLAGS_RESOLVED_BY_CORRECTION.includes(flag)),

@@ -108,6 +108,21 @@ function toTrace({ spans, ...draft }: EntryDraft): EntryTrace {
   return { ...draft, entry: { ...entry, extent } };
 }
 
+function includesPunchTime(punchTimes: readonly PunchTime[], { type, at }: PunchTime): boolean {
+  return punchTimes.some((time) => time.type === type && time.at === at);
+}
+
+/**
+ * True when an entry starts between `corrected` and a punch that it had when it was corrected. A late
+ * crew break splits an entry like that, and the correction stays with the first part.
+ */
+function isSplitFrom({ startAt }: DerivedEntry, corrected: EntryTrace): boolean {
+  if (startAt < corrected.entry.startAt || startAt > corrected.entry.extent.to) return false;
+  return corrected.corrections
+    .flatMap(({ seenPunchTimes }) => seenPunchTimes)
+    .some((time) => startAt <= time.at && !includesPunchTime(corrected.punchTimes, time));
+}
+
 /** `entries` must be sorted by `startAt`. Entries that only touch do not overlap. */
 function findOverlappingIds(entries: readonly DerivedEntry[]): Set<string> {
   const overlappingIds = new Set<string>();
@@ -152,8 +167,15 @@ export function traceEntries(
 
   const traces = drafts.map(toTrace).sort((left, right) => compareEntries(left.entry, right.entry));
   const overlappingIds = findOverlappingIds(traces.map(({ entry }) => entry));
-  for (const { entry } of traces) {
+  const correctedTraces = traces.filter((trace) => trace.corrections.length > 0);
+  for (const trace of traces) {
+    const { entry } = trace;
     if (overlappingIds.has(entry.id)) entry.flags = addFlags(entry.flags, { Overlap: true });
+    if (
+      trace.corrections.length === 0 &&
+      correctedTraces.some((other) => isSplitFrom(entry, other))
+    )
+      entry.flags = addFlags(entry.flags, { CorrectionConflict: true });
   }
   return traces;
 }

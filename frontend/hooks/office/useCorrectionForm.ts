@@ -9,6 +9,10 @@ import {
 } from '../../services/time/wallClock';
 import { useOfficeForm, type OfficeForm } from './useOfficeForm';
 
+export interface CorrectionValues extends TimeFormValues {
+  workOrderId: string | null;
+}
+
 interface CorrectionFormOptions {
   /** The zone in which dates and times are typed. */
   timeZone: string;
@@ -21,13 +25,13 @@ export function useCorrectionForm({
   timeZone,
   initial,
   ...options
-}: CorrectionFormOptions): OfficeForm<TimeFormValues> {
+}: CorrectionFormOptions): OfficeForm<CorrectionValues> {
   const { clock } = usePlatform();
   const wallClock = createZonedWallClock(timeZone);
-  return useOfficeForm({
+  return useOfficeForm<CorrectionValues, CorrectedTime>({
     ...options,
     schema: correctedTimeSchema,
-    defaultValues: toTimeFormValues(wallClock, initial, clock.getTime()),
+    defaultValues: { ...toTimeFormValues(wallClock, initial, clock.getTime()), workOrderId: null },
     toInput: (values) => toTimeInput(wallClock, values, initial),
   });
 }

@@ -1,6 +1,7 @@
 import {
   instantSchema,
   type CorrectionRequestInput,
+  type EntryTimes,
   type FieldErrors,
   type ValidationResult,
 } from '@crewstamp/core';
@@ -34,13 +35,19 @@ export interface ReportParams {
   endAt?: string;
 }
 
+interface ReportValues extends TimeFormValues {
+  wasAbsent: boolean;
+}
+
 interface ReportForm {
-  values: TimeFormValues;
+  values: ReportValues;
+  /** The entry that the worker can deny having worked. */
+  disputableEntry: EntryTimes | undefined;
   errors: FieldErrors;
   siteOptions: Option[];
   status: 'Unchanged' | 'Changed' | 'Saving' | 'Saved';
   storageErrorMessage: string | null;
-  changeValues(change: Partial<TimeFormValues>): void;
+  changeValues(change: Partial<ReportValues>): void;
   submitReport(): Promise<void>;
 }
 
@@ -69,12 +76,12 @@ export function useReportForm(params: ReportParams): ReportForm {
   const sitesById = useRecords(selectSitesById);
   const { runWrite, errorMessage } = useStorageWrite();
   const { entryId } = params;
-  const [initial] = useState<InitialTimes>(
-    () => selectEntries(records).find(({ id }) => id === entryId) ?? parseInitialTimes(params),
-  );
-  const [values, setValues] = useState(() =>
-    toTimeFormValues(DEVICE_WALL_CLOCK, initial, clock.getTime()),
-  );
+  const [entry] = useState(() => selectEntries(records).find(({ id }) => id === entryId));
+  const initial = entry ?? parseInitialTimes(params);
+  const [values, setValues] = useState<ReportValues>(() => ({
+    ...toTimeFormValues(DEVICE_WALL_CLOCK, initial, clock.getTime()),
+    wasAbsent: false,
+  }));
   const [errors, setErrors] = useState<FieldErrors>({});
   const [status, setStatus] = useState<ReportForm['status']>('Unchanged');
 
@@ -86,8 +93,15 @@ export function useReportForm(params: ReportParams): ReportForm {
     [sitesById, initial.siteId],
   );
 
-  function validateValues(formValues: TimeFormValues): ValidationResult<CorrectionRequestInput> {
-    const input = { ...toTimeInput(DEVICE_WALL_CLOCK, formValues, initial), entryId };
+  function validateValues(formValues: ReportValues): ValidationResult<CorrectionRequestInput> {
+    const times = formValues.wasAbsent
+      ? {
+          siteId: initial.siteId,
+          startAt: initial.startAt,
+          endAt: initial.endAt ?? initial.startAt,
+        }
+      : toTimeInput(DEVICE_WALL_CLOCK, formValues, initial);
+    const input = { ...formValues, ...times, entryId };
     const result = validateCorrectionRequest(records, input, clock.getTime());
     setErrors(result.isValid ? {} : result.fields);
     return result;
@@ -95,6 +109,7 @@ export function useReportForm(params: ReportParams): ReportForm {
 
   return {
     values,
+    disputableEntry: entry?.siteId ? entry : undefined,
     errors,
     siteOptions,
     status,

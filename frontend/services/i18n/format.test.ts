@@ -42,7 +42,7 @@ test('the 24-hour setting overrides the locale and starts the day at 00', () => 
   ).toBe('00:05');
 });
 
-test.each(['Pacific/Pago_Pago', 'Pacific/Kiritimati'])(
+test.each(['America/Los_Angeles', 'Pacific/Pago_Pago', 'Pacific/Kiritimati'])(
   'a calendar date is not shifted in %s',
   (timeZone) => {
     vi.stubEnv('TZ', timeZone);

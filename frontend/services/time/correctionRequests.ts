@@ -74,7 +74,7 @@ export function validateCorrectionRequest(
   nowMs: number,
 ): ValidationResult<CorrectionRequestInput> {
   const result = validateInput(correctionRequestInputSchema, input);
-  if (!result.isValid) return result;
+  if (!result.isValid || result.value.wasAbsent) return result;
   const otherEntries = selectEntries(records).filter(({ id }) => id !== result.value.entryId);
   const fields = findCorrectionErrors(result.value, otherEntries, nowMs);
   return fields ? { isValid: false, fields } : result;

@@ -9,6 +9,8 @@ import {
   fillFields,
   openOffice,
 } from '../../support/browser/office';
+import { createCrewJob } from '../../support/crews';
+import { buildSignOff, deliverSignOff } from '../../support/signOffs';
 
 test('the office sets a missing rate, issues the statement and downloads it', async ({
   page,
@@ -32,6 +34,33 @@ test('the office sets a missing rate, issues the statement and downloads it', as
   await expect(page.getByRole('cell', { name: '€83.33' })).toBeVisible();
   await expectAccessible(page);
   await expectPdfDownload(page, 'Download PDF');
+});
+
+test("the office sets a job's rate, and downloads the statement with its job report", async ({
+  page,
+  company,
+  site,
+}) => {
+  const worker = await company.createWorker();
+  const job = await createCrewJob(company, site, worker, [], {
+    startAt: `${WORK_DATE}T08:00:00Z`,
+    endAt: `${WORK_DATE}T10:00:00Z`,
+  });
+  await deliverSignOff(worker, buildSignOff(job.getOrderId(worker)));
+  const billing = createBillingSteps(company, site, worker);
+  await billing.addTime(120);
+
+  await openOffice(page, company, `schedule/orders/${job.getOrderId(worker)}`);
+  await fillFields(page, { 'Hourly rate (EUR)': '45,50' });
+  await getButton(page, 'Save').click();
+  await expect.poll(billing.getPreview).toMatchObject({ totals: [{ amountMinor: 9100 }] });
+
+  await page.goto(
+    new URL(`/office/statements/${(await billing.issueStatement()).id}`, page.url()).href,
+  );
+  const request = page.waitForRequest(/jobReports=true/);
+  await expectPdfDownload(page, 'PDF with job reports');
+  await request;
 });
 
 test('a report shows as a chart and a table, and downloads for Excel', async ({

@@ -74,7 +74,7 @@ export function listCorrectionHistory(database: Database, userId: string): objec
 export function listCorrectionRequestHistory(database: Database, userId: string): object[] {
   return database.getRows(
     `SELECT id, entry_id AS entryId, site_id AS siteId, start_at AS startAt, end_at AS endAt, reason,
-       requested_at AS requestedAt, status, answer, decided_at AS decidedAt
+       was_absent AS wasAbsent, requested_at AS requestedAt, status, answer, decided_at AS decidedAt
      FROM correction_requests WHERE user_id = @userId ORDER BY requested_at`,
     { userId },
   );

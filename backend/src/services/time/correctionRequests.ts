@@ -7,6 +7,7 @@ import {
 } from '@crewstamp/core';
 import type { EntryAmendment, SeenEntry } from '@crewstamp/core/office';
 import type { Database } from '../../data/database';
+import { findPunchSiteById } from '../../data/sites';
 import {
   findCorrectionRequest,
   saveCorrectionRequest,
@@ -15,9 +16,9 @@ import {
 import { recordAuditEvent } from '../audit';
 import type { OfficeCaller, PhoneCaller } from '../callers';
 import { getNow, type ServerContext } from '../context';
-import { ApiError, requireRecord } from '../errors';
+import { ApiError, createFieldError, requireRecord } from '../errors';
 import { getPerson } from '../people';
-import { assertValidTime, correctTime } from './corrections';
+import { assertValidTime, correctTime, voidEntry } from './corrections';
 import { requireSeenEntry } from './entries';
 import { findEntryTrace } from './entryUpdates';
 
@@ -29,6 +30,15 @@ function findReportedEntry(
   { userId, entryId }: Pick<StoredRequest, 'userId' | 'entryId'>,
 ): EntryTrace | undefined {
   return entryId ? requireRecord(findEntryTrace(database, userId, entryId), 'entryId') : undefined;
+}
+
+function assertValidRequest({ database, getTime }: ServerContext, request: StoredRequest): void {
+  const entryId = findReportedEntry(database, request)?.entry.id;
+  if (!request.wasAbsent)
+    return assertValidTime(database, request, entryId, getTime() + CLOCK_TOLERANCE_MS);
+  // The times of a disputed entry are not checked, because they may overlap what was really worked.
+  if (!entryId) throw createFieldError('entryId', 'Required');
+  requireRecord(findPunchSiteById(database, request.companyId, request.siteId), 'siteId');
 }
 
 /** Sending the request `id` again changes nothing. */
@@ -49,6 +59,7 @@ export function submitCorrectionRequest(
       id,
       companyId,
       userId,
+      wasAbsent: input.wasAbsent ?? false,
       handedOver: isHandover,
       requestedAt: getNow(context),
       status: 'Open',
@@ -56,8 +67,7 @@ export function submitCorrectionRequest(
       decidedBy: null,
       decidedAt: null,
     };
-    const entryId = findReportedEntry(database, request)?.entry.id;
-    assertValidTime(database, request, entryId, context.getTime() + CLOCK_TOLERANCE_MS);
+    assertValidRequest(context, request);
     saveCorrectionRequest(database, request);
   });
 }
@@ -110,7 +120,9 @@ export function acceptCorrectionRequest(
   const request = requireOpenRequest(context, caller, id);
   const trace = findReportedEntry(context.database, request);
   if (trace) requireSeenEntry(context, caller, { id: trace.entry.id, version });
-  correctTime(context, caller, { ...request, ...amendment }, trace);
+  if (trace && request.wasAbsent && !amendment)
+    voidEntry(context, caller, { id: trace.entry.id }, request.reason);
+  else correctTime(context, caller, { ...request, ...amendment }, trace);
   closeRequest(context, caller, request, {
     status: amendment ? 'Amended' : 'Accepted',
     answer: amendment?.reason ?? null,

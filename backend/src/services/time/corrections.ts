@@ -24,6 +24,7 @@ import { ApiError, requireRecord } from '../errors';
 import { createId } from '../identifiers';
 import { getPerson } from '../people';
 import { storeApproval } from './approval';
+import { resolveCorrectedOrderId } from './correctedOrder';
 import { getTimeEntry, requireSeenEntry } from './entries';
 import { findEntryTrace, updateEntriesInRange } from './entryUpdates';
 
@@ -33,8 +34,8 @@ interface CorrectionDraft extends Pick<Correction, 'entryId' | 'kind' | 'after' 
   trace: EntryTrace | undefined;
 }
 
-function getTimes({ startAt, endAt, siteId }: EntryTimes): EntryTimes {
-  return { startAt, endAt, siteId };
+function getTimes({ startAt, endAt, siteId, workOrderId }: EntryTimes): EntryTimes {
+  return { startAt, endAt, siteId, ...(workOrderId && { workOrderId }) };
 }
 
 /** Throws a field error unless `time` can replace the entry `entryId`, or be added without one. */
@@ -98,12 +99,13 @@ export function correctTime(
 
   assertValidTime(database, { ...time, companyId }, entryId, context.getTime());
 
+  const workOrderId = resolveCorrectedOrderId(context, caller, time, trace?.entry);
   const kind = trace ? 'Amended' : 'Added';
   appendCorrection(context, caller, {
     userId,
     entryId,
     kind,
-    after: getTimes(time),
+    after: getTimes({ ...time, workOrderId }),
     reason,
     trace,
   });

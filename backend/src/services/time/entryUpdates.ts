@@ -15,7 +15,7 @@ import {
   type TimeRange,
 } from '@crewstamp/core';
 import type { Database } from '../../data/database';
-import { hasApprovedTime } from '../../data/time/approvedTime';
+import { hasApprovedTime, overlapsApprovedTime } from '../../data/time/approvedTime';
 import { listCorrectionsOfEntries } from '../../data/time/corrections';
 import {
   deleteEntry,
@@ -80,15 +80,30 @@ export function findEntryTrace(
   return traces.find(({ aliasIds }) => aliasIds.includes(entryId));
 }
 
+/** A late crew break splits an approved entry, and the later part has none of its ids. */
+function isSplitFromApprovedTime(
+  database: Database,
+  userId: string,
+  { entry, aliasIds, punches }: EntryTrace,
+): boolean {
+  const { startAt, endAt, inReason, correction, flags } = entry;
+  const canBeSplitPart = inReason === 'Resume' || punches.some(({ leadName }) => leadName);
+  if (!canBeSplitPart || endAt === null || correction || flags.includes('Overlap')) return false;
+  return overlapsApprovedTime(database, userId, { from: startAt, to: endAt }, aliasIds);
+}
+
 function resolveStatus(
   database: Database,
-  { entry, aliasIds }: EntryTrace,
+  userId: string,
+  trace: EntryTrace,
   storedEntry: StoredEntry | undefined,
 ): Pick<StoredEntry, 'status' | 'flags'> {
+  const { entry, aliasIds } = trace;
   if (storedEntry && isEntrySubmitted(storedEntry.status) && keepsApproval(storedEntry, entry))
     return { status: storedEntry.status, flags: entry.flags };
   const flags = addFlags(entry.flags, {
-    ChangedAfterApproval: hasApprovedTime(database, aliasIds),
+    ChangedAfterApproval:
+      hasApprovedTime(database, aliasIds) || isSplitFromApprovedTime(database, userId, trace),
   });
   return { status: getUnapprovedStatus({ ...entry, flags }), flags };
 }
@@ -108,7 +123,11 @@ export function updateEntriesInRange(
   const obsoleteEntries = new Map(storedEntries.map((entry) => [entry.id, entry]));
   for (const trace of traces) {
     const storedEntry = obsoleteEntries.get(trace.entry.id);
-    const entry = { userId, ...trace.entry, ...resolveStatus(database, trace, storedEntry) };
+    const entry = {
+      userId,
+      ...trace.entry,
+      ...resolveStatus(database, userId, trace, storedEntry),
+    };
     if (!isDeepStrictEqual(entry, storedEntry)) saveEntry(database, companyId, entry);
     obsoleteEntries.delete(entry.id);
   }

@@ -1,4 +1,6 @@
 import {
+  addToInstant,
+  compareEntries,
   getOccupiedEnd,
   MAX_ENTRY_DURATION_MS,
   overlapsRange,
@@ -7,6 +9,7 @@ import {
 } from '@crewstamp/core';
 import type {
   DecisionResult,
+  OfficeTimeEntry,
   Page,
   ReviewDecision,
   ReviewItem,
@@ -36,7 +39,28 @@ function buildPunchItem(
 ): ReviewItem {
   const { punch, rejectReason } = requireRecord(findRejection(database, caller.companyId, row.id));
   const punches = [toPunchEvidence(database, punch)];
-  return { ...row, punches, rejectReason, entry: null, overlappingEntries: [], request: null };
+  return {
+    ...row,
+    punches,
+    rejectReason,
+    entry: null,
+    overlappingEntries: [],
+    precedingEntry: null,
+    request: null,
+  };
+}
+
+function findPrecedingEntry(
+  context: ServerContext,
+  caller: OfficeCaller,
+  { userId, at }: ReviewRow,
+): OfficeTimeEntry | null {
+  const from = addToInstant(at, -MAX_ENTRY_DURATION_MS);
+  const entry = listEntriesByExtent(context.database, userId, { from, to: at })
+    .filter(({ startAt, minutes }) => minutes > 0 && from <= startAt && startAt < at)
+    .sort(compareEntries)
+    .at(-1);
+  return entry && getOccupiedEnd(entry) < at ? getTimeEntry(context, caller, entry.id) : null;
 }
 
 /** Builds the item of a flagged entry or of a correction request. */
@@ -57,6 +81,9 @@ function buildTimeItem(context: ServerContext, caller: OfficeCaller, row: Review
     overlappingEntries: listEntriesByExtent(database, row.userId, range)
       .filter((entry) => entry.id !== trace?.entry.id && overlapsRange(entry, range))
       .map(({ id }) => getTimeEntry(context, caller, id)),
+    precedingEntry: trace?.entry.flags.includes('MissingClockIn')
+      ? findPrecedingEntry(context, caller, row)
+      : null,
     punches: trace ? listEntryEvidence(database, trace) : [],
     rejectReason: null,
   };

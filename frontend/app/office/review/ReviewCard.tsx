@@ -1,4 +1,9 @@
-import { isReviewFlag, type CorrectedTime } from '@crewstamp/core';
+import {
+  countEntryMinutes,
+  isReviewFlag,
+  type CorrectedTime,
+  type EntryTimes,
+} from '@crewstamp/core';
 import type { ReviewDecision, ReviewItem } from '@crewstamp/core/office';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -12,6 +17,7 @@ import { TimesRow } from '../../../components/time/TimesRow';
 import { SPACING } from '../../../constants/theme';
 import { useSnackbar } from '../../../contexts/SnackbarContext';
 import { useReviewActions } from '../../../hooks/office/review';
+import { useFormat } from '../../../hooks/useFormat';
 import { AmendButton } from '../timeEntries/AmendButton';
 import { FlagExplanations } from '../timeEntries/entryChips';
 import { PunchEvidenceList } from '../timeEntries/PunchEvidenceList';
@@ -29,8 +35,39 @@ interface ReviewCardProps {
 }
 
 function canAccept({ entry, request, rejectReason, overlappingEntries }: ReviewItem): boolean {
-  if (request) return overlappingEntries.length === 0;
+  if (request) return request.wasAbsent || overlappingEntries.length === 0;
   return entry ? entry.endAt !== null : rejectReason !== 'Malformed';
+}
+
+/** An Out without an In is proposed to start where the preceding entry ended. */
+function getProposedTimes({ request, entry, precedingEntry }: ReviewItem): EntryTimes | null {
+  return request ?? (entry && { ...entry, startAt: precedingEntry?.endAt ?? entry.startAt });
+}
+
+function UncountedTime({ item }: { item: ReviewItem }): ReactElement | null {
+  const { t } = useTranslation('review');
+  const { formatTime, formatDuration } = useFormat();
+  const { precedingEntry, at, timeZone } = item;
+  if (!precedingEntry?.endAt) return null;
+  return (
+    <>
+      <TimesRow
+        label={t('preceding')}
+        times={precedingEntry}
+        siteName={precedingEntry.siteName}
+        timeZone={timeZone}
+      />
+      <Notice
+        tone="attention"
+        message={t('uncountedTime', {
+          name: item.userName,
+          start: formatTime(precedingEntry.endAt, timeZone),
+          end: formatTime(at, timeZone),
+          duration: formatDuration(countEntryMinutes(precedingEntry.endAt, at)),
+        })}
+      />
+    </>
+  );
 }
 
 function ItemSummary({ item }: { item: ReviewItem }): ReactElement {
@@ -53,14 +90,19 @@ function ItemSummary({ item }: { item: ReviewItem }): ReactElement {
           timeZone={timeZone}
         />
       )}
+      {!request && <UncountedTime item={item} />}
       {request && (
         <>
-          <TimesRow
-            label={t(entry ? 'requested' : 'missed')}
-            times={request}
-            siteName={item.siteName}
-            timeZone={timeZone}
-          />
+          {request.wasAbsent ? (
+            <Notice tone="attention" message={t('absence', { name: item.userName })} />
+          ) : (
+            <TimesRow
+              label={t(entry ? 'requested' : 'missed')}
+              times={request}
+              siteName={item.siteName}
+              timeZone={timeZone}
+            />
+          )}
           <DetailRow label={t('common:reason')} value={request.reason} />
         </>
       )}
@@ -84,7 +126,7 @@ export function ReviewCard({ item, isSelected, onSelect }: ReviewCardProps): Rea
   const showSnackbar = useSnackbar();
   const { decideItem, amendItem } = useReviewActions();
   const { kind, userName } = item;
-  const amendableTimes = item.request ?? item.entry;
+  const amendableTimes = getProposedTimes(item);
 
   async function submitDecision(decision: ReviewDecision): Promise<void> {
     await decideItem(item, decision);
@@ -118,6 +160,7 @@ export function ReviewCard({ item, isSelected, onSelect }: ReviewCardProps): Rea
       otherActions={
         amendableTimes && (
           <AmendButton
+            userId={item.userId}
             userName={userName}
             timeZone={item.timeZone}
             initial={amendableTimes}

@@ -7,6 +7,7 @@ import { useCorrectionForm } from '../../../hooks/office/useCorrectionForm';
 import { CorrectionFields } from './CorrectionFields';
 
 interface Amendment {
+  userId: string;
   userName: string;
   timeZone: string;
   initial: EntryTimes;
@@ -14,6 +15,7 @@ interface Amendment {
 }
 
 function AmendDialog({
+  userId,
   userName,
   timeZone,
   initial,
@@ -42,7 +44,7 @@ function AmendDialog({
       onConfirm={form.submitForm}
       onDismiss={onClose}
     >
-      <CorrectionFields getFieldProps={form.getFieldProps} timeZone={timeZone} />
+      <CorrectionFields getFieldProps={form.getFieldProps} userId={userId} timeZone={timeZone} />
     </ConfirmDialog>
   );
 }

@@ -1,3 +1,5 @@
+import { addCalendarDays, dateSchema } from '@crewstamp/core';
+import { officeWorkOrderSchema, type OfficeWorkOrder } from '@crewstamp/core/office';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { TextField } from '../../../components/forms/TextField';
@@ -5,21 +7,56 @@ import { MutedText } from '../../../components/layouts/MutedText';
 import { RecordField } from '../../../components/office/form/RecordField';
 import { formatTimeZone } from '../../../components/office/form/TimeZoneField';
 import { TimeSpanFields } from '../../../components/time/TimeSpanFields';
+import type { OptionSource } from '../../../hooks/office/recordOptions';
 import { SITE_OPTIONS } from '../../../hooks/office/sites';
+import type { CorrectionValues } from '../../../hooks/office/useCorrectionForm';
 import type { OfficeForm } from '../../../hooks/office/useOfficeForm';
-import type { TimeFormValues } from '../../../services/time/wallClock';
+import { useFormat } from '../../../hooks/useFormat';
 
-interface CorrectionFieldsProps extends Pick<OfficeForm<TimeFormValues>, 'getFieldProps'> {
+/** Orders this many days before or after the start are offered. */
+const ORDER_WINDOW_DAY_COUNT = 7;
+
+interface CorrectionFieldsProps extends Pick<OfficeForm<CorrectionValues>, 'getFieldProps'> {
+  userId: string | null;
   timeZone: string;
 }
 
-export function CorrectionFields({ getFieldProps, timeZone }: CorrectionFieldsProps): ReactElement {
+export function CorrectionFields({
+  getFieldProps,
+  userId,
+  timeZone,
+}: CorrectionFieldsProps): ReactElement {
   const { t } = useTranslation(['timeEntries', 'common']);
+  const { formatDateTime } = useFormat();
+  const site = getFieldProps('siteId');
+  const order = getFieldProps('workOrderId');
   const start = getFieldProps('startAt');
   const end = getFieldProps('endAt');
+  const date = dateSchema.safeParse(start.value.split('T')[0]).data;
+  const orderOptions: OptionSource<OfficeWorkOrder> = {
+    path: 'work-orders',
+    params: {
+      assigneeId: userId ?? undefined,
+      siteId: site.value ?? undefined,
+      from: date && addCalendarDays(date, -ORDER_WINDOW_DAY_COUNT),
+      to: date && addCalendarDays(date, ORDER_WINDOW_DAY_COUNT),
+    },
+    schema: officeWorkOrderSchema,
+    toOption: ({ id, title, startAt }) => ({
+      value: id,
+      label: title,
+      description: formatDateTime(startAt, timeZone),
+    }),
+  };
+
+  function changeSite(siteId: string): void {
+    site.onChange(siteId);
+    order.onChange(null);
+  }
+
   return (
     <>
-      <RecordField {...getFieldProps('siteId')} label={t('site')} source={SITE_OPTIONS} />
+      <RecordField {...site} label={t('site')} source={SITE_OPTIONS} onChange={changeSite} />
       <TimeSpanFields
         value={{ startAt: start.value, endAt: end.value }}
         errors={{ startAt: start.error, endAt: end.error }}
@@ -29,6 +66,15 @@ export function CorrectionFields({ getFieldProps, timeZone }: CorrectionFieldsPr
         }}
       />
       <MutedText variant="bodySmall">{t('zoneHint', { zone: formatTimeZone(timeZone) })}</MutedText>
+      {userId && site.value ? (
+        <RecordField
+          {...order}
+          label={t('workOrder')}
+          hint={t('workOrderHint')}
+          source={orderOptions}
+          onClear={() => order.onChange(null)}
+        />
+      ) : null}
       <TextField
         {...getFieldProps('reason')}
         multiline

@@ -44,7 +44,7 @@ export function NewTimeEntryScreen({
           error={wasSubmitted && !isLoaded ? { code: 'Required' } : null}
           onChange={setUserId}
         />
-        <CorrectionFields getFieldProps={form.getFieldProps} timeZone={timeZone} />
+        <CorrectionFields getFieldProps={form.getFieldProps} userId={userId} timeZone={timeZone} />
       </Fieldset>
     </FormFrame>
   );

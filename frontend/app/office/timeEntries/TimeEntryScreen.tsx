@@ -13,6 +13,7 @@ import { formatTimeZone } from '../../../components/office/form/TimeZoneField';
 import { QueryView } from '../../../components/office/QueryView';
 import { RejectButton } from '../../../components/office/RejectButton';
 import { CorrectionCard } from '../../../components/time/CorrectionCard';
+import { useWorkOrder } from '../../../hooks/office/schedule';
 import { useEntryActions, useEntryHistory, useTimeEntry } from '../../../hooks/office/timeEntries';
 import { useAction } from '../../../hooks/office/useAction';
 import { useFormat } from '../../../hooks/useFormat';
@@ -45,6 +46,7 @@ function EntryActions({ entry }: EntryProps): ReactElement {
           />
         )}
         <AmendButton
+          userId={entry.userId}
           userName={entry.userName}
           timeZone={entry.timeZone}
           initial={entry}
@@ -64,6 +66,14 @@ function EntryActions({ entry }: EntryProps): ReactElement {
       {entry.exported && <MutedText>{t('exportedHint')}</MutedText>}
     </>
   );
+}
+
+function WorkOrderRow({ id }: { id: string }): ReactElement | null {
+  const { t } = useTranslation('timeEntries');
+  const { data: order } = useWorkOrder(id);
+  return order ? (
+    <DetailRow icon="clipboard-text-outline" label={t('workOrder')} value={order.title} />
+  ) : null;
 }
 
 function EntryHistory({ entry: { id, timeZone } }: EntryProps): ReactElement {
@@ -109,6 +119,7 @@ export function TimeEntryScreen({ route }: OfficeScreenProps<'TimeEntry'>): Reac
             {entry.siteName ? (
               <DetailRow icon="map-marker-outline" label={t('site')} value={entry.siteName} />
             ) : null}
+            {entry.workOrderId ? <WorkOrderRow id={entry.workOrderId} /> : null}
             <DetailRow icon="clock-outline" label={t('time')} value={formatTimeRange(entry)}>
               <MutedText>{t('zoneHint', { zone: formatTimeZone(entry.timeZone) })}</MutedText>
             </DetailRow>

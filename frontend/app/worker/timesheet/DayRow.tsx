@@ -29,11 +29,13 @@ function getTimeTone({ status, endAt }: TimesheetEntry): Tone {
 }
 
 function EntryItem({ entry }: { entry: TimesheetEntry }): ReactElement {
+  const { t } = useTranslation('time');
   const styles = useStyles();
   const navigation = useNavigation<WorkerNavigation>();
   const { timeRange, duration, methods, clockChange } = useEntryText(entry);
   const siteName = useSiteName(entry.siteId);
   const orderTitle = useWorkOrderTitle(entry.workOrderId);
+  const leadName = entry.inLeadName ?? entry.outLeadName;
   return (
     <TouchableRipple
       role="button"
@@ -53,6 +55,7 @@ function EntryItem({ entry }: { entry: TimesheetEntry }): ReactElement {
           </View>
           <Row style={styles.chips}>
             {methods ? <StatusChip label={methods} /> : null}
+            {leadName ? <StatusChip label={t('byLead', { name: leadName })} /> : null}
             <EntryChips entry={entry} />
           </Row>
         </View>

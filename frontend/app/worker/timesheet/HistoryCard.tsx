@@ -31,6 +31,7 @@ function RequestCard({ request }: { request: RequestView }): ReactElement {
   const siteName = useSiteName(request.siteId);
   const { status, syncState, rejection, decidedAt } = request;
   const statusLabel = t(`requests.statuses.${status}`);
+  const timesLabelKey = request.entryId ? 'requests.correctTime' : 'requests.missedTime';
 
   return (
     <Card>
@@ -46,7 +47,7 @@ function RequestCard({ request }: { request: RequestView }): ReactElement {
         <MutedText>{formatDateTime(request.requestedAt)}</MutedText>
       </View>
       <TimesRow
-        label={t(request.entryId ? 'requests.correctTime' : 'requests.missedTime')}
+        label={t(request.wasAbsent ? 'requests.removedTime' : timesLabelKey)}
         times={request}
         siteName={siteName}
       />

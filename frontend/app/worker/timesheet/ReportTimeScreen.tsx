@@ -3,13 +3,16 @@ import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
 import { Button } from '../../../components/buttons/Button';
 import { PickerField } from '../../../components/forms/PickerField';
+import { SwitchRow } from '../../../components/forms/SwitchRow';
 import { TextField } from '../../../components/forms/TextField';
 import { Notice } from '../../../components/layouts/Notice';
 import { PageHeading } from '../../../components/layouts/PageHeading';
 import { Screen } from '../../../components/layouts/Screen';
 import { UnsavedChangesGuard } from '../../../components/navigation/UnsavedChangesGuard';
 import { TimeSpanFields } from '../../../components/time/TimeSpanFields';
+import { TimesRow } from '../../../components/time/TimesRow';
 import { useSnackbar } from '../../../contexts/SnackbarContext';
+import { useSiteName } from '../../../hooks/worker/clock';
 import { useReportForm } from '../../../hooks/worker/corrections';
 import type { WorkerScreenProps } from '../routes';
 
@@ -19,8 +22,17 @@ export function ReportTimeScreen({
 }: WorkerScreenProps<'ReportTime'>): ReactElement {
   const { t } = useTranslation('timesheet');
   const showSnackbar = useSnackbar();
-  const { values, errors, siteOptions, status, storageErrorMessage, changeValues, submitReport } =
-    useReportForm(params);
+  const {
+    values,
+    disputableEntry,
+    errors,
+    siteOptions,
+    status,
+    storageErrorMessage,
+    changeValues,
+    submitReport,
+  } = useReportForm(params);
+  const siteName = useSiteName(disputableEntry?.siteId ?? null);
 
   // An effect, so that the guard below is released before the screen is left.
   const leaveScreen = useEffectEvent(() => {
@@ -54,14 +66,28 @@ export function ReportTimeScreen({
         title={t(params.entryId ? 'report.wrongTitle' : 'report.missedTitle')}
         subtitle={t('report.subtitle')}
       />
-      <PickerField
-        label={t('site')}
-        options={siteOptions}
-        value={values.siteId}
-        error={errors.siteId}
-        onChange={(siteId) => changeValues({ siteId })}
-      />
-      <TimeSpanFields value={values} errors={errors} onChange={changeValues} />
+      {disputableEntry && (
+        <SwitchRow
+          label={t('report.absent')}
+          hint={t('report.absentHint')}
+          value={values.wasAbsent}
+          onChange={(wasAbsent) => changeValues({ wasAbsent })}
+        />
+      )}
+      {disputableEntry && values.wasAbsent ? (
+        <TimesRow label={t('requests.removedTime')} times={disputableEntry} siteName={siteName} />
+      ) : (
+        <>
+          <PickerField
+            label={t('site')}
+            options={siteOptions}
+            value={values.siteId}
+            error={errors.siteId}
+            onChange={(siteId) => changeValues({ siteId })}
+          />
+          <TimeSpanFields value={values} errors={errors} onChange={changeValues} />
+        </>
+      )}
       <TextField
         multiline
         label={t('report.reason')}
