@@ -8,11 +8,10 @@ import {
   closePeriod,
   FIRST_WEEK,
   getJuneTimes,
-  punchShift,
   SECOND_WEEK,
   setPayRules,
 } from '../support/payroll';
-import { buildInPunch, createId } from '../support/punches';
+import { buildInPunch, createId, punchShift } from '../support/punches';
 import { expectApiError } from '../support/serverTest';
 import { test as billingTest } from './billing/billingTest';
 

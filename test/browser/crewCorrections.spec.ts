@@ -5,8 +5,8 @@ import { getButton, openDrawerScreen, openSignedIn } from '../support/browser/fi
 import { fillFields, openOffice } from '../support/browser/office';
 import { getOfficeEntry } from '../support/corrections';
 import { createCrewJob } from '../support/crews';
-import { getJuneTimes, punchShift } from '../support/payroll';
-import { buildInPunch } from '../support/punches';
+import { getJuneTimes } from '../support/payroll';
+import { buildInPunch, punchShift } from '../support/punches';
 
 test('a member denies a crew entry, and the office accepts', async ({
   page,

@@ -1,10 +1,6 @@
 import type { Expense } from '@crewstamp/core';
-import { MESSAGES } from '../locales';
 import type { Database } from './database';
 import { buildSearchText } from './pagination';
-
-/** The supplier of a mileage claim is only its distance, so a search also matches these. */
-const MILEAGE_WORDS = Object.values(MESSAGES).map(({ billing }) => billing.categories.Mileage);
 
 export interface StoredExpense extends Expense {
   companyId: string;
@@ -71,6 +67,7 @@ export function listRecentExpenses(
 export function saveExpense(
   database: Database,
   expense: Omit<StoredExpense, 'photoIds' | 'missingPhotoIds'>,
+  searchKeywords: readonly string[] = [],
 ): void {
   database.run(
     `INSERT INTO expenses (id, company_id, user_id, client_id, work_order_id, supplier, amount_minor,
@@ -90,7 +87,7 @@ export function saveExpense(
       ...expense,
       handedOver: Number(expense.handedOver),
       mileage: expense.mileage ? JSON.stringify(expense.mileage) : null,
-      searchText: buildSearchText(expense.supplier, ...(expense.mileage ? MILEAGE_WORDS : [])),
+      searchText: buildSearchText(expense.supplier, ...searchKeywords),
     },
   );
 }
