@@ -3,16 +3,18 @@ import { StyleSheet } from 'react-native';
 import { Text } from 'react-native-paper';
 import { SPACING } from '../../constants/theme';
 import { useAppTheme } from '../../hooks/useAppTheme';
+import { useBreakpoint } from '../../hooks/useBreakpoint';
 import { Icon } from '../icons/Icon';
 import { RadioGroup, type ChoiceProps } from './RadioGroup';
 
 /** A single choice among a few short options. */
 export function ChoiceChips<Value extends string>(props: ChoiceProps<Value>): ReactElement {
   const { colors } = useAppTheme();
+  const isWide = useBreakpoint('wide');
   return (
     <RadioGroup
       {...props}
-      optionStyle={styles.chip}
+      optionStyle={[styles.chip, !isWide && styles.fillingChip]}
       renderOption={(option, isSelected) => {
         const icon = isSelected ? 'check' : option.icon;
         const color = isSelected ? colors.onPrimaryContainer : colors.onSurfaceVariant;
@@ -31,5 +33,6 @@ export function ChoiceChips<Value extends string>(props: ChoiceProps<Value>): Re
 
 const styles = StyleSheet.create({
   chip: { alignItems: 'center', gap: 6, paddingHorizontal: SPACING.md },
+  fillingChip: { flexGrow: 1, justifyContent: 'center', paddingHorizontal: SPACING.sm },
   label: { flexShrink: 1 },
 });

@@ -8,6 +8,7 @@ import {
 import { useRef, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { SPACING } from '../../constants/theme';
 import { Button } from '../buttons/Button';
 import type { FieldProps } from '../forms/types';
 import { MutedText } from '../layouts/MutedText';
@@ -64,4 +65,4 @@ export function SignatureField({
   );
 }
 
-const styles = StyleSheet.create({ field: { maxWidth: 520 }, hint: { flex: 1 } });
+const styles = StyleSheet.create({ field: { maxWidth: 520, gap: SPACING.xs }, hint: { flex: 1 } });

@@ -20,6 +20,7 @@ test.for([
   ['reviewState', 'NeedsReview', 'Review state', 'Needs review'],
   ['approver', ID, 'Approver', 'Another record'],
   ['payRules', { paidTravel: true }, 'Pay rules', 'Paid travel: Yes'],
+  ['limits', { daily: 8, weekly: null, yearly: 2 }, 'Limits', 'Daily: 8\nYearly: 2'],
   ['nickname', 'McDonald', 'Nickname', 'McDonald'],
 ] as const)('the unlabelled field %s reads as plain words', ([field, value, label, after]) => {
   expect(describeChanges({ [field]: { before: null, after: value } }, VOCABULARY)).toEqual([

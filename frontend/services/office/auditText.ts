@@ -83,10 +83,11 @@ function formatValue(field: string, value: unknown, vocabulary: AuditVocabulary)
   }
   if (value instanceof Object) {
     return Object.entries(value)
+      .filter(([, item]) => !isEmpty(item))
       .map(
         ([key, item]) => `${getFieldLabel(key, vocabulary)}: ${formatValue(key, item, vocabulary)}`,
       )
-      .join(', ');
+      .join('\n');
   }
   if (typeof value === 'number') return formatQuantity(field, value, vocabulary);
   const text = String(value);

@@ -81,7 +81,6 @@ export function PhotoField({
   error,
 }: PhotoFieldProps): ReactElement {
   const { t } = useTranslation(['expenses', 'errors']);
-  const styles = useStyles();
   const [isCameraOpen, setIsCameraOpen] = useState(false);
   const { photos, photoStatus } = editor;
   const canAddPhoto = !isLocked && photos.length < maxPhotoCount;
