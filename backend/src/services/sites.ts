@@ -47,8 +47,8 @@ export function listSites(
 /** Includes inactive sites, whose names a timesheet still shows. */
 export function listSitesForPhone(context: ServerContext, caller: PhoneCaller): Site[] {
   return selectAllSites(context.database, caller.companyId).map(({ siteToken, ...site }) => ({
-    ...site,
     siteTokenHash: hashSha256(siteToken),
+    ...site,
   }));
 }
 

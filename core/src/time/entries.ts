@@ -105,7 +105,7 @@ function toTrace({ spans, ...draft }: EntryDraft): EntryTrace {
     ...draft.punches.map(({ at }) => at),
     ...spans.flatMap(({ from, to }) => [from, to]),
   ]);
-  return { ...draft, entry: { ...entry, extent } };
+  return { ...draft, entry: { extent, ...entry } };
 }
 
 function includesPunchTime(punchTimes: readonly PunchTime[], { type, at }: PunchTime): boolean {

@@ -1,4 +1,5 @@
 import { clientsReplySchema, sitesReplySchema } from '@crewstamp/core';
+import * as z from 'zod/mini';
 import { listClientsForPhone } from '../../services/clients';
 import { getSitesTag, listSitesForPhone } from '../../services/sites';
 import { defineRoute, type Route } from '../route';
@@ -9,7 +10,8 @@ export const phoneSiteRoutes: Route[] = [
     path: '/sites',
     summary: "List the company's sites",
     access: 'phone',
-    reply: sitesReplySchema,
+    // Every phone pulls the whole list after each change to a site.
+    reply: z.compile(sitesReplySchema),
     etag: { getVersion: getSitesTag },
     handle: ({ context, caller }) => ({ items: listSitesForPhone(context, caller) }),
   }),

@@ -34,7 +34,7 @@ export function insertLedgerLine(database: Database, batchId: string, line: Ledg
        @payrollNumber, @firm, @date, @localStart, @localEnd, @clientName, @description,
        @regularMinutes, @overtimeMinutes, @doubleMinutes, @travelMinutes, @paidBreakMinutes,
        @amountMinor, @currency)`,
-    { ...line, batchId },
+    { batchId, ...line },
   );
 }
 

@@ -21,7 +21,7 @@ export const ENTRY_COLUMNS = `
   correction, entry.status, extent_from AS extentFrom, extent_to AS extentTo`;
 
 export function toStoredEntry({ flags, extentFrom, extentTo, ...columns }: EntryRow): StoredEntry {
-  return { ...columns, flags: JSON.parse(flags), extent: { from: extentFrom, to: extentTo } };
+  return { flags: JSON.parse(flags), extent: { from: extentFrom, to: extentTo }, ...columns };
 }
 
 export function findEntry(database: Database, userId: string, id: string): StoredEntry | undefined {

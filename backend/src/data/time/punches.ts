@@ -79,8 +79,8 @@ export function listPunchesInRange(
       { userId, ...range },
     )
     .map(({ flags, isNoteHandedOver, ...columns }) => ({
-      ...columns,
       flags: addFlags(JSON.parse(flags), { HandedOver: Boolean(isNoteHandedOver) }),
+      ...columns,
     }));
 }
 

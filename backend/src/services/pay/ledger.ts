@@ -31,8 +31,6 @@ function listDueTime(database: Database, payee: Payee, period: PricingPeriod): L
     .map(({ entry, minutes }) => {
       const localStart = getLocalDateTime(entry.startAt, period.timeZone);
       return {
-        ...payee,
-        ...minutes,
         type: 'Time',
         periodNumber: period.number,
         sourceId: entry.id,
@@ -43,19 +41,22 @@ function listDueTime(database: Database, payee: Payee, period: PricingPeriod): L
         description: entry.siteName,
         amountMinor: 0,
         currency: null,
+        // Last, because V8 adds properties after a leading spread several times more slowly.
+        ...payee,
+        ...minutes,
       };
     });
 }
 
 function listDueExpenses(database: Database, payee: Payee, lastDate: string): LedgerLine[] {
   return listRepayableExpenses(database, payee.userId, lastDate).map((expense) => ({
-    ...payee,
-    ...expense,
-    ...NO_MINUTES,
     type: 'Expense',
     periodNumber: EXPENSE_PERIOD_NUMBER,
     localStart: null,
     localEnd: null,
+    ...payee,
+    ...expense,
+    ...NO_MINUTES,
   }));
 }
 
