@@ -31,6 +31,7 @@ function createProject(platform) {
     roots: ['<rootDir>/frontend', '<rootDir>/test'],
     testMatch: ['**/*.phone.test.ts?(x)'],
     moduleNameMapper: { '^react($|/.*)': `${REACT_DIRECTORY}$1` },
+    globalSetup: '<rootDir>/test/support/buildServer.ts',
     setupFiles: ['<rootDir>/test/phone/setup.ts'],
     transform: { ...preset.transform, '\\.[jt]sx?$': ['babel-jest', babelOptions] },
     transformIgnorePatterns: [
@@ -40,4 +41,9 @@ function createProject(platform) {
   };
 }
 
-module.exports = { projects: ['ios', 'android'].map(createProject), testTimeout: 60_000 };
+module.exports = {
+  projects: ['ios', 'android'].map(createProject),
+  maxWorkers: 2,
+  // With an empty cache, the first test of a screen also transforms its modules.
+  testTimeout: 180_000,
+};

@@ -45,12 +45,13 @@ test('a new company records a first shift that ends offline', async ({
   camera,
 }) => {
   await test.step('the administrator sets a password and signs in', async () => {
-    const { setupUrl } = await server.runCreateCompany({
-      name: 'First Day Cleaning',
-      timeZone: 'Europe/Berlin',
-      currency: 'EUR',
-      adminEmail: ADMINISTRATOR.email,
-    });
+    const { setupUrl } = await server.runAdminCommand<{ setupUrl: string }>([
+      'create-company',
+      '--name=First Day Cleaning',
+      '--time-zone=Europe/Berlin',
+      '--currency=EUR',
+      `--admin-email=${ADMINISTRATOR.email}`,
+    ]);
     await setPassword(page, setupUrl, ADMINISTRATOR.password);
     await page.goto('/office');
     await fillFields(page, { 'E-mail': ADMINISTRATOR.email, Password: ADMINISTRATOR.password });

@@ -1,5 +1,6 @@
 import { cp } from 'node:fs/promises';
 import { createApp } from '@crewstamp/backend/app';
+import { openDatabase, type DatabaseSource } from '@crewstamp/backend/data/database';
 import { createApiKey } from '@crewstamp/backend/services/access/apiKeys';
 import { createOperatorCaller } from '@crewstamp/backend/services/callers';
 import { createCompany } from '@crewstamp/backend/services/companies';
@@ -28,6 +29,16 @@ export interface FakeServer extends TestServer {
   context: ServerContext;
 }
 
+function serializeEmptyDatabase(): DatabaseSource {
+  const database = openDatabase(':memory:');
+  const source = database.getSource();
+  database.close();
+  return source;
+}
+
+/** Each server opens a copy, so the migrations run once per process. */
+const EMPTY_DATABASE = serializeEmptyDatabase();
+
 /**
  * Starts the real app in this process, on an in-memory database and without background jobs.
  * Jest cannot load the backend's ES modules; use `startServerProcess` there.
@@ -44,7 +55,8 @@ export async function startFakeServer(options: FakeServerOptions = {}): Promise<
   const { initialDataDirectory } = options;
   if (initialDataDirectory)
     await cp(initialDataDirectory, settings.dataDirectory, { recursive: true });
-  const context = createContext(settings, services, initialDataDirectory ? undefined : ':memory:');
+  const databaseSource = initialDataDirectory ? undefined : EMPTY_DATABASE;
+  const context = createContext(settings, services, databaseSource);
   const appServer = await startLoopbackServer(createApp(context));
   infrastructure.proxy.setUpstreamUrl(appServer.url);
 

@@ -8,20 +8,10 @@ import { PROJECT_DIRECTORY } from './project';
 import { startInfrastructure, type ServerOptions, type TestServer } from './testServer';
 import { waitUntil } from './waitUntil';
 
-const NODE_ARGUMENTS = {
-  source: {
-    main: ['--import', 'tsx', 'backend/src/main.ts'],
-    admin: ['--import', 'tsx', 'backend/src/commands/admin.ts'],
-  },
-  build: {
-    main: ['--max-old-space-size=1024', 'backend/dist/main.js'],
-    admin: ['backend/dist/admin.js'],
-  },
-};
+const MAIN_ARGUMENTS = ['--max-old-space-size=1024', 'backend/dist/main.js'];
+const ADMIN_PATH = 'backend/dist/admin.js';
 
 export interface ServerProcessOptions extends ServerOptions {
-  /** Defaults to `source`. `build` runs the output of `npm run build`. */
-  entry?: keyof typeof NODE_ARGUMENTS;
   /** The server logs to this file instead of to `logLines`, so that this process reads none of it. */
   logFilePath?: string;
 }
@@ -53,12 +43,11 @@ function waitForPort(child: ChildProcess, logLines: string[]): Promise<number> {
   });
 }
 
-/** Starts the production entry point in a child process, on a database file and the system clock. */
+/** Starts the server's build in a child process, on a database file and the system clock. */
 export async function startServerProcess(
   options: ServerProcessOptions = {},
 ): Promise<ServerProcess> {
   const infrastructure = await startInfrastructure(options);
-  const nodeArguments = NODE_ARGUMENTS[options.entry ?? 'source'];
   const processOptions = {
     cwd: PROJECT_DIRECTORY,
     env: { ...process.env, LOG_LEVEL: 'info', ...infrastructure.environment },
@@ -69,7 +58,7 @@ export async function startServerProcess(
   async function start(): Promise<void> {
     const { logFilePath } = options;
     const stdout = logFilePath ? openSync(logFilePath, 'w') : 'pipe';
-    child = spawn(process.execPath, nodeArguments.main, {
+    child = spawn(process.execPath, MAIN_ARGUMENTS, {
       ...processOptions,
       stdio: ['ignore', stdout, 'inherit'],
     });
@@ -86,7 +75,7 @@ export async function startServerProcess(
   }
 
   async function runAdminCommand<Output>(args: string[], environment = {}): Promise<Output> {
-    const allArguments = [...nodeArguments.admin, ...args];
+    const allArguments = [ADMIN_PATH, ...args];
     const { stdout } = await promisify(execFile)(process.execPath, allArguments, {
       ...processOptions,
       env: { ...processOptions.env, ...environment },

@@ -3,7 +3,7 @@ import { mkdirSync } from 'node:fs';
 import path from 'node:path';
 import { toInstant } from '@crewstamp/core';
 import { pino, type Logger } from 'pino';
-import { openDatabase, type Database } from '../data/database';
+import { openDatabase, type Database, type DatabaseSource } from '../data/database';
 import type { Settings } from '../settings';
 import { DATABASE_FILE_NAME, loadReceiptKey, readOrCreateKey } from './dataDirectory';
 import type { ExternalServices } from './external';
@@ -23,10 +23,10 @@ export interface ServerContext extends ExternalServices {
 export function createContext(
   settings: Settings,
   externalServices: ExternalServices,
-  databasePath = path.join(settings.dataDirectory, DATABASE_FILE_NAME),
+  databaseSource: DatabaseSource = path.join(settings.dataDirectory, DATABASE_FILE_NAME),
 ): ServerContext {
   mkdirSync(settings.dataDirectory, { recursive: true, mode: 0o700 });
-  const database = openDatabase(databasePath, (migratedDatabase, previousVersion) => {
+  const database = openDatabase(databaseSource, (migratedDatabase, previousVersion) => {
     const receiptKey = loadReceiptKey(settings.dataDirectory, migratedDatabase);
     backfillReceipts({ database: migratedDatabase, receiptKey }, previousVersion);
   });

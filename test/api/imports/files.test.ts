@@ -5,6 +5,7 @@ import { IMPORT_FIELDS, IMPORT_RESOURCES, type Progress } from '@crewstamp/core/
 import fc from 'fast-check';
 import { strFromU8, strToU8, unzipSync, zipSync } from 'fflate';
 import { expect } from 'vitest';
+import { getFuzzOptions } from '../../support/badValues';
 import { readBody } from '../../support/httpClient';
 import { generateCsv, previewImport, runImport, sendImport } from '../../support/imports';
 import { expectApiError, test } from '../../support/serverTest';
@@ -166,7 +167,7 @@ test('no cell content causes a server error', async ({ company, site }) => {
         200,
       );
     }),
-    { numRuns: 40 },
+    getFuzzOptions(40),
   );
 });
 

@@ -8,7 +8,8 @@ import { expect, test as baseTest, type BrowserContext, type Page } from '@playw
 import { createTestCompany, SITE_DEFAULTS, type TestCompany } from '../company';
 import { startServerProcess, type ServerProcess } from '../serverProcess';
 import { createFakeCamera, type FakeCamera } from './camera';
-import { findChromium, LOOPBACK_ONLY_ARGUMENTS } from './chromium';
+import { findChromium, LOOPBACK_ONLY_ARGUMENTS, LOW_CPU_ARGUMENTS } from './chromium';
+import { startCompanyFactory } from './companyFactory';
 
 const LOOPBACK_HOSTS = ['127.0.0.1', 'localhost'];
 
@@ -49,8 +50,10 @@ export function setPosition(page: Page, { lat, lng }: Coordinates, accuracyM = 1
 export const test = baseTest.extend<TestFixtures, WorkerFixtures>({
   server: [
     async ({}, provide) => {
-      const server = await startServerProcess({ entry: 'build' });
-      await provide(server);
+      const server = await startServerProcess();
+      const { runCreateCompany, stop } = startCompanyFactory(server.environment);
+      await provide({ ...server, runCreateCompany });
+      await stop();
       await server.close();
     },
     { scope: 'worker' },
@@ -67,7 +70,7 @@ export const test = baseTest.extend<TestFixtures, WorkerFixtures>({
     ({ camera }, provide) =>
       provide({
         executablePath: findChromium(),
-        args: ['--disable-gpu', ...LOOPBACK_ONLY_ARGUMENTS, ...camera.chromiumArguments],
+        args: [...LOW_CPU_ARGUMENTS, ...LOOPBACK_ONLY_ARGUMENTS, ...camera.chromiumArguments],
       }),
     { scope: 'worker' },
   ],
