@@ -1,7 +1,7 @@
 import { DeviceCamera } from './components/camera/DeviceCamera';
-import { defineBackgroundTasks } from './services/platform/backgroundTasks';
+import { defineBackgroundTasks } from './services/platform/system/backgroundTasks';
 import { createPlatform } from './services/platform/createPlatform';
-import { completeSignInPopup } from './services/platform/signInBrowser';
+import { completeSignInPopup } from './services/platform/system/signInBrowser';
 import { startApp } from './startApp';
 
 if (!completeSignInPopup()) {

@@ -8,7 +8,7 @@ import type { CameraProps } from './components/camera/types';
 import { FieldServicesContext, type AppServices } from './contexts/FieldServicesContext';
 import { startArrivalService } from './services/arrival';
 import { createFieldServices, startFieldServices } from './services/fieldServices';
-import { runWithTabLock } from './services/platform/tabLock';
+import { runWithTabLock } from './services/platform/storage/tabLock';
 import type { BackgroundHandlers, Platform } from './services/platform/types';
 import { loadPreferences } from './services/preferences';
 

@@ -1,8 +1,8 @@
 import { isOfficePage } from '@crewstamp/frontend/app/isOfficePage';
 import { DeviceCamera } from '@crewstamp/frontend/components/camera/DeviceCamera';
-import { defineBackgroundTasks } from '@crewstamp/frontend/services/platform/backgroundTasks';
+import { defineBackgroundTasks } from '@crewstamp/frontend/services/platform/system/backgroundTasks';
 import { createPlatform } from '@crewstamp/frontend/services/platform/createPlatform';
-import { completeSignInPopup } from '@crewstamp/frontend/services/platform/signInBrowser';
+import { completeSignInPopup } from '@crewstamp/frontend/services/platform/system/signInBrowser';
 import { startApp } from '@crewstamp/frontend/startApp';
 import { needsPhoneFrame, showPhoneFrame } from './page';
 import { SimulatorFrame } from './panel/SimulatorFrame';

@@ -1,4 +1,4 @@
-import { listClients, updateClient } from '@crewstamp/backend/services/clients';
+import { listClients, updateClient } from '@crewstamp/backend/services/company/clients';
 import type { ServerContext } from '@crewstamp/backend/services/context';
 import { requireRecord } from '@crewstamp/backend/services/errors';
 import { listExpenses } from '@crewstamp/backend/services/expenses/decisions';

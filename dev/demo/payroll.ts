@@ -1,5 +1,5 @@
 import type { AdministratorCaller } from '@crewstamp/backend/services/callers';
-import { updateCompany } from '@crewstamp/backend/services/companies';
+import { updateCompany } from '@crewstamp/backend/services/company/companies';
 import { getNow, type ServerContext } from '@crewstamp/backend/services/context';
 import { approveCleanEntries } from '@crewstamp/backend/services/pay/cleanApproval';
 import { closePayPeriod } from '@crewstamp/backend/services/pay/closing';

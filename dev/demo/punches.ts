@@ -1,4 +1,4 @@
-import { saveDeviceSync } from '@crewstamp/backend/data/devices';
+import { saveDeviceSync } from '@crewstamp/backend/data/company/devices';
 import { receivePunches } from '@crewstamp/backend/services/time/punchIntake';
 import { reportProgress } from '@crewstamp/backend/services/workOrders/phoneOrders';
 import {

@@ -1,6 +1,6 @@
 import { findSessionState } from '@crewstamp/backend/data/access/sessions';
 import type { ServerContext } from '@crewstamp/backend/services/context';
-import { getSite } from '@crewstamp/backend/services/sites';
+import { getSite } from '@crewstamp/backend/services/company/sites';
 import {
   addDays,
   differenceInCalendarDays,

@@ -1,13 +1,13 @@
-import { findPersonBy } from '@crewstamp/backend/data/people';
+import { findPersonBy } from '@crewstamp/backend/data/company/people';
 import { startSession } from '@crewstamp/backend/services/access/sessions';
 import {
   createOperatorCaller,
   type AdministratorCaller,
 } from '@crewstamp/backend/services/callers';
-import { createCompany } from '@crewstamp/backend/services/companies';
+import { createCompany } from '@crewstamp/backend/services/company/companies';
 import type { ServerContext } from '@crewstamp/backend/services/context';
 import { requireRecord } from '@crewstamp/backend/services/errors';
-import { updatePerson } from '@crewstamp/backend/services/people';
+import { updatePerson } from '@crewstamp/backend/services/company/people';
 import type { NewCompany } from '@crewstamp/core/office';
 
 /** Creates a company, and resolves to its signed-in administrator. */

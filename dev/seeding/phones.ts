@@ -1,8 +1,8 @@
-import { saveDevice, saveDeviceSync } from '@crewstamp/backend/data/devices';
+import { saveDevice, saveDeviceSync } from '@crewstamp/backend/data/company/devices';
 import { startSession } from '@crewstamp/backend/services/access/sessions';
 import type { TokenSubject } from '@crewstamp/backend/services/access/tokens';
 import { getNow, type ServerContext } from '@crewstamp/backend/services/context';
-import { buildPendingDevice } from '@crewstamp/backend/services/deviceActivation';
+import { buildPendingDevice } from '@crewstamp/backend/services/company/deviceActivation';
 import { deriveDeviceCode } from '@crewstamp/core';
 import type { Person } from '@crewstamp/core/office';
 

@@ -1,6 +1,6 @@
-import { selectAllSites } from '@crewstamp/backend/data/sites';
+import { selectAllSites } from '@crewstamp/backend/data/company/sites';
 import type { ServerContext } from '@crewstamp/backend/services/context';
-import { registerDevice } from '@crewstamp/backend/services/devices';
+import { registerDevice } from '@crewstamp/backend/services/company/devices';
 import { parseInput } from '@crewstamp/backend/services/errors';
 import { formatSiteCode } from '@crewstamp/core';
 import { newDeviceSchema } from '@crewstamp/core/office';

@@ -5,7 +5,7 @@ import {
   precacheAndRoute,
 } from 'workbox-precaching';
 import { NavigationRoute, registerRoute } from 'workbox-routing';
-import { APP_PATH, SKIP_WAITING_MESSAGE } from '../services/platform/serviceWorkerProtocol';
+import { APP_PATH, SKIP_WAITING_MESSAGE } from '../services/platform/network/serviceWorkerProtocol';
 
 declare const self: ServiceWorkerGlobalScope;
 

@@ -1,7 +1,7 @@
 import type { OfficeTimeEntry, Page, ReviewItem } from '@crewstamp/core/office';
 import { describe, expect } from 'vitest';
 import type { TestCompany, TestWorker } from '../support/company';
-import { createCrewJob, type CrewJob } from '../support/crews';
+import { createCrewJob, type CrewJob } from '../support/steps/crews';
 import { readBody } from '../support/httpClient';
 import {
   approveClean,
@@ -10,8 +10,8 @@ import {
   getJuneTimes,
   SECOND_WEEK,
   setPayRules,
-} from '../support/payroll';
-import { buildInPunch, createId, punchShift } from '../support/punches';
+} from '../support/steps/payroll';
+import { buildInPunch, createId, punchShift } from '../support/steps/punches';
 import { expectApiError } from '../support/serverTest';
 import { test as billingTest } from './billing/billingTest';
 

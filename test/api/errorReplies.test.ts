@@ -1,6 +1,6 @@
 import { describe, expect } from 'vitest';
-import { START_INSTANT } from '../support/fakeServer';
-import { buildInPunch } from '../support/punches';
+import { START_INSTANT } from '../support/servers/fakeServer';
+import { buildInPunch } from '../support/steps/punches';
 import { expectApiError, test } from '../support/serverTest';
 
 test('an unknown route is a JSON error', async ({ server }) => {

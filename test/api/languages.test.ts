@@ -4,7 +4,7 @@ import { createStatementText } from '../../backend/src/services/statements/state
 import { readBody } from '../support/httpClient';
 import { buildAuthorizationRequest } from '../support/signIn';
 import { takeMessage } from '../support/waitUntil';
-import { test } from './signInTest';
+import { test } from './access/signInTest';
 
 test("the sign-in page is in the app's language", async ({ server, device }) => {
   const { path } = buildAuthorizationRequest(device.code, { language: 'es' });

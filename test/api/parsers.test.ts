@@ -24,7 +24,7 @@ import {
 import { parseCoordinates } from '@crewstamp/core/office';
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
-import { decodeNdefText } from '../../frontend/services/platform/ndefText';
+import { decodeNdefText } from '../../frontend/services/platform/nfc/ndefText';
 import {
   badDateArbitrary,
   badNumberArbitrary,

@@ -1,8 +1,8 @@
 import { computeSha256Hex, DAY_MS, HOUR_MS } from '@crewstamp/core';
 import { describe, expect } from 'vitest';
-import { START_INSTANT } from '../support/fakeServer';
+import { START_INSTANT } from '../support/servers/fakeServer';
 import type { HttpClient } from '../support/httpClient';
-import { buildInPunch, buildOutPunch, createId } from '../support/punches';
+import { buildInPunch, buildOutPunch, createId } from '../support/steps/punches';
 import { expectApiError, test } from '../support/serverTest';
 
 async function getConditionalHeaders(http: HttpClient, path: string) {

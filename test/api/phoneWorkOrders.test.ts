@@ -1,13 +1,13 @@
 import { HOUR_MS } from '@crewstamp/core';
 import { expect } from 'vitest';
 import type { TestWorker } from '../support/company';
-import { buildExpense } from '../support/expenses';
-import { START_INSTANT } from '../support/fakeServer';
+import { buildExpense } from '../support/steps/expenses';
+import { START_INSTANT } from '../support/servers/fakeServer';
 import { readBody } from '../support/httpClient';
-import { buildInPunch } from '../support/punches';
-import { getDelta } from '../support/schedule';
+import { buildInPunch } from '../support/steps/punches';
+import { getDelta } from '../support/steps/schedule';
 import { expectApiError, test } from '../support/serverTest';
-import { createWorkOrder, updateWorkOrder } from '../support/workOrders';
+import { createWorkOrder, updateWorkOrder } from '../support/steps/workOrders';
 
 function reportStatus(worker: TestWorker, orderId: string, status: string) {
   return worker.http.post(`/workorders/${orderId}/status`, { status, at: START_INSTANT });

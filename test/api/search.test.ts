@@ -3,9 +3,9 @@ import type { OfficeWorkOrder, Page } from '@crewstamp/core/office';
 import { expect } from 'vitest';
 import type { TestCompany } from '../support/company';
 import { readBody } from '../support/httpClient';
-import { generateCsv, runImport } from '../support/imports';
+import { generateCsv, runImport } from '../support/steps/imports';
 import { test } from '../support/serverTest';
-import { createWorkOrder, updateWorkOrder } from '../support/workOrders';
+import { createWorkOrder, updateWorkOrder } from '../support/steps/workOrders';
 
 const TITLE = 'Flügel 🎹 "B-211" OR lift*';
 

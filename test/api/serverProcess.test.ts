@@ -1,8 +1,8 @@
 import { HOUR_MS } from '@crewstamp/core';
 import { afterAll, beforeAll, describe, expect, test } from 'vitest';
 import { createTestCompany, type TestCompany } from '../support/company';
-import { buildInPunch, createId } from '../support/punches';
-import { startServerProcess, type ServerProcess } from '../support/serverProcess';
+import { buildInPunch, createId } from '../support/steps/punches';
+import { startServerProcess, type ServerProcess } from '../support/servers/serverProcess';
 
 let server: ServerProcess;
 let company: TestCompany;

@@ -1,13 +1,13 @@
-import type { StoredWorkOrder } from '@crewstamp/backend/data/workOrders';
+import type { StoredWorkOrder } from '@crewstamp/backend/data/workOrders/workOrders';
 import { strFromU8, unzipSync } from 'fflate';
 import { expect } from 'vitest';
-import { createJpeg } from '../support/expenses';
+import { createJpeg } from '../support/steps/expenses';
 import { readBody } from '../support/httpClient';
 import { readPdfPages } from '../support/pdf';
-import { createScheduleClient } from '../support/schedule';
+import { createScheduleClient } from '../support/steps/schedule';
 import { expectApiError, test as serverTest } from '../support/serverTest';
-import { buildSignOff, deliverSignOff, fetchJobReport } from '../support/signOffs';
-import { createWorkOrder, updateWorkOrder } from '../support/workOrders';
+import { buildSignOff, deliverSignOff, fetchJobReport } from '../support/steps/signOffs';
+import { createWorkOrder, updateWorkOrder } from '../support/steps/workOrders';
 
 const test = serverTest.extend<{ order: StoredWorkOrder }>({
   order: async ({ server, site, worker }, provide) =>

@@ -3,10 +3,10 @@ import { expect } from '@playwright/test';
 import { test } from '../support/browser/browserTest';
 import { getButton, openDrawerScreen, openSignedIn } from '../support/browser/fieldApp';
 import { fillFields, openOffice } from '../support/browser/office';
-import { getOfficeEntry } from '../support/corrections';
-import { createCrewJob } from '../support/crews';
-import { getJuneTimes } from '../support/payroll';
-import { buildInPunch, punchShift } from '../support/punches';
+import { getOfficeEntry } from '../support/steps/corrections';
+import { createCrewJob } from '../support/steps/crews';
+import { getJuneTimes } from '../support/steps/payroll';
+import { buildInPunch, punchShift } from '../support/steps/punches';
 
 test('a member denies a crew entry, and the office accepts', async ({
   page,

@@ -5,7 +5,7 @@ import { test } from '../support/browser/browserTest';
 import { getButton, openDrawerScreen, openSignedIn } from '../support/browser/fieldApp';
 import { expectPdfDownload, openOffice } from '../support/browser/office';
 import { systemClock } from '../support/clock';
-import { buildInPunch } from '../support/punches';
+import { buildInPunch } from '../support/steps/punches';
 
 test("an entry's details show the receipt of its punch", async ({
   phonePage: page,

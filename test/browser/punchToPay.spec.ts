@@ -1,15 +1,15 @@
 import { readFile } from 'node:fs/promises';
 import { DAY_MS } from '@crewstamp/core';
 import { expect, type Page } from '@playwright/test';
-import { createBillingSteps } from '../support/billing';
+import { createBillingSteps } from '../support/steps/billing';
 import { expectAccessible } from '../support/browser/accessibility';
 import { test } from '../support/browser/browserTest';
 import { getButton, openDrawerScreen, openSignedIn } from '../support/browser/fieldApp';
 import { confirmAction, fillFields, openOffice } from '../support/browser/office';
 import { systemClock } from '../support/clock';
-import { setPayRules } from '../support/payroll';
+import { setPayRules } from '../support/steps/payroll';
 import { readPdfPages } from '../support/pdf';
-import { buildInPunch, punchShift } from '../support/punches';
+import { buildInPunch, punchShift } from '../support/steps/punches';
 import { expectServerEntries } from './field/clockSteps';
 
 test.use({ timezoneId: 'UTC' });

@@ -2,8 +2,8 @@ import type { OfficeSite } from '@crewstamp/core/office';
 import { act, screen, waitFor } from '@testing-library/react-native';
 import type { NotificationTarget } from '../../frontend/services/platform/types';
 import { createTestCompany, type TestCompany } from '../support/company';
-import { createMemoryPlatform, type MemoryPlatform } from '../support/memoryPlatform';
-import { startServerProcess, type ServerProcess } from '../support/serverProcess';
+import { createMemoryPlatform, type MemoryPlatform } from '../support/platform/memoryPlatform';
+import { startServerProcess, type ServerProcess } from '../support/servers/serverProcess';
 import { pressButton, renderFieldApp, renderSignedIn } from './renderFieldApp';
 
 let server: ServerProcess;

@@ -4,11 +4,11 @@ import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { CameraView } from 'expo-camera';
 import type { QueuedChange } from '../../frontend/services/store/records';
 import { createTestCompany, type TestCompany, type TestWorker } from '../support/company';
-import { sendCorrectionRequest } from '../support/corrections';
+import { sendCorrectionRequest } from '../support/steps/corrections';
 import { readBody } from '../support/httpClient';
-import { createMemoryPlatform, type MemoryPlatform } from '../support/memoryPlatform';
-import { buildInPunch, buildOutPunch, createId } from '../support/punches';
-import { startServerProcess, type ServerProcess } from '../support/serverProcess';
+import { createMemoryPlatform, type MemoryPlatform } from '../support/platform/memoryPlatform';
+import { buildInPunch, buildOutPunch, createId } from '../support/steps/punches';
+import { startServerProcess, type ServerProcess } from '../support/servers/serverProcess';
 import { pressButton, readQrCode, renderFieldApp } from './renderFieldApp';
 
 let server: ServerProcess;

@@ -3,9 +3,9 @@ import type { OfficeSite } from '@crewstamp/core/office';
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { Linking } from 'react-native';
 import { createTestCompany, type TestCompany, type TestWorker } from '../support/company';
-import { createCrewJob } from '../support/crews';
-import { createMemoryPlatform } from '../support/memoryPlatform';
-import { startServerProcess, type ServerProcess } from '../support/serverProcess';
+import { createCrewJob } from '../support/steps/crews';
+import { createMemoryPlatform } from '../support/platform/memoryPlatform';
+import { startServerProcess, type ServerProcess } from '../support/servers/serverProcess';
 import { pressButton, readQrCode, renderFieldApp } from './renderFieldApp';
 
 let server: ServerProcess;

@@ -2,8 +2,8 @@ import { formatSiteCode, HOUR_MS } from '@crewstamp/core';
 import type { OfficeSite } from '@crewstamp/core/office';
 import { act, screen } from '@testing-library/react-native';
 import { createTestCompany, type TestCompany } from '../support/company';
-import { createMemoryPlatform, type MemoryPlatform } from '../support/memoryPlatform';
-import { startServerProcess, type ServerProcess } from '../support/serverProcess';
+import { createMemoryPlatform, type MemoryPlatform } from '../support/platform/memoryPlatform';
+import { startServerProcess, type ServerProcess } from '../support/servers/serverProcess';
 import { pressButton, readQrCode, renderFieldApp, renderSignedIn } from './renderFieldApp';
 
 let server: ServerProcess;

@@ -5,7 +5,7 @@ import { ReasonDialog } from '../../frontend/components/modals/ReasonDialog';
 import { DateField, TimeField } from '../../frontend/components/forms/DateTimeFields';
 import { PickerField } from '../../frontend/components/forms/PickerField';
 import { SwitchRow } from '../../frontend/components/forms/SwitchRow';
-import { createMemoryPlatform } from '../support/memoryPlatform';
+import { createMemoryPlatform } from '../support/platform/memoryPlatform';
 
 function renderWithProviders(element: ReactElement) {
   const clock = { getTime: Date.now, getMonotonicTime: Date.now };

@@ -6,7 +6,7 @@ import { FieldServicesContext } from '../../frontend/contexts/FieldServicesConte
 import { startArrivalService } from '../../frontend/services/arrival';
 import { createFieldServices, startFieldServices } from '../../frontend/services/fieldServices';
 import type { TestCompany } from '../support/company';
-import type { MemoryPlatform } from '../support/memoryPlatform';
+import type { MemoryPlatform } from '../support/platform/memoryPlatform';
 
 // Jest transforms each lazily loaded screen when it is first opened.
 configure({ asyncUtilTimeout: 30_000 });

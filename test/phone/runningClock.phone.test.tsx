@@ -3,9 +3,9 @@ import { screen, waitFor } from '@testing-library/react-native';
 import { Text, View } from 'react-native';
 import { systemClock } from '../support/clock';
 import { createTestCompany } from '../support/company';
-import { createMemoryPlatform } from '../support/memoryPlatform';
-import { buildInPunch } from '../support/punches';
-import { startServerProcess, type ServerProcess } from '../support/serverProcess';
+import { createMemoryPlatform } from '../support/platform/memoryPlatform';
+import { buildInPunch } from '../support/steps/punches';
+import { startServerProcess, type ServerProcess } from '../support/servers/serverProcess';
 import { renderFieldApp } from './renderFieldApp';
 
 let server: ServerProcess;

@@ -3,8 +3,8 @@ import { expect } from 'vitest';
 import { selectPromptSite } from '../../frontend/services/arrival/visits';
 import { startBreak } from '../../frontend/services/time/punchActions';
 import { scanSiteCode, type TestPhone } from '../support/phoneTest';
-import { moveNorth } from '../support/punches';
-import { createWorkOrder } from '../support/workOrders';
+import { moveNorth } from '../support/steps/punches';
+import { createWorkOrder } from '../support/steps/workOrders';
 import { FAR_AWAY, startArrival, test } from './arrivalTest';
 
 function getPromptSiteId({ store }: TestPhone) {

@@ -3,7 +3,7 @@ import { expect } from 'vitest';
 import { signOut } from '../../frontend/services/access/signIn';
 import { REFRESH_REGION_ID } from '../../frontend/services/arrival/regions';
 import type { TestPhone } from '../support/phoneTest';
-import { moveNorth } from '../support/punches';
+import { moveNorth } from '../support/steps/punches';
 import { startArrival, test as arrivalTest } from './arrivalTest';
 
 /** `sites` are 25 sites, 2 km apart on a line north from `site`. */

@@ -4,7 +4,7 @@ import arrivalTexts from '../../frontend/locales/en/arrival.json';
 import { startArrivalService, type ArrivalService } from '../../frontend/services/arrival';
 import { SITE_DEFAULTS } from '../support/company';
 import { test as phoneTest, type TestPhone } from '../support/phoneTest';
-import { moveNorth } from '../support/punches';
+import { moveNorth } from '../support/steps/punches';
 
 export const FAR_AWAY = moveNorth(SITE_DEFAULTS, 5000);
 

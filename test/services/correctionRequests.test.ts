@@ -6,7 +6,7 @@ import {
   validateCorrectionRequest,
 } from '../../frontend/services/time/correctionRequests';
 import { selectEntries } from '../../frontend/services/time/entries';
-import { buildCorrectedTime } from '../support/corrections';
+import { buildCorrectedTime } from '../support/steps/corrections';
 import { readBody } from '../support/httpClient';
 import { getRecords, reconnectPhone, scanSiteCode, test } from '../support/phoneTest';
 

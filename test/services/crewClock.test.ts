@@ -6,7 +6,7 @@ import { punchCrew } from '../../frontend/services/time/crewActions';
 import { selectEntries } from '../../frontend/services/time/entries';
 import type { PunchOutcome } from '../../frontend/services/time/recordPunches';
 import type { TestWorker } from '../support/company';
-import { createCrewJob, type CrewJob } from '../support/crews';
+import { createCrewJob, type CrewJob } from '../support/steps/crews';
 import { getRecords, reconnectPhone, scanSiteCode, test as phoneTest } from '../support/phoneTest';
 
 interface CrewFixtures {

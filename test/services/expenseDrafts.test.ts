@@ -11,10 +11,10 @@ import {
   recoverPickedPhoto,
   removeReceiptPhoto,
 } from '../../frontend/services/expenses/receiptPhotos';
-import { createJpeg } from '../support/expenses';
+import { createJpeg } from '../support/steps/expenses';
 import { getRecords, scanSiteCode } from '../support/phoneTest';
 import { encodeDataUri } from '../support/platform/storage';
-import { createWorkOrder } from '../support/workOrders';
+import { createWorkOrder } from '../support/steps/workOrders';
 import { changeDraft, listExpenses, test } from './expenseTest';
 
 test("a new expense has the current job and the company's currency", async ({

@@ -4,7 +4,7 @@ import { createExpenseDraft } from '../../frontend/services/expenses/expenseOpti
 import { selectExpenses } from '../../frontend/services/expenses/expenseViews';
 import { addReceiptPhoto } from '../../frontend/services/expenses/receiptPhotos';
 import { submitExpense } from '../../frontend/services/expenses/submission';
-import { createJpeg } from '../support/expenses';
+import { createJpeg } from '../support/steps/expenses';
 import { getRecords, reconnectPhone, scanSiteCode, test } from '../support/phoneTest';
 import { encodeDataUri } from '../support/platform/storage';
 

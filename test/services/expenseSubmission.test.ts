@@ -17,7 +17,7 @@ import {
 import { submitExpense } from '../../frontend/services/expenses/submission';
 import { loadPhoto } from '../../frontend/services/photos/loadPhoto';
 import type { TestCompany } from '../support/company';
-import { createJpeg } from '../support/expenses';
+import { createJpeg } from '../support/steps/expenses';
 import { readBody } from '../support/httpClient';
 import {
   getRecords,
@@ -27,7 +27,7 @@ import {
   type TestPhone,
 } from '../support/phoneTest';
 import { encodeDataUri } from '../support/platform/storage';
-import { createId } from '../support/punches';
+import { createId } from '../support/steps/punches';
 import { changeDraft, test as expenseTest, listExpenses } from './expenseTest';
 
 const test = expenseTest.extend<{ secondPhone: TestPhone }>({

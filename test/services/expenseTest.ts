@@ -1,13 +1,13 @@
-import type { StoredWorkOrder } from '@crewstamp/backend/data/workOrders';
+import type { StoredWorkOrder } from '@crewstamp/backend/data/workOrders/workOrders';
 import type { ExpenseDraft } from '../../frontend/services/expenses/drafts';
 import { createExpenseDraft } from '../../frontend/services/expenses/expenseOptions';
 import { selectExpenses, type ExpenseView } from '../../frontend/services/expenses/expenseViews';
 import { addReceiptPhoto } from '../../frontend/services/expenses/receiptPhotos';
 import type { ExpenseFields } from '../../frontend/services/store/records';
-import { createJpeg } from '../support/expenses';
+import { createJpeg } from '../support/steps/expenses';
 import { getRecords, test as phoneTest, type TestPhone } from '../support/phoneTest';
 import { encodeDataUri } from '../support/platform/storage';
-import { createWorkOrder } from '../support/workOrders';
+import { createWorkOrder } from '../support/steps/workOrders';
 
 interface ExpenseFixtures {
   /** Today's only order, which `phone` has. */

@@ -1,7 +1,7 @@
 import { expect } from 'vitest';
-import { selectMapSites } from '../../frontend/hooks/worker/useMapSites';
+import { selectMapSites } from '../../frontend/hooks/worker/sites/useMapSites';
 import { getRecords, scanSiteCode, test } from '../support/phoneTest';
-import { createWorkOrder } from '../support/workOrders';
+import { createWorkOrder } from '../support/steps/workOrders';
 
 test('the map classifies each site by assignment', async ({
   server,

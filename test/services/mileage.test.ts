@@ -3,7 +3,7 @@ import type { ExpenseDraft } from '../../frontend/services/expenses/drafts';
 import { createMileageDraft } from '../../frontend/services/expenses/expenseOptions';
 import { EMPTY_TRIP } from '../../frontend/services/expenses/mileage';
 import { submitExpense } from '../../frontend/services/expenses/submission';
-import { setMileageRate } from '../support/mileage';
+import { setMileageRate } from '../support/steps/mileage';
 import { reconnectPhone } from '../support/phoneTest';
 import { changeDraft, listExpenses, test } from './expenseTest';
 

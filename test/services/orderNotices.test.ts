@@ -3,9 +3,9 @@ import type { TimeWindow } from '@crewstamp/core/office';
 import i18next from 'i18next';
 import { expect } from 'vitest';
 import crewTexts from '../../frontend/locales/en/crew.json';
-import type { FakeServer } from '../support/fakeServer';
+import type { FakeServer } from '../support/servers/fakeServer';
 import { registerPhone, signInAs } from '../support/phoneTest';
-import { createWorkOrder, updateWorkOrder } from '../support/workOrders';
+import { createWorkOrder, updateWorkOrder } from '../support/steps/workOrders';
 import { startArrival, test, type ArrivalPhone } from './arrivalTest';
 
 function buildWindow({ clock }: FakeServer, dayOffset: number): TimeWindow {

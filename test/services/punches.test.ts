@@ -23,8 +23,8 @@ import {
   type TestPhone,
 } from '../support/phoneTest';
 import { createEmitter } from '../support/platform/emitter';
-import { moveNorth } from '../support/punches';
-import { createWorkOrder } from '../support/workOrders';
+import { moveNorth } from '../support/steps/punches';
+import { createWorkOrder } from '../support/steps/workOrders';
 import { getClockState, listOfficeEntries, listQueueItems } from './queries';
 
 function selectSiteFrom(phone: TestPhone, distanceM: number): Promise<PunchOutcome> {

@@ -8,10 +8,10 @@ import { discardItem, resendItem } from '../../frontend/services/sync/queue';
 import { selectSyncStatus } from '../../frontend/services/sync/syncStatus';
 import { saveEntryNote, selectEntries } from '../../frontend/services/time/entries';
 import { clockOutAway } from '../../frontend/services/time/punchActions';
-import type { Fault } from '../support/faultProxy';
+import type { Fault } from '../support/servers/faultProxy';
 import { readBody } from '../support/httpClient';
 import { getRecords, reconnectPhone, scanSiteCode, test } from '../support/phoneTest';
-import { createId } from '../support/punches';
+import { createId } from '../support/steps/punches';
 import { listOfficeEntries, listQueueItems } from './queries';
 
 test('an offline punch survives a restart and is delivered', async ({

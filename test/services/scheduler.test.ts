@@ -5,7 +5,7 @@ import { createFieldContext } from '../../frontend/services/fieldContext';
 import { getRetryDelayMs } from '../../frontend/services/sync/backoff';
 import { createSyncScheduler, type SyncScheduler } from '../../frontend/services/sync/scheduler';
 import { systemClock } from '../support/clock';
-import { createMemoryPlatform } from '../support/memoryPlatform';
+import { createMemoryPlatform } from '../support/platform/memoryPlatform';
 
 const runSync = vi.fn<() => Promise<void>>();
 let scheduler: SyncScheduler;

@@ -4,7 +4,7 @@ import { requestDataDeletion } from '../../frontend/services/deletionRequest';
 import { selectSitesById } from '../../frontend/services/store/selectors';
 import { runSync } from '../../frontend/services/sync/runSync';
 import { saveEntryNote, selectEntries } from '../../frontend/services/time/entries';
-import type { Fault } from '../support/faultProxy';
+import type { Fault } from '../support/servers/faultProxy';
 import { getRecords, scanSiteCode, test, type TestPhone } from '../support/phoneTest';
 import { listQueueItems } from './queries';
 

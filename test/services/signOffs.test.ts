@@ -9,11 +9,11 @@ import { submitSignOff } from '../../frontend/services/signOffs/submission';
 import type { LocalSignOff } from '../../frontend/services/store/records';
 import { selectQueueItems } from '../../frontend/services/sync/queue';
 import { selectWorkOrders } from '../../frontend/services/workOrders/workOrders';
-import { createJpeg } from '../support/expenses';
+import { createJpeg } from '../support/steps/expenses';
 import { getRecords, reconnectPhone } from '../support/phoneTest';
 import { encodeDataUri } from '../support/platform/storage';
-import { buildSignOff, fetchJobReport } from '../support/signOffs';
-import { updateWorkOrder } from '../support/workOrders';
+import { buildSignOff, fetchJobReport } from '../support/steps/signOffs';
+import { updateWorkOrder } from '../support/steps/workOrders';
 import { test as orderTest } from './expenseTest';
 
 const DELIVERED = {

@@ -1,5 +1,5 @@
 import { createOperatorCaller } from '@crewstamp/backend/services/callers';
-import { upsertSite } from '@crewstamp/backend/services/sites';
+import { upsertSite } from '@crewstamp/backend/services/company/sites';
 import { MINUTE_MS } from '@crewstamp/core';
 import { newSiteSchema, type OfficeSite } from '@crewstamp/core/office';
 import { describe, expect } from 'vitest';
@@ -7,7 +7,7 @@ import { selectActiveSites } from '../../frontend/services/store/selectors';
 import { selectEntries } from '../../frontend/services/time/entries';
 import { completeWorkOrder, selectWorkOrders } from '../../frontend/services/workOrders/workOrders';
 import { SITE_DEFAULTS } from '../support/company';
-import type { FakeServer } from '../support/fakeServer';
+import type { FakeServer } from '../support/servers/fakeServer';
 import {
   getRecords,
   reconnectPhone,
@@ -16,7 +16,7 @@ import {
   type TestPhone,
 } from '../support/phoneTest';
 import { waitUntil } from '../support/waitUntil';
-import { createWorkOrder, updateWorkOrder } from '../support/workOrders';
+import { createWorkOrder, updateWorkOrder } from '../support/steps/workOrders';
 import { getClockState, listOfficeEntries, listQueueItems } from './queries';
 
 const ANDROID_MAX_ROW_BYTES = 2_000_000;
@@ -116,7 +116,7 @@ describe('work orders', () => {
     ]);
   });
 
-  test('Cancelled beats an offline Complete', async ({ server, phone, site, person }) => {
+  test('Cancelled overrides an offline Complete', async ({ server, phone, site, person }) => {
     const order = await createWorkOrder(server, site, person);
     await phone.sync.runNow();
     phone.platform.network.goOffline();

@@ -10,11 +10,11 @@ import { submitSignOff } from '../../frontend/services/signOffs/submission';
 import { requestCorrection } from '../../frontend/services/time/correctionRequests';
 import { saveEntryNote, selectEntries } from '../../frontend/services/time/entries';
 import { endDay, startBreak } from '../../frontend/services/time/punchActions';
-import { buildCorrectedTime } from '../support/corrections';
-import { createJpeg } from '../support/expenses';
-import type { FakeServer } from '../support/fakeServer';
+import { buildCorrectedTime } from '../support/steps/corrections';
+import { createJpeg } from '../support/steps/expenses';
+import type { FakeServer } from '../support/servers/fakeServer';
 import { readBody } from '../support/httpClient';
-import { createMemoryPlatform } from '../support/memoryPlatform';
+import { createMemoryPlatform } from '../support/platform/memoryPlatform';
 import {
   getRecords,
   registerPhone,
@@ -23,9 +23,9 @@ import {
   type TestPhone,
 } from '../support/testPhone';
 import { encodeDataUri } from '../support/platform/storage';
-import { createId } from '../support/punches';
+import { createId } from '../support/steps/punches';
 import type { Seed } from '../support/routes/seedCompany';
-import { createScheduleClient } from '../support/schedule';
+import { createScheduleClient } from '../support/steps/schedule';
 
 async function createPhotoUri(color: string): Promise<string> {
   return encodeDataUri(await createJpeg({ width: 16, height: 16, color }));

@@ -1,14 +1,14 @@
 import { updateSearchIndexes } from '@crewstamp/backend/data/searchIndex';
 import { enforceRetention } from '@crewstamp/backend/services/privacy/retention';
 import { HOUR_MS } from '@crewstamp/core';
-import { createBillingSteps } from '../support/billing';
+import { createBillingSteps } from '../support/steps/billing';
 import { createTestCompany } from '../support/company';
-import { buildExpense, submitWithPhotos } from '../support/expenses';
-import { START_INSTANT, type FakeServer } from '../support/fakeServer';
+import { buildExpense, submitWithPhotos } from '../support/steps/expenses';
+import { START_INSTANT, type FakeServer } from '../support/servers/fakeServer';
 import { readBody } from '../support/httpClient';
-import { createId, punchShift } from '../support/punches';
+import { createId, punchShift } from '../support/steps/punches';
 import { seedCompany, type Seed } from '../support/routes/seedCompany';
-import { createScheduleClient } from '../support/schedule';
+import { createScheduleClient } from '../support/steps/schedule';
 import { buildAuthorizationRequest } from '../support/signIn';
 import { takeMessage } from '../support/waitUntil';
 

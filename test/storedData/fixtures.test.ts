@@ -9,7 +9,7 @@ import { selectQueueItems } from '../../frontend/services/sync/queue';
 import { listExpenses } from '../services/expenseTest';
 import { countRowsByTable } from '../support/databaseRows';
 import { createHttpClient, readBody } from '../support/httpClient';
-import { createMemoryPlatform } from '../support/memoryPlatform';
+import { createMemoryPlatform } from '../support/platform/memoryPlatform';
 import {
   getAccessStage,
   getRecords,
@@ -18,7 +18,7 @@ import {
   type TestPhone,
 } from '../support/phoneTest';
 import type { DeviceStorage } from '../support/platform/storage';
-import { fetchJobReport } from '../support/signOffs';
+import { fetchJobReport } from '../support/steps/signOffs';
 import { FIXTURES_DIRECTORY, type Manifest, type StoredPhone } from './fixtureFormat';
 
 const SCHEMA_QUERY = `SELECT name, sql FROM sqlite_schema WHERE name NOT LIKE 'sqlite%' ORDER BY name`;

@@ -4,7 +4,7 @@ import { getLatestSchemaVersion } from '@crewstamp/backend/data/migrate';
 import { DATABASE_FILE_NAME } from '@crewstamp/backend/services/dataDirectory';
 import { STORE_FORMAT_VERSION } from '../../frontend/services/store/formatVersion';
 import { countRowsByTable } from '../support/databaseRows';
-import { startFakeServer, type FakeServer } from '../support/fakeServer';
+import { startFakeServer, type FakeServer } from '../support/servers/fakeServer';
 import { getRecords, type TestPhone } from '../support/testPhone';
 import { READ_SAMPLES } from '../support/routes/routeSamples';
 import { buildUrl } from '../support/routes/sampleRequest';

@@ -19,7 +19,7 @@ import {
   type DeviceIdentity,
   type PhoneSession,
 } from './signIn';
-import type { TestServer } from './testServer';
+import type { TestServer } from './servers/testServer';
 
 const PASSWORD = 'correct horse battery';
 export const SITE_DEFAULTS = {

@@ -1,7 +1,7 @@
 import type { Device } from '@crewstamp/core/office';
 import { createFieldServices, startFieldServices } from '../../frontend/services/fieldServices';
 import type { TestPerson } from './company';
-import { createMemoryPlatform, type MemoryPlatform } from './memoryPlatform';
+import { createMemoryPlatform, type MemoryPlatform } from './platform/memoryPlatform';
 import { test as serverTest } from './serverTest';
 import { registerPhone, signInAs, type TestPhone } from './testPhone';
 

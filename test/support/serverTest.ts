@@ -2,7 +2,7 @@ import { API_ERRORS, type ApiErrorCode, type FieldErrors } from '@crewstamp/core
 import type { OfficeSite } from '@crewstamp/core/office';
 import { expect, test as baseTest } from 'vitest';
 import { createTestCompany, type TestCompany, type TestWorker } from './company';
-import { startFakeServer, type FakeServer, type FakeServerOptions } from './fakeServer';
+import { startFakeServer, type FakeServer, type FakeServerOptions } from './servers/fakeServer';
 import type { HttpReply } from './httpClient';
 
 interface ServerFixtures {

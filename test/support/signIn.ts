@@ -6,7 +6,7 @@ import {
   type TokenReply,
 } from '@crewstamp/core';
 import { createHttpClient, readBody, type HttpClient, type HttpReply } from './httpClient';
-import type { TestServer } from './testServer';
+import type { TestServer } from './servers/testServer';
 
 export interface Credentials {
   email: string;

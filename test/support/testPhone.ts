@@ -9,7 +9,7 @@ import { punchAtSite, type SitePunchRequest } from '../../frontend/services/time
 import type { PunchOutcome } from '../../frontend/services/time/recordPunches';
 import { recognizeSiteCode } from '../../frontend/services/time/siteCodes';
 import type { TestCompany } from './company';
-import { type MemoryPlatform } from './memoryPlatform';
+import { type MemoryPlatform } from './platform/memoryPlatform';
 import type { Credentials } from './signIn';
 
 /** The field app's real services on the memory platform. */

@@ -1,6 +1,6 @@
 import path from 'node:path';
 import { parseArgs } from 'node:util';
-import { createBackup, restoreBackup } from '../services/backups';
+import { createBackup, restoreBackup } from '../services/backups/backups';
 import type { Command } from './command';
 
 function parseDirectory(args: string[]): string {

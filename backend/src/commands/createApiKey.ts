@@ -3,7 +3,7 @@ import { idSchema } from '@crewstamp/core';
 import * as z from 'zod/mini';
 import { createApiKey } from '../services/access/apiKeys';
 import { createOperatorCaller } from '../services/callers';
-import { getCompany } from '../services/companies';
+import { getCompany } from '../services/company/companies';
 import { parseInput } from '../services/errors';
 import { runWithContext, type Command } from './command';
 

@@ -1,7 +1,7 @@
 import { parseArgs } from 'node:util';
 import { newCompanySchema } from '@crewstamp/core/office';
 import * as z from 'zod/mini';
-import { createCompany } from '../services/companies';
+import { createCompany } from '../services/company/companies';
 import { parseInput } from '../services/errors';
 import { runWithContext, type Command } from './command';
 

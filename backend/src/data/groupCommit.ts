@@ -62,7 +62,7 @@ export function createGroupCommitter(connection: Sqlite.Database): GroupCommitte
     }),
   );
 
-  function flush(): void {
+  function flushWrites(): void {
     const writes = queue;
     queue = [];
     if (writes.length === 0) return;
@@ -81,8 +81,8 @@ export function createGroupCommitter(connection: Sqlite.Database): GroupCommitte
 
   function scheduleFlush(): void {
     const delayMs = lastCommitTime + MIN_COMMIT_INTERVAL_MS - performance.now();
-    if (delayMs > 0) setTimeout(flush, delayMs);
-    else setImmediate(flush);
+    if (delayMs > 0) setTimeout(flushWrites, delayMs);
+    else setImmediate(flushWrites);
   }
 
   return {
@@ -97,6 +97,6 @@ export function createGroupCommitter(connection: Sqlite.Database): GroupCommitte
           lockDeadline: performance.now() + LOCK_TIMEOUT_MS,
         });
       }),
-    flush,
+    flush: flushWrites,
   };
 }

@@ -1,12 +1,16 @@
 // An import commits on the main thread, where every millisecond delays punches. So a worker thread
 // encodes the rows as one JSON array of arrays, and one statement per table writes them.
 import type { OfficeClient, OfficeSite, Person } from '@crewstamp/core/office';
-import { getClientSearchText } from './clients';
-import { incrementSitesVersion } from './companies';
+import { getClientSearchText } from './company/clients';
+import { incrementSitesVersion } from './company/companies';
 import type { Database } from './database';
-import { getPersonSearchText } from './people';
-import { getSiteSearchText } from './sites';
-import { getLatestUpdatedAt, getWorkOrderSearchText, type StoredWorkOrder } from './workOrders';
+import { getPersonSearchText } from './company/people';
+import { getSiteSearchText } from './company/sites';
+import {
+  getLatestUpdatedAt,
+  getWorkOrderSearchText,
+  type StoredWorkOrder,
+} from './workOrders/workOrders';
 
 /** Identifies the state of a company's records on which an import was planned. */
 export interface RecordsVersion {

@@ -6,7 +6,7 @@ import {
 } from '@crewstamp/core/office';
 import { selectAuditEventsPage } from '../data/auditEvents';
 import type { OfficeCaller } from './callers';
-import { getCompany } from './companies';
+import { getCompany } from './company/companies';
 import type { ServerContext } from './context';
 
 export function listAuditEvents(

@@ -10,8 +10,8 @@ import {
   type ChangeRange,
   type ChangeRow,
 } from '../data/changes';
-import { findOfficeExpense } from '../data/officeExpenses';
-import { findNamedWorkOrderBy } from '../data/officeWorkOrders';
+import { findOfficeExpense } from '../data/expenses/officeExpenses';
+import { findNamedWorkOrderBy } from '../data/workOrders/officeWorkOrders';
 import { findNamedEntry } from '../data/time/officeEntries';
 import type { OfficeCaller } from './callers';
 import type { ServerContext } from './context';

@@ -8,9 +8,9 @@ import {
   findOpenEntry,
   type WorkerState,
 } from '@crewstamp/core';
-import { findOpenDeletionRequest } from '../data/deletionRequests';
-import { saveDeviceSync } from '../data/devices';
-import { listRecentExpenses } from '../data/expenses';
+import { findOpenDeletionRequest } from '../data/privacy/deletionRequests';
+import { saveDeviceSync } from '../data/company/devices';
+import { listRecentExpenses } from '../data/expenses/expenses';
 import { listReceiptsOfEntries } from '../data/proof/punchReceipts';
 import { listCorrectionRequestsOfUser } from '../data/time/correctionRequests';
 import { listCorrectionsOfUser } from '../data/time/corrections';
@@ -18,11 +18,11 @@ import { listRecentAndOpenEntries } from '../data/time/entries';
 import { listRejectedPunchesOfUser } from '../data/time/rejectedPunches';
 import { createTileKey, signToken } from './access/tokens';
 import type { PhoneCaller } from './callers';
-import { getCompany } from './companies';
+import { getCompany } from './company/companies';
 import { getNow, type ServerContext } from './context';
 import { listUnpaidGaps } from './pay/travel';
 import { listMileageRates } from './expenses/mileageRates';
-import { getPerson } from './people';
+import { getPerson } from './company/people';
 import { listCurrentMemberPunches } from './time/crewPunches';
 import { toTimeEntry } from './time/entries';
 

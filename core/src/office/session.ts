@@ -1,8 +1,8 @@
 import * as z from 'zod/mini';
 import { emailSchema, idSchema } from '../validation/fields';
-import { companySchema } from './company';
+import { companySchema } from './company/company';
 import { MAX_PASSWORD_LENGTH } from './fields';
-import { personSchema } from './people';
+import { personSchema } from './company/people';
 
 export const officeSignInSchema = z.object({
   email: emailSchema,

@@ -1,5 +1,5 @@
 import { QrCode } from '@crewstamp/frontend/components/office/QrCode';
-import { locator as realLocator } from '@crewstamp/frontend/services/platform/locator';
+import { locator as realLocator } from '@crewstamp/frontend/services/platform/location/locator';
 import type { ReactElement } from 'react';
 import type { DemoSite } from '../../demoApi';
 import { getHostWindow, isHostWide } from '../page';

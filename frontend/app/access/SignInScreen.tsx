@@ -9,7 +9,7 @@ import { Notice } from '../../components/layouts/Notice';
 import { Row } from '../../components/layouts/Row';
 import { usePlatform } from '../../contexts/PlatformContext';
 import { useDevice, useSignIn } from '../../hooks/worker/access';
-import { useIsOnline } from '../../hooks/worker/syncStatus';
+import { useIsOnline } from '../../hooks/worker/sync/syncStatus';
 
 const NOTICE_TONES = {
   OtherCompany: 'error',

@@ -1,8 +1,8 @@
 import { useContext, useEffect, type ReactElement } from 'react';
 import { LoadingState } from '../../components/layouts/LoadingState';
 import { FieldServicesContext } from '../../contexts/FieldServicesContext';
-import { useOfflineCacheDownload } from '../../hooks/worker/useOfflineCacheDownload';
-import { useTabLock } from '../../hooks/worker/useTabLock';
+import { useOfflineCacheDownload } from '../../hooks/worker/device/useOfflineCacheDownload';
+import { useTabLock } from '../../hooks/worker/device/useTabLock';
 import { FieldApp } from '../FieldApp';
 import { OtherTabScreen } from './OtherTabScreen';
 

@@ -1,6 +1,6 @@
 import type { NavigationProp, NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
-import type { ReportParams } from '../../hooks/worker/corrections';
+import type { ReportParams } from '../../hooks/worker/time/corrections';
 import type { SitePunchRequest } from '../../services/time/punchActions';
 
 /** The direction is fixed when a punch screen opens. */

@@ -2,7 +2,7 @@ import { useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet } from 'react-native';
 import { usePlatform } from '../../contexts/PlatformContext';
-import { usePermission } from '../../hooks/worker/usePermission';
+import { usePermission } from '../../hooks/worker/device/usePermission';
 import { Button } from '../buttons/Button';
 import { PermissionButton } from '../buttons/PermissionButton';
 import { ButtonStack } from '../layouts/ButtonStack';

@@ -1,5 +1,5 @@
 import { useEffect, useRef, useState, type CSSProperties, type ReactElement } from 'react';
-import { useQrDecoder } from '../../hooks/worker/useQrDecoder';
+import { useQrDecoder } from '../../hooks/worker/device/useQrDecoder';
 import { CameraPreview } from './CameraPreview';
 import type { CameraProps } from './types';
 

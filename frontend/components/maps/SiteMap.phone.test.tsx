@@ -3,7 +3,7 @@ import Constants from 'expo-constants';
 import { setTimeout as sleep } from 'node:timers/promises';
 import { NativeModules, Platform } from 'react-native';
 import { systemClock } from '../../../test/support/clock';
-import { createMemoryPlatform } from '../../../test/support/memoryPlatform';
+import { createMemoryPlatform } from '../../../test/support/platform/memoryPlatform';
 import { AppProviders } from '../../app/AppProviders';
 import { ThemedNavigationContainer } from '../navigation/ThemedNavigationContainer';
 import { SiteMap } from './SiteMap';

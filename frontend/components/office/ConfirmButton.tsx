@@ -1,5 +1,5 @@
 import type { ReactElement, ReactNode } from 'react';
-import { useActionDialog } from '../../hooks/office/useActionDialog';
+import { useActionDialog } from '../../hooks/office/forms/useActionDialog';
 import { Button, type ButtonProps } from '../buttons/Button';
 import { ConfirmDialog } from '../modals/ConfirmDialog';
 

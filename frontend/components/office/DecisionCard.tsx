@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Text } from 'react-native-paper';
 import { SPACING } from '../../constants/theme';
-import { useAction } from '../../hooks/office/useAction';
+import { useAction } from '../../hooks/office/forms/useAction';
 import { Button } from '../buttons/Button';
 import { ButtonRow } from '../buttons/ButtonRow';
 import type { IconName } from '../icons/Icon';

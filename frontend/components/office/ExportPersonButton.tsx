@@ -1,7 +1,7 @@
 import type { Person } from '@crewstamp/core/office';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useExportPerson } from '../../hooks/office/privacy';
+import { useExportPerson } from '../../hooks/office/company/privacy';
 import { Button } from '../buttons/Button';
 
 export function ExportPersonButton({

@@ -1,10 +1,10 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useCompanyToday } from '../../hooks/office/dates';
-import { useDownloadTimesheets } from '../../hooks/office/monthlyTimesheets';
-import { PERSON_OPTIONS } from '../../hooks/office/people';
-import { useCreateProgressId } from '../../hooks/office/progress';
-import { useDescribeError } from '../../hooks/office/useDescribeError';
+import { useDownloadTimesheets } from '../../hooks/office/time/monthlyTimesheets';
+import { PERSON_OPTIONS } from '../../hooks/office/company/people';
+import { useCreateProgressId } from '../../hooks/office/api/progress';
+import { useDescribeError } from '../../hooks/office/api/useDescribeError';
 import { PdfDialogButton } from '../buttons/PdfDialogButton';
 import { MonthField } from '../forms/MonthField';
 import { ConfirmDialog } from '../modals/ConfirmDialog';

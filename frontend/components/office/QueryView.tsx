@@ -1,6 +1,6 @@
 import type { UseQueryResult } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
-import { useDescribeError } from '../../hooks/office/useDescribeError';
+import { useDescribeError } from '../../hooks/office/api/useDescribeError';
 import { ErrorState } from '../layouts/ErrorState';
 import { LoadingState } from '../layouts/LoadingState';
 

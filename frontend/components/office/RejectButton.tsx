@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useActionDialog } from '../../hooks/office/useActionDialog';
+import { useActionDialog } from '../../hooks/office/forms/useActionDialog';
 import { Button } from '../buttons/Button';
 import { ConfirmDialog } from '../modals/ConfirmDialog';
 import { ReasonDialog } from '../modals/ReasonDialog';

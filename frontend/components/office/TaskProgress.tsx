@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { ActivityIndicator, View } from 'react-native';
 import { Text } from 'react-native-paper';
 import { RADIUS, SPACING } from '../../constants/theme';
-import { useProgress } from '../../hooks/office/progress';
+import { useProgress } from '../../hooks/office/api/progress';
 import { createThemedStyles, useAppTheme } from '../../hooks/useAppTheme';
 import { useFormat } from '../../hooks/useFormat';
 import { MutedText } from '../layouts/MutedText';

@@ -7,7 +7,7 @@ import {
   type FieldChangeText,
 } from '../../services/office/auditText';
 import { useFormat } from '../useFormat';
-import { createResourceHooks } from './createResourceHooks';
+import { createResourceHooks } from './api/createResourceHooks';
 import { useOfficeSession } from './session';
 
 export const { useList: useAuditEvents } = createResourceHooks('audit-events', auditEventSchema);

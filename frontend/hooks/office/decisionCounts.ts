@@ -1,7 +1,7 @@
 import { decisionCountsSchema, type DecisionCounts } from '@crewstamp/core/office';
 import type { UseQueryResult } from '@tanstack/react-query';
-import { LIST_REFRESH_INTERVAL_MS } from './createResourceHooks';
-import { useOfficeQuery } from './requests';
+import { LIST_REFRESH_INTERVAL_MS } from './api/createResourceHooks';
+import { useOfficeQuery } from './api/requests';
 
 export function useDecisionCounts(): UseQueryResult<DecisionCounts> {
   return useOfficeQuery(

@@ -13,9 +13,9 @@ import {
   type OfficeExpense,
 } from '@crewstamp/core/office';
 import type { ImageState } from '../useImageSource';
-import { createResourceHooks, getRecordPath } from './createResourceHooks';
-import { useOfficePhoto } from './photos';
-import { useOfficeMutation, type Mutation } from './requests';
+import { createResourceHooks, getRecordPath } from './api/createResourceHooks';
+import { useOfficePhoto } from './api/photos';
+import { useOfficeMutation, type Mutation } from './api/requests';
 
 const PATH = 'expenses';
 const RATES_PATH = 'mileage-rates';

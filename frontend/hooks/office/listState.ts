@@ -5,7 +5,7 @@ import {
   type RouteProp,
 } from '@react-navigation/native';
 import { useState } from 'react';
-import type { QueryParams } from './requests';
+import type { QueryParams } from './api/requests';
 
 /** The route parameters of a list: `search`, `order` and its filters. They appear in the URL. */
 export type ListParams = Record<string, string | undefined>;

@@ -11,7 +11,7 @@ import { createContext } from 'react';
 import { useStore } from 'zustand';
 import { useOfficeApi } from '../../contexts/OfficeContext';
 import { useRequiredContext } from '../../contexts/useRequiredContext';
-import { useOfficeQuery } from './requests';
+import { useOfficeQuery } from './api/requests';
 
 export const OfficeSessionContext = createContext<OfficeSession | null>(null);
 

@@ -4,7 +4,7 @@ import type { PhotoPickResult } from '../../services/photos/galleryPick';
 import { loadPhoto } from '../../services/photos/loadPhoto';
 import type { LocalPhoto } from '../../services/store/records';
 import { useImageSource, type ImageState } from '../useImageSource';
-import { useIsOnline } from './syncStatus';
+import { useIsOnline } from './sync/syncStatus';
 import type { StorageWrite } from './useStorageWrite';
 
 type PhotoStatus = PhotoPickResult | 'Importing' | 'Idle';

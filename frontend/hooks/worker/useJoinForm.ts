@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { useFieldServices } from '../../contexts/FieldServicesContext';
 import { joinCompany } from '../../services/access/deviceStatus';
 import { RequestFailure } from '../../services/api/requestFailure';
-import { useRejectionText } from './useRejectionText';
+import { useRejectionText } from './sync/useRejectionText';
 
 interface JoinField {
   value: string;

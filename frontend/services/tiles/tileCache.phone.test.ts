@@ -5,8 +5,8 @@ import {
   startLoopbackServer,
   TILE_PNG,
   type LoopbackServer,
-} from '../../../test/support/loopbackServers';
-import { system } from '../platform/system';
+} from '../../../test/support/servers/loopbackServers';
+import { system } from '../platform/system/system';
 import { loadTile } from './loadTile';
 import { tileStorage } from './tileStorage';
 

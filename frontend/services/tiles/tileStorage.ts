@@ -1,6 +1,6 @@
 import { selectEvictions, type CacheEntry, type TileCoordinates } from '@crewstamp/core';
 import { Directory, File, Paths } from 'expo-file-system';
-import { TILE_CACHE_NAME } from '../platform/tileCacheName';
+import { TILE_CACHE_NAME } from '../platform/storage/tileCacheName';
 import { detectImageType, SIGNATURE_LENGTH } from './imageType';
 import type { TileStorage } from './types';
 

@@ -1,5 +1,5 @@
 import { formatTileUrl, selectEvictions, type TileCoordinates } from '@crewstamp/core';
-import { TILE_CACHE_NAME } from '../platform/tileCacheName';
+import { TILE_CACHE_NAME } from '../platform/storage/tileCacheName';
 import type { TileStorage } from './types';
 
 /** Resolves to null outside a secure context, where browsers have no Cache Storage. */

@@ -1,6 +1,6 @@
 import { punchSchema, type PunchInput } from '@crewstamp/core';
 import { afterAll, beforeAll, expect, test, vi } from 'vitest';
-import { buildInPunch, buildOutPunch, createId } from '../../../test/support/punches';
+import { buildInPunch, buildOutPunch, createId } from '../../../test/support/steps/punches';
 import { createEmptyRecords, type Queued } from '../store/records';
 import { buildTimesheet } from './timesheet';
 

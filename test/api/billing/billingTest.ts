@@ -1,6 +1,6 @@
 import type { CurrencyTotals } from '@crewstamp/core/office';
 import Papa from 'papaparse';
-import { createBillingSteps, type BillingSteps } from '../../support/billing';
+import { createBillingSteps, type BillingSteps } from '../../support/steps/billing';
 import type { HttpReply } from '../../support/httpClient';
 import { test as serverTest } from '../../support/serverTest';
 

@@ -2,7 +2,7 @@ import { addToInstant, DAY_MS } from '@crewstamp/core';
 import type { OfficeSite, Statement } from '@crewstamp/core/office';
 import fc from 'fast-check';
 import { expect } from 'vitest';
-import { WORK_DATE } from '../../support/billing';
+import { WORK_DATE } from '../../support/steps/billing';
 import { expectApiError } from '../../support/serverTest';
 import { test } from './billingTest';
 

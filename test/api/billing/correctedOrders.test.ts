@@ -1,8 +1,8 @@
 import { expect } from 'vitest';
-import { WORK_DATE } from '../../support/billing';
-import { getOfficeEntry } from '../../support/corrections';
+import { WORK_DATE } from '../../support/steps/billing';
+import { getOfficeEntry } from '../../support/steps/corrections';
 import { expectApiError } from '../../support/serverTest';
-import { createWorkOrder } from '../../support/workOrders';
+import { createWorkOrder } from '../../support/steps/workOrders';
 import { test, toEuroTotals } from './billingTest';
 
 const WINDOW = { startAt: `${WORK_DATE}T08:00:00.000Z`, endAt: `${WORK_DATE}T12:00:00.000Z` };

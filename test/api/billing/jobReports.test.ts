@@ -1,9 +1,9 @@
 import { expect } from 'vitest';
-import { approveClean, getJuneTimes } from '../../support/payroll';
+import { approveClean, getJuneTimes } from '../../support/steps/payroll';
 import { readPdfPages } from '../../support/pdf';
-import { punchShift } from '../../support/punches';
-import { buildSignOff, deliverSignOff } from '../../support/signOffs';
-import { createWorkOrder } from '../../support/workOrders';
+import { punchShift } from '../../support/steps/punches';
+import { buildSignOff, deliverSignOff } from '../../support/steps/signOffs';
+import { createWorkOrder } from '../../support/steps/workOrders';
 import { test } from './billingTest';
 
 test("a statement appends its jobs' reports only on request", async ({

@@ -1,11 +1,11 @@
 import { addToInstant, HOUR_MS } from '@crewstamp/core';
 import type { Job } from '@crewstamp/core/office';
 import { expect } from 'vitest';
-import { START_INSTANT } from '../../support/fakeServer';
+import { START_INSTANT } from '../../support/servers/fakeServer';
 import { readBody } from '../../support/httpClient';
-import { buildInPunch, buildOutPunch } from '../../support/punches';
+import { buildInPunch, buildOutPunch } from '../../support/steps/punches';
 import { expectApiError } from '../../support/serverTest';
-import { createWorkOrder } from '../../support/workOrders';
+import { createWorkOrder } from '../../support/steps/workOrders';
 import { test } from './billingTest';
 
 test("an order's rate overrides the client's", async ({

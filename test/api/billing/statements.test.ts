@@ -1,9 +1,9 @@
 import { expect } from 'vitest';
-import { WORK_DATE } from '../../support/billing';
-import { buildExpense, submitWithPhotos } from '../../support/expenses';
-import { START_INSTANT } from '../../support/fakeServer';
+import { WORK_DATE } from '../../support/steps/billing';
+import { buildExpense, submitWithPhotos } from '../../support/steps/expenses';
+import { START_INSTANT } from '../../support/servers/fakeServer';
 import { readBody } from '../../support/httpClient';
-import { buildInPunch } from '../../support/punches';
+import { buildInPunch } from '../../support/steps/punches';
 import { expectApiError } from '../../support/serverTest';
 import { test, toEuroTotals } from './billingTest';
 

@@ -1,11 +1,11 @@
 import type { WorkReport } from '@crewstamp/core/office';
 import { readSheet } from 'read-excel-file/node';
 import { expect } from 'vitest';
-import { WORK_DATE } from '../../support/billing';
+import { WORK_DATE } from '../../support/steps/billing';
 import type { TestCompany } from '../../support/company';
 import { readBody } from '../../support/httpClient';
 import { expectApiError } from '../../support/serverTest';
-import { createWorkOrder } from '../../support/workOrders';
+import { createWorkOrder } from '../../support/steps/workOrders';
 import { readCsvRecords, test, toEuroTotals } from './billingTest';
 
 const PATH = '/api/v1/reports/work';

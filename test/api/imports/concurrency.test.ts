@@ -4,10 +4,10 @@ import { runTask } from '@crewstamp/backend/services/tasks/runTask';
 import type { ImportResource } from '@crewstamp/core/office';
 import { expect } from 'vitest';
 import type { TestCompany } from '../../support/company';
-import type { FakeServer } from '../../support/fakeServer';
-import { listRecords, runImport } from '../../support/imports';
+import type { FakeServer } from '../../support/servers/fakeServer';
+import { listRecords, runImport } from '../../support/steps/imports';
 import { test } from '../../support/serverTest';
-import { createWorkOrder, updateWorkOrder } from '../../support/workOrders';
+import { createWorkOrder, updateWorkOrder } from '../../support/steps/workOrders';
 
 const ORDER_CSV =
   'title,site,assignee,date,start,end,externalRef\nMove,Harbour Depot,Maria Silva,2026-07-01,8:00,9:00,';

@@ -7,7 +7,7 @@ import { strFromU8, strToU8, unzipSync, zipSync } from 'fflate';
 import { expect } from 'vitest';
 import { getFuzzOptions } from '../../support/badValues';
 import { readBody } from '../../support/httpClient';
-import { generateCsv, previewImport, runImport, sendImport } from '../../support/imports';
+import { generateCsv, previewImport, runImport, sendImport } from '../../support/steps/imports';
 import { expectApiError, test } from '../../support/serverTest';
 
 const SHEET_PATH = 'xl/worksheets/sheet1.xml';

@@ -1,7 +1,7 @@
 import type { Person } from '@crewstamp/core/office';
 import { expect } from 'vitest';
 import type { TestCompany } from '../../support/company';
-import { listRecords, previewImport, runImport, sendImport } from '../../support/imports';
+import { listRecords, previewImport, runImport, sendImport } from '../../support/steps/imports';
 import { expectApiError, test } from '../../support/serverTest';
 
 const PEOPLE_CSV = `displayName,email,role,payrollNumber

@@ -1,6 +1,6 @@
 import type { OfficeClient, OfficeSite } from '@crewstamp/core/office';
 import { expect } from 'vitest';
-import { listRecords, previewImport, runImport } from '../../support/imports';
+import { listRecords, previewImport, runImport } from '../../support/steps/imports';
 import { test } from '../../support/serverTest';
 
 const HEADER = 'name,client,address,lat,lng';

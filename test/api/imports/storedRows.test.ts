@@ -1,6 +1,6 @@
 import { expect } from 'vitest';
 import { readBody } from '../../support/httpClient';
-import { runImport } from '../../support/imports';
+import { runImport } from '../../support/steps/imports';
 import { test } from '../../support/serverTest';
 
 // Imports have their own SQL, which must not drift from that of the API.

@@ -1,9 +1,9 @@
 import { writeWorkbook } from '@crewstamp/backend/services/spreadsheets/writeWorkbook';
 import { expect } from 'vitest';
-import { generateCsv, previewImport, runImport } from '../../support/imports';
-import { getDelta } from '../../support/schedule';
+import { generateCsv, previewImport, runImport } from '../../support/steps/imports';
+import { getDelta } from '../../support/steps/schedule';
 import { test } from '../../support/serverTest';
-import { createWorkOrder } from '../../support/workOrders';
+import { createWorkOrder } from '../../support/steps/workOrders';
 
 const HEADER = 'title,site,assignee,date,start,end';
 

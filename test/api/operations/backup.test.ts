@@ -1,12 +1,12 @@
 import { appendFileSync, readdirSync, rmSync } from 'node:fs';
 import path from 'node:path';
-import { createBackup, restoreBackup } from '@crewstamp/backend/services/backups';
+import { createBackup, restoreBackup } from '@crewstamp/backend/services/backups/backups';
 import type { OfficeSite } from '@crewstamp/core/office';
 import { afterAll, beforeAll, expect, onTestFinished, test } from 'vitest';
 import { createTestCompany, type TestCompany, type TestWorker } from '../../support/company';
-import { buildExpense, submitWithPhotos } from '../../support/expenses';
+import { buildExpense, submitWithPhotos } from '../../support/steps/expenses';
 import { createHttpClient } from '../../support/httpClient';
-import { startServerProcess, type ServerProcess } from '../../support/serverProcess';
+import { startServerProcess, type ServerProcess } from '../../support/servers/serverProcess';
 import { createTemporaryDirectory } from '../../support/temporaryDirectory';
 import { listLosses, startWriteLoad } from '../../support/writeLoad';
 

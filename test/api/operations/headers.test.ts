@@ -4,7 +4,7 @@ import { brotliCompressSync } from 'node:zlib';
 import { createApp } from '@crewstamp/backend/app';
 import { createWebAppRouter } from '@crewstamp/backend/controllers/webApp';
 import { expect } from 'vitest';
-import { startLoopbackServer } from '../../support/loopbackServers';
+import { startLoopbackServer } from '../../support/servers/loopbackServers';
 import { test as serverTest } from '../../support/serverTest';
 import { createTemporaryDirectory } from '../../support/temporaryDirectory';
 

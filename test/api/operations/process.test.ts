@@ -4,8 +4,8 @@ import { json } from 'node:stream/consumers';
 import type { OfficeSite } from '@crewstamp/core/office';
 import { afterAll, beforeAll, expect, test } from 'vitest';
 import { createTestCompany, type TestWorker } from '../../support/company';
-import { buildInPunch } from '../../support/punches';
-import { startServerProcess, type ServerProcess } from '../../support/serverProcess';
+import { buildInPunch } from '../../support/steps/punches';
+import { startServerProcess, type ServerProcess } from '../../support/servers/serverProcess';
 import { waitUntil } from '../../support/waitUntil';
 
 let server: ServerProcess;

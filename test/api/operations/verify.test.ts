@@ -11,13 +11,13 @@ import { DAY_MS, HOUR_MS, type PunchInput } from '@crewstamp/core';
 import Sqlite from 'better-sqlite3';
 import { describe, expect } from 'vitest';
 import type { TestCompany, TestWorker } from '../../support/company';
-import { buildExpense, createJpeg, submitWithPhotos } from '../../support/expenses';
-import { START_INSTANT, type FakeServer } from '../../support/fakeServer';
+import { buildExpense, createJpeg, submitWithPhotos } from '../../support/steps/expenses';
+import { START_INSTANT, type FakeServer } from '../../support/servers/fakeServer';
 import { readBody } from '../../support/httpClient';
-import { buildInPunch, buildOutPunch, createId } from '../../support/punches';
+import { buildInPunch, buildOutPunch, createId } from '../../support/steps/punches';
 import { test as serverTest } from '../../support/serverTest';
-import { buildSignOff, deliverSignOff } from '../../support/signOffs';
-import { createWorkOrder } from '../../support/workOrders';
+import { buildSignOff, deliverSignOff } from '../../support/steps/signOffs';
+import { createWorkOrder } from '../../support/steps/workOrders';
 
 const test = serverTest.extend<{ punches: PunchInput[]; photoPath: string }>({
   punches: [

@@ -3,8 +3,8 @@ import { enforceRetention } from '@crewstamp/backend/services/privacy/retention'
 import { DAY_MS } from '@crewstamp/core';
 import { expect } from 'vitest';
 import type { TestCompany, TestWorker } from '../../support/company';
-import { buildExpense, createApprovedExpense } from '../../support/expenses';
-import { START_INSTANT, type FakeServer } from '../../support/fakeServer';
+import { buildExpense, createApprovedExpense } from '../../support/steps/expenses';
+import { START_INSTANT, type FakeServer } from '../../support/servers/fakeServer';
 import { readBody } from '../../support/httpClient';
 import {
   approveClean,
@@ -16,8 +16,8 @@ import {
   previewPayroll,
   SECOND_WEEK,
   setPayRules,
-} from '../../support/payroll';
-import { buildInPunch, createId, moveNorth, punchShift } from '../../support/punches';
+} from '../../support/steps/payroll';
+import { buildInPunch, createId, moveNorth, punchShift } from '../../support/steps/punches';
 import { expectApiError, test as serverTest } from '../../support/serverTest';
 
 const BATCHES_PATH = '/api/v1/payroll-batches';

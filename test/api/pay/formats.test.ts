@@ -2,8 +2,8 @@ import type { PayrollCodes, PayrollFormat } from '@crewstamp/core/office';
 import { readSheet } from 'read-excel-file/node';
 import { expect } from 'vitest';
 import type { TestCompany } from '../../support/company';
-import { buildExpense, createApprovedExpense } from '../../support/expenses';
-import { START_INSTANT } from '../../support/fakeServer';
+import { buildExpense, createApprovedExpense } from '../../support/steps/expenses';
+import { START_INSTANT } from '../../support/servers/fakeServer';
 import { readBody } from '../../support/httpClient';
 import {
   approveClean,
@@ -15,8 +15,8 @@ import {
   previewPayroll,
   SECOND_WEEK,
   setPayRules,
-} from '../../support/payroll';
-import { punchShift } from '../../support/punches';
+} from '../../support/steps/payroll';
+import { punchShift } from '../../support/steps/punches';
 import { expectApiError, test as serverTest } from '../../support/serverTest';
 
 const PAYROLL_CODES: PayrollCodes = {

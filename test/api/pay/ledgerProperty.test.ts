@@ -3,8 +3,8 @@ import { addCalendarDays, addToInstant, getElapsedMs, MINUTE_MS } from '@crewsta
 import fc from 'fast-check';
 import { expect } from 'vitest';
 import { createTestCompany } from '../../support/company';
-import { buildExpense, createApprovedExpense } from '../../support/expenses';
-import { START_INSTANT, type FakeServer } from '../../support/fakeServer';
+import { buildExpense, createApprovedExpense } from '../../support/steps/expenses';
+import { START_INSTANT, type FakeServer } from '../../support/servers/fakeServer';
 import type { HttpReply } from '../../support/httpClient';
 import {
   approveClean,
@@ -12,8 +12,8 @@ import {
   downloadRows,
   FIRST_WEEK,
   setPayRules,
-} from '../../support/payroll';
-import { punchShift } from '../../support/punches';
+} from '../../support/steps/payroll';
+import { punchShift } from '../../support/steps/punches';
 import { test } from '../../support/serverTest';
 
 const SEED = Number(process.env.PROPERTY_SEED ?? 1);

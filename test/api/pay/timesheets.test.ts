@@ -2,8 +2,8 @@ import type { Page, Timesheet } from '@crewstamp/core/office';
 import { expect } from 'vitest';
 import type { TestCompany } from '../../support/company';
 import { readBody } from '../../support/httpClient';
-import { approveClean, FIRST_WEEK, getJuneTimes, setPayRules } from '../../support/payroll';
-import { buildInPunch, createId, moveNorth, punchShift } from '../../support/punches';
+import { approveClean, FIRST_WEEK, getJuneTimes, setPayRules } from '../../support/steps/payroll';
+import { buildInPunch, createId, moveNorth, punchShift } from '../../support/steps/punches';
 import { expectApiError, test } from '../../support/serverTest';
 
 async function listFirstWeek(

@@ -2,9 +2,9 @@ import { sendQueuedMail } from '@crewstamp/backend/services/mailOutbox';
 import { enqueueChanges } from '@crewstamp/backend/services/webhooks/outbox';
 import { DAY_MS, HOUR_MS } from '@crewstamp/core';
 import { expect, vi } from 'vitest';
-import { START_INSTANT } from '../../support/fakeServer';
+import { START_INSTANT } from '../../support/servers/fakeServer';
 import { readBody } from '../../support/httpClient';
-import { buildInPunch, buildOutPunch, createId } from '../../support/punches';
+import { buildInPunch, buildOutPunch, createId } from '../../support/steps/punches';
 import { expectApiError } from '../../support/serverTest';
 import { listTablesContaining, test } from './deletionTest';
 

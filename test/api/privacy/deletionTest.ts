@@ -1,6 +1,6 @@
-import type { FakeServer } from '../../support/fakeServer';
+import type { FakeServer } from '../../support/servers/fakeServer';
 import { readBody, type HttpClient, type HttpReply } from '../../support/httpClient';
-import { createId } from '../../support/punches';
+import { createId } from '../../support/steps/punches';
 import { test as serverTest } from '../../support/serverTest';
 
 interface TestDeletionRequest {

@@ -1,8 +1,8 @@
 import { strFromU8, unzipSync } from 'fflate';
 import { expect } from 'vitest';
-import { buildExpense, createJpeg, submitWithPhotos } from '../../support/expenses';
-import { START_INSTANT } from '../../support/fakeServer';
-import { buildInPunch } from '../../support/punches';
+import { buildExpense, createJpeg, submitWithPhotos } from '../../support/steps/expenses';
+import { START_INSTANT } from '../../support/servers/fakeServer';
+import { buildInPunch } from '../../support/steps/punches';
 import { expectApiError, test } from '../../support/serverTest';
 
 test("an export holds the person's records and photos, and nobody else's", async ({

@@ -2,7 +2,7 @@ import fc from 'fast-check';
 import { describe, expect, onTestFinished } from 'vitest';
 import { getFuzzOptions } from '../../support/badValues';
 import type { HttpReply } from '../../support/httpClient';
-import { createId } from '../../support/punches';
+import { createId } from '../../support/steps/punches';
 import { PROTECTED_SAMPLES, READ_SAMPLES, ROUTE_SAMPLES } from '../../support/routes/routeSamples';
 import { sendRequest } from '../../support/routes/sampleRequest';
 import {

@@ -2,7 +2,7 @@ import { openDatabase } from '@crewstamp/backend/data/database';
 import { createRateLimiters } from '@crewstamp/backend/services/rateLimits';
 import { test as baseTest } from 'vitest';
 import { dumpRows } from '../../support/databaseRows';
-import { startFakeServer, type FakeServer } from '../../support/fakeServer';
+import { startFakeServer, type FakeServer } from '../../support/servers/fakeServer';
 import { createHttpClient, readBody, type HttpReply } from '../../support/httpClient';
 import type { RouteSample } from '../../support/routes/routeSamples';
 import { sendRequest, type SampleRequest } from '../../support/routes/sampleRequest';

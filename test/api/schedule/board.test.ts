@@ -2,7 +2,7 @@ import type { DoubleBookings, OfficeWorkOrder, Page, ScheduleRow } from '@crewst
 import { expect } from 'vitest';
 import type { TestCompany } from '../../support/company';
 import { readBody } from '../../support/httpClient';
-import { JOB_DEFAULTS } from '../../support/schedule';
+import { JOB_DEFAULTS } from '../../support/steps/schedule';
 import { test } from './scheduleTest';
 
 function getBoard({ http }: TestCompany, query = ''): Promise<Page<ScheduleRow>> {

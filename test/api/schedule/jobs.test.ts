@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { expect } from 'vitest';
 import { createTestCompany } from '../../support/company';
 import { readBody } from '../../support/httpClient';
-import { createScheduleClient, getDelta, JOB_DEFAULTS } from '../../support/schedule';
+import { createScheduleClient, getDelta, JOB_DEFAULTS } from '../../support/steps/schedule';
 import { expectApiError } from '../../support/serverTest';
 import { test } from './scheduleTest';
 

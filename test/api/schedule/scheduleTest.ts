@@ -1,5 +1,5 @@
 import type { TestPerson } from '../../support/company';
-import { createScheduleClient, type ScheduleClient } from '../../support/schedule';
+import { createScheduleClient, type ScheduleClient } from '../../support/steps/schedule';
 import { test as serverTest } from '../../support/serverTest';
 
 /** `colleague` sorts before `worker` by name. */

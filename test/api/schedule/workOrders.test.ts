@@ -1,6 +1,6 @@
 import { expect } from 'vitest';
 import { readBody } from '../../support/httpClient';
-import { getDelta, JOB_DEFAULTS } from '../../support/schedule';
+import { getDelta, JOB_DEFAULTS } from '../../support/steps/schedule';
 import { expectApiError } from '../../support/serverTest';
 import { test } from './scheduleTest';
 

@@ -2,7 +2,7 @@ import { expect } from '@playwright/test';
 import { expectAccessible } from '../../support/browser/accessibility';
 import { setPosition, test } from '../../support/browser/browserTest';
 import { getButton, getHeading, openSignedIn } from '../../support/browser/fieldApp';
-import { moveNorth } from '../../support/punches';
+import { moveNorth } from '../../support/steps/punches';
 
 const PROMPT = 'Arrived at Harbour Depot. Clock in?';
 

@@ -5,7 +5,7 @@ import type { FakeCamera } from '../../support/browser/camera';
 import { getButton } from '../../support/browser/fieldApp';
 import { systemClock } from '../../support/clock';
 import type { TestWorker } from '../../support/company';
-import { buildInPunch } from '../../support/punches';
+import { buildInPunch } from '../../support/steps/punches';
 
 /** Gives `worker` an open entry on the server that began `elapsedMs` ago. */
 export async function createOpenEntry(

@@ -11,12 +11,12 @@ import {
 import { claimMileage } from '../../support/browser/mileage';
 import { openOffice } from '../../support/browser/office';
 import { signOffJob } from '../../support/browser/signOff';
-import { createCrewJob } from '../../support/crews';
+import { createCrewJob } from '../../support/steps/crews';
 import { readBody } from '../../support/httpClient';
-import { setMileageRate } from '../../support/mileage';
-import { approveClean, closePeriod, downloadRows, setPayRules } from '../../support/payroll';
-import { JOB_DEFAULTS } from '../../support/schedule';
-import { fetchJobReport } from '../../support/signOffs';
+import { setMileageRate } from '../../support/steps/mileage';
+import { approveClean, closePeriod, downloadRows, setPayRules } from '../../support/steps/payroll';
+import { JOB_DEFAULTS } from '../../support/steps/schedule';
+import { fetchJobReport } from '../../support/steps/signOffs';
 import { closeConfirmation, expectServerEntries, scanSiteCode } from './clockSteps';
 
 /** Yesterday, so that every punch precedes the server's clock. */

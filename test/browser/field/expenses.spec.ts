@@ -5,8 +5,8 @@ import { test as browserTest } from '../../support/browser/browserTest';
 import { getButton, openDrawerScreen, openSignedIn } from '../../support/browser/fieldApp';
 import { fillFields } from '../../support/browser/office';
 import type { TestWorker } from '../../support/company';
-import { buildExpense, submitWithPhotos } from '../../support/expenses';
-import { assignWorkOrder } from '../../support/schedule';
+import { buildExpense, submitWithPhotos } from '../../support/steps/expenses';
+import { assignWorkOrder } from '../../support/steps/schedule';
 
 const RECEIVED_NOTICE = 'The office has this expense and its photos.';
 

@@ -10,10 +10,10 @@ import {
 } from '../../support/browser/fieldApp';
 import { installWebNfc } from '../../support/browser/webNfc';
 import { systemClock } from '../../support/clock';
-import { sendCorrectionRequest } from '../../support/corrections';
-import { createCrewJob } from '../../support/crews';
-import { setMileageRate } from '../../support/mileage';
-import { JOB_DEFAULTS } from '../../support/schedule';
+import { sendCorrectionRequest } from '../../support/steps/corrections';
+import { createCrewJob } from '../../support/steps/crews';
+import { setMileageRate } from '../../support/steps/mileage';
+import { JOB_DEFAULTS } from '../../support/steps/schedule';
 import { readAppTexts } from '../../support/translations';
 import { createOpenEntry } from './clockSteps';
 

@@ -2,7 +2,7 @@ import { expect } from '@playwright/test';
 import { expectAccessible } from '../../support/browser/accessibility';
 import { setPosition, test } from '../../support/browser/browserTest';
 import { getButton, openDrawerScreen, openSignedIn } from '../../support/browser/fieldApp';
-import { moveNorth } from '../../support/punches';
+import { moveNorth } from '../../support/steps/punches';
 
 test('"Clock in here" appears inside the geofence and records a GPS punch', async ({
   phonePage: page,

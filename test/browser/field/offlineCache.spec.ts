@@ -9,8 +9,8 @@ import {
   waitForSync,
 } from '../../support/browser/fieldApp';
 import { listCachedPaths, waitForOfflineCache } from '../../support/browser/offlineCache';
-import { moveNorth } from '../../support/punches';
-import type { ServerProcess } from '../../support/serverProcess';
+import { moveNorth } from '../../support/steps/punches';
+import type { ServerProcess } from '../../support/servers/serverProcess';
 import { closeConfirmation, scanSiteCode } from './clockSteps';
 
 test.use({ serviceWorkers: 'allow' });

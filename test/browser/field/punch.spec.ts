@@ -10,7 +10,7 @@ import {
   waitForSync,
 } from '../../support/browser/fieldApp';
 import { installWebNfc, presentNfcTag } from '../../support/browser/webNfc';
-import { moveNorth } from '../../support/punches';
+import { moveNorth } from '../../support/steps/punches';
 import {
   closeConfirmation,
   createOpenEntry,

@@ -5,8 +5,8 @@ import { getButton, openSignedIn, waitForSync } from '../../support/browser/fiel
 import { claimMileage } from '../../support/browser/mileage';
 import { expectPdfDownload, fillFields, openOffice } from '../../support/browser/office';
 import { completeSignOff, drawSignature, signOffJob } from '../../support/browser/signOff';
-import { assignWorkOrder } from '../../support/schedule';
-import { fetchJobReport } from '../../support/signOffs';
+import { assignWorkOrder } from '../../support/steps/schedule';
+import { fetchJobReport } from '../../support/steps/signOffs';
 import { goOfflineAfterPreload } from './clockSteps';
 
 test("the office's checklist is signed off across a reload, and returns as a report", async ({

@@ -8,7 +8,7 @@ import {
   openSignedIn,
   waitForSync,
 } from '../../support/browser/fieldApp';
-import { assignWorkOrder } from '../../support/schedule';
+import { assignWorkOrder } from '../../support/steps/schedule';
 import { goOfflineAfterPreload } from './clockSteps';
 
 test('an order is started and completed offline', async ({ phonePage: page, company, site }) => {

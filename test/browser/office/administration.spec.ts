@@ -4,7 +4,7 @@ import { test } from '../../support/browser/browserTest';
 import { getButton } from '../../support/browser/fieldApp';
 import { confirmAction, fillFields, openOffice, openSection } from '../../support/browser/office';
 import { createHttpClient } from '../../support/httpClient';
-import { createId } from '../../support/punches';
+import { createId } from '../../support/steps/punches';
 
 test('a key is shown once and works until it is revoked', async ({ page, server, company }) => {
   await openOffice(page, company, 'integrations');

@@ -8,7 +8,7 @@ import {
   openOffice,
   openSection,
 } from '../../support/browser/office';
-import { buildInPunch, buildOutPunch, moveNorth } from '../../support/punches';
+import { buildInPunch, buildOutPunch, moveNorth } from '../../support/steps/punches';
 import { createDeviceIdentity } from '../../support/signIn';
 import { takeMessage } from '../../support/waitUntil';
 

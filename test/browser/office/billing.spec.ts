@@ -1,5 +1,5 @@
 import { expect } from '@playwright/test';
-import { createBillingSteps, WORK_DATE } from '../../support/billing';
+import { createBillingSteps, WORK_DATE } from '../../support/steps/billing';
 import { expectAccessible } from '../../support/browser/accessibility';
 import { test } from '../../support/browser/browserTest';
 import { getButton } from '../../support/browser/fieldApp';
@@ -9,8 +9,8 @@ import {
   fillFields,
   openOffice,
 } from '../../support/browser/office';
-import { createCrewJob } from '../../support/crews';
-import { buildSignOff, deliverSignOff } from '../../support/signOffs';
+import { createCrewJob } from '../../support/steps/crews';
+import { buildSignOff, deliverSignOff } from '../../support/steps/signOffs';
 
 test('the office sets a missing rate, issues the statement and downloads it', async ({
   page,

@@ -3,7 +3,7 @@ import { expectAccessible } from '../../support/browser/accessibility';
 import { test } from '../../support/browser/browserTest';
 import { getButton } from '../../support/browser/fieldApp';
 import { fillFields, openOffice } from '../../support/browser/office';
-import { buildExpense, submitWithPhotos } from '../../support/expenses';
+import { buildExpense, submitWithPhotos } from '../../support/steps/expenses';
 
 const SUBMITTED_AT = '2026-06-15T10:00:00Z';
 

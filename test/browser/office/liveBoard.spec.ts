@@ -4,8 +4,8 @@ import { expectAccessible } from '../../support/browser/accessibility';
 import { test } from '../../support/browser/browserTest';
 import { getButton } from '../../support/browser/fieldApp';
 import { openOffice } from '../../support/browser/office';
-import { createPendingDevice } from '../../support/pendingDevices';
-import { buildInPunch, buildOutPunch } from '../../support/punches';
+import { createPendingDevice } from '../../support/steps/pendingDevices';
+import { buildInPunch, buildOutPunch } from '../../support/steps/punches';
 
 const CHECKLIST_PATHS = {
   'Add person': 'people/new',

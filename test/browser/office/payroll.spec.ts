@@ -4,8 +4,8 @@ import { expectAccessible } from '../../support/browser/accessibility';
 import { test } from '../../support/browser/browserTest';
 import { getButton } from '../../support/browser/fieldApp';
 import { confirmAction, fillFields, openOffice } from '../../support/browser/office';
-import { FIRST_WEEK, getJuneTimes, setPayRules } from '../../support/payroll';
-import { punchShift } from '../../support/punches';
+import { FIRST_WEEK, getJuneTimes, setPayRules } from '../../support/steps/payroll';
+import { punchShift } from '../../support/steps/punches';
 
 test('an administrator marks a long gap as travel and approves the week', async ({
   page,

@@ -5,8 +5,8 @@ import { test } from '../../support/browser/browserTest';
 import { getButton } from '../../support/browser/fieldApp';
 import { confirmAction, expectPdfDownload, openOffice } from '../../support/browser/office';
 import { readBody } from '../../support/httpClient';
-import { runImport } from '../../support/imports';
-import { createPendingDevice } from '../../support/pendingDevices';
+import { runImport } from '../../support/steps/imports';
+import { createPendingDevice } from '../../support/steps/pendingDevices';
 
 test('deactivation offers to reassign the open orders', async ({ page, company, site, server }) => {
   const person = await company.createPerson();

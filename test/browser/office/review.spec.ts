@@ -9,8 +9,8 @@ import {
   getPastInstant,
   sendCorrectionRequest,
   sendPastShift,
-} from '../../support/corrections';
-import { buildInPunch, moveNorth } from '../../support/punches';
+} from '../../support/steps/corrections';
+import { buildInPunch, moveNorth } from '../../support/steps/punches';
 
 test('the office accepts a distant scan and a request together', async ({
   page,

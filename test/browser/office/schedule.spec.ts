@@ -3,7 +3,11 @@ import { expectAccessible } from '../../support/browser/accessibility';
 import { test as browserTest } from '../../support/browser/browserTest';
 import { getButton } from '../../support/browser/fieldApp';
 import { fillFields, openOffice } from '../../support/browser/office';
-import { createScheduleClient, JOB_DEFAULTS, type ScheduleClient } from '../../support/schedule';
+import {
+  createScheduleClient,
+  JOB_DEFAULTS,
+  type ScheduleClient,
+} from '../../support/steps/schedule';
 
 const BOARD_PATH = 'schedule?date=2026-06-15';
 

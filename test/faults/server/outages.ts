@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import type { Invitation, Page, Webhook, WebhookDelivery } from '@crewstamp/core/office';
 import { readBody } from '../../support/httpClient';
-import { startLoopbackServer, TILE_PNG } from '../../support/loopbackServers';
+import { startLoopbackServer, TILE_PNG } from '../../support/servers/loopbackServers';
 import { takeMessage, waitUntil } from '../../support/waitUntil';
 import type { FaultSuite } from '../suite';
 import { assertRetryable, runScenario, WRITES_PER_PHASE, type Scenario } from './scenario';

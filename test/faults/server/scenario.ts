@@ -2,7 +2,7 @@ import assert from 'node:assert/strict';
 import type { OfficeSite } from '@crewstamp/core/office';
 import { createTestCompany, type TestCompany, type TestWorker } from '../../support/company';
 import { readBody, type HttpReply } from '../../support/httpClient';
-import { startServerProcess, type ServerProcess } from '../../support/serverProcess';
+import { startServerProcess, type ServerProcess } from '../../support/servers/serverProcess';
 import { isRetryable, listLosses, startWriteLoad, type WriteLoad } from '../../support/writeLoad';
 
 const PHONE_COUNT = 16;

@@ -1,9 +1,9 @@
 import { execFileSync } from 'node:child_process';
 import { requireDatabasePath } from '@crewstamp/backend/services/dataDirectory';
 import Sqlite from 'better-sqlite3';
-import { buildExpense } from '../../support/expenses';
+import { buildExpense } from '../../support/steps/expenses';
 import { readBody, type HttpReply } from '../../support/httpClient';
-import { buildInPunch } from '../../support/punches';
+import { buildInPunch } from '../../support/steps/punches';
 import { waitUntil } from '../../support/waitUntil';
 import { createRandomJpeg } from '../../support/writeLoad';
 import type { FaultSuite } from '../suite';

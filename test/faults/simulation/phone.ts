@@ -7,7 +7,7 @@ import {
 import { selectActiveRecords } from '../../../frontend/services/store/fieldState';
 import type { UserRecords } from '../../../frontend/services/store/records';
 import { createTestClock, type TestClock } from '../../support/clock';
-import { createMemoryPlatform, type MemoryPlatform } from '../../support/memoryPlatform';
+import { createMemoryPlatform, type MemoryPlatform } from '../../support/platform/memoryPlatform';
 import { createDeviceStorage, type DeviceStorage } from '../../support/platform/storage';
 import type { Random } from './random';
 import { captureRequests, type InFlightRequest } from './transport';

@@ -1,5 +1,5 @@
 import { expect, test, vi } from 'vitest';
-import type { MemoryPlatform } from '../../support/memoryPlatform';
+import type { MemoryPlatform } from '../../support/platform/memoryPlatform';
 import { runSimulation } from './simulate';
 
 // These tests are CPU-bound, and take several times longer on a busy machine.

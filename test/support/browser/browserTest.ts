@@ -6,7 +6,7 @@ import type { Coordinates } from '@crewstamp/core';
 import type { OfficeSite } from '@crewstamp/core/office';
 import { expect, test as baseTest, type BrowserContext, type Page } from '@playwright/test';
 import { createTestCompany, SITE_DEFAULTS, type TestCompany } from '../company';
-import { startServerProcess, type ServerProcess } from '../serverProcess';
+import { startServerProcess, type ServerProcess } from '../servers/serverProcess';
 import { createFakeCamera, type FakeCamera } from './camera';
 import { findChromium, LOOPBACK_ONLY_ARGUMENTS, LOW_CPU_ARGUMENTS } from './chromium';
 import { startCompanyFactory } from './companyFactory';

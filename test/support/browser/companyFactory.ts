@@ -1,7 +1,7 @@
 import { fork } from 'node:child_process';
 import { once } from 'node:events';
 import { PROJECT_DIRECTORY } from '../project';
-import type { TestServer } from '../testServer';
+import type { TestServer } from '../servers/testServer';
 
 interface CompanyFactory extends Pick<TestServer, 'runCreateCompany'> {
   stop(): Promise<void>;

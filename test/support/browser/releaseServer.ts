@@ -5,8 +5,8 @@ import path from 'node:path';
 import { promisify } from 'node:util';
 import { createWebAppRouter } from '@crewstamp/backend/controllers/webApp';
 import express from 'express';
-import { answerRequest } from '../faultProxy';
-import { startLoopbackServer, type LoopbackServer } from '../loopbackServers';
+import { answerRequest } from '../servers/faultProxy';
+import { startLoopbackServer, type LoopbackServer } from '../servers/loopbackServers';
 import { PROJECT_DIRECTORY } from '../project';
 
 const FRONTEND_DIRECTORY = path.join(PROJECT_DIRECTORY, 'frontend');

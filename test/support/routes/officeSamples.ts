@@ -1,6 +1,6 @@
 import { deriveDeviceCode } from '@crewstamp/core';
 import { SITE_DEFAULTS } from '../company';
-import { JOB_DEFAULTS } from '../schedule';
+import { JOB_DEFAULTS } from '../steps/schedule';
 import { JUNE, PAGE, type SampleTable } from './sampleRequest';
 import type { Seed } from './seedCompany';
 

@@ -1,9 +1,9 @@
-import { buildExpense } from '../expenses';
-import { START_INSTANT } from '../fakeServer';
-import { buildMileageClaim } from '../mileage';
-import { getJuneTimes } from '../payroll';
-import { buildInPunch } from '../punches';
-import { buildSignOff } from '../signOffs';
+import { buildExpense } from '../steps/expenses';
+import { START_INSTANT } from '../servers/fakeServer';
+import { buildMileageClaim } from '../steps/mileage';
+import { getJuneTimes } from '../steps/payroll';
+import { buildInPunch } from '../steps/punches';
+import { buildSignOff } from '../steps/signOffs';
 import type { SampleTable } from './sampleRequest';
 
 const SECOND_UNUSED_ID = '00000000-0000-7000-8000-000000000001';

@@ -1,18 +1,18 @@
 import { HOUR_MS } from '@crewstamp/core';
 import type { Invitation, JoinCode, OfficeSite } from '@crewstamp/core/office';
-import { createBillingSteps } from '../billing';
+import { createBillingSteps } from '../steps/billing';
 import { createTestCompany, type TestCompany, type TestWorker } from '../company';
-import { buildCorrectedTime, sendCorrectionRequest } from '../corrections';
-import { createCrewJob } from '../crews';
-import { buildExpense, createJpeg, submitWithPhotos } from '../expenses';
-import { START_INSTANT, type FakeServer } from '../fakeServer';
+import { buildCorrectedTime, sendCorrectionRequest } from '../steps/corrections';
+import { createCrewJob } from '../steps/crews';
+import { buildExpense, createJpeg, submitWithPhotos } from '../steps/expenses';
+import { START_INSTANT, type FakeServer } from '../servers/fakeServer';
 import { readBody } from '../httpClient';
-import { setMileageRate } from '../mileage';
-import { approveClean, closePeriod, FIRST_WEEK, getJuneTimes, setPayRules } from '../payroll';
-import { createPendingDevice } from '../pendingDevices';
-import { buildInPunch, createId, punchShift } from '../punches';
+import { setMileageRate } from '../steps/mileage';
+import { approveClean, closePeriod, FIRST_WEEK, getJuneTimes, setPayRules } from '../steps/payroll';
+import { createPendingDevice } from '../steps/pendingDevices';
+import { buildInPunch, createId, punchShift } from '../steps/punches';
 import { buildAuthorizationRequest, readRedirectParameters } from '../signIn';
-import { buildSignOff, deliverSignOff } from '../signOffs';
+import { buildSignOff, deliverSignOff } from '../steps/signOffs';
 
 export type Seed = Awaited<ReturnType<typeof seedCompany>>;
 

@@ -1,4 +1,4 @@
-import { getJuneTimes, SECOND_WEEK } from '../payroll';
+import { getJuneTimes, SECOND_WEEK } from '../steps/payroll';
 import { JUNE, PAGE, type SampleTable } from './sampleRequest';
 import type { Seed } from './seedCompany';
 

@@ -7,8 +7,8 @@ import {
 } from '@crewstamp/core';
 import { exchangeAuthorizationCode } from '../../services/access/phoneSignIn';
 import { completeHandover, signOut } from '../../services/access/sessions';
-import { checkDatabase } from '../../services/companies';
-import { getDeviceStatus, joinCompany } from '../../services/deviceActivation';
+import { checkDatabase } from '../../services/company/companies';
+import { getDeviceStatus, joinCompany } from '../../services/company/deviceActivation';
 import { defineRoute, getClientAddress, type Route } from '../route';
 
 export const accessRoutes: Route[] = [

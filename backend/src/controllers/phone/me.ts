@@ -4,7 +4,7 @@ import {
   languageChangeSchema,
   workerStateSchema,
 } from '@crewstamp/core';
-import { setOwnLanguage } from '../../services/people';
+import { setOwnLanguage } from '../../services/company/people';
 import { requestDeletion } from '../../services/privacy/deletionRequests';
 import { getWorkerState } from '../../services/workerState';
 import { defineRoute, type Route } from '../route';

@@ -1,7 +1,7 @@
 import { clientsReplySchema, sitesReplySchema } from '@crewstamp/core';
 import * as z from 'zod/mini';
-import { listClientsForPhone } from '../../services/clients';
-import { getSitesTag, listSitesForPhone } from '../../services/sites';
+import { listClientsForPhone } from '../../services/company/clients';
+import { getSitesTag, listSitesForPhone } from '../../services/company/sites';
 import { defineRoute, type Route } from '../route';
 
 export const phoneSiteRoutes: Route[] = [

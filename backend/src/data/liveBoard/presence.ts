@@ -8,7 +8,7 @@ import {
 } from '@crewstamp/core/office';
 import { CANDIDATE_ROW_IDS, findCandidates } from '../candidates';
 import type { Database, WithIntegerBooleans } from '../database';
-import { ENDS_AFTER_FROM } from '../officeWorkOrders';
+import { ENDS_AFTER_FROM } from '../workOrders/officeWorkOrders';
 import { selectPage } from '../pagination';
 
 /** Lower than for other lists, because each candidate costs several lookups. */

@@ -1,10 +1,10 @@
 import type { OfficeSession, OfficeSignIn, OfficeSignInReply } from '@crewstamp/core/office';
 import { listAccountsByEmail } from '../../data/access/accounts';
 import type { AdministratorCaller } from '../callers';
-import { getCompany } from '../companies';
+import { getCompany } from '../company/companies';
 import type { ServerContext } from '../context';
 import { ApiError } from '../errors';
-import { getPerson } from '../people';
+import { getPerson } from '../company/people';
 import { limitSignInAttempts } from '../rateLimits';
 import { filterByPassword } from './passwords';
 import { startSession } from './sessions';

@@ -13,7 +13,7 @@ import { getNow, type ServerContext } from '../context';
 import { ApiError } from '../errors';
 import { getTranslator } from '../i18n';
 import { createSecret, hashSha256 } from '../identifiers';
-import { assertMayManage, getPerson } from '../people';
+import { assertMayManage, getPerson } from '../company/people';
 import { limitFailures } from '../rateLimits';
 import { sendAnonymously, type MessageRequest } from './anonymousMessages';
 import { hashPassword } from './passwords';

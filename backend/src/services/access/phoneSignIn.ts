@@ -13,9 +13,9 @@ import {
   consumeAuthorizationCode,
   insertAuthorizationCode,
 } from '../../data/access/oneTimeSecrets';
-import { saveDeviceSync } from '../../data/devices';
+import { saveDeviceSync } from '../../data/company/devices';
 import { getNow, type ServerContext } from '../context';
-import { bindInstallId, requireRegisteredDevice } from '../deviceActivation';
+import { bindInstallId, requireRegisteredDevice } from '../company/deviceActivation';
 import { ApiError, createFieldError } from '../errors';
 import { createSecret, hashSha256 } from '../identifiers';
 import { limitFailures, limitSignInAttempts } from '../rateLimits';

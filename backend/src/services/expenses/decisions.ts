@@ -10,7 +10,7 @@ import {
   findOfficeExpense,
   saveExpenseDecision,
   selectExpensesPage,
-} from '../../data/officeExpenses';
+} from '../../data/expenses/officeExpenses';
 import { recordAuditEvent } from '../audit';
 import { decideEachItem } from '../batchDecisions';
 import type { OfficeCaller } from '../callers';

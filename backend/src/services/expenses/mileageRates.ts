@@ -1,8 +1,12 @@
 import type { MileageRate, NewMileageRate } from '@crewstamp/core';
-import { deleteMileageRate, saveMileageRate, selectMileageRates } from '../../data/mileageRates';
+import {
+  deleteMileageRate,
+  saveMileageRate,
+  selectMileageRates,
+} from '../../data/expenses/mileageRates';
 import { recordAuditEvent, type AuditedChange } from '../audit';
 import type { OfficeCaller } from '../callers';
-import { getCompany } from '../companies';
+import { getCompany } from '../company/companies';
 import type { ServerContext } from '../context';
 import { requireRecord } from '../errors';
 import { createId } from '../identifiers';

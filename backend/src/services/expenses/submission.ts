@@ -6,14 +6,14 @@ import {
   type ExpenseRequest,
   type MileageClaim,
 } from '@crewstamp/core';
-import { findClientBy } from '../../data/clients';
+import { findClientBy } from '../../data/company/clients';
 import {
   findExpense,
   saveExpense,
   saveExpensePhotoIds,
   type StoredExpense,
-} from '../../data/expenses';
-import { wasEverAssigned } from '../../data/workOrders';
+} from '../../data/expenses/expenses';
+import { wasEverAssigned } from '../../data/workOrders/workOrders';
 import type { PhoneCaller } from '../callers';
 import { getNow, type ServerContext } from '../context';
 import { ApiError, createFieldError, requireRecord } from '../errors';

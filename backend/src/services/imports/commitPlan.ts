@@ -9,12 +9,12 @@ import {
   upsertEncodedWorkOrders,
   type EncodedRows,
 } from '../../data/imports';
-import { saveWorkOrderRemoval } from '../../data/workOrders';
+import { saveWorkOrderRemoval } from '../../data/workOrders/workOrders';
 import { recordAuditEvent } from '../audit';
 import type { OfficeCaller } from '../callers';
 import { getNow, type ServerContext } from '../context';
 import { createId } from '../identifiers';
-import { applyRevocation } from '../people';
+import { applyRevocation } from '../company/people';
 import { getNextUpdatedAt, republishOrders } from '../workOrders/versioning';
 import type { ImportWrites } from './importers/importer';
 import type { ImportPlan } from './planImport';

@@ -1,8 +1,8 @@
 import type { Language } from '@crewstamp/core';
-import { getCompany } from '../companies';
+import { getCompany } from '../company/companies';
 import { getNow, type ServerContext } from '../context';
 import { ApiError } from '../errors';
-import { getPerson } from '../people';
+import { getPerson } from '../company/people';
 import { runTask } from '../tasks/runTask';
 import type { TaskContext } from '../tasks/taskContext';
 import { streamZip, type ZipEntry } from '../zip';

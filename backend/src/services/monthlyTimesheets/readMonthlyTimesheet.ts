@@ -17,7 +17,7 @@ import {
   type Person,
 } from '@crewstamp/core/office';
 import type { Database } from '../../data/database';
-import { findSiteBy } from '../../data/sites';
+import { findSiteBy } from '../../data/company/sites';
 import { listCorrectionsOfUser } from '../../data/time/corrections';
 import { listEntriesByExtent, type StoredEntry } from '../../data/time/entries';
 

@@ -1,6 +1,6 @@
 import type { Language } from '@crewstamp/core';
 import type { Person } from '@crewstamp/core/office';
-import { selectAllPeople } from '../../data/people';
+import { selectAllPeople } from '../../data/company/people';
 import { listEntriesByExtent } from '../../data/time/entries';
 import { renderMonthlyTimesheetPdf } from '../../views/pdf/monthlyTimesheet';
 import { getTranslator } from '../i18n';

@@ -21,7 +21,7 @@ import {
 import { deleteDraftLines, getLastChangeSequence, insertLedgerLine } from '../../data/pay/ledger';
 import { recordAuditEvent } from '../audit';
 import type { OfficeCaller } from '../callers';
-import { getCompany } from '../companies';
+import { getCompany } from '../company/companies';
 import { getNow, type ServerContext } from '../context';
 import { ApiError, createFieldError } from '../errors';
 import { createId } from '../identifiers';

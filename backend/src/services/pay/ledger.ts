@@ -2,7 +2,7 @@
 import { compareStrings } from '@crewstamp/core';
 import { calculatePay, getLocalDateTime, MINUTE_FIELDS, NO_MINUTES } from '@crewstamp/core/office';
 import type { Database } from '../../data/database';
-import { listPeopleToPurge } from '../../data/deletionRequests';
+import { listPeopleToPurge } from '../../data/privacy/deletionRequests';
 import { listClosedBatches, type ClosedBatch, type DraftBatch } from '../../data/pay/batches';
 import { listApprovedEntries } from '../../data/pay/entries';
 import {

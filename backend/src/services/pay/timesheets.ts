@@ -21,7 +21,7 @@ import { listCurrentEntries } from '../../data/pay/entries';
 import { selectTimesheetPayeesPage, type Payee } from '../../data/pay/payees';
 import { listTravelMarks } from '../../data/pay/travelMarks';
 import type { OfficeCaller } from '../callers';
-import { getCompany } from '../companies';
+import { getCompany } from '../company/companies';
 import type { ServerContext } from '../context';
 import { requireRecord } from '../errors';
 import { getOverdueBefore, getRangesByTimeZone, LATEST_DATE } from '../time/entries';

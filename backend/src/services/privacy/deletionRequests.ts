@@ -13,15 +13,15 @@ import {
   insertDeletionRequest,
   markDeletionRequestDone,
   selectDeletionRequestsPage,
-} from '../../data/deletionRequests';
-import { savePerson } from '../../data/people';
+} from '../../data/privacy/deletionRequests';
+import { savePerson } from '../../data/company/people';
 import { deletePasswordHash, ERASURE_STEPS } from '../../data/privacy/erasure';
 import { revokeCredentials } from '../access/sessions';
 import { recordAuditEvent } from '../audit';
 import type { OfficeCaller, PhoneCaller } from '../callers';
 import { getNow, type ServerContext } from '../context';
 import { createFieldError, requireRecord } from '../errors';
-import { assertMayManage, assertOtherAdministrator, getPerson } from '../people';
+import { assertMayManage, assertOtherAdministrator, getPerson } from '../company/people';
 import { enqueueNotice, notifyAdministrators } from './notices';
 
 export function getDeletionRequest(

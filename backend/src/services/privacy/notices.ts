@@ -1,6 +1,6 @@
 import type { OfficeDeletionRequest, Person } from '@crewstamp/core/office';
-import { listActiveAdministrators } from '../../data/people';
-import { getCompany } from '../companies';
+import { listActiveAdministrators } from '../../data/company/people';
+import { getCompany } from '../company/companies';
 import type { ServerContext } from '../context';
 import { getTranslator } from '../i18n';
 import { enqueueMail } from '../mailOutbox';

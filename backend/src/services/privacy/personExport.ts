@@ -12,14 +12,14 @@ import {
   listRejectionsOfUser,
   selectPunchesPage,
 } from '../../data/privacy/personRecords';
-import { listSignOffsOfUser } from '../../data/signOffs';
+import { listSignOffsOfUser } from '../../data/workOrders/signOffs';
 import { recordAuditEvent } from '../audit';
 import { listAuditEvents } from '../auditLog';
 import type { OfficeCaller } from '../callers';
 import type { ServerContext } from '../context';
 import { listExpenses } from '../expenses/decisions';
 import { getPhotoPath } from '../external/photoFiles';
-import { getPerson } from '../people';
+import { getPerson } from '../company/people';
 import { listTimeEntries } from '../time/entries';
 import { listWorkOrders } from '../workOrders/officeOrders';
 import { streamZip, type ZipEntry } from '../zip';

@@ -2,8 +2,8 @@ import { rmSync, statSync } from 'node:fs';
 import { addToInstant, DAY_MS, HOUR_MS } from '@crewstamp/core';
 import type { Person } from '@crewstamp/core/office';
 import { commitInBatches } from '../../data/batches';
-import { listPeopleToPurge, markPersonPurged } from '../../data/deletionRequests';
-import { savePerson } from '../../data/people';
+import { listPeopleToPurge, markPersonPurged } from '../../data/privacy/deletionRequests';
+import { savePerson } from '../../data/company/people';
 import { deleteSessionsOfErasedPeople, PURGE_STEPS } from '../../data/privacy/erasure';
 import {
   deleteReleasedPhoto,
@@ -13,7 +13,7 @@ import {
 import { getNow, type ServerContext } from '../context';
 import { getPhotoPath } from '../external/photoFiles';
 import { getTranslator } from '../i18n';
-import { getPerson } from '../people';
+import { getPerson } from '../company/people';
 import { erasePunches } from '../proof/punchReceipts';
 
 /** How long after an erasure the person's phone can still deliver its queue. */

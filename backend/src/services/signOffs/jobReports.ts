@@ -1,8 +1,8 @@
 import { mergeChecklistItems, type Language } from '@crewstamp/core';
 import type { JobReport } from '@crewstamp/core/office';
-import { listJobOrders } from '../../data/officeWorkOrders';
-import { listJobSignOffs } from '../../data/signOffs';
-import { findSiteBy } from '../../data/sites';
+import { listJobOrders } from '../../data/workOrders/officeWorkOrders';
+import { listJobSignOffs } from '../../data/workOrders/signOffs';
+import { findSiteBy } from '../../data/company/sites';
 import type { JobReportView } from '../../views/pdf/jobReport';
 import type { ServerContext } from '../context';
 import { requireRecord } from '../errors';

@@ -1,5 +1,5 @@
 import type { SignOffReply, SignOffSubmission, UploadedPhoto } from '@crewstamp/core';
-import { findSignOff, insertSignOff } from '../../data/signOffs';
+import { findSignOff, insertSignOff } from '../../data/workOrders/signOffs';
 import type { PhoneCaller } from '../callers';
 import { getNow, type ServerContext } from '../context';
 import { ApiError, createFieldError } from '../errors';

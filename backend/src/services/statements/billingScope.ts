@@ -1,6 +1,6 @@
 import { getRangeOfDates, type Company } from '@crewstamp/core/office';
 import type { LocalDateBounds } from '../../data/billing/localDates';
-import { listTimeZones } from '../../data/companies';
+import { listTimeZones } from '../../data/company/companies';
 import type { Database } from '../../data/database';
 
 /** Returns the query parameters that select the company's records on the dates `from` to `to`. */

@@ -2,7 +2,7 @@ import type { BillingSettings, BillingSettingsChange } from '@crewstamp/core/off
 import { findBillingSettings, saveBillingSettings } from '../../data/billing/settings';
 import { recordAuditEvent } from '../audit';
 import type { OfficeCaller } from '../callers';
-import { getCompany } from '../companies';
+import { getCompany } from '../company/companies';
 import type { ServerContext } from '../context';
 
 /** The default codes are those of Xero's standard chart of accounts. */

@@ -23,8 +23,8 @@ import {
   type UnbilledFilter,
   type UnbilledGroup,
 } from '../../data/billing/unbilled';
-import { selectAllClients } from '../../data/clients';
-import { getSitesVersion } from '../../data/companies';
+import { selectAllClients } from '../../data/company/clients';
+import { getSitesVersion } from '../../data/company/companies';
 import type { Database } from '../../data/database';
 import { ApiError } from '../errors';
 import { createId, hashSha256 } from '../identifiers';

@@ -20,11 +20,11 @@ import {
   type StatementHeader,
   type StoredStatement,
 } from '../../data/billing/statements';
-import { getSitesVersion } from '../../data/companies';
+import { getSitesVersion } from '../../data/company/companies';
 import { recordAuditEvent } from '../audit';
 import type { OfficeCaller } from '../callers';
-import { getClient } from '../clients';
-import { getCompany } from '../companies';
+import { getClient } from '../company/clients';
+import { getCompany } from '../company/companies';
 import { getNow, type ServerContext } from '../context';
 import { ApiError, requireRecord } from '../errors';
 import { createId } from '../identifiers';

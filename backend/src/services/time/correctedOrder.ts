@@ -1,11 +1,15 @@
 import type { CorrectedTime, DerivedEntry } from '@crewstamp/core';
 import { getLocalDate, getRangeOfDates } from '@crewstamp/core/office';
-import { findWorkOrderBy, listPlannedOrderIds, wasEverAssigned } from '../../data/workOrders';
+import {
+  findWorkOrderBy,
+  listPlannedOrderIds,
+  wasEverAssigned,
+} from '../../data/workOrders/workOrders';
 import type { OfficeCaller } from '../callers';
-import { getCompany } from '../companies';
+import { getCompany } from '../company/companies';
 import type { ServerContext } from '../context';
 import { createFieldError } from '../errors';
-import { getPerson } from '../people';
+import { getPerson } from '../company/people';
 
 type PersonTime = CorrectedTime & { userId: string };
 

@@ -7,7 +7,7 @@ import {
 } from '@crewstamp/core';
 import type { EntryAmendment, SeenEntry } from '@crewstamp/core/office';
 import type { Database } from '../../data/database';
-import { findPunchSiteById } from '../../data/sites';
+import { findPunchSiteById } from '../../data/company/sites';
 import {
   findCorrectionRequest,
   saveCorrectionRequest,
@@ -17,7 +17,7 @@ import { recordAuditEvent } from '../audit';
 import type { OfficeCaller, PhoneCaller } from '../callers';
 import { getNow, type ServerContext } from '../context';
 import { ApiError, createFieldError, requireRecord } from '../errors';
-import { getPerson } from '../people';
+import { getPerson } from '../company/people';
 import { assertValidTime, correctTime, voidEntry } from './corrections';
 import { requireSeenEntry } from './entries';
 import { findEntryTrace } from './entryUpdates';

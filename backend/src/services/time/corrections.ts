@@ -13,7 +13,7 @@ import type {
   SeenEntry,
 } from '@crewstamp/core/office';
 import type { Database } from '../../data/database';
-import { findPunchSiteById } from '../../data/sites';
+import { findPunchSiteById } from '../../data/company/sites';
 import { withdrawApprovedTime } from '../../data/time/approvedTime';
 import { insertCorrection } from '../../data/time/corrections';
 import { listEntriesByExtent } from '../../data/time/entries';
@@ -22,7 +22,7 @@ import type { OfficeCaller } from '../callers';
 import { getNow, type ServerContext } from '../context';
 import { ApiError, requireRecord } from '../errors';
 import { createId } from '../identifiers';
-import { getPerson } from '../people';
+import { getPerson } from '../company/people';
 import { storeApproval } from './approval';
 import { resolveCorrectedOrderId } from './correctedOrder';
 import { getTimeEntry, requireSeenEntry } from './entries';

@@ -7,9 +7,9 @@ import {
   type PunchRejectReason,
   type TimeRange,
 } from '@crewstamp/core';
-import { listMemberPunches, wasAssignedAt, wasLeadAt } from '../../data/crews';
+import { listMemberPunches, wasAssignedAt, wasLeadAt } from '../../data/workOrders/crews';
 import type { Database } from '../../data/database';
-import { findWorkOrderBy } from '../../data/workOrders';
+import { findWorkOrderBy } from '../../data/workOrders/workOrders';
 import type { PhoneCaller } from '../callers';
 
 /** A lead acts for the crew from a day before the job until a day after it. */

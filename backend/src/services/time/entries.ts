@@ -16,7 +16,7 @@ import {
   type SeenEntry,
   type TimeEntriesQuery,
 } from '@crewstamp/core/office';
-import { listTimeZones } from '../../data/companies';
+import { listTimeZones } from '../../data/company/companies';
 import type { Database } from '../../data/database';
 import type { StoredEntry } from '../../data/time/entries';
 import { findNamedEntry, selectEntriesPage, type NamedEntry } from '../../data/time/officeEntries';

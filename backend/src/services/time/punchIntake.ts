@@ -18,12 +18,12 @@ import {
 import type { Person } from '@crewstamp/core/office';
 import * as z from 'zod/mini';
 import type { Database } from '../../data/database';
-import { findPersonBy } from '../../data/people';
-import { findPunchSiteById, findPunchSiteByToken } from '../../data/sites';
+import { findPersonBy } from '../../data/company/people';
+import { findPunchSiteById, findPunchSiteByToken } from '../../data/company/sites';
 import { listCorrectionsOfEntries } from '../../data/time/corrections';
 import { findPunchSummary, insertPunch, type StoredPunch } from '../../data/time/punches';
 import { deleteRejectedPunch, saveRejectedPunch } from '../../data/time/rejectedPunches';
-import { wasEverAssigned } from '../../data/workOrders';
+import { wasEverAssigned } from '../../data/workOrders/workOrders';
 import type { PhoneCaller } from '../callers';
 import { getNow, type ServerContext } from '../context';
 import { ApiError } from '../errors';

@@ -9,7 +9,7 @@ import { recordAuditEvent } from '../audit';
 import type { OfficeCaller } from '../callers';
 import type { ServerContext } from '../context';
 import { ApiError, requireRecord } from '../errors';
-import { getPerson } from '../people';
+import { getPerson } from '../company/people';
 import { acceptPunches } from './punchIntake';
 
 export function listRejectedPunches(

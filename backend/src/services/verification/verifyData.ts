@@ -10,7 +10,7 @@ import {
 import { findChainHead } from '../../data/proof/punchReceipts';
 import { readKey, requireDatabasePath } from '../dataDirectory';
 import { getPhotoPath } from '../external/photoFiles';
-import { hashFile } from '../hashFile';
+import { hashFile } from '../backups/hashFile';
 import type { ReceiptContext } from '../proof/punchReceipts';
 import { checkEntries } from './checkEntries';
 import { checkReceiptChains } from './checkReceiptChains';

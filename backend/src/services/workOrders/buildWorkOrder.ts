@@ -1,10 +1,10 @@
 import type { WorkOrderStatus } from '@crewstamp/core';
 import { findTimeWindowErrors, type NewWorkOrder } from '@crewstamp/core/office';
 import type { Database } from '../../data/database';
-import { listJobOrders } from '../../data/officeWorkOrders';
-import { findPersonBy } from '../../data/people';
-import { findSiteBy } from '../../data/sites';
-import { findWorkOrderBy, type StoredWorkOrder } from '../../data/workOrders';
+import { listJobOrders } from '../../data/workOrders/officeWorkOrders';
+import { findPersonBy } from '../../data/company/people';
+import { findSiteBy } from '../../data/company/sites';
+import { findWorkOrderBy, type StoredWorkOrder } from '../../data/workOrders/workOrders';
 import { ApiError, assertUnique, createFieldError, requireRecord } from '../errors';
 import { createId } from '../identifiers';
 

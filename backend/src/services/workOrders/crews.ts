@@ -1,7 +1,7 @@
 import type { WorkOrder } from '@crewstamp/core';
-import { listCrewMembers, saveJobLead } from '../../data/crews';
+import { listCrewMembers, saveJobLead } from '../../data/workOrders/crews';
 import type { Database } from '../../data/database';
-import type { StoredWorkOrder } from '../../data/workOrders';
+import type { StoredWorkOrder } from '../../data/workOrders/workOrders';
 import { recordAuditEvent } from '../audit';
 import type { OfficeCaller } from '../callers';
 import { getNow, type ServerContext } from '../context';

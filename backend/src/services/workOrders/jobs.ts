@@ -9,10 +9,10 @@ import {
   type NewJob,
   type WorkOrderChange,
 } from '@crewstamp/core/office';
-import { listJobOrders, type JobOrder } from '../../data/officeWorkOrders';
-import { insertSeriesJob } from '../../data/schedule';
+import { listJobOrders, type JobOrder } from '../../data/workOrders/officeWorkOrders';
+import { insertSeriesJob } from '../../data/workOrders/schedule';
 import type { OfficeCaller } from '../callers';
-import { getCompany } from '../companies';
+import { getCompany } from '../company/companies';
 import type { ServerContext } from '../context';
 import { ApiError, requireRecord } from '../errors';
 import { createId } from '../identifiers';

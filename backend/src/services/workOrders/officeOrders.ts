@@ -10,10 +10,10 @@ import {
   findNamedWorkOrderBy,
   selectWorkOrdersPage,
   type NamedWorkOrder,
-} from '../../data/officeWorkOrders';
+} from '../../data/workOrders/officeWorkOrders';
 import { recordAuditEvent } from '../audit';
 import type { OfficeCaller } from '../callers';
-import { getCompany } from '../companies';
+import { getCompany } from '../company/companies';
 import { getNow, type ServerContext } from '../context';
 import { requireRecord } from '../errors';
 import { buildWorkOrder } from './buildWorkOrder';

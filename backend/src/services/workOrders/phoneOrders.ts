@@ -13,7 +13,7 @@ import {
   listChangedWorkOrders,
   listWorkOrderRemovals,
   wasEverAssigned,
-} from '../../data/workOrders';
+} from '../../data/workOrders/workOrders';
 import type { PhoneCaller } from '../callers';
 import type { ServerContext } from '../context';
 import { ApiError } from '../errors';

@@ -19,10 +19,10 @@ import {
   type ScheduleQuery,
   type ScheduleRow,
 } from '@crewstamp/core/office';
-import { listJobOrders } from '../../data/officeWorkOrders';
-import { listPlannedOrders, selectAssigneesPage } from '../../data/schedule';
+import { listJobOrders } from '../../data/workOrders/officeWorkOrders';
+import { listPlannedOrders, selectAssigneesPage } from '../../data/workOrders/schedule';
 import type { OfficeCaller } from '../callers';
-import { getCompany } from '../companies';
+import { getCompany } from '../company/companies';
 import type { ServerContext } from '../context';
 
 function isDoubleBooked(order: WorkOrder, assigneeOrders: WorkOrder[]): boolean {

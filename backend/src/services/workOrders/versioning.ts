@@ -1,5 +1,5 @@
 import { toInstant } from '@crewstamp/core';
-import { listCrewMembers, listCrewOrderIds, saveOrderUpdatedAt } from '../../data/crews';
+import { listCrewMembers, listCrewOrderIds, saveOrderUpdatedAt } from '../../data/workOrders/crews';
 import type { Database } from '../../data/database';
 import {
   getLatestUpdatedAt,
@@ -7,7 +7,7 @@ import {
   saveWorkOrder,
   saveWorkOrderRemoval,
   type StoredWorkOrder,
-} from '../../data/workOrders';
+} from '../../data/workOrders/workOrders';
 import { getNow, type ServerContext } from '../context';
 
 /** Returns an `updatedAt` above every one that the company's orders have. */

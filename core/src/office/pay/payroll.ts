@@ -1,7 +1,7 @@
 import * as z from 'zod/mini';
 import { idParamsSchema } from '../../validation/fields';
 import { progressQuerySchema } from '../progress';
-import { currencyTotalsSchema } from '../rates';
+import { currencyTotalsSchema } from '../billing/rates';
 import { PAYROLL_FILE_TYPES, PAYROLL_FORMATS } from './formats';
 import { payMinutesSchema } from './minutes';
 import { hasOrderedDates, hasPayPeriodLength, periodShape, personHoursSchema } from './timesheets';

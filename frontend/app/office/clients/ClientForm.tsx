@@ -7,14 +7,14 @@ import { ExternalRefField } from '../../../components/office/form/ExternalRefFie
 import { FormFrame } from '../../../components/office/form/FormFrame';
 import { HourlyRateField } from '../../../components/office/form/HourlyRateField';
 import { QueryView } from '../../../components/office/QueryView';
-import { useClient, useSaveClient } from '../../../hooks/office/clients';
+import { useClient, useSaveClient } from '../../../hooks/office/company/clients';
 import {
   formatOptionalAmount,
   parseOptionalAmount,
   parseOptionalText,
-} from '../../../hooks/office/formValues';
+} from '../../../hooks/office/forms/formValues';
 import { useOfficeSession } from '../../../hooks/office/session';
-import { useOfficeForm } from '../../../hooks/office/useOfficeForm';
+import { useOfficeForm } from '../../../hooks/office/forms/useOfficeForm';
 import type { OfficeScreenProps } from '../shell/section';
 
 interface ClientFormProps {

@@ -4,7 +4,7 @@ import { Button } from '../../../components/buttons/Button';
 import { PageHeading } from '../../../components/layouts/PageHeading';
 import { Screen } from '../../../components/layouts/Screen';
 import { ResourceList } from '../../../components/office/list/ResourceList';
-import { useClients } from '../../../hooks/office/clients';
+import { useClients } from '../../../hooks/office/company/clients';
 import { useListState } from '../../../hooks/office/listState';
 import { useOfficeSession } from '../../../hooks/office/session';
 import { useFormat } from '../../../hooks/useFormat';

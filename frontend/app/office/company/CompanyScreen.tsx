@@ -11,10 +11,10 @@ import { Notice } from '../../../components/layouts/Notice';
 import { PageHeading } from '../../../components/layouts/PageHeading';
 import { FormFrame } from '../../../components/office/form/FormFrame';
 import { TimeZoneField } from '../../../components/office/form/TimeZoneField';
-import { useSaveCompany } from '../../../hooks/office/company';
-import { parseDecimal } from '../../../hooks/office/formValues';
+import { useSaveCompany } from '../../../hooks/office/company/company';
+import { parseDecimal } from '../../../hooks/office/forms/formValues';
 import { useOfficeSession } from '../../../hooks/office/session';
-import { useOfficeForm } from '../../../hooks/office/useOfficeForm';
+import { useOfficeForm } from '../../../hooks/office/forms/useOfficeForm';
 import { useFormat } from '../../../hooks/useFormat';
 
 function listCurrencyOptions(locale: string): Option[] {

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { Screen } from '../../../components/layouts/Screen';
 import { ResourceList } from '../../../components/office/list/ResourceList';
 import { useListState } from '../../../hooks/office/listState';
-import { useDeletionRequests } from '../../../hooks/office/privacy';
+import { useDeletionRequests } from '../../../hooks/office/company/privacy';
 import { useOfficeSession } from '../../../hooks/office/session';
 import { useFormat } from '../../../hooks/useFormat';
 import type { OfficeScreenProps } from '../shell/section';

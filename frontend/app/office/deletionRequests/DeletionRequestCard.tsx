@@ -13,7 +13,7 @@ import { StatusChip } from '../../../components/layouts/StatusChip';
 import { ConfirmButton } from '../../../components/office/ConfirmButton';
 import { ExportPersonButton } from '../../../components/office/ExportPersonButton';
 import { useSnackbar } from '../../../contexts/SnackbarContext';
-import { useCompleteDeletionRequest } from '../../../hooks/office/privacy';
+import { useCompleteDeletionRequest } from '../../../hooks/office/company/privacy';
 import { useOfficeSession } from '../../../hooks/office/session';
 import { useFormat } from '../../../hooks/useFormat';
 

@@ -5,7 +5,7 @@ import { PageHeading } from '../../../components/layouts/PageHeading';
 import { Screen } from '../../../components/layouts/Screen';
 import { PagedView } from '../../../components/office/list/PagedView';
 import { useListState } from '../../../hooks/office/listState';
-import { useDeletionRequests } from '../../../hooks/office/privacy';
+import { useDeletionRequests } from '../../../hooks/office/company/privacy';
 import type { OfficeScreenProps } from '../shell/section';
 import { DeletionRequestCard } from './DeletionRequestCard';
 

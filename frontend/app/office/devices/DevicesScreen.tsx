@@ -6,7 +6,7 @@ import { Screen } from '../../../components/layouts/Screen';
 import { StatusChip } from '../../../components/layouts/StatusChip';
 import { OptionFilter } from '../../../components/office/list/filters';
 import { ResourceList } from '../../../components/office/list/ResourceList';
-import { useDevices } from '../../../hooks/office/devices';
+import { useDevices } from '../../../hooks/office/company/devices';
 import { useListState } from '../../../hooks/office/listState';
 import { useOfficeSession } from '../../../hooks/office/session';
 import { useFormat } from '../../../hooks/useFormat';

@@ -18,9 +18,9 @@ import {
   useCreateJoinCode,
   useDownloadJoinPoster,
   useJoinCode,
-} from '../../../hooks/office/devices';
+} from '../../../hooks/office/company/devices';
 import { useOfficeSession } from '../../../hooks/office/session';
-import { useAction } from '../../../hooks/office/useAction';
+import { useAction } from '../../../hooks/office/forms/useAction';
 import { useFormat } from '../../../hooks/useFormat';
 
 function ValidJoinCode({ joinCode, expiresAt }: JoinCode): ReactElement {

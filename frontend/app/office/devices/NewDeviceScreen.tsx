@@ -5,9 +5,9 @@ import { TextField } from '../../../components/forms/TextField';
 import { FieldColumns, Fieldset } from '../../../components/layouts/Fieldset';
 import { MutedText } from '../../../components/layouts/MutedText';
 import { FormFrame } from '../../../components/office/form/FormFrame';
-import { useSaveDevice } from '../../../hooks/office/devices';
-import { parseOptionalText } from '../../../hooks/office/formValues';
-import { useOfficeForm } from '../../../hooks/office/useOfficeForm';
+import { useSaveDevice } from '../../../hooks/office/company/devices';
+import { parseOptionalText } from '../../../hooks/office/forms/formValues';
+import { useOfficeForm } from '../../../hooks/office/forms/useOfficeForm';
 import type { OfficeScreenProps } from '../shell/section';
 
 export function NewDeviceScreen({ navigation }: OfficeScreenProps<'NewDevice'>): ReactElement {

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Notice } from '../../../components/layouts/Notice';
 import { DecisionCard } from '../../../components/office/DecisionCard';
-import { useDevices, useSaveDevice } from '../../../hooks/office/devices';
+import { useDevices, useSaveDevice } from '../../../hooks/office/company/devices';
 import { useFormat } from '../../../hooks/useFormat';
 
 const MAX_CARD_COUNT = 3;

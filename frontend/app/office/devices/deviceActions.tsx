@@ -2,7 +2,11 @@ import type { Device } from '@crewstamp/core/office';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ConfirmButton } from '../../../components/office/ConfirmButton';
-import { useApproveDevices, useSaveDevice, useStopHandover } from '../../../hooks/office/devices';
+import {
+  useApproveDevices,
+  useSaveDevice,
+  useStopHandover,
+} from '../../../hooks/office/company/devices';
 
 export function DeviceActions({ device }: { device: Device }): ReactElement | null {
   const { t } = useTranslation('devices');

@@ -10,7 +10,7 @@ import { StyleSheet, View } from 'react-native';
 import { PickerField } from '../../../components/forms/PickerField';
 import { MutedText } from '../../../components/layouts/MutedText';
 import { SPACING } from '../../../constants/theme';
-import type { ImportOptions } from '../../../hooks/office/imports';
+import type { ImportOptions } from '../../../hooks/office/integrations/imports';
 import { useBreakpoint } from '../../../hooks/useBreakpoint';
 
 interface ColumnMappingProps {

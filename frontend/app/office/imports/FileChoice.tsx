@@ -10,7 +10,7 @@ import { MutedText } from '../../../components/layouts/MutedText';
 import { Notice } from '../../../components/layouts/Notice';
 import { Row } from '../../../components/layouts/Row';
 import { RADIUS, SPACING } from '../../../constants/theme';
-import type { ImportFlow } from '../../../hooks/office/useImportFlow';
+import type { ImportFlow } from '../../../hooks/office/integrations/useImportFlow';
 import { createThemedStyles } from '../../../hooks/useAppTheme';
 import { useFormat } from '../../../hooks/useFormat';
 import { useDescribeImportError } from './useDescribeImportError';

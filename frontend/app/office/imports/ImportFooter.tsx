@@ -5,7 +5,7 @@ import { Button } from '../../../components/buttons/Button';
 import { Notice } from '../../../components/layouts/Notice';
 import { Row } from '../../../components/layouts/Row';
 import { TaskProgress } from '../../../components/office/TaskProgress';
-import type { ImportFlow } from '../../../hooks/office/useImportFlow';
+import type { ImportFlow } from '../../../hooks/office/integrations/useImportFlow';
 import { useFormat } from '../../../hooks/useFormat';
 import { ImportCounts } from './ImportCounts';
 import { findAmbiguousDate } from './ImportPreview';

@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { RadioCards } from '../../../components/forms/RadioCards';
 import { Notice } from '../../../components/layouts/Notice';
-import type { ImportOptions } from '../../../hooks/office/imports';
+import type { ImportOptions } from '../../../hooks/office/integrations/imports';
 import { ErrorTable, RowTable } from './previewTables';
 
 interface ImportPreviewProps {

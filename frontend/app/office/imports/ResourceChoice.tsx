@@ -6,7 +6,7 @@ import { ChoiceChips } from '../../../components/forms/ChoiceChips';
 import { Button } from '../../../components/buttons/Button';
 import type { FieldProps } from '../../../components/forms/types';
 import { MutedText } from '../../../components/layouts/MutedText';
-import { useTemplateDownload } from '../../../hooks/office/imports';
+import { useTemplateDownload } from '../../../hooks/office/integrations/imports';
 
 export function ResourceChoice(props: Omit<FieldProps<ImportResource>, 'label'>): ReactElement {
   const { t } = useTranslation('imports');

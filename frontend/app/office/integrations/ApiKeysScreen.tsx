@@ -6,7 +6,7 @@ import { Screen } from '../../../components/layouts/Screen';
 import { StatusChip } from '../../../components/layouts/StatusChip';
 import { ConfirmButton } from '../../../components/office/ConfirmButton';
 import { ResourceList } from '../../../components/office/list/ResourceList';
-import { useApiKeys, useRevokeApiKey } from '../../../hooks/office/apiKeys';
+import { useApiKeys, useRevokeApiKey } from '../../../hooks/office/integrations/apiKeys';
 import { useListState } from '../../../hooks/office/listState';
 import { useOfficeSession } from '../../../hooks/office/session';
 import { useFormat } from '../../../hooks/useFormat';

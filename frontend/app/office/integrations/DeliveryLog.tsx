@@ -13,8 +13,8 @@ import { ResourceList } from '../../../components/office/list/ResourceList';
 import { useSnackbar } from '../../../contexts/SnackbarContext';
 import { useListState } from '../../../hooks/office/listState';
 import { useOfficeSession } from '../../../hooks/office/session';
-import { useDescribeError } from '../../../hooks/office/useDescribeError';
-import { useDeliveries, useResendDelivery } from '../../../hooks/office/webhooks';
+import { useDescribeError } from '../../../hooks/office/api/useDescribeError';
+import { useDeliveries, useResendDelivery } from '../../../hooks/office/integrations/webhooks';
 import { useFormat } from '../../../hooks/useFormat';
 
 const STATUS_TONES = { Pending: 'attention', Delivered: 'working', Failed: 'error' } as const;

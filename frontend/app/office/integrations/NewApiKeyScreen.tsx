@@ -5,8 +5,8 @@ import { RadioCards } from '../../../components/forms/RadioCards';
 import { TextField } from '../../../components/forms/TextField';
 import { Fieldset } from '../../../components/layouts/Fieldset';
 import { FormFrame } from '../../../components/office/form/FormFrame';
-import { useCreateApiKey } from '../../../hooks/office/apiKeys';
-import { useOfficeForm } from '../../../hooks/office/useOfficeForm';
+import { useCreateApiKey } from '../../../hooks/office/integrations/apiKeys';
+import { useOfficeForm } from '../../../hooks/office/forms/useOfficeForm';
 import { SecretView } from './SecretView';
 
 const DEFAULT_VALUES: NewApiKey = { name: '', access: 'ReadOnly' };

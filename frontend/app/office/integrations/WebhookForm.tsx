@@ -15,8 +15,12 @@ import { TextField } from '../../../components/forms/TextField';
 import { Fieldset } from '../../../components/layouts/Fieldset';
 import { FormFrame } from '../../../components/office/form/FormFrame';
 import { QueryView } from '../../../components/office/QueryView';
-import { useOfficeForm } from '../../../hooks/office/useOfficeForm';
-import { useCreateWebhook, useSaveWebhook, useWebhook } from '../../../hooks/office/webhooks';
+import { useOfficeForm } from '../../../hooks/office/forms/useOfficeForm';
+import {
+  useCreateWebhook,
+  useSaveWebhook,
+  useWebhook,
+} from '../../../hooks/office/integrations/webhooks';
 import type { OfficeScreenProps } from '../shell/section';
 import { SecretView } from './SecretView';
 

@@ -6,8 +6,12 @@ import { PageHeading } from '../../../components/layouts/PageHeading';
 import { Screen } from '../../../components/layouts/Screen';
 import { ConfirmButton } from '../../../components/office/ConfirmButton';
 import { QueryView } from '../../../components/office/QueryView';
-import { useAction } from '../../../hooks/office/useAction';
-import { useDeleteWebhook, useSendTestEvent, useWebhook } from '../../../hooks/office/webhooks';
+import { useAction } from '../../../hooks/office/forms/useAction';
+import {
+  useDeleteWebhook,
+  useSendTestEvent,
+  useWebhook,
+} from '../../../hooks/office/integrations/webhooks';
 import type { OfficeScreenProps } from '../shell/section';
 import { DeliveryLog } from './DeliveryLog';
 

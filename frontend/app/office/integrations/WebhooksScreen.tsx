@@ -7,7 +7,7 @@ import { Screen } from '../../../components/layouts/Screen';
 import { StatusChip } from '../../../components/layouts/StatusChip';
 import { ResourceList } from '../../../components/office/list/ResourceList';
 import { useListState } from '../../../hooks/office/listState';
-import { useWebhooks } from '../../../hooks/office/webhooks';
+import { useWebhooks } from '../../../hooks/office/integrations/webhooks';
 import type { OfficeScreenProps } from '../shell/section';
 
 function WebhookStatusChip({ webhook }: { webhook: Webhook }): ReactElement {

@@ -7,7 +7,7 @@ import { QueryView } from '../../../components/office/QueryView';
 import { SPACING } from '../../../constants/theme';
 import { useCompanyToday } from '../../../hooks/office/dates';
 import { useListParams, type ListParams } from '../../../hooks/office/listState';
-import { usePresenceSummary, useSetupProgress } from '../../../hooks/office/liveBoard';
+import { usePresenceSummary, useSetupProgress } from '../../../hooks/office/time/liveBoard';
 import { useOfficeSession } from '../../../hooks/office/session';
 import { useFormat } from '../../../hooks/useFormat';
 import { DecisionsCard } from './DecisionsCard';

@@ -3,7 +3,7 @@ import { useMemo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { MapMarker } from '../../../components/maps/types';
 import { OfficeMap } from '../../../components/office/OfficeMap';
-import { useSites } from '../../../hooks/office/sites';
+import { useSites } from '../../../hooks/office/company/sites';
 import { STATUS_APPEARANCE } from './statusAppearance';
 
 /** A pin takes the tone of the first of these that applies to somebody at its site. */

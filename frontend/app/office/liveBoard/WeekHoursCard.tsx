@@ -4,7 +4,7 @@ import { Card } from '../../../components/layouts/Card';
 import { MutedText } from '../../../components/layouts/MutedText';
 import { BarChart } from '../../../components/office/BarChart';
 import { QueryView } from '../../../components/office/QueryView';
-import { useWeekHours } from '../../../hooks/office/liveBoard';
+import { useWeekHours } from '../../../hooks/office/time/liveBoard';
 import { useFormat } from '../../../hooks/useFormat';
 
 export function WeekHoursCard(): ReactElement {

@@ -7,7 +7,7 @@ import { RecordFilter } from '../../../components/office/list/filters';
 import { PagedView } from '../../../components/office/list/PagedView';
 import { useOfficeExpenses } from '../../../hooks/office/expenses';
 import { useListState } from '../../../hooks/office/listState';
-import { PERSON_OPTIONS } from '../../../hooks/office/people';
+import { PERSON_OPTIONS } from '../../../hooks/office/company/people';
 import type { OfficeScreenProps } from '../shell/section';
 import { ApproveManyButton } from './ApproveManyButton';
 import { ExpenseCard } from './ExpenseCard';

@@ -28,7 +28,7 @@ import {
   useSaveMileageRate,
 } from '../../../hooks/office/expenses';
 import { useOfficeSession } from '../../../hooks/office/session';
-import { useOfficeForm } from '../../../hooks/office/useOfficeForm';
+import { useOfficeForm } from '../../../hooks/office/forms/useOfficeForm';
 import { useFormat } from '../../../hooks/useFormat';
 import { useMileageFormat } from '../../../hooks/useMileageFormat';
 

@@ -11,7 +11,7 @@ import { PageHeading } from '../../../components/layouts/PageHeading';
 import { Row } from '../../../components/layouts/Row';
 import { Screen } from '../../../components/layouts/Screen';
 import { QueryView } from '../../../components/office/QueryView';
-import { usePayrollBatch, usePayrollDownload } from '../../../hooks/office/payroll';
+import { usePayrollBatch, usePayrollDownload } from '../../../hooks/office/pay/payroll';
 import { useOfficeSession } from '../../../hooks/office/session';
 import { useFormat } from '../../../hooks/useFormat';
 import type { OfficeScreenProps } from '../shell/section';

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { Screen } from '../../../components/layouts/Screen';
 import { ResourceList } from '../../../components/office/list/ResourceList';
 import { useListState } from '../../../hooks/office/listState';
-import { usePayrollBatches } from '../../../hooks/office/payroll';
+import { usePayrollBatches } from '../../../hooks/office/pay/payroll';
 import { useFormat } from '../../../hooks/useFormat';
 import type { OfficeScreenProps } from '../shell/section';
 import { usePeriodText } from '../timesheets/usePeriodText';

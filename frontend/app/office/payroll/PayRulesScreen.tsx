@@ -18,11 +18,11 @@ import { FieldColumns, Fieldset } from '../../../components/layouts/Fieldset';
 import { MutedText } from '../../../components/layouts/MutedText';
 import { PageHeading } from '../../../components/layouts/PageHeading';
 import { FormFrame } from '../../../components/office/form/FormFrame';
-import { useSaveCompany } from '../../../hooks/office/company';
+import { useSaveCompany } from '../../../hooks/office/company/company';
 import { useCompanyToday } from '../../../hooks/office/dates';
-import { parseDecimal } from '../../../hooks/office/formValues';
+import { parseDecimal } from '../../../hooks/office/forms/formValues';
 import { useOfficeSession } from '../../../hooks/office/session';
-import { useOfficeForm } from '../../../hooks/office/useOfficeForm';
+import { useOfficeForm } from '../../../hooks/office/forms/useOfficeForm';
 import { useFormat } from '../../../hooks/useFormat';
 import type { OfficeScreenProps } from '../shell/section';
 import {

@@ -10,9 +10,9 @@ import { TextField } from '../../../components/forms/TextField';
 import { Fieldset } from '../../../components/layouts/Fieldset';
 import { MutedText } from '../../../components/layouts/MutedText';
 import { FormFrame } from '../../../components/office/form/FormFrame';
-import { useSaveCompany } from '../../../hooks/office/company';
+import { useSaveCompany } from '../../../hooks/office/company/company';
 import { useOfficeSession } from '../../../hooks/office/session';
-import { useOfficeForm } from '../../../hooks/office/useOfficeForm';
+import { useOfficeForm } from '../../../hooks/office/forms/useOfficeForm';
 import { NotFoundScreen } from '../shell/NotFoundScreen';
 import type { OfficeScreenProps } from '../shell/section';
 

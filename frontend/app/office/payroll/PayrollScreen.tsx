@@ -13,7 +13,7 @@ import { PageHeading } from '../../../components/layouts/PageHeading';
 import { Screen } from '../../../components/layouts/Screen';
 import { QueryView } from '../../../components/office/QueryView';
 import { useCompanyToday } from '../../../hooks/office/dates';
-import { usePayrollBatches } from '../../../hooks/office/payroll';
+import { usePayrollBatches } from '../../../hooks/office/pay/payroll';
 import { useOfficeSession } from '../../../hooks/office/session';
 import { useFormat } from '../../../hooks/useFormat';
 import { parseDateParam } from '../schedule/weekDays';

@@ -1,6 +1,6 @@
 // Converts between the pay rules' minutes and the text of the form's fields.
 import type { PayLimits } from '@crewstamp/core/office';
-import { parseDecimal } from '../../../hooks/office/formValues';
+import { parseDecimal } from '../../../hooks/office/forms/formValues';
 
 export const MINUTES_PER_HOUR = 60;
 

@@ -7,9 +7,9 @@ import { Card } from '../../../components/layouts/Card';
 import { MutedText } from '../../../components/layouts/MutedText';
 import { Notice } from '../../../components/layouts/Notice';
 import { CopyableText } from '../../../components/office/CopyableText';
-import { useDownloadInvitationLetter, useInvitePerson } from '../../../hooks/office/people';
+import { useDownloadInvitationLetter, useInvitePerson } from '../../../hooks/office/company/people';
 import { useOfficeSession } from '../../../hooks/office/session';
-import { useDescribeError } from '../../../hooks/office/useDescribeError';
+import { useDescribeError } from '../../../hooks/office/api/useDescribeError';
 import { useFormat } from '../../../hooks/useFormat';
 
 export function InvitationCard({ person }: { person: Person }): ReactElement {

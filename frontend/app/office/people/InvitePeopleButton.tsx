@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ConfirmButton } from '../../../components/office/ConfirmButton';
 import { useSnackbar } from '../../../contexts/SnackbarContext';
-import { useEmailInvitations } from '../../../hooks/office/people';
+import { useEmailInvitations } from '../../../hooks/office/company/people';
 
 interface InvitePeopleButtonProps {
   people: readonly Person[];

@@ -8,9 +8,13 @@ import { MutedText } from '../../../components/layouts/MutedText';
 import { Notice } from '../../../components/layouts/Notice';
 import { RecordField } from '../../../components/office/form/RecordField';
 import { QueryView } from '../../../components/office/QueryView';
-import { ASSIGNEE_OPTIONS, useReassignOrders, useWorkOrders } from '../../../hooks/office/schedule';
+import {
+  ASSIGNEE_OPTIONS,
+  useReassignOrders,
+  useWorkOrders,
+} from '../../../hooks/office/workOrders/schedule';
 import { useOfficeSession } from '../../../hooks/office/session';
-import { useDescribeError } from '../../../hooks/office/useDescribeError';
+import { useDescribeError } from '../../../hooks/office/api/useDescribeError';
 import { useFormat } from '../../../hooks/useFormat';
 
 /** Lists a person's open work orders, and gives the selected ones to someone else. */

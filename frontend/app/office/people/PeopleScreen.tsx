@@ -10,7 +10,7 @@ import { ActiveFilter } from '../../../components/office/activeStatus';
 import { OptionFilter } from '../../../components/office/list/filters';
 import { ResourceList } from '../../../components/office/list/ResourceList';
 import { useListState } from '../../../hooks/office/listState';
-import { usePeople } from '../../../hooks/office/people';
+import { usePeople } from '../../../hooks/office/company/people';
 import { useOfficeSession } from '../../../hooks/office/session';
 import type { OfficeScreenProps } from '../shell/section';
 import { InvitePeopleButton } from './InvitePeopleButton';

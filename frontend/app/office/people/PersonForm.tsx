@@ -11,10 +11,10 @@ import { FormFrame } from '../../../components/office/form/FormFrame';
 import { formatTimeZone, TimeZoneField } from '../../../components/office/form/TimeZoneField';
 import { QueryView } from '../../../components/office/QueryView';
 import { getLanguageOption } from '../../../constants/preferences';
-import { parseOptionalText } from '../../../hooks/office/formValues';
-import { usePerson, useSavePerson } from '../../../hooks/office/people';
+import { parseOptionalText } from '../../../hooks/office/forms/formValues';
+import { usePerson, useSavePerson } from '../../../hooks/office/company/people';
 import { useOfficeSession } from '../../../hooks/office/session';
-import { useOfficeForm } from '../../../hooks/office/useOfficeForm';
+import { useOfficeForm } from '../../../hooks/office/forms/useOfficeForm';
 import type { OfficeScreenProps } from '../shell/section';
 
 interface PersonFormProps {

@@ -13,7 +13,7 @@ import { ExportPersonButton } from '../../../components/office/ExportPersonButto
 import { formatTimeZone } from '../../../components/office/form/TimeZoneField';
 import { QueryView } from '../../../components/office/QueryView';
 import { LANGUAGE_NAMES } from '../../../constants/preferences';
-import { usePerson, useSavePerson } from '../../../hooks/office/people';
+import { usePerson, useSavePerson } from '../../../hooks/office/company/people';
 import type { OfficeScreenProps } from '../shell/section';
 import { InvitationCard } from './InvitationCard';
 import { OpenOrders } from './OpenOrders';

@@ -8,7 +8,7 @@ import { PageHeading } from '../../../components/layouts/PageHeading';
 import { KeyFigures } from '../../../components/office/KeyFigures';
 import { LoadedList } from '../../../components/office/list/LoadedList';
 import { SPACING } from '../../../constants/theme';
-import { useFormatTotals } from '../../../hooks/office/useFormatTotals';
+import { useFormatTotals } from '../../../hooks/office/billing/useFormatTotals';
 import { useFormat } from '../../../hooks/useFormat';
 import { ReportCharts } from './ReportCharts';
 

@@ -18,9 +18,9 @@ import { PageHeading } from '../../../components/layouts/PageHeading';
 import { Screen } from '../../../components/layouts/Screen';
 import { TaskProgress } from '../../../components/office/TaskProgress';
 import { useCompanyToday } from '../../../hooks/office/dates';
-import { useCreateProgressId } from '../../../hooks/office/progress';
-import { useOfficeForm } from '../../../hooks/office/useOfficeForm';
-import { useWorkReportRequests } from '../../../hooks/office/workReports';
+import { useCreateProgressId } from '../../../hooks/office/api/progress';
+import { useOfficeForm } from '../../../hooks/office/forms/useOfficeForm';
+import { useWorkReportRequests } from '../../../hooks/office/billing/workReports';
 import { listReportPeriods } from './periods';
 import { ReportResult, type ReportResultProps } from './ReportResult';
 

@@ -16,7 +16,7 @@ import { DecisionCard } from '../../../components/office/DecisionCard';
 import { TimesRow } from '../../../components/time/TimesRow';
 import { SPACING } from '../../../constants/theme';
 import { useSnackbar } from '../../../contexts/SnackbarContext';
-import { useReviewActions } from '../../../hooks/office/review';
+import { useReviewActions } from '../../../hooks/office/time/review';
 import { useFormat } from '../../../hooks/useFormat';
 import { AmendButton } from '../timeEntries/AmendButton';
 import { FlagExplanations } from '../timeEntries/entryChips';

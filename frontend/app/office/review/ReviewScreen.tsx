@@ -14,8 +14,8 @@ import { PagedView } from '../../../components/office/list/PagedView';
 import { RejectButton } from '../../../components/office/RejectButton';
 import { useSnackbar } from '../../../contexts/SnackbarContext';
 import { useListState } from '../../../hooks/office/listState';
-import { PERSON_OPTIONS } from '../../../hooks/office/people';
-import { useReviewActions, useReviewItems } from '../../../hooks/office/review';
+import { PERSON_OPTIONS } from '../../../hooks/office/company/people';
+import { useReviewActions, useReviewItems } from '../../../hooks/office/time/review';
 import type { OfficeScreenProps } from '../shell/section';
 import { ReviewCard } from './ReviewCard';
 

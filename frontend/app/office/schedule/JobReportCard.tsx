@@ -17,7 +17,7 @@ import {
   useDownloadJobReport,
   useJobReport,
   useJobReportPhoto,
-} from '../../../hooks/office/jobReports';
+} from '../../../hooks/office/workOrders/jobReports';
 import { useOfficeSession } from '../../../hooks/office/session';
 import { useFormat } from '../../../hooks/useFormat';
 

@@ -11,7 +11,7 @@ import { Screen } from '../../../components/layouts/Screen';
 import { PagedView } from '../../../components/office/list/PagedView';
 import { useCompanyToday } from '../../../hooks/office/dates';
 import { useListParams, useListState } from '../../../hooks/office/listState';
-import { useSchedule } from '../../../hooks/office/schedule';
+import { useSchedule } from '../../../hooks/office/workOrders/schedule';
 import { useOfficeSession } from '../../../hooks/office/session';
 import { useBreakpoint } from '../../../hooks/useBreakpoint';
 import { useFormat } from '../../../hooks/useFormat';

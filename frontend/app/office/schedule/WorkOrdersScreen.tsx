@@ -8,9 +8,9 @@ import { DateRangeFilter } from '../../../components/office/list/DateRangeFilter
 import { OptionFilter, RecordFilter } from '../../../components/office/list/filters';
 import { ResourceList } from '../../../components/office/list/ResourceList';
 import { useListState } from '../../../hooks/office/listState';
-import { PERSON_OPTIONS } from '../../../hooks/office/people';
-import { useWorkOrders } from '../../../hooks/office/schedule';
-import { SITE_OPTIONS } from '../../../hooks/office/sites';
+import { PERSON_OPTIONS } from '../../../hooks/office/company/people';
+import { useWorkOrders } from '../../../hooks/office/workOrders/schedule';
+import { SITE_OPTIONS } from '../../../hooks/office/company/sites';
 import type { OfficeScreenProps } from '../shell/section';
 import { OrderStatusChip, useFormatTimeWindow } from './orderDisplay';
 

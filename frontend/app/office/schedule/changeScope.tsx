@@ -3,8 +3,8 @@ import { useTranslation } from 'react-i18next';
 import { RadioCards } from '../../../components/forms/RadioCards';
 import type { Option } from '../../../components/forms/types';
 import { ConfirmDialog, type ConfirmDialogProps } from '../../../components/modals/ConfirmDialog';
-import type { ChangeScope } from '../../../hooks/office/schedule';
-import { useAction } from '../../../hooks/office/useAction';
+import type { ChangeScope } from '../../../hooks/office/workOrders/schedule';
+import { useAction } from '../../../hooks/office/forms/useAction';
 
 /** What decides the scopes that a change to an order can have. */
 export interface ScopeContext {

@@ -10,7 +10,7 @@ import { HeroLayout } from '../../../components/layouts/HeroLayout';
 import { Notice } from '../../../components/layouts/Notice';
 import { FONT_FAMILIES, TOUCH_TARGET_SIZE } from '../../../constants/theme';
 import { useOfficeSignIn } from '../../../hooks/office/session';
-import { useOfficeForm } from '../../../hooks/office/useOfficeForm';
+import { useOfficeForm } from '../../../hooks/office/forms/useOfficeForm';
 import { useAppTheme } from '../../../hooks/useAppTheme';
 
 export function OfficeSignInScreen(): ReactElement {

@@ -14,8 +14,8 @@ import type { FieldProps } from '../../../components/forms/types';
 import { FieldColumns } from '../../../components/layouts/Fieldset';
 import { MutedText } from '../../../components/layouts/MutedText';
 import { TOUCH_TARGET_SIZE } from '../../../constants/theme';
-import { parseDecimal } from '../../../hooks/office/formValues';
-import { useSites } from '../../../hooks/office/sites';
+import { parseDecimal } from '../../../hooks/office/forms/formValues';
+import { useSites } from '../../../hooks/office/company/sites';
 import { useAppTheme } from '../../../hooks/useAppTheme';
 import { GeofenceMap } from './GeofenceMap';
 

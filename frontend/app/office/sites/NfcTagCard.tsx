@@ -5,7 +5,7 @@ import { Card } from '../../../components/layouts/Card';
 import { MutedText } from '../../../components/layouts/MutedText';
 import { Notice } from '../../../components/layouts/Notice';
 import { CopyableText } from '../../../components/office/CopyableText';
-import { useNfcWriter } from '../../../hooks/office/useNfcWriter';
+import { useNfcWriter } from '../../../hooks/office/company/useNfcWriter';
 
 const STATUS_TONES = {
   Waiting: 'primary',

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { Button, type ButtonProps } from '../../../components/buttons/Button';
-import type { QueryParams } from '../../../hooks/office/requests';
-import { useDownloadSitePosters } from '../../../hooks/office/sites';
+import type { QueryParams } from '../../../hooks/office/api/requests';
+import { useDownloadSitePosters } from '../../../hooks/office/company/sites';
 
 interface PrintPostersButtonProps extends Pick<ButtonProps, 'label' | 'mode' | 'isDisabled'> {
   /** Either `ids`, or the search and filters of the list. */

@@ -7,7 +7,7 @@ import { Card } from '../../../components/layouts/Card';
 import { MutedText } from '../../../components/layouts/MutedText';
 import { Notice } from '../../../components/layouts/Notice';
 import { QrCode } from '../../../components/office/QrCode';
-import { useDownloadSitePoster } from '../../../hooks/office/sites';
+import { useDownloadSitePoster } from '../../../hooks/office/company/sites';
 
 export function SiteCodeCard({ site }: { site: OfficeSite }): ReactElement {
   const { t } = useTranslation('sites');

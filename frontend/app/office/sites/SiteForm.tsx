@@ -9,10 +9,10 @@ import { ExternalRefField } from '../../../components/office/form/ExternalRefFie
 import { FormFrame } from '../../../components/office/form/FormFrame';
 import { RecordField } from '../../../components/office/form/RecordField';
 import { QueryView } from '../../../components/office/QueryView';
-import { CLIENT_OPTIONS, useClients } from '../../../hooks/office/clients';
-import { parseDecimal, parseOptionalText } from '../../../hooks/office/formValues';
-import { useSaveSite, useSite } from '../../../hooks/office/sites';
-import { useOfficeForm } from '../../../hooks/office/useOfficeForm';
+import { CLIENT_OPTIONS, useClients } from '../../../hooks/office/company/clients';
+import { parseDecimal, parseOptionalText } from '../../../hooks/office/forms/formValues';
+import { useSaveSite, useSite } from '../../../hooks/office/company/sites';
+import { useOfficeForm } from '../../../hooks/office/forms/useOfficeForm';
 import type { OfficeScreenProps } from '../shell/section';
 import { LocationFields } from './LocationFields';
 

@@ -13,7 +13,7 @@ import { ActivationButton, ActiveChip } from '../../../components/office/activeS
 import { ConfirmButton } from '../../../components/office/ConfirmButton';
 import { QueryView } from '../../../components/office/QueryView';
 import { SPACING } from '../../../constants/theme';
-import { useReplaceSiteToken, useSaveSite, useSite } from '../../../hooks/office/sites';
+import { useReplaceSiteToken, useSaveSite, useSite } from '../../../hooks/office/company/sites';
 import type { OfficeScreenProps } from '../shell/section';
 import { GeofenceMap } from './GeofenceMap';
 import { NfcTagCard } from './NfcTagCard';

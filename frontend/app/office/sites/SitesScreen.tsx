@@ -6,9 +6,9 @@ import { Screen } from '../../../components/layouts/Screen';
 import { ActiveChip, ActiveFilter } from '../../../components/office/activeStatus';
 import { RecordFilter } from '../../../components/office/list/filters';
 import { ResourceList } from '../../../components/office/list/ResourceList';
-import { CLIENT_OPTIONS } from '../../../hooks/office/clients';
+import { CLIENT_OPTIONS } from '../../../hooks/office/company/clients';
 import { useListState } from '../../../hooks/office/listState';
-import { useSites } from '../../../hooks/office/sites';
+import { useSites } from '../../../hooks/office/company/sites';
 import type { OfficeScreenProps } from '../shell/section';
 import { PrintPostersButton } from './PrintPostersButton';
 

@@ -11,9 +11,12 @@ import { FieldColumns, Fieldset } from '../../../components/layouts/Fieldset';
 import { MutedText } from '../../../components/layouts/MutedText';
 import { FormFrame } from '../../../components/office/form/FormFrame';
 import { QueryView } from '../../../components/office/QueryView';
-import { parseDecimal } from '../../../hooks/office/formValues';
-import { useBillingSettings, useSaveBillingSettings } from '../../../hooks/office/statements';
-import { useOfficeForm } from '../../../hooks/office/useOfficeForm';
+import { parseDecimal } from '../../../hooks/office/forms/formValues';
+import {
+  useBillingSettings,
+  useSaveBillingSettings,
+} from '../../../hooks/office/billing/statements';
+import { useOfficeForm } from '../../../hooks/office/forms/useOfficeForm';
 import type { OfficeScreenProps } from '../shell/section';
 
 interface BillingSettingsFormProps {

@@ -9,7 +9,7 @@ import { useTranslation } from 'react-i18next';
 import { KeyFigures } from '../../../components/office/KeyFigures';
 import { LoadedList } from '../../../components/office/list/LoadedList';
 import { SectionHeading } from '../../../components/office/SectionHeading';
-import { useFormatTotals } from '../../../hooks/office/useFormatTotals';
+import { useFormatTotals } from '../../../hooks/office/billing/useFormatTotals';
 import { useFormat } from '../../../hooks/useFormat';
 
 /** The totals, time lines and expenses of a statement or its preview. */

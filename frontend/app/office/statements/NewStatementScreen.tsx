@@ -13,8 +13,8 @@ import {
   useBillingSettings,
   useIssueStatement,
   useStatementPreview,
-} from '../../../hooks/office/statements';
-import { useFormatTotals } from '../../../hooks/office/useFormatTotals';
+} from '../../../hooks/office/billing/statements';
+import { useFormatTotals } from '../../../hooks/office/billing/useFormatTotals';
 import type { OfficeScreenProps } from '../shell/section';
 import { Charges } from './Charges';
 import { MissingItems } from './MissingItems';

@@ -6,7 +6,7 @@ import { ButtonRow } from '../../../components/buttons/ButtonRow';
 import { PageHeading } from '../../../components/layouts/PageHeading';
 import { Screen } from '../../../components/layouts/Screen';
 import { QueryView } from '../../../components/office/QueryView';
-import { useDownloadStatement, useStatement } from '../../../hooks/office/statements';
+import { useDownloadStatement, useStatement } from '../../../hooks/office/billing/statements';
 import { useFormat } from '../../../hooks/useFormat';
 import type { OfficeScreenProps } from '../shell/section';
 import { Charges } from './Charges';

@@ -12,10 +12,10 @@ import { LoadedList } from '../../../components/office/list/LoadedList';
 import { ResourceList } from '../../../components/office/list/ResourceList';
 import { QueryView } from '../../../components/office/QueryView';
 import { SectionHeading } from '../../../components/office/SectionHeading';
-import { CLIENT_OPTIONS } from '../../../hooks/office/clients';
+import { CLIENT_OPTIONS } from '../../../hooks/office/company/clients';
 import { useListState } from '../../../hooks/office/listState';
-import { useStatements, useUnbilledClients } from '../../../hooks/office/statements';
-import { useFormatTotals } from '../../../hooks/office/useFormatTotals';
+import { useStatements, useUnbilledClients } from '../../../hooks/office/billing/statements';
+import { useFormatTotals } from '../../../hooks/office/billing/useFormatTotals';
 import { useFormat } from '../../../hooks/useFormat';
 import type { OfficeScreenProps } from '../shell/section';
 

@@ -3,7 +3,7 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../../components/buttons/Button';
 import { ConfirmDialog } from '../../../components/modals/ConfirmDialog';
-import { useCorrectionForm } from '../../../hooks/office/useCorrectionForm';
+import { useCorrectionForm } from '../../../hooks/office/time/useCorrectionForm';
 import { CorrectionFields } from './CorrectionFields';
 
 interface Amendment {

@@ -7,10 +7,10 @@ import { MutedText } from '../../../components/layouts/MutedText';
 import { RecordField } from '../../../components/office/form/RecordField';
 import { formatTimeZone } from '../../../components/office/form/TimeZoneField';
 import { TimeSpanFields } from '../../../components/time/TimeSpanFields';
-import type { OptionSource } from '../../../hooks/office/recordOptions';
-import { SITE_OPTIONS } from '../../../hooks/office/sites';
-import type { CorrectionValues } from '../../../hooks/office/useCorrectionForm';
-import type { OfficeForm } from '../../../hooks/office/useOfficeForm';
+import type { OptionSource } from '../../../hooks/office/api/recordOptions';
+import { SITE_OPTIONS } from '../../../hooks/office/company/sites';
+import type { CorrectionValues } from '../../../hooks/office/time/useCorrectionForm';
+import type { OfficeForm } from '../../../hooks/office/forms/useOfficeForm';
 import { useFormat } from '../../../hooks/useFormat';
 
 /** Orders this many days before or after the start are offered. */

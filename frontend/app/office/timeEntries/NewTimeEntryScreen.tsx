@@ -3,9 +3,9 @@ import { useTranslation } from 'react-i18next';
 import { Fieldset } from '../../../components/layouts/Fieldset';
 import { FormFrame } from '../../../components/office/form/FormFrame';
 import { RecordField } from '../../../components/office/form/RecordField';
-import { PERSON_OPTIONS } from '../../../hooks/office/people';
-import { useAddTimeEntry, usePersonTimeZone } from '../../../hooks/office/timeEntries';
-import { useCorrectionForm } from '../../../hooks/office/useCorrectionForm';
+import { PERSON_OPTIONS } from '../../../hooks/office/company/people';
+import { useAddTimeEntry, usePersonTimeZone } from '../../../hooks/office/time/timeEntries';
+import { useCorrectionForm } from '../../../hooks/office/time/useCorrectionForm';
 import type { OfficeScreenProps } from '../shell/section';
 import { CorrectionFields } from './CorrectionFields';
 

@@ -9,7 +9,7 @@ import { DecisionCard } from '../../../components/office/DecisionCard';
 import { PagedView } from '../../../components/office/list/PagedView';
 import { useSnackbar } from '../../../contexts/SnackbarContext';
 import { useListState } from '../../../hooks/office/listState';
-import { useReinstatePunch, useRejectedPunches } from '../../../hooks/office/timeEntries';
+import { useReinstatePunch, useRejectedPunches } from '../../../hooks/office/time/timeEntries';
 import { useFormat } from '../../../hooks/useFormat';
 
 function RejectedPunchCard({ punch }: { punch: OfficeRejectedPunch }): ReactElement {

@@ -13,9 +13,13 @@ import { formatTimeZone } from '../../../components/office/form/TimeZoneField';
 import { QueryView } from '../../../components/office/QueryView';
 import { RejectButton } from '../../../components/office/RejectButton';
 import { CorrectionCard } from '../../../components/time/CorrectionCard';
-import { useWorkOrder } from '../../../hooks/office/schedule';
-import { useEntryActions, useEntryHistory, useTimeEntry } from '../../../hooks/office/timeEntries';
-import { useAction } from '../../../hooks/office/useAction';
+import { useWorkOrder } from '../../../hooks/office/workOrders/schedule';
+import {
+  useEntryActions,
+  useEntryHistory,
+  useTimeEntry,
+} from '../../../hooks/office/time/timeEntries';
+import { useAction } from '../../../hooks/office/forms/useAction';
 import { useFormat } from '../../../hooks/useFormat';
 import type { OfficeScreenProps } from '../shell/section';
 import { AmendButton } from './AmendButton';

@@ -4,8 +4,8 @@ import { useTranslation } from 'react-i18next';
 import { ConfirmButton } from '../../../components/office/ConfirmButton';
 import { TaskProgress } from '../../../components/office/TaskProgress';
 import { useSnackbar } from '../../../contexts/SnackbarContext';
-import { useCreateProgressId } from '../../../hooks/office/progress';
-import { useApproveClean } from '../../../hooks/office/timesheets';
+import { useCreateProgressId } from '../../../hooks/office/api/progress';
+import { useApproveClean } from '../../../hooks/office/pay/timesheets';
 import { useFormat } from '../../../hooks/useFormat';
 import { usePeriodText } from './usePeriodText';
 

@@ -17,7 +17,7 @@ import { MonthlyPdfsButton } from '../../../components/office/MonthlyPdfsButton'
 import { useCompanyToday } from '../../../hooks/office/dates';
 import { useListState } from '../../../hooks/office/listState';
 import { useOfficeSession } from '../../../hooks/office/session';
-import { useTimesheets } from '../../../hooks/office/timesheets';
+import { useTimesheets } from '../../../hooks/office/pay/timesheets';
 import { useBreakpoint } from '../../../hooks/useBreakpoint';
 import { parseDateParam } from '../schedule/weekDays';
 import type { OfficeScreenProps } from '../shell/section';

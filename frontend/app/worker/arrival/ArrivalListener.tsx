@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useEffect, useSyncExternalStore, type ReactElement } from 'react';
 import { usePlatform } from '../../../contexts/PlatformContext';
-import { useArrivalPrompt } from '../../../hooks/worker/arrival';
+import { useArrivalPrompt } from '../../../hooks/worker/sites/arrival';
 import type { NotificationTarget } from '../../../services/platform/types';
 import type { WorkerNavigation } from '../routes';
 import { ArrivalPrompt } from './ArrivalPrompt';

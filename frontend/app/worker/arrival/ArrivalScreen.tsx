@@ -8,8 +8,8 @@ import { EmptyState } from '../../../components/layouts/EmptyState';
 import { MutedText } from '../../../components/layouts/MutedText';
 import { Screen } from '../../../components/layouts/Screen';
 import { SPACING } from '../../../constants/theme';
-import { useActiveSite, useArrivalPrompt } from '../../../hooks/worker/arrival';
-import { useLivePosition } from '../../../hooks/worker/useLivePosition';
+import { useActiveSite, useArrivalPrompt } from '../../../hooks/worker/sites/arrival';
+import { useLivePosition } from '../../../hooks/worker/device/useLivePosition';
 import { GpsClockIn } from '../map/GpsClockIn';
 import type { WorkerScreenProps } from '../routes';
 

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../../components/buttons/Button';
-import { useAutoDetect } from '../../../hooks/worker/arrival';
+import { useAutoDetect } from '../../../hooks/worker/sites/arrival';
 import { AutoDetectOffNotice } from './AutoDetectOffNotice';
 
 /** For Today. It shows until the worker grants the permission or declines. */

@@ -4,7 +4,7 @@ import { Text } from 'react-native-paper';
 import { PermissionButton } from '../../../components/buttons/PermissionButton';
 import { Notice } from '../../../components/layouts/Notice';
 import { ConfirmDialog } from '../../../components/modals/ConfirmDialog';
-import type { AutoDetect } from '../../../hooks/worker/arrival';
+import type { AutoDetect } from '../../../hooks/worker/sites/arrival';
 
 interface AutoDetectOffNoticeProps {
   autoDetect: AutoDetect;

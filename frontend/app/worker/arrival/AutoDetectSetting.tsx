@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { PermissionButton } from '../../../components/buttons/PermissionButton';
 import { SwitchRow } from '../../../components/forms/SwitchRow';
 import { Notice } from '../../../components/layouts/Notice';
-import { useAutoDetect } from '../../../hooks/worker/arrival';
+import { useAutoDetect } from '../../../hooks/worker/sites/arrival';
 import { AutoDetectOffNotice } from './AutoDetectOffNotice';
 
 export function AutoDetectSetting(): ReactElement {

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { Button } from '../../../components/buttons/Button';
 import { Notice } from '../../../components/layouts/Notice';
 import { usePunchFlow } from '../../../contexts/PunchFlowContext';
-import { useActiveLeadName } from '../../../hooks/worker/crew';
+import { useActiveLeadName } from '../../../hooks/worker/time/crew';
 import { useTodaysWorkOrders, useWorkOrders } from '../../../hooks/worker/workOrders';
 import { CrewClockButton } from './CrewClockButton';
 

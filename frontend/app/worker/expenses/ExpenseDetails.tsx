@@ -4,7 +4,7 @@ import { Card } from '../../../components/layouts/Card';
 import { DetailRow } from '../../../components/layouts/DetailRow';
 import { MutedText } from '../../../components/layouts/MutedText';
 import { useMileageFormat } from '../../../hooks/useMileageFormat';
-import { useWorkOrderTitle } from '../../../hooks/worker/clock';
+import { useWorkOrderTitle } from '../../../hooks/worker/time/clock';
 import { useClientName } from '../../../hooks/worker/workOrders';
 import type { ExpenseView } from '../../../services/expenses/expenseViews';
 import { CATEGORY_ICONS } from './categoryIcons';

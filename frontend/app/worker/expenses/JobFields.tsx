@@ -7,7 +7,7 @@ import { RadioCards } from '../../../components/forms/RadioCards';
 import { TextField } from '../../../components/forms/TextField';
 import { FieldColumns, Fieldset } from '../../../components/layouts/Fieldset';
 import { useFormat } from '../../../hooks/useFormat';
-import { useWorkOrderTitle } from '../../../hooks/worker/clock';
+import { useWorkOrderTitle } from '../../../hooks/worker/time/clock';
 import { useOfferedJobs } from '../../../hooks/worker/expenses';
 import type { ExpenseEditor } from '../../../hooks/worker/useExpenseEditor';
 import { useClientName } from '../../../hooks/worker/workOrders';

@@ -2,7 +2,7 @@ import { isCurrencyCode, parseAmount } from '@crewstamp/core';
 import { useTranslation } from 'react-i18next';
 import { useFormat } from '../../../hooks/useFormat';
 import { useMileageFormat } from '../../../hooks/useMileageFormat';
-import { useRejectionText } from '../../../hooks/worker/useRejectionText';
+import { useRejectionText } from '../../../hooks/worker/sync/useRejectionText';
 import type { ExpenseView } from '../../../services/expenses/expenseViews';
 import type { ExpenseFields } from '../../../services/store/records';
 

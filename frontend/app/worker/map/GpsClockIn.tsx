@@ -5,8 +5,8 @@ import { Button } from '../../../components/buttons/Button';
 import { Notice } from '../../../components/layouts/Notice';
 import { usePunchFlow } from '../../../contexts/PunchFlowContext';
 import { useFormat } from '../../../hooks/useFormat';
-import { useClockState, useSiteName } from '../../../hooks/worker/clock';
-import type { LivePosition } from '../../../hooks/worker/useLivePosition';
+import { useClockState, useSiteName } from '../../../hooks/worker/time/clock';
+import type { LivePosition } from '../../../hooks/worker/device/useLivePosition';
 import { LocationNotice } from './LocationNotice';
 
 interface GpsClockInProps {

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { Button } from '../../../components/buttons/Button';
 import { PermissionButton } from '../../../components/buttons/PermissionButton';
 import { Notice } from '../../../components/layouts/Notice';
-import type { LivePosition } from '../../../hooks/worker/useLivePosition';
+import type { LivePosition } from '../../../hooks/worker/device/useLivePosition';
 
 /** Says why there is no position, and offers the remedy. */
 export function LocationNotice({

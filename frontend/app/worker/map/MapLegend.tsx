@@ -7,7 +7,7 @@ import { Icon } from '../../../components/icons/Icon';
 import { Row } from '../../../components/layouts/Row';
 import { SPACING } from '../../../constants/theme';
 import { useAppTheme } from '../../../hooks/useAppTheme';
-import { SITE_ASSIGNMENTS } from '../../../hooks/worker/useMapSites';
+import { SITE_ASSIGNMENTS } from '../../../hooks/worker/sites/useMapSites';
 import { ASSIGNMENT_STYLES } from './assignmentStyles';
 
 export function MapLegend(): ReactElement {

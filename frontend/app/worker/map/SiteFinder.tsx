@@ -2,7 +2,7 @@ import { rankSitesByDistance, type Position } from '@crewstamp/core';
 import { useMemo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { PickerSheet } from '../../../components/forms/PickerSheet';
-import type { MapSite } from '../../../hooks/worker/useMapSites';
+import type { MapSite } from '../../../hooks/worker/sites/useMapSites';
 import { ASSIGNMENT_STYLES } from './assignmentStyles';
 
 interface SiteFinderProps {

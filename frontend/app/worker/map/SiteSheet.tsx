@@ -5,8 +5,8 @@ import { MutedText } from '../../../components/layouts/MutedText';
 import { StatusChip } from '../../../components/layouts/StatusChip';
 import { BottomSheet } from '../../../components/modals/BottomSheet';
 import { SPACING } from '../../../constants/theme';
-import type { LivePosition } from '../../../hooks/worker/useLivePosition';
-import type { MapSite } from '../../../hooks/worker/useMapSites';
+import type { LivePosition } from '../../../hooks/worker/device/useLivePosition';
+import type { MapSite } from '../../../hooks/worker/sites/useMapSites';
 import { ASSIGNMENT_STYLES } from './assignmentStyles';
 import { GpsClockIn } from './GpsClockIn';
 

@@ -1,6 +1,6 @@
 import type { IconName } from '../../../components/icons/Icon';
 import type { Tone } from '../../../constants/theme';
-import type { SiteAssignment } from '../../../hooks/worker/useMapSites';
+import type { SiteAssignment } from '../../../hooks/worker/sites/useMapSites';
 
 export const ASSIGNMENT_STYLES: Record<SiteAssignment, { tone: Tone; icon: IconName }> = {
   ClockedIn: { tone: 'working', icon: 'clock-check-outline' },

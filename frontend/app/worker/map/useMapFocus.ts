@@ -1,7 +1,7 @@
 import { rankSitesByDistance, type Position } from '@crewstamp/core';
 import { useState } from 'react';
 import type { MapArea, MapFocus } from '../../../components/maps/types';
-import type { MapSite } from '../../../hooks/worker/useMapSites';
+import type { MapSite } from '../../../hooks/worker/sites/useMapSites';
 import type { WorkerDrawerParams } from '../routes';
 
 const NEARBY_SITE_COUNT = 3;

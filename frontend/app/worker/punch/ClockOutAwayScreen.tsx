@@ -7,7 +7,7 @@ import { PageHeading } from '../../../components/layouts/PageHeading';
 import { Screen } from '../../../components/layouts/Screen';
 import { UnsavedChangesGuard } from '../../../components/navigation/UnsavedChangesGuard';
 import { usePunchFlow } from '../../../contexts/PunchFlowContext';
-import { useClockActions } from '../../../hooks/worker/clock';
+import { useClockActions } from '../../../hooks/worker/time/clock';
 import { useOpenEntryOrGoBack } from './useOpenEntryOrGoBack';
 
 export function ClockOutAwayScreen(): ReactElement {

@@ -12,8 +12,8 @@ import { usePlatform } from '../../../contexts/PlatformContext';
 import { usePunchFlow } from '../../../contexts/PunchFlowContext';
 import { useAppTheme } from '../../../hooks/useAppTheme';
 import { useFormat } from '../../../hooks/useFormat';
-import { useSiteName, useWorkOrderTitle } from '../../../hooks/worker/clock';
-import { useIsOnline } from '../../../hooks/worker/syncStatus';
+import { useSiteName, useWorkOrderTitle } from '../../../hooks/worker/time/clock';
+import { useIsOnline } from '../../../hooks/worker/sync/syncStatus';
 import type { ConfirmedPunch } from '../../../services/time/recordPunches';
 import { LocationRequest } from './LocationRequest';
 

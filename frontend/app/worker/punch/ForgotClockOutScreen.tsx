@@ -8,8 +8,8 @@ import { Notice } from '../../../components/layouts/Notice';
 import { PageHeading } from '../../../components/layouts/PageHeading';
 import { Screen } from '../../../components/layouts/Screen';
 import { useFormat } from '../../../hooks/useFormat';
-import { useSiteName } from '../../../hooks/worker/clock';
-import { useClaimedEndForm } from '../../../hooks/worker/useClaimedEndForm';
+import { useSiteName } from '../../../hooks/worker/time/clock';
+import { useClaimedEndForm } from '../../../hooks/worker/time/useClaimedEndForm';
 import { useOpenEntryOrGoBack } from './useOpenEntryOrGoBack';
 
 function ClaimedEndForm({ entry: { startAt, siteId } }: { entry: DerivedEntry }): ReactElement {

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { Button } from '../../../components/buttons/Button';
 import { Notice } from '../../../components/layouts/Notice';
 import { usePlatform } from '../../../contexts/PlatformContext';
-import { usePermission } from '../../../hooks/worker/usePermission';
+import { usePermission } from '../../../hooks/worker/device/usePermission';
 
 /** Offers the location permission after a punch, so that its prompt never stands before a scan. */
 export function LocationRequest(): ReactElement | null {

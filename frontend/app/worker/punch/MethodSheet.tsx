@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { Button } from '../../../components/buttons/Button';
 import { MutedText } from '../../../components/layouts/MutedText';
 import { BottomSheet } from '../../../components/modals/BottomSheet';
-import { useClockState } from '../../../hooks/worker/clock';
+import { useClockState } from '../../../hooks/worker/time/clock';
 import type { PunchParams, WorkerNavigation } from '../routes';
 import { usePunchMethods } from './punchMethods';
 

@@ -2,7 +2,7 @@ import { useMemo, useState, type PropsWithChildren, type ReactElement } from 're
 import { useFieldServices } from '../../../contexts/FieldServicesContext';
 import { PunchFlowContext, type PunchFlow } from '../../../contexts/PunchFlowContext';
 import { waitForPaint } from '../../../hooks/waitForPaint';
-import { useClockActions, type ClockActions } from '../../../hooks/worker/clock';
+import { useClockActions, type ClockActions } from '../../../hooks/worker/time/clock';
 import type { FieldStore } from '../../../services/store/fieldState';
 import type { SitePunchRequest } from '../../../services/time/punchActions';
 import type { ConfirmedPunch, PunchOutcome } from '../../../services/time/recordPunches';

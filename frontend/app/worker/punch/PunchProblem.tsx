@@ -4,7 +4,7 @@ import { Button } from '../../../components/buttons/Button';
 import { ButtonStack } from '../../../components/layouts/ButtonStack';
 import { EmptyState, type EmptyStateProps } from '../../../components/layouts/EmptyState';
 import { Screen } from '../../../components/layouts/Screen';
-import { useIsOnline } from '../../../hooks/worker/syncStatus';
+import { useIsOnline } from '../../../hooks/worker/sync/syncStatus';
 import { OtherMethods } from './OtherMethods';
 
 /** Says why a punch screen cannot go on, and offers the other ways to punch. */

@@ -9,7 +9,7 @@ import { Dialog } from '../../../components/modals/Dialog';
 import { usePlatform } from '../../../contexts/PlatformContext';
 import { usePunchFlow } from '../../../contexts/PunchFlowContext';
 import { useFormat } from '../../../hooks/useFormat';
-import { useSiteName } from '../../../hooks/worker/clock';
+import { useSiteName } from '../../../hooks/worker/time/clock';
 import { useTimeSelector } from '../../../hooks/worker/useTimeSelector';
 import type { SitePunchRequest } from '../../../services/time/punchActions';
 import type { PunchOutcome } from '../../../services/time/recordPunches';

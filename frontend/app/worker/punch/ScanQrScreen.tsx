@@ -5,7 +5,7 @@ import { StyleSheet } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
 import { CameraGate } from '../../../components/camera/CameraGate';
 import { QrViewfinder } from '../../../components/camera/QrViewfinder';
-import { useSiteCodePunch } from '../../../hooks/worker/useSiteCodePunch';
+import { useSiteCodePunch } from '../../../hooks/worker/time/useSiteCodePunch';
 import type { WorkerScreenProps } from '../routes';
 import { OtherMethods } from './OtherMethods';
 import { UnrecognizedCode } from './PunchProblem';

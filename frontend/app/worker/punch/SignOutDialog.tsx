@@ -3,8 +3,8 @@ import { useTranslation } from 'react-i18next';
 import { Notice } from '../../../components/layouts/Notice';
 import { ConfirmDialog } from '../../../components/modals/ConfirmDialog';
 import { useSignOut } from '../../../hooks/worker/access';
-import { useClockState } from '../../../hooks/worker/clock';
-import { useSyncStatus } from '../../../hooks/worker/syncStatus';
+import { useClockState } from '../../../hooks/worker/time/clock';
+import { useSyncStatus } from '../../../hooks/worker/sync/syncStatus';
 
 export function SignOutDialog({ onDismiss }: { onDismiss: () => void }): ReactElement {
   const { t } = useTranslation(['access', 'common', 'errors']);

@@ -9,7 +9,7 @@ import { StatusChip } from '../../../components/layouts/StatusChip';
 import { SPACING } from '../../../constants/theme';
 import { useAppTheme } from '../../../hooks/useAppTheme';
 import { useFormat } from '../../../hooks/useFormat';
-import type { RankedSite } from '../../../hooks/worker/useNearbySites';
+import type { RankedSite } from '../../../hooks/worker/sites/useNearbySites';
 
 interface SiteRowProps extends RankedSite {
   onSelect: (site: RankedSite['site']) => Promise<void>;

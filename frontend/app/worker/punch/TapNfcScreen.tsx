@@ -12,8 +12,8 @@ import { Screen } from '../../../components/layouts/Screen';
 import { usePlatform } from '../../../contexts/PlatformContext';
 import { SPACING } from '../../../constants/theme';
 import { useAppTheme } from '../../../hooks/useAppTheme';
-import { useNfcStatus } from '../../../hooks/worker/useNfcStatus';
-import { useSiteCodePunch } from '../../../hooks/worker/useSiteCodePunch';
+import { useNfcStatus } from '../../../hooks/worker/device/useNfcStatus';
+import { useSiteCodePunch } from '../../../hooks/worker/time/useSiteCodePunch';
 import type { WorkerScreenProps } from '../routes';
 import { PunchProblem, UnrecognizedCode } from './PunchProblem';
 

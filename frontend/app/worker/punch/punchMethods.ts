@@ -1,5 +1,5 @@
 import type { IconName } from '../../../components/icons/Icon';
-import { useNfcStatus } from '../../../hooks/worker/useNfcStatus';
+import { useNfcStatus } from '../../../hooks/worker/device/useNfcStatus';
 
 export interface PunchMethodOption {
   screen: 'ScanQr' | 'TapNfc' | 'SelectSite';

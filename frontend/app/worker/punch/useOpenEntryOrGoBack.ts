@@ -1,7 +1,7 @@
 import type { DerivedEntry } from '@crewstamp/core';
 import { useNavigation } from '@react-navigation/native';
 import { useEffect } from 'react';
-import { useClockState } from '../../../hooks/worker/clock';
+import { useClockState } from '../../../hooks/worker/time/clock';
 
 /** Returns the open entry, and closes the calling screen once there is none. */
 export function useOpenEntryOrGoBack(): DerivedEntry | null {

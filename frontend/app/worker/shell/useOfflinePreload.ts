@@ -4,7 +4,7 @@ import { loadAnimationPlayer } from '../../../components/animations/Animation';
 import { SiteMap } from '../../../components/maps/SiteMap';
 import { usePlatform } from '../../../contexts/PlatformContext';
 import { waitForPaint } from '../../../hooks/waitForPaint';
-import { useIsServerReachable } from '../../../hooks/worker/syncStatus';
+import { useIsServerReachable } from '../../../hooks/worker/sync/syncStatus';
 import { CLOCK_SCREENS, SECONDARY_SCREENS } from './lazyScreens';
 
 function preloadScreens(

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import type { IconName } from '../../../components/icons/Icon';
 import type { Tone } from '../../../constants/theme';
-import { useSyncStatus } from '../../../hooks/worker/syncStatus';
+import { useSyncStatus } from '../../../hooks/worker/sync/syncStatus';
 
 interface SyncSummary {
   label: string;

@@ -7,7 +7,7 @@ import { Card } from '../../../components/layouts/Card';
 import { ListRow } from '../../../components/lists/ListRow';
 import { SPACING } from '../../../constants/theme';
 import { useFormat } from '../../../hooks/useFormat';
-import { useCorrectionHistory } from '../../../hooks/worker/corrections';
+import { useCorrectionHistory } from '../../../hooks/worker/time/corrections';
 import type { HistoryItem } from '../../../services/time/correctionRequests';
 import type { WorkerNavigation } from '../routes';
 

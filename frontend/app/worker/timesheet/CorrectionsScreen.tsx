@@ -6,7 +6,7 @@ import { EmptyState } from '../../../components/layouts/EmptyState';
 import { PageHeading } from '../../../components/layouts/PageHeading';
 import { Screen } from '../../../components/layouts/Screen';
 import { SPACING } from '../../../constants/theme';
-import { useCorrectionHistory } from '../../../hooks/worker/corrections';
+import { useCorrectionHistory } from '../../../hooks/worker/time/corrections';
 import { HistoryCard } from './HistoryCard';
 
 export function CorrectionsScreen(): ReactElement {

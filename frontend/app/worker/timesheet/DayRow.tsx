@@ -10,8 +10,8 @@ import { StatusChip } from '../../../components/layouts/StatusChip';
 import { RADIUS, SPACING, type Tone } from '../../../constants/theme';
 import { createThemedStyles } from '../../../hooks/useAppTheme';
 import { useFormat } from '../../../hooks/useFormat';
-import { useSiteName, useWorkOrderTitle } from '../../../hooks/worker/clock';
-import { useRejectionText } from '../../../hooks/worker/useRejectionText';
+import { useSiteName, useWorkOrderTitle } from '../../../hooks/worker/time/clock';
+import { useRejectionText } from '../../../hooks/worker/sync/useRejectionText';
 import type {
   TimesheetDay,
   TimesheetEntry,

@@ -11,9 +11,9 @@ import { StatusChip } from '../../../components/layouts/StatusChip';
 import { CorrectionCard } from '../../../components/time/CorrectionCard';
 import { TimesRow } from '../../../components/time/TimesRow';
 import { useFormat } from '../../../hooks/useFormat';
-import { useSiteName } from '../../../hooks/worker/clock';
-import { useSiteNameLookup } from '../../../hooks/worker/corrections';
-import { useRejectionText } from '../../../hooks/worker/useRejectionText';
+import { useSiteName } from '../../../hooks/worker/time/clock';
+import { useSiteNameLookup } from '../../../hooks/worker/time/corrections';
+import { useRejectionText } from '../../../hooks/worker/sync/useRejectionText';
 import type { HistoryItem, RequestView } from '../../../services/time/correctionRequests';
 import { SyncStateChip } from '../sync/SyncStateChip';
 

@@ -4,8 +4,8 @@ import { useTranslation } from 'react-i18next';
 import { PdfDialogButton } from '../../../components/buttons/PdfDialogButton';
 import { MonthField } from '../../../components/forms/MonthField';
 import { ConfirmDialog } from '../../../components/modals/ConfirmDialog';
-import { useStartOfToday } from '../../../hooks/worker/clock';
-import { useTimesheetSharing } from '../../../hooks/worker/proof';
+import { useStartOfToday } from '../../../hooks/worker/time/clock';
+import { useTimesheetSharing } from '../../../hooks/worker/time/proof';
 
 function MonthDialog({ onDismiss }: { onDismiss: () => void }): ReactElement {
   const { t } = useTranslation('proof');

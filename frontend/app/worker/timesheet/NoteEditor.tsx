@@ -9,7 +9,7 @@ import { DetailRow } from '../../../components/layouts/DetailRow';
 import { MutedText } from '../../../components/layouts/MutedText';
 import { UnsavedChangesGuard } from '../../../components/navigation/UnsavedChangesGuard';
 import { useSnackbar } from '../../../contexts/SnackbarContext';
-import { useSaveEntryNote } from '../../../hooks/worker/timesheet';
+import { useSaveEntryNote } from '../../../hooks/worker/time/timesheet';
 
 export function NoteEditor({ entry }: { entry: TimeEntry }): ReactElement {
   const { t } = useTranslation(['timesheet', 'clock']);

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { Card } from '../../../components/layouts/Card';
 import { DetailRow } from '../../../components/layouts/DetailRow';
 import { MutedText } from '../../../components/layouts/MutedText';
-import { usePunchReceipt } from '../../../hooks/worker/proof';
+import { usePunchReceipt } from '../../../hooks/worker/time/proof';
 
 /** Groups of eight digits can wrap, and can be compared by eye. */
 function formatHash(hash: string): string {

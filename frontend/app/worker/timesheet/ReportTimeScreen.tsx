@@ -12,8 +12,8 @@ import { UnsavedChangesGuard } from '../../../components/navigation/UnsavedChang
 import { TimeSpanFields } from '../../../components/time/TimeSpanFields';
 import { TimesRow } from '../../../components/time/TimesRow';
 import { useSnackbar } from '../../../contexts/SnackbarContext';
-import { useSiteName } from '../../../hooks/worker/clock';
-import { useReportForm } from '../../../hooks/worker/corrections';
+import { useSiteName } from '../../../hooks/worker/time/clock';
+import { useReportForm } from '../../../hooks/worker/time/corrections';
 import type { WorkerScreenProps } from '../routes';
 
 export function ReportTimeScreen({

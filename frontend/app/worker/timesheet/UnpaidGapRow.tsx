@@ -6,7 +6,7 @@ import { Button } from '../../../components/buttons/Button';
 import { Notice } from '../../../components/layouts/Notice';
 import { SPACING } from '../../../constants/theme';
 import { useFormat } from '../../../hooks/useFormat';
-import { useUnpaidGap } from '../../../hooks/worker/useUnpaidGap';
+import { useUnpaidGap } from '../../../hooks/worker/time/useUnpaidGap';
 import type { TimesheetEntry } from '../../../services/time/timesheet';
 import type { WorkerNavigation } from '../routes';
 

@@ -7,7 +7,7 @@ import { Button } from '../../../components/buttons/Button';
 import { SPACING } from '../../../constants/theme';
 import { usePunchFlow } from '../../../contexts/PunchFlowContext';
 import { useSnackbar } from '../../../contexts/SnackbarContext';
-import { useClockActions } from '../../../hooks/worker/clock';
+import { useClockActions } from '../../../hooks/worker/time/clock';
 import { usePunchMethods, type PunchMethodOption } from '../punch/punchMethods';
 import type { WorkerNavigation } from '../routes';
 import { ActionTile } from './ActionTile';

@@ -8,7 +8,7 @@ import { RADIUS, SPACING } from '../../../constants/theme';
 import { createThemedStyles } from '../../../hooks/useAppTheme';
 import { useBreakpoint } from '../../../hooks/useBreakpoint';
 import { useFormat } from '../../../hooks/useFormat';
-import { useSiteName, useStartOfToday, useWorkedTodayMs } from '../../../hooks/worker/clock';
+import { useSiteName, useStartOfToday, useWorkedTodayMs } from '../../../hooks/worker/time/clock';
 
 const STATUS_APPEARANCES = {
   Off: { icon: 'clock-outline', tone: 'neutral' },

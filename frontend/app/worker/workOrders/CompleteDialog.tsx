@@ -5,7 +5,7 @@ import { MutedText } from '../../../components/layouts/MutedText';
 import { Notice } from '../../../components/layouts/Notice';
 import { Dialog } from '../../../components/modals/Dialog';
 import { usePunchFlow } from '../../../contexts/PunchFlowContext';
-import { useClockState } from '../../../hooks/worker/clock';
+import { useClockState } from '../../../hooks/worker/time/clock';
 import { useStorageWrite } from '../../../hooks/worker/useStorageWrite';
 
 interface CompleteDialogProps {

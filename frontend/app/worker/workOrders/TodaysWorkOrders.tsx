@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { Text } from 'react-native-paper';
 import { EmptyState } from '../../../components/layouts/EmptyState';
 import { SPACING } from '../../../constants/theme';
-import { useHasSynced } from '../../../hooks/worker/syncStatus';
+import { useHasSynced } from '../../../hooks/worker/sync/syncStatus';
 import { useTodaysWorkOrders } from '../../../hooks/worker/workOrders';
 import { WorkOrderCard } from './WorkOrderCard';
 

@@ -14,7 +14,7 @@ import { PageHeading } from '../../../components/layouts/PageHeading';
 import { Screen } from '../../../components/layouts/Screen';
 import { SPACING } from '../../../constants/theme';
 import { usePunchFlow } from '../../../contexts/PunchFlowContext';
-import { useClockState } from '../../../hooks/worker/clock';
+import { useClockState } from '../../../hooks/worker/time/clock';
 import { useClientName, useWorkOrders, useWorkOrderSite } from '../../../hooks/worker/workOrders';
 import { CallContactButton } from '../crew/CallContactButton';
 import { CrewCard } from '../crew/CrewCard';

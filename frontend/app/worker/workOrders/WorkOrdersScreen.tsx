@@ -8,7 +8,7 @@ import { EmptyState } from '../../../components/layouts/EmptyState';
 import { Screen } from '../../../components/layouts/Screen';
 import { SPACING } from '../../../constants/theme';
 import { useFormat } from '../../../hooks/useFormat';
-import { useStartOfToday } from '../../../hooks/worker/clock';
+import { useStartOfToday } from '../../../hooks/worker/time/clock';
 import { useWorkOrders } from '../../../hooks/worker/workOrders';
 import { UnsentSignOffNotices } from '../signOff/signOffLinks';
 import { WorkOrderCard } from './WorkOrderCard';

@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useEffect, useEffectEvent, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import type { FormStatus } from '../../../hooks/office/useOfficeForm';
+import type { FormStatus } from '../../../hooks/office/forms/useOfficeForm';
 import { Button } from '../../buttons/Button';
 import { ButtonRow } from '../../buttons/ButtonRow';
 import { SubmitContext } from '../../forms/TextField';

@@ -3,7 +3,7 @@ import {
   useRecordLabel,
   useRecordOptions,
   type OptionSource,
-} from '../../../hooks/office/recordOptions';
+} from '../../../hooks/office/api/recordOptions';
 import { PickerField, type PickerFieldProps } from '../../forms/PickerField';
 
 interface RecordFieldProps<Item> extends Omit<

@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { SPACING } from '../../../constants/theme';
 import { useListParams, type ListState } from '../../../hooks/office/listState';
-import { useDescribeError } from '../../../hooks/office/useDescribeError';
+import { useDescribeError } from '../../../hooks/office/api/useDescribeError';
 import { useSearchText } from '../../../hooks/office/useSearchText';
 import { Button } from '../../buttons/Button';
 import { IconButton } from '../../buttons/IconButton';

@@ -4,7 +4,7 @@ import {
   useRecordLabel,
   useRecordOptions,
   type OptionSource,
-} from '../../../hooks/office/recordOptions';
+} from '../../../hooks/office/api/recordOptions';
 import { PickerSheet, type ServerSearch } from '../../forms/PickerSheet';
 import type { Option } from '../../forms/types';
 import { FilterChip } from './FilterChip';

@@ -1,5 +1,5 @@
 import { readFileSync } from 'node:fs';
-import { listSignOffsOfUser } from '@crewstamp/backend/data/signOffs';
+import { listSignOffsOfUser } from '@crewstamp/backend/data/workOrders/signOffs';
 import { hashSha256 } from '@crewstamp/backend/services/identifiers';
 import { getStoredPhotoPath } from '@crewstamp/backend/services/photos';
 import type { OfficeSignOff } from '@crewstamp/core/office';

@@ -1,7 +1,7 @@
 import { newClientSchema, type NewClient, type OfficeClient } from '@crewstamp/core/office';
-import { findClientBy, selectAllOfficeClients } from '../../../data/clients';
+import { findClientBy, selectAllOfficeClients } from '../../../data/company/clients';
 import { encodeClient } from '../../../data/imports';
-import { buildClient } from '../../clients';
+import { buildClient } from '../../company/clients';
 import type { RowValues } from '../reading/readTable';
 import { indexRecords, indexReferences, resolveReference } from '../recordIndex';
 import { normalizeName } from '../values/text';

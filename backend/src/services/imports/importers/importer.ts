@@ -3,7 +3,7 @@ import type { DateOrder, ImportField, ImportPreviewRow } from '@crewstamp/core/o
 import type { Database } from '../../../data/database';
 import type { WorkOrderColumn } from '../../../data/imports';
 import type { OfficeCaller } from '../../callers';
-import type { Revocation } from '../../people';
+import type { Revocation } from '../../company/people';
 import { ImportError, type ImportIssue } from '../errors';
 import type { RowValues, Table } from '../reading/readTable';
 import type { ImportRecord } from '../recordIndex';

@@ -1,8 +1,8 @@
 import { newPersonSchema, type Person } from '@crewstamp/core/office';
 import * as z from 'zod/mini';
 import { encodePerson } from '../../../data/imports';
-import { findPersonBy, listActiveAdministrators } from '../../../data/people';
-import { buildPerson, getRevocation } from '../../people';
+import { findPersonBy, listActiveAdministrators } from '../../../data/company/people';
+import { buildPerson, getRevocation } from '../../company/people';
 import { parseBoolean, parseLanguage, parseRole } from '../values/choices';
 import { joinParts } from '../values/text';
 import { parseCell, type Importer, type ImporterContext } from './importer';

@@ -1,8 +1,8 @@
 import type { Coordinates } from '@crewstamp/core';
 import { newSiteSchema, type NewSite, type OfficeSite } from '@crewstamp/core/office';
 import { encodeSite } from '../../../data/imports';
-import { selectAllSites } from '../../../data/sites';
-import { buildSite } from '../../sites';
+import { selectAllSites } from '../../../data/company/sites';
+import { buildSite } from '../../company/sites';
 import type { RowValues } from '../reading/readTable';
 import { indexRecords } from '../recordIndex';
 import { parseBoolean } from '../values/choices';

@@ -1,6 +1,6 @@
 import { addCalendarDays, addToInstant, MINUTE_MS, SECOND_MS } from '@crewstamp/core';
 import { getInstantOfLocalTime } from '@crewstamp/core/office';
-import { findCompany } from '../../../data/companies';
+import { findCompany } from '../../../data/company/companies';
 import { requireRecord } from '../../errors';
 import { ImportError } from '../errors';
 import { memoize } from '../../memoize';

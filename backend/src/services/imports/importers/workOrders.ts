@@ -1,8 +1,8 @@
 import { newWorkOrderSchema, type NewWorkOrder } from '@crewstamp/core/office';
 import { encodeWorkOrder, listChangedColumns } from '../../../data/imports';
-import { selectAllPeople } from '../../../data/people';
-import { selectAllSites } from '../../../data/sites';
-import { findWorkOrderBy, listWorkOrdersStartingAt } from '../../../data/workOrders';
+import { selectAllPeople } from '../../../data/company/people';
+import { selectAllSites } from '../../../data/company/sites';
+import { findWorkOrderBy, listWorkOrdersStartingAt } from '../../../data/workOrders/workOrders';
 import { buildWorkOrder, type UnpublishedWorkOrder } from '../../workOrders/buildWorkOrder';
 import { listAffectedCrewOrderIds } from '../../workOrders/versioning';
 import { memoize } from '../../memoize';

@@ -8,11 +8,11 @@ import {
 import { useRef, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useSnackbar } from '../../../../contexts/SnackbarContext';
-import { useScopedChange, type ChangeScope } from '../../../../hooks/office/schedule';
+import { useScopedChange, type ChangeScope } from '../../../../hooks/office/workOrders/schedule';
 import { useOfficeSession } from '../../../../hooks/office/session';
 import { useFormat } from '../../../../hooks/useFormat';
 import { ScopeDialog } from '../changeScope';
-import { useDescribeOrderError } from '../../../../hooks/office/useDescribeOrderError';
+import { useDescribeOrderError } from '../../../../hooks/office/workOrders/useDescribeOrderError';
 
 interface Move {
   order: ScheduledOrder;

@@ -7,9 +7,9 @@ import { PickerField } from '../../../../components/forms/PickerField';
 import type { FieldProps } from '../../../../components/forms/types';
 import { Row } from '../../../../components/layouts/Row';
 import { RADIUS, SPACING } from '../../../../constants/theme';
-import { PERSON_OPTIONS } from '../../../../hooks/office/people';
-import { useRecordLabel, useRecordOptions } from '../../../../hooks/office/recordOptions';
-import { ASSIGNEE_OPTIONS } from '../../../../hooks/office/schedule';
+import { PERSON_OPTIONS } from '../../../../hooks/office/company/people';
+import { useRecordLabel, useRecordOptions } from '../../../../hooks/office/api/recordOptions';
+import { ASSIGNEE_OPTIONS } from '../../../../hooks/office/workOrders/schedule';
 import { createThemedStyles } from '../../../../hooks/useAppTheme';
 
 interface MemberChipProps {

@@ -20,10 +20,10 @@ import {
   useSaveJob,
   useScopedChange,
   useWorkOrder,
-} from '../../../../hooks/office/schedule';
+} from '../../../../hooks/office/workOrders/schedule';
 import { useOfficeSession } from '../../../../hooks/office/session';
-import { SITE_OPTIONS } from '../../../../hooks/office/sites';
-import { useOfficeForm } from '../../../../hooks/office/useOfficeForm';
+import { SITE_OPTIONS } from '../../../../hooks/office/company/sites';
+import { useOfficeForm } from '../../../../hooks/office/forms/useOfficeForm';
 import type { OfficeScreenProps } from '../../shell/section';
 import { ScopeField, type ScopeContext } from '../changeScope';
 import { JobReportCard } from '../JobReportCard';

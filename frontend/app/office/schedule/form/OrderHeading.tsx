@@ -10,10 +10,10 @@ import {
   useSaveWorkOrder,
   useScopedChange,
   type ChangeScope,
-} from '../../../../hooks/office/schedule';
+} from '../../../../hooks/office/workOrders/schedule';
 import { ScopeDialog, type ScopeContext } from '../changeScope';
 import { OrderStatusChip, useFormatTimeWindow } from '../orderDisplay';
-import { useDescribeOrderError } from '../../../../hooks/office/useDescribeOrderError';
+import { useDescribeOrderError } from '../../../../hooks/office/workOrders/useDescribeOrderError';
 
 interface OrderHeadingProps {
   order: OfficeWorkOrder;

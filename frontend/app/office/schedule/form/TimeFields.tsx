@@ -7,7 +7,7 @@ import { TextField } from '../../../../components/forms/TextField';
 import { FieldColumns } from '../../../../components/layouts/Fieldset';
 import { MutedText } from '../../../../components/layouts/MutedText';
 import { useOfficeSession } from '../../../../hooks/office/session';
-import type { OfficeForm } from '../../../../hooks/office/useOfficeForm';
+import type { OfficeForm } from '../../../../hooks/office/forms/useOfficeForm';
 import { parseDateParam } from '../weekDays';
 import { getEndDate, type JobValues, type TimeValues } from './jobValues';
 

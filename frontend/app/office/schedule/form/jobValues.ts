@@ -13,8 +13,8 @@ import {
   formatOptionalAmount,
   parseDecimal,
   parseOptionalAmount,
-} from '../../../../hooks/office/formValues';
-import type { ChangeScope } from '../../../../hooks/office/schedule';
+} from '../../../../hooks/office/forms/formValues';
+import type { ChangeScope } from '../../../../hooks/office/workOrders/schedule';
 import { parseDateParam } from '../weekDays';
 
 /** `startAt` and `endAt` hold `HH:mm`. They have the API's names so that its errors reach them. */

@@ -1,0 +1,51 @@
+import { pipeline } from 'node:stream/promises';
+import { idParamsSchema } from '@crewstamp/core';
+import {
+  auditEventSchema,
+  auditEventsQuerySchema,
+  createPageSchema,
+  deletionDecisionSchema,
+  deletionRequestsQuerySchema,
+  officeDeletionRequestSchema,
+} from '@crewstamp/core/office';
+import { listAuditEvents } from '../../../services/auditLog';
+import {
+  completeDeletionRequest,
+  getDeletionRequest,
+  listDeletionRequests,
+} from '../../../services/privacy/deletionRequests';
+import { exportPerson } from '../../../services/privacy/personExport';
+import { API_PREFIX, defineRoute, type Route } from '../../route';
+import { defineResourceRoutes } from '../resourceRoutes';
+
+export const privacyRoutes: Route[] = [
+  ...defineResourceRoutes({
+    path: 'deletion-requests',
+    itemName: 'a deletion request',
+    itemSchema: officeDeletionRequestSchema,
+    get: getDeletionRequest,
+    list: { query: deletionRequestsQuerySchema, run: listDeletionRequests },
+    update: { body: deletionDecisionSchema, run: completeDeletionRequest },
+  }),
+  defineRoute({
+    method: 'get',
+    path: `${API_PREFIX}/people/:id/export`,
+    summary: "Download a person's records and photos",
+    access: 'administrator',
+    params: idParamsSchema,
+    produces: 'application/zip',
+    async handle({ context, caller, params, response }) {
+      const chunks = await exportPerson(context, caller, params.id);
+      await pipeline(chunks, response.attachment('personal-data.zip'));
+    },
+  }),
+  defineRoute({
+    method: 'get',
+    path: `${API_PREFIX}/audit-events`,
+    summary: 'List the changes that administrators and API keys made',
+    access: 'administrator',
+    query: auditEventsQuerySchema,
+    reply: createPageSchema(auditEventSchema),
+    handle: ({ context, caller, query }) => listAuditEvents(context, caller, query),
+  }),
+];

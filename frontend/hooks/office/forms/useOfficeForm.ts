@@ -1,0 +1,111 @@
+import { validateInput, type FieldError, type Schema } from '@crewstamp/core';
+import {
+  get,
+  set,
+  useForm,
+  useWatch,
+  type DefaultValues,
+  type FieldErrors,
+  type FieldValues,
+  type Path,
+  type PathValue,
+} from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import type { FieldProps } from '../../../components/forms/types';
+import { useSnackbar } from '../../../contexts/SnackbarContext';
+import { OfficeApiError } from '../../../services/office/officeApi';
+import { useDescribeError } from '../api/useDescribeError';
+
+interface OfficeFormOptions<Values, Input> {
+  /** The schema from core/ that the server applies too. */
+  schema: Schema<Input>;
+  defaultValues: Values;
+  /** Converts typed text to the input of `schema`. Field names must stay the same. */
+  toInput?: (values: Values) => unknown;
+  /** When this rejects, the server's field errors appear beside their fields. */
+  onSubmit: (input: Input) => Promise<void>;
+  /** Shown in a snackbar after `onSubmit` resolves. */
+  successMessage?: string;
+}
+
+export interface FormStatus {
+  submitForm: () => Promise<void>;
+  isDirty: boolean;
+  isSubmitting: boolean;
+  /** Why the last submission failed. */
+  errorMessage: string | undefined;
+  hasFieldErrors: boolean;
+}
+
+export interface OfficeForm<Values extends FieldValues> extends FormStatus {
+  /** Returns `value`, `onChange` and `error`, to be spread on a field. */
+  getFieldProps: <Name extends Path<Values>>(
+    name: Name,
+  ) => Pick<FieldProps<PathValue<Values, Name>>, 'value' | 'onChange' | 'error'>;
+}
+
+export function useOfficeForm<Values extends FieldValues, Input>({
+  schema,
+  defaultValues,
+  toInput = (values) => values,
+  onSubmit,
+  successMessage,
+}: OfficeFormOptions<Values, Input>): OfficeForm<Values> {
+  const { t } = useTranslation('errors');
+  const showSnackbar = useSnackbar();
+  const describeError = useDescribeError();
+  const toFormError = ({ code, limit }: FieldError): { type: string; message: string } => ({
+    type: code,
+    message: t(`field.${code}`, { count: limit }),
+  });
+
+  const form = useForm<Values, unknown, Input>({
+    defaultValues: defaultValues as DefaultValues<Values>,
+    resolver: (values) => {
+      const result = validateInput(schema, toInput(values));
+      if (result.isValid) return { values: result.value, errors: {} };
+      const errors: FieldErrors<Values> = {};
+      for (const [path, error] of Object.entries(result.fields))
+        set(errors, path, toFormError(error));
+      return { values: {}, errors };
+    },
+  });
+  const values = useWatch({ control: form.control });
+  const { errors, isDirty, isSubmitting, isSubmitted } = form.formState;
+
+  function showServerError(error: unknown): void {
+    const fields = error instanceof OfficeApiError ? error.details?.fields : undefined;
+    const formFields = Object.entries(fields ?? {}).filter(
+      ([path]) => get(values, path) !== undefined,
+    );
+    for (const [path, fieldError] of formFields)
+      form.setError(path as Path<Values>, toFormError(fieldError));
+    if (formFields.length === 0) form.setError('root', { message: describeError(error) });
+  }
+
+  async function submitInput(input: Input): Promise<void> {
+    try {
+      await onSubmit(input);
+      form.reset(form.getValues());
+      if (successMessage) showSnackbar(successMessage);
+    } catch (error) {
+      showServerError(error);
+    }
+  }
+
+  return {
+    isDirty,
+    isSubmitting,
+    errorMessage: errors.root?.message,
+    hasFieldErrors: Object.keys(errors).some((name) => name !== 'root'),
+    submitForm: async () => {
+      if (!isSubmitting) await form.handleSubmit(submitInput)();
+    },
+    getFieldProps: (name) => ({
+      value: get(values, name),
+      error: form.getFieldState(name, form.formState).error?.message,
+      onChange: (value) =>
+        form.setValue(name, value, { shouldDirty: true, shouldValidate: isSubmitted }),
+    }),
+  };
+}

@@ -1,0 +1,26 @@
+import { useEffect, useState } from 'react';
+import { usePlatform } from '../../../contexts/PlatformContext';
+import type { Permission, PermissionStatus } from '../../../services/platform/types';
+
+interface PermissionState {
+  /** Null until it is known. */
+  status: PermissionStatus | null;
+  request(): Promise<void>;
+}
+
+/** Reads `permission` again whenever the user returns, possibly from the system settings. */
+export function usePermission(
+  permission: Permission,
+  { requestOnMount = false } = {},
+): PermissionState {
+  const { lifecycle } = usePlatform();
+  const [status, setStatus] = useState<PermissionStatus | null>(null);
+
+  useEffect(() => {
+    const firstStatus = requestOnMount ? permission.request() : permission.getStatus();
+    firstStatus.then(setStatus, () => setStatus('Denied'));
+    return lifecycle.onForeground(() => void permission.getStatus().then(setStatus));
+  }, [permission, lifecycle, requestOnMount]);
+
+  return { status, request: () => permission.request().then(setStatus, () => setStatus('Denied')) };
+}

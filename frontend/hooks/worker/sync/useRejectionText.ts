@@ -1,0 +1,20 @@
+import { API_ERRORS, PUNCH_REJECT_REASONS, type ApiErrorCode } from '@crewstamp/core';
+import { useTranslation } from 'react-i18next';
+import type { Rejection } from '../../../services/store/records';
+
+function isApiErrorCode(code: string | null): code is ApiErrorCode {
+  return code !== null && Object.keys(API_ERRORS).includes(code);
+}
+
+/** Returns a function that says why the server refused something, in the user's language. */
+export function useRejectionText(): (rejection: Rejection) => string {
+  const { t } = useTranslation(['sync', 'time', 'errors']);
+  return ({ code, fields = {} }) => {
+    const rejectReason = PUNCH_REJECT_REASONS.find((reason) => reason === code);
+    if (rejectReason) return t(`time:rejectReasons.${rejectReason}`);
+    const [fieldError] = Object.values(fields);
+    if (fieldError) return t(`errors:field.${fieldError.code}`, { count: fieldError.limit });
+    if (isApiErrorCode(code)) return t(`errors:api.${code}`);
+    return t(code === 'PhotoUnreadable' ? 'photoUnreadable' : 'refused');
+  };
+}

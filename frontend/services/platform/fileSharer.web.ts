@@ -1,8 +1,0 @@
-import { saveFile } from '../office/saveFile';
-import type { FileSharer } from './types';
-
-export const fileSharer: FileSharer = {
-  async sharePdf(fileName, content) {
-    saveFile(new Blob([content], { type: 'application/pdf' }), fileName);
-  },
-};

@@ -1,0 +1,16 @@
+import type { Network } from '../types';
+
+export function createNetwork(): Network {
+  return {
+    subscribe(listener) {
+      const reportState = (): void => listener(navigator.onLine);
+      window.addEventListener('online', reportState);
+      window.addEventListener('offline', reportState);
+      reportState();
+      return () => {
+        window.removeEventListener('online', reportState);
+        window.removeEventListener('offline', reportState);
+      };
+    },
+  };
+}

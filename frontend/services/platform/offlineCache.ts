@@ -1,4 +1,0 @@
-import type { OfflineCache } from './types';
-
-/** A phone has its code in its bundle. */
-export const offlineCache: OfflineCache | null = null;
