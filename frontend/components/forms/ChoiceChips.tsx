@@ -11,10 +11,12 @@ import { RadioGroup, type ChoiceProps } from './RadioGroup';
 export function ChoiceChips<Value extends string>(props: ChoiceProps<Value>): ReactElement {
   const { colors } = useAppTheme();
   const isWide = useBreakpoint('wide');
+  // Two or three chips to a line, so that the last one is not left alone.
+  const minWidth = props.options.length === 4 ? '45%' : '30%';
   return (
     <RadioGroup
       {...props}
-      optionStyle={[styles.chip, !isWide && styles.fillingChip]}
+      optionStyle={[styles.chip, !isWide && [styles.fillingChip, { minWidth }]]}
       renderOption={(option, isSelected) => {
         const icon = isSelected ? 'check' : option.icon;
         const color = isSelected ? colors.onPrimaryContainer : colors.onSurfaceVariant;

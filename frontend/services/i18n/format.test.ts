@@ -70,21 +70,21 @@ test.each([
 });
 
 test.each([
-  [400, false, '400 m'],
-  [999.7, false, '1 km'],
-  [400, true, '1,310 ft'],
-  [4000, true, '2.5 mi'],
+  [400, false, '400\u00a0m'],
+  [999.7, false, '1\u00a0km'],
+  [400, true, '1,310\u00a0ft'],
+  [4000, true, '2.5\u00a0mi'],
 ])('%d m with usesMiles=%s is shown as %s', (distanceM, usesMiles, expected) => {
   expect(createTestFormatter({ usesMiles }).formatDistance(distanceM)).toBe(expected);
 });
 
 test.each([
-  [152, 'up', false, '152 m'],
-  [400.2, 'up', false, '400 m'],
-  [400.6, 'up', false, '401 m'],
-  [155, 'down', false, '155 m'],
-  [400, 'up', true, '1,350 ft'],
-  [150, 'down', true, '450 ft'],
+  [152, 'up', false, '152\u00a0m'],
+  [400.2, 'up', false, '400\u00a0m'],
+  [400.6, 'up', false, '401\u00a0m'],
+  [155, 'down', false, '155\u00a0m'],
+  [400, 'up', true, '1,350\u00a0ft'],
+  [150, 'down', true, '450\u00a0ft'],
 ] as const)(
   '%d m rounded %s with usesMiles=%s is shown as %s',
   (distanceM, rounding, usesMiles, expected) => {

@@ -99,6 +99,7 @@ export function DayRow({ day, isToday }: { day: TimesheetDay; isToday: boolean }
   const { formatDate, formatDuration } = useFormat();
   const { startAt, entries, rejectedPunches, totalMinutes } = day;
   const hasProblem = rejectedPunches.length > 0 || entries.some(needsReview);
+  const hasFinishedEntry = entries.some(({ endAt }) => endAt !== null);
 
   return (
     <View style={[styles.day, isToday && styles.today]}>
@@ -115,11 +116,8 @@ export function DayRow({ day, isToday }: { day: TimesheetDay; isToday: boolean }
           <MutedText role="heading" aria-level={3} variant="labelLarge">
             {isToday ? t('clock:screens.Today') : formatDate(startAt, 'short')}
           </MutedText>
-          {entries.length > 0 ? (
-            <Text variant="titleMedium">{formatDuration(totalMinutes)}</Text>
-          ) : (
-            <MutedText>{t('noHours')}</MutedText>
-          )}
+          {hasFinishedEntry && <Text variant="titleMedium">{formatDuration(totalMinutes)}</Text>}
+          {entries.length === 0 && <MutedText>{t('noHours')}</MutedText>}
         </Row>
         {entries.map((entry) => (
           <Fragment key={entry.id}>

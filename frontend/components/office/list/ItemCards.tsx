@@ -72,7 +72,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
   },
   header: { flexDirection: 'row', alignItems: 'center' },
   name: { flex: 1 },
-  detail: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md },
+  detail: { flexDirection: 'row', alignItems: 'baseline', gap: SPACING.md },
   detailTitle: { flex: 2, maxWidth: 140 },
   detailContent: { flex: 3 },
   actions: { justifyContent: 'flex-end' },
