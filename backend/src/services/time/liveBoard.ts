@@ -27,7 +27,7 @@ import { getCompany } from '../company/companies';
 import { getNow, type ServerContext } from '../context';
 import { getSite } from '../company/sites';
 
-const SUMMARY_BATCH_SIZE = 200;
+const SUMMARY_BATCH_SIZE = 50;
 
 export function listPresence(
   context: ServerContext,
