@@ -4,8 +4,6 @@ import { writeCsv } from '../spreadsheets/writeCsv';
 import { writeWorkbook } from '../spreadsheets/writeWorkbook';
 import { IMPORT_LANGUAGES, listHeaderSpellings } from './headerSpellings';
 
-const COLUMN_WIDTH = 24;
-
 const TEMPLATE_FIELDS: { [Resource in ImportResource]: ImportField<Resource>[] } = {
   people: [
     'displayName',

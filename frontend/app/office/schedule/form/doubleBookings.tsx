@@ -32,15 +32,13 @@ export function useFormDoubleBookings({ getFieldProps }: JobFields, job?: Job): 
 export function DoubleBookingNotice({ orders }: { orders: OfficeWorkOrder[] }): ReactElement {
   const { t } = useTranslation('schedule');
   const formatTimeWindow = useFormatTimeWindow();
-  const lines = orders
-    .slice(0, MAX_NAMED_ORDERS)
-    .map((order) =>
-      t('form.doubleBooking', {
-        name: order.assigneeName,
-        title: order.title,
-        time: formatTimeWindow(order),
-      }),
-    );
+  const lines = orders.slice(0, MAX_NAMED_ORDERS).map((order) =>
+    t('form.doubleBooking', {
+      name: order.assigneeName,
+      title: order.title,
+      time: formatTimeWindow(order),
+    }),
+  );
   if (orders.length > lines.length) {
     lines.push(t('form.moreDoubleBookings', { count: orders.length - lines.length }));
   }
