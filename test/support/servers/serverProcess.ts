@@ -8,7 +8,7 @@ import { PROJECT_DIRECTORY } from '../project';
 import { startInfrastructure, type ServerOptions, type TestServer } from './testServer';
 import { waitUntil } from '../waitUntil';
 
-const MAIN_ARGUMENTS = ['--max-old-space-size=1024', 'backend/dist/main.js'];
+const MAIN_ARGUMENTS = ['--heap-growing-percent=100', 'backend/dist/main.js'];
 const ADMIN_PATH = 'backend/dist/admin.js';
 
 export interface ServerProcessOptions extends ServerOptions {
