@@ -23,6 +23,8 @@ export interface Ledger {
   signOffs: { userId: string; customerName: string; photoHashes: string[] }[];
   /** The reason of each correction request, which is unique in a run. */
   correctionReasons: string[];
+  /** Everyone who was deactivated at some time during the run. */
+  deactivatedUserIds: string[];
 }
 
 /** Identifies a punch by its content, so that a copy under another id is found. */

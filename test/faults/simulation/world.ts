@@ -107,6 +107,7 @@ export async function createWorld(
       expensesById: new Map(),
       mileageClaims: [],
       signOffs: [],
+      deactivatedUserIds: [],
     },
     violations: [],
     advanceTime,

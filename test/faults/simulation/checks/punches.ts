@@ -7,8 +7,9 @@ function countKey(keys: string[], key: string): number {
 }
 
 /**
- * Each confirmed punch must be on the server exactly once. The only rejection that the simulation
- * gives cause for is a replaced site token; such a punch must be in the office's list.
+ * Each confirmed punch must be on the server exactly once. The simulation gives cause for only two
+ * rejections, a replaced site token and a lead's punch for a deactivated member. Such a punch must
+ * be in the office's list.
  */
 export function checkPunches({ server, ledger }: World): string[] {
   const { database } = server.context;
@@ -17,7 +18,10 @@ export function checkPunches({ server, ledger }: World): string[] {
   );
   const rejectedPunches = database
     .getRows<{ punch: string }>(
-      "SELECT punch FROM rejected_punches WHERE reject_reason = 'SiteTokenReplaced'",
+      `SELECT punch FROM rejected_punches
+       WHERE reject_reason = 'SiteTokenReplaced'
+         OR (reject_reason = 'NotOnCrew' AND user_id IN (SELECT value FROM json_each(@userIds)))`,
+      { userIds: JSON.stringify(ledger.deactivatedUserIds) },
     )
     .map(({ punch }): StoredPunch => JSON.parse(punch));
   const serverKeys = [...acceptedPunches, ...rejectedPunches].map((punch) =>

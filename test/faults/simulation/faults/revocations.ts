@@ -5,6 +5,7 @@ import type { Operation } from '../operation';
 import type { World } from '../world';
 
 async function setActive({ office }: World, person: TestPerson, active: boolean): Promise<void> {
+  if (!active) world.ledger.deactivatedUserIds.push(person.id);
   await readBody(office.patch(`/api/v1/people/${person.id}`, { active }));
   person.active = active;
 }
