@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Text } from 'react-native-paper';
 import { Button } from '../../../components/buttons/Button';
+import { ButtonRow } from '../../../components/buttons/ButtonRow';
 import { IconDisc } from '../../../components/icons/IconDisc';
 import { Card } from '../../../components/layouts/Card';
 import { MutedText } from '../../../components/layouts/MutedText';
@@ -84,7 +85,7 @@ export function SetupChecklist({ progress }: { progress: SetupProgress }): React
             </View>
             {progress[name] && <StatusChip tone="working" icon="check" label={t('setup.done')} />}
           </Row>
-          <Row>
+          <ButtonRow>
             {actions.map((action) => (
               <Button
                 key={action.name}
@@ -94,7 +95,7 @@ export function SetupChecklist({ progress }: { progress: SetupProgress }): React
                 onPress={() => openPath(action.path)}
               />
             ))}
-          </Row>
+          </ButtonRow>
         </Card>
       ))}
     </Screen>
