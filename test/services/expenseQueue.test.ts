@@ -7,6 +7,8 @@ import { submitExpense } from '../../frontend/services/expenses/submission';
 import { createJpeg } from '../support/steps/expenses';
 import { getRecords, reconnectPhone, scanSiteCode, test } from '../support/phoneTest';
 import { encodeDataUri } from '../support/platform/storage';
+import { createWorkOrder } from '../support/steps/workOrders';
+import { listQueueItems } from './queries';
 
 test.beforeEach(async ({ phone, site }) => {
   const { clientId } = site;
@@ -57,3 +59,32 @@ test('an expense is delivered while an earlier change gets a 500', async ({ serv
     { submission: { syncState: 'Synced' } },
   ]);
 });
+
+test('a new order arrives while a photo upload gets no reply', async ({
+  server,
+  site,
+  person,
+  phone,
+}) => {
+  const order = await createWorkOrder(server, site, person);
+  server.proxy.injectFault('PUT /expenses', { type: 'Refuse' });
+  await reconnectPhone(phone);
+  expect(Object.keys(getRecords(phone).workOrders)).toEqual([order.id]);
+  expect(listQueueItems(phone)).toMatchObject([{ kind: 'Expense', syncState: 'Pending' }]);
+});
+
+test.for([undefined, 5])(
+  'a 503 for every request leaves the whole queue Pending (Retry-After: %s)',
+  async (retryAfterSeconds, { server, phone, site }) => {
+    await scanSiteCode(phone, 'In', site);
+    await scanSiteCode(phone, 'Out', site);
+    await requestDataDeletion(phone);
+    const body = { error: { code: 'Unavailable', message: 'The database is locked.' } };
+    server.proxy.injectFault('*', { type: 'Fail', status: 503, retryAfterSeconds, body });
+    await reconnectPhone(phone);
+    expect(server.proxy.requests).toContain('POST /punches');
+    expect(listQueueItems(phone).map(({ syncState }) => syncState)).toEqual(
+      Array(4).fill('Pending'),
+    );
+  },
+);

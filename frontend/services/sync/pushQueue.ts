@@ -6,13 +6,22 @@ import { pushSignOffPhotos, pushSignOffs } from './pushSignOffs';
 import { runDespiteServerErrors } from './tasks';
 import type { UserSync } from './userSync';
 
-export function pushQueue(sync: UserSync, punchLocator: PunchLocator): Promise<void> {
+export function pushRecords(sync: UserSync, punchLocator: PunchLocator): Promise<void> {
   return runDespiteServerErrors([
     () => pushPunches(sync, punchLocator),
     () => pushChanges(sync),
     () => pushSignOffs(sync),
     () => pushExpenses(sync),
-    () => pushReceiptPhotos(sync),
-    () => pushSignOffPhotos(sync),
+  ]);
+}
+
+export function pushQueuedPhotos(sync: UserSync): Promise<void> {
+  return runDespiteServerErrors([() => pushReceiptPhotos(sync), () => pushSignOffPhotos(sync)]);
+}
+
+export function pushQueue(sync: UserSync, punchLocator: PunchLocator): Promise<void> {
+  return runDespiteServerErrors([
+    () => pushRecords(sync, punchLocator),
+    () => pushQueuedPhotos(sync),
   ]);
 }

@@ -7,23 +7,34 @@ import type { FieldContext } from '../fieldContext';
 import type { PunchLocator } from '../time/punchLocator';
 import { handOverQueue } from './handover';
 import { pullServerData } from './pull';
-import { pushQueue } from './pushQueue';
+import { pushQueuedPhotos, pushRecords } from './pushQueue';
 import { runDespiteServerErrors, runIndependently, waitForAll } from './tasks';
-import { createUserSync } from './userSync';
+import { createUserSync, type UserSync } from './userSync';
 
 function isRevoked({ store }: FieldContext): boolean {
   return selectDeviceStatus(store.getState()) === 'Revoked';
 }
 
+async function pushAndPull(sync: UserSync, punchLocator: PunchLocator): Promise<void> {
+  let uploadFailure: unknown;
+  await runDespiteServerErrors([
+    () => pushRecords(sync, punchLocator),
+    () =>
+      pushQueuedPhotos(sync).catch((error: unknown) => {
+        if (!isRequestFailure(error, 'Unreachable')) throw error;
+        // A photo can time out on a connection that is fast enough for the pull.
+        uploadFailure = error;
+      }),
+    () => pullServerData(sync).then(() => pushAccountLanguage(sync)),
+  ]);
+  if (uploadFailure) throw uploadFailure;
+}
+
 async function syncSignedInUser(context: FieldContext, punchLocator: PunchLocator): Promise<void> {
   const session = await getSession(context);
   if (!session) return;
-  const sync = createUserSync(context, session);
   try {
-    await runDespiteServerErrors([
-      () => pushQueue(sync, punchLocator),
-      () => pullServerData(sync).then(() => pushAccountLanguage(sync)),
-    ]);
+    await pushAndPull(createUserSync(context, session), punchLocator);
   } catch (error) {
     if (isRequestFailure(error, 'Unauthenticated'))
       return endSession(context, session, 'SessionExpired');
