@@ -1,6 +1,7 @@
 import type { OfficeTimeEntry, Page, ReviewItem } from '@crewstamp/core/office';
 import { describe, expect } from 'vitest';
 import type { TestCompany, TestWorker } from '../support/company';
+import { sendCorrectionRequest } from '../support/steps/corrections';
 import { createCrewJob, type CrewJob } from '../support/steps/crews';
 import { readBody } from '../support/httpClient';
 import {
@@ -86,6 +87,23 @@ describe("a lead's late break splits the member's entry", () => {
       minutes: -30,
       totals: [{ amountMinor: -5000 }],
     });
+  });
+
+  test('of reported time, and neither part is approved as clean', async ({
+    company,
+    site,
+    worker,
+    sendCrewBreak,
+  }) => {
+    const entryId = await punchShift(worker, site, SHIFT);
+    const times = getJuneTimes(2, '08:00', '15:00');
+    await sendCorrectionRequest(
+      worker,
+      { ...times, siteId: site.id, reason: 'I left early' },
+      entryId,
+    );
+    await sendCrewBreak();
+    expect(await approveClean(company)).toEqual({ approvedCount: 0 });
   });
 
   test('of voided time, and neither part is approved as clean', async ({

@@ -2,6 +2,13 @@ import type { Page, Timesheet } from '@crewstamp/core/office';
 import { expect } from 'vitest';
 import type { TestCompany } from '../../support/company';
 import { readBody } from '../../support/httpClient';
+import {
+  buildCorrectedTime,
+  getOfficeEntry,
+  getPastInstant,
+  sendCorrectionRequest,
+  sendPastShift,
+} from '../../support/steps/corrections';
 import { approveClean, FIRST_WEEK, getJuneTimes, setPayRules } from '../../support/steps/payroll';
 import { buildInPunch, createId, moveNorth, punchShift } from '../../support/steps/punches';
 import { expectApiError, test } from '../../support/serverTest';
@@ -112,6 +119,19 @@ test('approving what is clean leaves flagged, reported and later entries', async
   expect(await listFirstWeek(company, 'timesheets')).toMatchObject([
     { days: [{ status: 'Approved' }, { status: 'NeedsReview' }, { status: 'Closed' }] },
   ]);
+});
+
+test('approving what is clean leaves a reported entry whose id a late punch changed', async ({
+  company,
+  worker,
+  site,
+}) => {
+  const entryId = await sendPastShift(worker, site, ['08:00:30', '12:00']);
+  await sendCorrectionRequest(worker, buildCorrectedTime(site, '13:00', '17:00'), entryId);
+  const latePunch = buildInPunch(site, getPastInstant('08:00'));
+  await worker.sendPunches([latePunch]);
+  await approveClean(company);
+  expect(await getOfficeEntry(company, latePunch.id)).toMatchObject({ status: 'Closed' });
 });
 
 test('approving what is clean continues over several commits', async ({

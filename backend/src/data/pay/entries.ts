@@ -95,8 +95,11 @@ export function selectCleanEntriesPage(
         IS_NEAR_PERIOD,
         IS_IN_ZONED_RANGE,
         filter.userId && 'user_id = @userId',
-        `NOT EXISTS (SELECT 1 FROM correction_requests
-           WHERE user_id = entry.user_id AND entry_id = entry.id AND status = 'Open')`,
+        // Also by time, because a late crew break splits off a part that has none of the entry's ids.
+        `NOT EXISTS (SELECT 1 FROM correction_requests AS request
+           WHERE request.user_id = entry.user_id AND request.status = 'Open' AND request.entry_id IS NOT NULL
+             AND (request.entry_id = entry.id
+               OR (request.start_at < entry.end_at AND request.end_at > entry.start_at)))`,
       ],
       parameters: { ...filter, status: 'Closed', ranges: JSON.stringify(filter.ranges) },
       sortColumn: 'entry.start_at',

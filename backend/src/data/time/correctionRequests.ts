@@ -42,6 +42,19 @@ export function listCorrectionRequestsOfUser(
     .map(toRequest);
 }
 
+/** Lists the open requests whose `entryId` a late punch has replaced. */
+export function listRequestsWithReplacedEntryId(
+  database: Database,
+  companyId: string,
+): { userId: string; entryId: string }[] {
+  return database.getRows(
+    `SELECT user_id AS userId, entry_id AS entryId FROM correction_requests AS request
+     WHERE company_id = @companyId AND status = 'Open' AND entry_id IS NOT NULL
+       AND NOT EXISTS (SELECT 1 FROM time_entries WHERE time_entries.id = request.entry_id)`,
+    { companyId },
+  );
+}
+
 /** Only the decision of a stored request changes. */
 export function saveCorrectionRequest(database: Database, request: StoredRequest): void {
   database.run(

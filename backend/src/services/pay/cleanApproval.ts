@@ -1,13 +1,28 @@
 import type { CleanApproval, CleanApprovalReply } from '@crewstamp/core/office';
 import { commitEachPage } from '../../data/batches';
+import type { Database } from '../../data/database';
 import { estimateEntryCount, selectCleanEntriesPage } from '../../data/pay/entries';
+import { listRequestsWithReplacedEntryId } from '../../data/time/correctionRequests';
 import type { OfficeCaller } from '../callers';
 import type { ServerContext } from '../context';
 import { trackProgress } from '../tasks/runTask';
 import { approveEntries } from '../time/approval';
 import { EARLIEST_DATE, getRangesByTimeZone } from '../time/entries';
+import { findEntryTrace } from '../time/entryUpdates';
 
 const APPROVALS_PER_COMMIT = 20;
+
+/** Omits the entries that an open request names by an earlier id. */
+function omitReportedEntries(
+  database: Database,
+  companyId: string,
+  entries: readonly { id: string }[],
+): { id: string }[] {
+  const reportedIds = listRequestsWithReplacedEntryId(database, companyId).map(
+    ({ userId, entryId }) => findEntryTrace(database, userId, entryId)?.entry.id,
+  );
+  return entries.filter(({ id }) => !reportedIds.includes(id));
+}
 
 export function approveCleanEntries(
   context: ServerContext,
@@ -28,7 +43,8 @@ export function approveCleanEntries(
       APPROVALS_PER_COMMIT,
       (query) => selectCleanEntriesPage(database, filter, query),
       (entries) => {
-        const results = approveEntries(context, caller, entries);
+        const cleanEntries = omitReportedEntries(database, companyId, entries);
+        const results = approveEntries(context, caller, cleanEntries);
         approvedCount += results.filter(({ errorCode }) => errorCode === null).length;
         reportProgress(approvedCount, totalCount);
       },
