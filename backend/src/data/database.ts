@@ -47,6 +47,8 @@ export function openDatabase(
   // With NORMAL, the default in WAL mode, a power cut can lose acknowledged commits.
   connection.pragma('synchronous = FULL');
   connection.pragma('foreign_keys = ON');
+  // Overwrites deleted content with zeros. FAST would leave erased personal data in free pages.
+  connection.pragma('secure_delete = ON');
   const database = wrapConnection(connection);
   runMigrations(connection, (previousVersion) => migrateData?.(database, previousVersion));
   // SQLite would wait for a lock by blocking the event loop. `commit` retries on a timer instead.

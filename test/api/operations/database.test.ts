@@ -98,3 +98,19 @@ test('a database with receipts does not open without receipt.key', async () => {
   rmSync(path.join(directory, 'receipt.key'));
   expect(() => openDataDirectory(directory)).toThrow(/receipt\.key .* Restore it from a backup/);
 });
+
+test('a deleted row leaves nothing in the free pages of the database file', async () => {
+  const directory = createTemporaryDirectory();
+  const database = openDataDirectory(directory);
+  // Longer than a page, so that the deletion frees whole pages.
+  const name = 'Maria Santos'.repeat(1000);
+  await database.commit(() => {
+    database.run(INSERT_COMPANY);
+    database.run('UPDATE companies SET name = @name', { name });
+  });
+  await database.commit(() => database.run('DELETE FROM companies'));
+  database.close();
+  expect(readFileSync(path.join(directory, DATABASE_FILE_NAME)).includes('Maria Santos')).toBe(
+    false,
+  );
+});
