@@ -4,8 +4,12 @@ import { readBody } from '../../../support/httpClient';
 import type { Operation } from '../operation';
 import type { World } from '../world';
 
-async function setActive({ office }: World, person: TestPerson, active: boolean): Promise<void> {
-  if (!active) world.ledger.deactivatedUserIds.push(person.id);
+async function setActive(
+  { office, ledger }: World,
+  person: TestPerson,
+  active: boolean,
+): Promise<void> {
+  if (!active) ledger.deactivatedUserIds.push(person.id);
   await readBody(office.patch(`/api/v1/people/${person.id}`, { active }));
   person.active = active;
 }
