@@ -22,7 +22,7 @@ export function AutoDetectSetting(): ReactElement {
         onChange={isOn ? autoDetect.turnOff : autoDetect.turnOn}
       />
       <AutoDetectOffNotice autoDetect={autoDetect} />
-      {isOn && notifications && notifications !== 'Granted' && !isBlockedInBrowser && (
+      {notifications && notifications !== 'Granted' && !isBlockedInBrowser && (
         <Notice tone="neutral" icon="bell-off-outline" message={t('autoDetect.notificationsOff')}>
           <PermissionButton
             label={t('autoDetect.allowNotifications')}
