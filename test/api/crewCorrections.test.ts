@@ -106,6 +106,23 @@ describe("a lead's late break splits the member's entry", () => {
     expect(await approveClean(company)).toEqual({ approvedCount: 0 });
   });
 
+  test('of disputed time, and accepting the dispute leaves neither part to approve', async ({
+    company,
+    site,
+    worker,
+    sendCrewBreak,
+  }) => {
+    const entryId = await punchShift(worker, site, SHIFT);
+    await sendCorrectionRequest(
+      worker,
+      { ...SHIFT, siteId: site.id, reason: 'I was ill', wasAbsent: true },
+      entryId,
+    );
+    await sendCrewBreak();
+    await acceptAllItems(company);
+    expect(await approveClean(company)).toEqual({ approvedCount: 0 });
+  });
+
   test('of voided time, and neither part is approved as clean', async ({
     company,
     site,

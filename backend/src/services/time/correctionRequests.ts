@@ -13,6 +13,7 @@ import {
   saveCorrectionRequest,
   type StoredRequest,
 } from '../../data/time/correctionRequests';
+import { listEntriesByExtent } from '../../data/time/entries';
 import { recordAuditEvent } from '../audit';
 import type { OfficeCaller, PhoneCaller } from '../callers';
 import { getNow, type ServerContext } from '../context';
@@ -107,6 +108,25 @@ function closeRequest(
   });
 }
 
+/** Voids `entryId`, and the parts that a late break has split off it since the request was made. */
+function voidDisputedTime(
+  context: ServerContext,
+  caller: OfficeCaller,
+  { userId, siteId, startAt: from, endAt: to, reason }: StoredRequest,
+  entryId: string,
+): void {
+  const parts = listEntriesByExtent(context.database, userId, { from, to }).filter(
+    (entry) =>
+      entry.inReason === 'Resume' &&
+      entry.siteId === siteId &&
+      entry.startAt >= from &&
+      entry.endAt !== null &&
+      entry.endAt <= to,
+  );
+  for (const id of [entryId, ...parts.map((part) => part.id)])
+    voidEntry(context, caller, { id }, reason);
+}
+
 /**
  * Applies the request `id`, or `amendment` in its place. `version` is that of the reported entry.
  * Must be called inside a commit.
@@ -121,7 +141,7 @@ export function acceptCorrectionRequest(
   const trace = findReportedEntry(context.database, request);
   if (trace) requireSeenEntry(context, caller, { id: trace.entry.id, version });
   if (trace && request.wasAbsent && !amendment)
-    voidEntry(context, caller, { id: trace.entry.id }, request.reason);
+    voidDisputedTime(context, caller, request, trace.entry.id);
   else correctTime(context, caller, { ...request, ...amendment }, trace);
   closeRequest(context, caller, request, {
     status: amendment ? 'Amended' : 'Accepted',
