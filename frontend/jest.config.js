@@ -14,9 +14,6 @@ const UNTRANSPILED_PACKAGES = [
   'yocto-queue',
 ];
 
-// Hoisted libraries must load the same React as the app.
-const REACT_DIRECTORY = path.dirname(require.resolve('react/package.json'));
-
 function createProject(platform) {
   const preset = require(`jest-expo/${platform}/jest-preset`);
   const babelOptions = {
@@ -30,7 +27,6 @@ function createProject(platform) {
     rootDir: path.dirname(require.resolve('../package.json')),
     roots: ['<rootDir>/frontend', '<rootDir>/test'],
     testMatch: ['**/*.phone.test.ts?(x)'],
-    moduleNameMapper: { '^react($|/.*)': `${REACT_DIRECTORY}$1` },
     globalSetup: '<rootDir>/test/support/buildServer.ts',
     setupFiles: ['<rootDir>/test/phone/setup.ts'],
     transform: { ...preset.transform, '\\.[jt]sx?$': ['babel-jest', babelOptions] },

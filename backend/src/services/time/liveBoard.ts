@@ -1,5 +1,5 @@
 import { setImmediate as yieldToEventLoop } from 'node:timers/promises';
-import { addCalendarDays } from '@crewstamp/core';
+import { addCalendarDays, addToInstant, HOUR_MS, type TimeRange } from '@crewstamp/core';
 import {
   DAYS_PER_WEEK,
   getLocalDate,
@@ -66,7 +66,16 @@ export async function getPresenceSummary(
   return { counts, sites: [...sitesById.values()] };
 }
 
-/** Reads one date at a time and yields between them, so that punches are answered meanwhile. */
+function splitIntoHours(range: TimeRange): TimeRange[] {
+  const hours: TimeRange[] = [];
+  for (let { from } = range; from < range.to; from = addToInstant(from, HOUR_MS)) {
+    const to = addToInstant(from, HOUR_MS);
+    hours.push({ from, to: to < range.to ? to : range.to });
+  }
+  return hours;
+}
+
+/** Reads one hour at a time and yields between them, so that punches are answered meanwhile. */
 export async function getWeekHours(
   context: ServerContext,
   caller: OfficeCaller,
@@ -81,9 +90,14 @@ export async function getWeekHours(
 
   for (const day of days) {
     for (const timeZone of timeZones) {
-      const range = getRangeOfDates(day.date, day.date, timeZone);
-      day.minutes += sumWorkedMinutes(context.database, caller.companyId, { range, timeZone, now });
-      await yieldToEventLoop();
+      for (const range of splitIntoHours(getRangeOfDates(day.date, day.date, timeZone))) {
+        day.minutes += sumWorkedMinutes(context.database, caller.companyId, {
+          range,
+          timeZone,
+          now,
+        });
+        await yieldToEventLoop();
+      }
     }
   }
   return { days };
