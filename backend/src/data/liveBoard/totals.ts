@@ -28,11 +28,14 @@ export function selectDecisionCounts(
     `status = 'NeedsReview' AND ${HAS_NO_OPEN_REQUEST}`,
   );
   // The IN condition is that of the partial index, which SQLite does not infer.
-  const overdueCount = countRows(
-    'time_entries INDEXED BY time_entries_unresolved',
-    `status IN ('Open', 'NeedsReview') AND status = 'Open' AND start_at < @overdueBefore
+  const countOverdueEntries = (): number =>
+    countRows(
+      'time_entries INDEXED BY time_entries_unresolved',
+      `status IN ('Open', 'NeedsReview') AND status = 'Open' AND start_at < @overdueBefore
      AND ${HAS_NO_OPEN_REQUEST}`,
-  );
+    );
+  // That count also reads every flagged entry, so it is skipped when those reach the limit.
+  const overdueCount = flaggedCount < MAX_DECISION_COUNT ? countOverdueEntries() : 0;
 
   return {
     pendingDevices: countRows('devices', "status = 'Pending'"),

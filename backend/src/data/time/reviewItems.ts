@@ -13,14 +13,15 @@ export const HAS_NO_OPEN_REQUEST = `id NOT IN (
   SELECT entry_id FROM correction_requests
   WHERE company_id = @companyId AND status = 'Open' AND entry_id IS NOT NULL)`;
 
-// The IN condition is that of the partial index, which SQLite does not infer.
+// The IN condition is that of the partial index, which SQLite does not infer. The CAST gives every
+// branch the same column affinity, without which SQLite sorts all items instead of merging a page.
 const UNDECIDED_ITEMS = `
   SELECT 'Entry' AS kind, id, user_id, site_id, start_at AS at
   FROM time_entries INDEXED BY time_entries_unresolved
   WHERE company_id = @companyId AND status IN ('Open', 'NeedsReview')
     AND (status = 'NeedsReview' OR start_at < @overdueBefore) AND ${HAS_NO_OPEN_REQUEST}
   UNION ALL
-  SELECT 'Punch', id, user_id, punch ->> 'siteId', server_at FROM rejected_punches
+  SELECT 'Punch', id, user_id, CAST(punch ->> 'siteId' AS TEXT), server_at FROM rejected_punches
   WHERE company_id = @companyId AND dismiss_reason IS NULL
   UNION ALL
   SELECT 'Request', id, user_id, site_id, start_at FROM correction_requests
