@@ -107,7 +107,10 @@ export const OFFICE_WRITE_SAMPLES: SampleTable = {
     body: { sendEmail: false },
   }),
   'POST /api/v1/people/:id/invitation-letter': ({ ids }) => ({ params: [ids.member] }),
-  'POST /api/v1/devices': () => ({ body: { code: deriveDeviceCode('b'.repeat(64)), name: 'Van' } }),
+  // A device code is unique across companies, so each seed needs its own.
+  'POST /api/v1/devices': ({ ids }) => ({
+    body: { code: deriveDeviceCode(ids.pendingDevice), name: 'Van' },
+  }),
   'PATCH /api/v1/devices/:id': ({ ids }) => ({
     params: [ids.pendingDevice],
     body: { status: 'Revoked', name: 'Lost' },

@@ -36,7 +36,7 @@ export function sendPastShift(
 /** Resolves to the id of the request. */
 export async function sendCorrectionRequest(
   worker: TestWorker,
-  time: CorrectedTime,
+  time: CorrectedTime & { wasAbsent?: boolean },
   entryId?: string,
 ): Promise<string> {
   const id = createId();
