@@ -3,10 +3,10 @@ import { ROLES } from './access/schemas';
 import { mileageRateSchema } from './expenses/mileageSchemas';
 import { expenseSchema } from './expenses/schemas';
 import { LANGUAGES } from './languages';
-import { correctionRequestSchema, correctionSchema } from './time/correctionSchemas';
-import { memberPunchSchema } from './time/crewSchemas';
-import { timeEntrySchema } from './time/entrySchemas';
-import { rejectedPunchSchema } from './time/punchSchemas';
+import { correctionRequestSchema, correctionSchema } from './time/corrections/schemas';
+import { memberPunchSchema } from './time/crews/schemas';
+import { timeEntrySchema } from './time/entries/schemas';
+import { rejectedPunchSchema } from './time/punches/schemas';
 
 export const deletionRequestSchema = z.object({
   id: z.string(),

@@ -2,8 +2,8 @@ import { listClients, updateClient } from '@crewstamp/backend/services/company/c
 import type { ServerContext } from '@crewstamp/backend/services/context';
 import { requireRecord } from '@crewstamp/backend/services/errors';
 import { listExpenses } from '@crewstamp/backend/services/expenses/decisions';
-import { updateBillingSettings } from '@crewstamp/backend/services/statements/billingSettings';
-import { issueStatement } from '@crewstamp/backend/services/statements/statements';
+import { updateBillingSettings } from '@crewstamp/backend/services/billing/billingSettings';
+import { issueStatement } from '@crewstamp/backend/services/billing/statements';
 import { approveEntries } from '@crewstamp/backend/services/time/approval';
 import { listTimeEntries } from '@crewstamp/backend/services/time/entries';
 import { MAX_PAGE_SIZE } from '@crewstamp/core/office';

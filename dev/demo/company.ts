@@ -25,7 +25,7 @@ import {
   type CrewKey,
 } from './people';
 import { SITE_KEYS, SITES, type SiteKey } from './sites';
-import { fixClock } from './workday';
+import { fixClock } from './events/workday';
 
 const COMPANY_AGE_MS = 30 * DAY_MS;
 const PENDING_DEVICE_NAMES = ['Andrei’s new Galaxy A55', 'Van 2 tablet'];

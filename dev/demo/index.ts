@@ -7,7 +7,7 @@ import { seedBilling } from './billing';
 import { createDemoCompany } from './company';
 import { seedPayroll } from './payroll';
 import { HISTORY_DAY_COUNT, runTimeline, type Timeline } from './timeline';
-import { ORDER_LEAD_DAY_COUNT } from './workOrders';
+import { ORDER_LEAD_DAY_COUNT } from './events/workOrders';
 
 const MANIFEST_FILE_NAME = 'demo.json';
 

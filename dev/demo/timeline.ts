@@ -10,15 +10,15 @@ import {
 } from 'date-fns';
 import { deriveId } from '../seeding/random';
 import type { DemoRecords } from './company';
-import { CORRECTION_REQUESTS, planCorrectionRequests } from './correctionRequests';
-import { EXPENSES, planExpenses } from './expenses';
-import { planMileage } from './mileage';
+import { CORRECTION_REQUESTS, planCorrectionRequests } from './events/correctionRequests';
+import { EXPENSES, planExpenses } from './events/expenses';
+import { planMileage } from './events/mileage';
 import { CREW_KEYS, TEST_LOGIN_KEYS, type CrewKey } from './people';
-import { INCIDENTS, planPunches } from './punches';
+import { INCIDENTS, planPunches } from './events/punches';
 import { getJobs, getLeadKey, isDayOff } from './roster';
-import { planSignOffs } from './signOffs';
-import { fixClock, type DemoEvent, type Workday } from './workday';
-import { ORDER_LEAD_DAY_COUNT, planWorkOrders } from './workOrders';
+import { planSignOffs } from './events/signOffs';
+import { fixClock, type DemoEvent, type Workday } from './events/workday';
+import { ORDER_LEAD_DAY_COUNT, planWorkOrders } from './events/workOrders';
 
 export const HISTORY_DAY_COUNT = 14;
 

@@ -6,9 +6,9 @@ import { formatSiteCode } from '@crewstamp/core';
 import { newDeviceSchema } from '@crewstamp/core/office';
 import { json, Router } from 'express';
 import type { DemoRecords } from '../demo/company';
-import { DIESEL } from '../demo/expenses';
+import { DIESEL } from '../demo/events/expenses';
 import { TEST_LOGINS } from '../demo/logins';
-import { drawReceipt } from '../demo/receiptImage';
+import { drawReceipt } from '../demo/events/receiptImage';
 import { DEV_PATHS, type DemoDescription } from '../demoApi';
 
 /** The routes behind the simulator panel. */

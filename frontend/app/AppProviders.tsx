@@ -1,7 +1,7 @@
 import { StatusBar } from 'expo-status-bar';
 import type { ReactElement } from 'react';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
-import { ErrorBoundary } from '../components/layouts/ErrorBoundary';
+import { ErrorBoundary } from '../components/feedback/ErrorBoundary';
 import { GestureRoot } from '../components/layouts/GestureRoot';
 import { LanguageProvider } from '../contexts/LanguageContext';
 import { PlatformProvider, type PlatformProviderProps } from '../contexts/PlatformContext';

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ErrorState } from '../components/layouts/ErrorState';
-import { LoadingState } from '../components/layouts/LoadingState';
+import { ErrorState } from '../components/feedback/ErrorState';
+import { LoadingState } from '../components/feedback/LoadingState';
 import { useAccessStage } from '../hooks/worker/access';
 import { ActivationScreen } from './access/ActivationScreen';
 import { SignInScreen } from './access/SignInScreen';

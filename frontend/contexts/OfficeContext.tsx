@@ -6,7 +6,7 @@ import {
   type PropsWithChildren,
   type ReactElement,
 } from 'react';
-import { LoadingState } from '../components/layouts/LoadingState';
+import { LoadingState } from '../components/feedback/LoadingState';
 import { addCatalog } from '../services/i18n';
 import { openOfficeApi, type OfficeApi } from '../services/office/officeApi';
 import { officeCatalog } from '../services/office/officeCatalog';

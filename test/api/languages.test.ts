@@ -1,6 +1,6 @@
 import type { Invitation } from '@crewstamp/core/office';
 import { expect } from 'vitest';
-import { createStatementText } from '../../backend/src/services/statements/statementText';
+import { createStatementText } from '../../backend/src/services/billing/statementText';
 import { readBody } from '../support/httpClient';
 import { buildAuthorizationRequest } from '../support/signIn';
 import { takeMessage } from '../support/waitUntil';

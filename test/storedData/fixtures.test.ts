@@ -6,7 +6,7 @@ import { getLatestSchemaVersion } from '@crewstamp/backend/data/migrate';
 import { describe, expect } from 'vitest';
 import { STORE_FORMAT_VERSION } from '../../frontend/services/store/formatVersion';
 import { selectQueueItems } from '../../frontend/services/sync/queue';
-import { listExpenses } from '../services/expenseTest';
+import { listExpenses } from '../services/expenses/expenseTest';
 import { countRowsByTable } from '../support/databaseRows';
 import { createHttpClient, readBody } from '../support/httpClient';
 import { createMemoryPlatform } from '../support/platform/memoryPlatform';

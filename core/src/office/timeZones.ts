@@ -1,6 +1,6 @@
 import { TZDate, tzOffset } from '@date-fns/tz';
 import { addCalendarDays, MINUTE_MS, toInstant } from '../durations';
-import type { TimeRange } from '../time/entryTimes';
+import type { TimeRange } from '../time/entries/entryTimes';
 
 export function getUtcOffsetMinutes(instant: string, timeZone: string): number {
   return tzOffset(timeZone, new Date(instant));

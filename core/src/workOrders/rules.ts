@@ -1,5 +1,5 @@
 import { DAY_MS } from '../durations';
-import type { TimeRange } from '../time/entryTimes';
+import type { TimeRange } from '../time/entries/entryTimes';
 import type { WorkOrder, WorkOrderProgress, WorkOrderStatus } from './schemas';
 
 export function isWorkOrderOpen({ status }: Pick<WorkOrder, 'status'>): boolean {

@@ -7,7 +7,7 @@ import { CameraGate } from '../../components/camera/CameraGate';
 import { QrViewfinder } from '../../components/camera/QrViewfinder';
 import { SubmitContext, TextField } from '../../components/forms/TextField';
 import { MutedText } from '../../components/layouts/MutedText';
-import { Notice } from '../../components/layouts/Notice';
+import { Notice } from '../../components/feedback/Notice';
 import { BottomSheet } from '../../components/modals/BottomSheet';
 import { RADIUS } from '../../constants/theme';
 import { useJoinForm } from '../../hooks/worker/useJoinForm';

@@ -5,7 +5,7 @@ import { Text } from 'react-native-paper';
 import { Button } from '../../components/buttons/Button';
 import { HeroLayout } from '../../components/layouts/HeroLayout';
 import { MutedText } from '../../components/layouts/MutedText';
-import { Notice } from '../../components/layouts/Notice';
+import { Notice } from '../../components/feedback/Notice';
 import { Row } from '../../components/layouts/Row';
 import { usePlatform } from '../../contexts/PlatformContext';
 import { useDevice, useSignIn } from '../../hooks/worker/access';

@@ -1,5 +1,5 @@
 import { useContext, useEffect, type ReactElement } from 'react';
-import { LoadingState } from '../../components/layouts/LoadingState';
+import { LoadingState } from '../../components/feedback/LoadingState';
 import { FieldServicesContext } from '../../contexts/FieldServicesContext';
 import { useOfflineCacheDownload } from '../../hooks/worker/device/useOfflineCacheDownload';
 import { useTabLock } from '../../hooks/worker/device/useTabLock';

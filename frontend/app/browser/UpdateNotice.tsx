@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
 import { Button } from '../../components/buttons/Button';
-import { Notice } from '../../components/layouts/Notice';
+import { Notice } from '../../components/feedback/Notice';
 import type { OfflineCache } from '../../services/platform/types';
 
 /** Belongs on a screen without a form, so that the reload cannot discard typed text. */

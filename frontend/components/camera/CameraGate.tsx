@@ -6,8 +6,8 @@ import { usePermission } from '../../hooks/worker/device/usePermission';
 import { Button } from '../buttons/Button';
 import { PermissionButton } from '../buttons/PermissionButton';
 import { ButtonStack } from '../layouts/ButtonStack';
-import { EmptyState } from '../layouts/EmptyState';
-import { LoadingState } from '../layouts/LoadingState';
+import { EmptyState } from '../feedback/EmptyState';
+import { LoadingState } from '../feedback/LoadingState';
 
 interface CameraGateProps {
   /** Says why the camera is needed. */

@@ -1,7 +1,7 @@
 import type { ExpenseStatus } from '@crewstamp/core';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StatusChip, type StatusChipProps } from '../layouts/StatusChip';
+import { StatusChip, type StatusChipProps } from '../feedback/StatusChip';
 
 const APPEARANCES: Record<ExpenseStatus, Omit<StatusChipProps, 'label'>> = {
   Draft: { tone: 'neutral', icon: 'pencil-outline' },

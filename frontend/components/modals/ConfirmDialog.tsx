@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import type { Tone } from '../../constants/theme';
 import { Button } from '../buttons/Button';
 import { MutedText } from '../layouts/MutedText';
-import { Notice } from '../layouts/Notice';
+import { Notice } from '../feedback/Notice';
 import { Dialog, type DialogProps } from './Dialog';
 
 export interface ConfirmDialogProps extends Omit<DialogProps, 'actions' | 'isTitleHidden'> {

@@ -1,7 +1,7 @@
 import { useEffect, useState, type ComponentType, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ErrorState } from '../layouts/ErrorState';
-import { LoadingState } from '../layouts/LoadingState';
+import { ErrorState } from '../feedback/ErrorState';
+import { LoadingState } from '../feedback/LoadingState';
 
 interface LazyScreen<Props> {
   (props: Props): ReactElement;

@@ -1,7 +1,7 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../buttons/Button';
-import { Notice } from '../layouts/Notice';
+import { Notice } from '../feedback/Notice';
 
 /** Show `text` beside the button too: the clipboard is unavailable without HTTPS. */
 export function CopyButton({ label, text }: { label: string; text: string }): ReactElement {

@@ -10,7 +10,7 @@ import type { IconName } from '../icons/Icon';
 import { IconDisc } from '../icons/IconDisc';
 import { Card } from '../layouts/Card';
 import { MutedText } from '../layouts/MutedText';
-import { Notice } from '../layouts/Notice';
+import { Notice } from '../feedback/Notice';
 import { Row } from '../layouts/Row';
 import { RejectButton, type Rejection } from './RejectButton';
 

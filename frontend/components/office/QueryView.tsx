@@ -1,8 +1,8 @@
 import type { UseQueryResult } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
 import { useDescribeError } from '../../hooks/office/api/useDescribeError';
-import { ErrorState } from '../layouts/ErrorState';
-import { LoadingState } from '../layouts/LoadingState';
+import { ErrorState } from '../feedback/ErrorState';
+import { LoadingState } from '../feedback/LoadingState';
 
 interface QueryViewProps<Data> {
   query: UseQueryResult<Data>;

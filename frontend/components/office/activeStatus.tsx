@@ -1,6 +1,6 @@
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StatusChip } from '../layouts/StatusChip';
+import { StatusChip } from '../feedback/StatusChip';
 import { ConfirmButton } from './ConfirmButton';
 import { OptionFilter } from './list/filters';
 

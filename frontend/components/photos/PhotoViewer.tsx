@@ -4,8 +4,8 @@ import { Image, ScrollView, View } from 'react-native';
 import { createThemedStyles } from '../../hooks/useAppTheme';
 import type { ImageState } from '../../hooks/useImageSource';
 import { IconButton } from '../buttons/IconButton';
-import { EmptyState } from '../layouts/EmptyState';
-import { LoadingState } from '../layouts/LoadingState';
+import { EmptyState } from '../feedback/EmptyState';
+import { LoadingState } from '../feedback/LoadingState';
 import { FullScreenModal } from '../modals/FullScreenModal';
 
 const ZOOM_FACTOR = 2;

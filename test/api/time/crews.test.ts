@@ -9,7 +9,7 @@ import { buildInPunch, createId } from '../../support/steps/punches';
 import { getDelta } from '../../support/steps/schedule';
 import { expectApiError } from '../../support/serverTest';
 import { listTablesContaining } from '../privacy/deletionTest';
-import { test as scheduleTest } from '../schedule/scheduleTest';
+import { test as scheduleTest } from '../workOrders/scheduleTest';
 
 interface CrewFixtures {
   lead: TestWorker;

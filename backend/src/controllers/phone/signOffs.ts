@@ -4,7 +4,7 @@ import {
   signOffSubmissionSchema,
   uploadedPhotoSchema,
 } from '@crewstamp/core';
-import { submitSignOff, uploadSignOffPhoto } from '../../services/signOffs/submission';
+import { submitSignOff, uploadSignOffPhoto } from '../../services/workOrders/signOffs';
 import { JPEG_BODY } from '../files';
 import { defineRoute, type Route } from '../route';
 

@@ -3,10 +3,10 @@ import { listPeopleWithEntries, renderMonthlyTimesheet } from '../monthlyTimeshe
 import { renderPayrollFile } from '../pay/files';
 import { calculatePayrollLines } from '../pay/ledger';
 import { buildPayrollPreview, reviewPayrollBatch } from '../pay/review';
-import { draftStatement, planStatement, sumUnbilledWork } from '../statements/drafts';
-import { buildStatementPdf } from '../statements/statementFiles';
-import { buildWorkReport } from '../workReports/buildWorkReport';
-import { writeWorkReport } from '../workReports/writeWorkReport';
+import { draftStatement, planStatement, sumUnbilledWork } from '../billing/drafts';
+import { buildStatementPdf } from '../billing/statementFiles';
+import { buildWorkReport } from '../billing/buildWorkReport';
+import { writeWorkReport } from '../billing/writeWorkReport';
 
 /**
  * The functions that `runTask` can run. Each takes a `TaskContext` and one input. Input and result

@@ -1,7 +1,7 @@
 import { DAY_MS, getElapsedMs } from '@crewstamp/core';
 import { formatStatementNumber, sumByCurrency } from '@crewstamp/core/office';
-import type { PrintedStatement } from '../../services/statements/statementFiles';
-import type { StatementText } from '../../services/statements/statementText';
+import type { PrintedStatement } from '../../services/billing/statementFiles';
+import type { StatementText } from '../../services/billing/statementText';
 import { PDF_COLORS, PDF_MARGIN } from './document';
 import { drawJobReport } from './jobReport';
 import {

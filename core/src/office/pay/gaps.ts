@@ -1,6 +1,6 @@
 import { getElapsedMs, MINUTE_MS } from '../../durations';
-import { MAX_BREAK_MS, type TimeRange } from '../../time/entryTimes';
-import type { DerivedEntry } from '../../time/entrySchemas';
+import { MAX_BREAK_MS, type TimeRange } from '../../time/entries/entryTimes';
+import type { DerivedEntry } from '../../time/entries/schemas';
 import type { PayRules } from './rules';
 import type { DayCalendar } from './workdays';
 

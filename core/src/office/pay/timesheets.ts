@@ -1,6 +1,6 @@
 import * as z from 'zod/mini';
 import { ROLES } from '../../access/schemas';
-import { ENTRY_STATUSES } from '../../time/entrySchemas';
+import { ENTRY_STATUSES } from '../../time/entries/schemas';
 import { dateSchema, idSchema } from '../../validation/fields';
 import { listQuerySchema, MAX_PAGE_SIZE } from '../lists';
 import { GAP_TYPES } from './gaps';

@@ -1,6 +1,6 @@
 import * as z from 'zod/mini';
 import { MINUTE_MS } from '../../durations';
-import { MAX_BREAK_MS } from '../../time/entryTimes';
+import { MAX_BREAK_MS } from '../../time/entries/entryTimes';
 import { findGaps, isTravel, type Gap, type PayEntry, type PayInput } from './gaps';
 import type { PayRules } from './rules';
 

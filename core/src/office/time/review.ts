@@ -1,11 +1,11 @@
 import * as z from 'zod/mini';
-import { correctionRequestSchema, correctionSchema } from '../../time/correctionSchemas';
+import { correctionRequestSchema, correctionSchema } from '../../time/corrections/schemas';
 import {
   PUNCH_METHODS,
   PUNCH_REASONS,
   PUNCH_REJECT_REASONS,
   PUNCH_TYPES,
-} from '../../time/punchSchemas';
+} from '../../time/punches/schemas';
 import { defaultToNull, idSchema, reasonSchema } from '../../validation/fields';
 import { listQuerySchema, MAX_PAGE_SIZE } from '../lists';
 import { officeTimeEntrySchema, seenVersionSchema } from './timeEntries';

@@ -1,7 +1,7 @@
 import * as z from 'zod/mini';
-import { correctedTimeSchema } from '../../time/correctionSchemas';
-import { ENTRY_STATUSES, timeEntrySchema } from '../../time/entrySchemas';
-import { rejectedPunchSchema } from '../../time/punchSchemas';
+import { correctedTimeSchema } from '../../time/corrections/schemas';
+import { ENTRY_STATUSES, timeEntrySchema } from '../../time/entries/schemas';
+import { rejectedPunchSchema } from '../../time/punches/schemas';
 import { createTextSchema, dateSchema, idSchema, reasonSchema } from '../../validation/fields';
 import { listQuerySchema, MAX_PAGE_SIZE } from '../lists';
 

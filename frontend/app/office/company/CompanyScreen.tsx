@@ -7,7 +7,7 @@ import { TextField } from '../../../components/forms/TextField';
 import type { Option } from '../../../components/forms/types';
 import { FieldColumns, Fieldset } from '../../../components/layouts/Fieldset';
 import { MutedText } from '../../../components/layouts/MutedText';
-import { Notice } from '../../../components/layouts/Notice';
+import { Notice } from '../../../components/feedback/Notice';
 import { PageHeading } from '../../../components/layouts/PageHeading';
 import { FormFrame } from '../../../components/office/form/FormFrame';
 import { TimeZoneField } from '../../../components/office/form/TimeZoneField';

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Notice } from '../../../components/layouts/Notice';
+import { Notice } from '../../../components/feedback/Notice';
 import { DecisionCard } from '../../../components/office/DecisionCard';
 import { useDevices, useSaveDevice } from '../../../hooks/office/company/devices';
 import { useFormat } from '../../../hooks/useFormat';

@@ -7,7 +7,7 @@ import { Button } from '../../../components/buttons/Button';
 import { PickerField } from '../../../components/forms/PickerField';
 import { IconDisc } from '../../../components/icons/IconDisc';
 import { MutedText } from '../../../components/layouts/MutedText';
-import { Notice } from '../../../components/layouts/Notice';
+import { Notice } from '../../../components/feedback/Notice';
 import { Row } from '../../../components/layouts/Row';
 import { RADIUS, SPACING } from '../../../constants/theme';
 import type { ImportFlow } from '../../../hooks/office/integrations/useImportFlow';

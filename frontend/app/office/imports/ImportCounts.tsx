@@ -2,7 +2,7 @@ import type { ImportPreviewRow, ImportReport } from '@crewstamp/core/office';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Row } from '../../../components/layouts/Row';
-import { StatusChip, type StatusChipProps } from '../../../components/layouts/StatusChip';
+import { StatusChip, type StatusChipProps } from '../../../components/feedback/StatusChip';
 import { useFormat } from '../../../hooks/useFormat';
 
 export const ACTION_CHIPS: Record<ImportPreviewRow['action'], Omit<StatusChipProps, 'label'>> = {

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Button } from '../../../components/buttons/Button';
-import { Notice } from '../../../components/layouts/Notice';
+import { Notice } from '../../../components/feedback/Notice';
 import { Row } from '../../../components/layouts/Row';
 import { TaskProgress } from '../../../components/office/TaskProgress';
 import type { ImportFlow } from '../../../hooks/office/integrations/useImportFlow';

@@ -2,7 +2,7 @@ import { DATE_ORDERS, type ImportReport } from '@crewstamp/core/office';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { RadioCards } from '../../../components/forms/RadioCards';
-import { Notice } from '../../../components/layouts/Notice';
+import { Notice } from '../../../components/feedback/Notice';
 import type { ImportOptions } from '../../../hooks/office/integrations/imports';
 import { ErrorTable, RowTable } from './previewTables';
 

@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Button } from '../../../components/buttons/Button';
 import { ButtonRow } from '../../../components/buttons/ButtonRow';
-import { EmptyState } from '../../../components/layouts/EmptyState';
+import { EmptyState } from '../../../components/feedback/EmptyState';
 import { Screen } from '../../../components/layouts/Screen';
 import { ImportCounts } from './ImportCounts';
 

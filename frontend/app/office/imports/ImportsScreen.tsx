@@ -1,7 +1,7 @@
 import { IMPORT_RESOURCES, type ImportResource } from '@crewstamp/core/office';
 import { useRef, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ErrorState } from '../../../components/layouts/ErrorState';
+import { ErrorState } from '../../../components/feedback/ErrorState';
 import { Fieldset } from '../../../components/layouts/Fieldset';
 import { PageHeading } from '../../../components/layouts/PageHeading';
 import { Screen } from '../../../components/layouts/Screen';

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { Button } from '../../../components/buttons/Button';
 import { PageHeading } from '../../../components/layouts/PageHeading';
 import { Screen } from '../../../components/layouts/Screen';
-import { StatusChip } from '../../../components/layouts/StatusChip';
+import { StatusChip } from '../../../components/feedback/StatusChip';
 import { ConfirmButton } from '../../../components/office/ConfirmButton';
 import { ResourceList } from '../../../components/office/list/ResourceList';
 import { useApiKeys, useRevokeApiKey } from '../../../hooks/office/integrations/apiKeys';

@@ -11,7 +11,7 @@ import { MutedText } from '../../../components/layouts/MutedText';
 import { PageHeading } from '../../../components/layouts/PageHeading';
 import { Row } from '../../../components/layouts/Row';
 import { Screen } from '../../../components/layouts/Screen';
-import { StatusChip } from '../../../components/layouts/StatusChip';
+import { StatusChip } from '../../../components/feedback/StatusChip';
 import { SPACING } from '../../../constants/theme';
 import { useOfficeSession } from '../../../hooks/office/session';
 import { useOpenPath } from '../../../hooks/office/useOpenPath';

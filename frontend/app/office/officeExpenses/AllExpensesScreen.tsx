@@ -6,7 +6,7 @@ import { ExpenseStatusChip } from '../../../components/expenses/ExpenseStatusChi
 import { PageHeading } from '../../../components/layouts/PageHeading';
 import { Row } from '../../../components/layouts/Row';
 import { Screen } from '../../../components/layouts/Screen';
-import { StatusChip } from '../../../components/layouts/StatusChip';
+import { StatusChip } from '../../../components/feedback/StatusChip';
 import { DateRangeFilter } from '../../../components/office/list/DateRangeFilter';
 import { OptionFilter, RecordFilter } from '../../../components/office/list/filters';
 import { ResourceList } from '../../../components/office/list/ResourceList';

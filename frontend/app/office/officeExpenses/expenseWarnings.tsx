@@ -3,7 +3,7 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../../components/buttons/Button';
-import { Notice } from '../../../components/layouts/Notice';
+import { Notice } from '../../../components/feedback/Notice';
 import type { OfficeScreenProps } from '../shell/section';
 
 type ExpenseWarning = 'MissingPhotos' | 'SamePhoto' | 'SameDetails' | 'HandedOver';

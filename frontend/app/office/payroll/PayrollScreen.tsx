@@ -8,7 +8,7 @@ import {
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../../components/buttons/Button';
-import { EmptyState } from '../../../components/layouts/EmptyState';
+import { EmptyState } from '../../../components/feedback/EmptyState';
 import { PageHeading } from '../../../components/layouts/PageHeading';
 import { Screen } from '../../../components/layouts/Screen';
 import { QueryView } from '../../../components/office/QueryView';

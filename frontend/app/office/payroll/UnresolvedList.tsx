@@ -5,7 +5,7 @@ import { View } from 'react-native';
 import { ButtonRow } from '../../../components/buttons/ButtonRow';
 import { Icon, type IconName } from '../../../components/icons/Icon';
 import { MutedText } from '../../../components/layouts/MutedText';
-import { Notice } from '../../../components/layouts/Notice';
+import { Notice } from '../../../components/feedback/Notice';
 import { ListRow } from '../../../components/lists/ListRow';
 import { useOpenPath } from '../../../hooks/office/useOpenPath';
 import { useAppTheme } from '../../../hooks/useAppTheme';

@@ -5,7 +5,7 @@ import { Button } from '../../../components/buttons/Button';
 import { ButtonRow } from '../../../components/buttons/ButtonRow';
 import { Card } from '../../../components/layouts/Card';
 import { MutedText } from '../../../components/layouts/MutedText';
-import { Notice } from '../../../components/layouts/Notice';
+import { Notice } from '../../../components/feedback/Notice';
 import { CopyableText } from '../../../components/office/CopyableText';
 import { useDownloadInvitationLetter, useInvitePerson } from '../../../hooks/office/company/people';
 import { useOfficeSession } from '../../../hooks/office/session';

@@ -5,7 +5,7 @@ import { View } from 'react-native';
 import { Button } from '../../../components/buttons/Button';
 import { Checkbox } from '../../../components/forms/Checkbox';
 import { MutedText } from '../../../components/layouts/MutedText';
-import { Notice } from '../../../components/layouts/Notice';
+import { Notice } from '../../../components/feedback/Notice';
 import { RecordField } from '../../../components/office/form/RecordField';
 import { QueryView } from '../../../components/office/QueryView';
 import {

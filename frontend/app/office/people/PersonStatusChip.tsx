@@ -1,7 +1,7 @@
 import type { Person } from '@crewstamp/core/office';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StatusChip } from '../../../components/layouts/StatusChip';
+import { StatusChip } from '../../../components/feedback/StatusChip';
 import { ActiveChip } from '../../../components/office/activeStatus';
 
 export function PersonStatusChip({ person }: { person: Person }): ReactElement {

@@ -2,8 +2,8 @@ import type { ReportKind, WorkFigures, WorkReport, WorkReportQuery } from '@crew
 import { useEffect, useRef, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { EmptyState } from '../../../components/layouts/EmptyState';
-import { Notice } from '../../../components/layouts/Notice';
+import { EmptyState } from '../../../components/feedback/EmptyState';
+import { Notice } from '../../../components/feedback/Notice';
 import { PageHeading } from '../../../components/layouts/PageHeading';
 import { KeyFigures } from '../../../components/office/KeyFigures';
 import { LoadedList } from '../../../components/office/list/LoadedList';

@@ -13,7 +13,7 @@ import { ChoiceChips } from '../../../components/forms/ChoiceChips';
 import { DateField } from '../../../components/forms/DateTimeFields';
 import { RadioCards } from '../../../components/forms/RadioCards';
 import { FieldColumns, Fieldset } from '../../../components/layouts/Fieldset';
-import { Notice } from '../../../components/layouts/Notice';
+import { Notice } from '../../../components/feedback/Notice';
 import { PageHeading } from '../../../components/layouts/PageHeading';
 import { Screen } from '../../../components/layouts/Screen';
 import { TaskProgress } from '../../../components/office/TaskProgress';

@@ -11,7 +11,7 @@ import { StyleSheet, View } from 'react-native';
 import { Checkbox } from '../../../components/forms/Checkbox';
 import { DetailRow } from '../../../components/layouts/DetailRow';
 import { FieldColumns } from '../../../components/layouts/Fieldset';
-import { Notice } from '../../../components/layouts/Notice';
+import { Notice } from '../../../components/feedback/Notice';
 import { DecisionCard } from '../../../components/office/DecisionCard';
 import { TimesRow } from '../../../components/time/TimesRow';
 import { SPACING } from '../../../constants/theme';

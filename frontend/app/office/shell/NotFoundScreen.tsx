@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { EmptyState } from '../../../components/layouts/EmptyState';
+import { EmptyState } from '../../../components/feedback/EmptyState';
 import { Screen } from '../../../components/layouts/Screen';
 
 export function NotFoundScreen(): ReactElement {

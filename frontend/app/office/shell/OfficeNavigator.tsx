@@ -2,7 +2,7 @@ import { createDrawerNavigator } from '@react-navigation/drawer';
 import { useNavigationState, useRoute } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { ComponentType, PropsWithChildren, ReactElement } from 'react';
-import { ErrorBoundary } from '../../../components/layouts/ErrorBoundary';
+import { ErrorBoundary } from '../../../components/feedback/ErrorBoundary';
 import { STACK_OPTIONS, useDrawerOptions } from '../../../components/navigation/navigatorOptions';
 import { ThemedNavigationContainer } from '../../../components/navigation/ThemedNavigationContainer';
 import { OfficeAccountMenu } from './OfficeAccountMenu';

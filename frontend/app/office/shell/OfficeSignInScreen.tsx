@@ -7,7 +7,7 @@ import { RadioCards } from '../../../components/forms/RadioCards';
 import { SubmitContext, TextField } from '../../../components/forms/TextField';
 import type { Option } from '../../../components/forms/types';
 import { HeroLayout } from '../../../components/layouts/HeroLayout';
-import { Notice } from '../../../components/layouts/Notice';
+import { Notice } from '../../../components/feedback/Notice';
 import { FONT_FAMILIES, TOUCH_TARGET_SIZE } from '../../../constants/theme';
 import { useOfficeSignIn } from '../../../hooks/office/session';
 import { useOfficeForm } from '../../../hooks/office/forms/useOfficeForm';

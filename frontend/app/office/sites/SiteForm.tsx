@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { Button } from '../../../components/buttons/Button';
 import { TextField } from '../../../components/forms/TextField';
 import { FieldColumns, Fieldset } from '../../../components/layouts/Fieldset';
-import { Notice } from '../../../components/layouts/Notice';
+import { Notice } from '../../../components/feedback/Notice';
 import { ExternalRefField } from '../../../components/office/form/ExternalRefField';
 import { FormFrame } from '../../../components/office/form/FormFrame';
 import { RecordField } from '../../../components/office/form/RecordField';

@@ -2,7 +2,7 @@ import type { StatementPreview } from '@crewstamp/core/office';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../../components/buttons/Button';
-import { Notice } from '../../../components/layouts/Notice';
+import { Notice } from '../../../components/feedback/Notice';
 import { useOpenPath } from '../../../hooks/office/useOpenPath';
 import { useFormat } from '../../../hooks/useFormat';
 

@@ -2,11 +2,11 @@ import { formatStatementNumber, type UnbilledClient } from '@crewstamp/core/offi
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../../components/buttons/Button';
-import { Notice } from '../../../components/layouts/Notice';
+import { Notice } from '../../../components/feedback/Notice';
 import { PageHeading } from '../../../components/layouts/PageHeading';
 import { Row } from '../../../components/layouts/Row';
 import { Screen } from '../../../components/layouts/Screen';
-import { StatusChip } from '../../../components/layouts/StatusChip';
+import { StatusChip } from '../../../components/feedback/StatusChip';
 import { RecordFilter } from '../../../components/office/list/filters';
 import { LoadedList } from '../../../components/office/list/LoadedList';
 import { ResourceList } from '../../../components/office/list/ResourceList';

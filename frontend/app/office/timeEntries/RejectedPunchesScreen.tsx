@@ -2,7 +2,7 @@ import type { OfficeRejectedPunch } from '@crewstamp/core/office';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { DetailRow } from '../../../components/layouts/DetailRow';
-import { Notice } from '../../../components/layouts/Notice';
+import { Notice } from '../../../components/feedback/Notice';
 import { PageHeading } from '../../../components/layouts/PageHeading';
 import { Screen } from '../../../components/layouts/Screen';
 import { DecisionCard } from '../../../components/office/DecisionCard';

@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { MutedText } from '../../../components/layouts/MutedText';
 import { Row } from '../../../components/layouts/Row';
-import { StatusChip } from '../../../components/layouts/StatusChip';
+import { StatusChip } from '../../../components/feedback/StatusChip';
 
 const STATUS_TONES = {
   Open: 'working',

@@ -3,7 +3,7 @@ import { Fragment, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../../components/buttons/Button';
 import { MutedText } from '../../../components/layouts/MutedText';
-import { Notice } from '../../../components/layouts/Notice';
+import { Notice } from '../../../components/feedback/Notice';
 import { ListRow } from '../../../components/lists/ListRow';
 import { Dialog } from '../../../components/modals/Dialog';
 import { useApproveClean, useMarkTravel } from '../../../hooks/office/pay/timesheets';

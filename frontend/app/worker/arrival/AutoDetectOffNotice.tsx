@@ -2,7 +2,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Text } from 'react-native-paper';
 import { PermissionButton } from '../../../components/buttons/PermissionButton';
-import { Notice } from '../../../components/layouts/Notice';
+import { Notice } from '../../../components/feedback/Notice';
 import { ConfirmDialog } from '../../../components/modals/ConfirmDialog';
 import type { AutoDetect } from '../../../hooks/worker/sites/arrival';
 

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { PermissionButton } from '../../../components/buttons/PermissionButton';
 import { SwitchRow } from '../../../components/forms/SwitchRow';
-import { Notice } from '../../../components/layouts/Notice';
+import { Notice } from '../../../components/feedback/Notice';
 import { useAutoDetect } from '../../../hooks/worker/sites/arrival';
 import { AutoDetectOffNotice } from './AutoDetectOffNotice';
 

@@ -5,7 +5,7 @@ import { StyleSheet } from 'react-native';
 import { Text } from 'react-native-paper';
 import { Card } from '../../../components/layouts/Card';
 import { Row } from '../../../components/layouts/Row';
-import { StatusChip } from '../../../components/layouts/StatusChip';
+import { StatusChip } from '../../../components/feedback/StatusChip';
 import { CrewClockButton } from './CrewClockButton';
 
 export function CrewCard({ order }: { order: WorkOrder }): ReactElement | null {

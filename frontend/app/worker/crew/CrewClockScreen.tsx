@@ -8,7 +8,7 @@ import { ButtonRow } from '../../../components/buttons/ButtonRow';
 import { Checkbox } from '../../../components/forms/Checkbox';
 import { ChoiceChips } from '../../../components/forms/ChoiceChips';
 import { Card } from '../../../components/layouts/Card';
-import { EmptyState } from '../../../components/layouts/EmptyState';
+import { EmptyState } from '../../../components/feedback/EmptyState';
 import { MutedText } from '../../../components/layouts/MutedText';
 import { PageHeading } from '../../../components/layouts/PageHeading';
 import { Screen } from '../../../components/layouts/Screen';

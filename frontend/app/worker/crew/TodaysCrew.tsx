@@ -2,7 +2,7 @@ import { isLedByAssignee, isWorkOrderOpen, type ClockState } from '@crewstamp/co
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../../components/buttons/Button';
-import { Notice } from '../../../components/layouts/Notice';
+import { Notice } from '../../../components/feedback/Notice';
 import { usePunchFlow } from '../../../contexts/PunchFlowContext';
 import { useActiveLeadName } from '../../../hooks/worker/time/crew';
 import { useTodaysWorkOrders, useWorkOrders } from '../../../hooks/worker/workOrders';

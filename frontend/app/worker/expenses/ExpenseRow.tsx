@@ -8,7 +8,7 @@ import { IconDisc } from '../../../components/icons/IconDisc';
 import { Card } from '../../../components/layouts/Card';
 import { MutedText } from '../../../components/layouts/MutedText';
 import { Row } from '../../../components/layouts/Row';
-import { StatusChip } from '../../../components/layouts/StatusChip';
+import { StatusChip } from '../../../components/feedback/StatusChip';
 import { Photo } from '../../../components/photos/Photo';
 import { SPACING } from '../../../constants/theme';
 import { useFormat } from '../../../hooks/useFormat';

@@ -4,7 +4,7 @@ import { Keyboard, View, type ScrollView } from 'react-native';
 import { Button } from '../../../components/buttons/Button';
 import { ButtonRow } from '../../../components/buttons/ButtonRow';
 import { DeleteDraftButton } from '../../../components/buttons/DeleteDraftButton';
-import { Notice } from '../../../components/layouts/Notice';
+import { Notice } from '../../../components/feedback/Notice';
 import { Screen } from '../../../components/layouts/Screen';
 import { UnsavedChangesGuard } from '../../../components/navigation/UnsavedChangesGuard';
 import { useOfferedJobs } from '../../../hooks/worker/expenses';

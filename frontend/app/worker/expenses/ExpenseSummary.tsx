@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ExpenseStatusChip } from '../../../components/expenses/ExpenseStatusChip';
-import { Notice } from '../../../components/layouts/Notice';
+import { Notice } from '../../../components/feedback/Notice';
 import { PageHeading } from '../../../components/layouts/PageHeading';
 import { useFormat } from '../../../hooks/useFormat';
 import type { ExpenseView } from '../../../services/expenses/expenseViews';

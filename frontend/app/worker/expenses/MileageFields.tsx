@@ -5,7 +5,7 @@ import { ChoiceChips } from '../../../components/forms/ChoiceChips';
 import { DateField } from '../../../components/forms/DateTimeFields';
 import { TextField } from '../../../components/forms/TextField';
 import { FieldColumns, Fieldset } from '../../../components/layouts/Fieldset';
-import { Notice } from '../../../components/layouts/Notice';
+import { Notice } from '../../../components/feedback/Notice';
 import { useFormat } from '../../../hooks/useFormat';
 import { useMileageFormat } from '../../../hooks/useMileageFormat';
 import { useMileageRates } from '../../../hooks/worker/expenses';

@@ -2,7 +2,7 @@ import { checkGeofence, type Site } from '@crewstamp/core';
 import { useEffect, useRef, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../../components/buttons/Button';
-import { Notice } from '../../../components/layouts/Notice';
+import { Notice } from '../../../components/feedback/Notice';
 import { usePunchFlow } from '../../../contexts/PunchFlowContext';
 import { useFormat } from '../../../hooks/useFormat';
 import { useClockState, useSiteName } from '../../../hooks/worker/time/clock';

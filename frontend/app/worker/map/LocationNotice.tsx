@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../../components/buttons/Button';
 import { PermissionButton } from '../../../components/buttons/PermissionButton';
-import { Notice } from '../../../components/layouts/Notice';
+import { Notice } from '../../../components/feedback/Notice';
 import type { LivePosition } from '../../../hooks/worker/device/useLivePosition';
 
 /** Says why there is no position, and offers the remedy. */

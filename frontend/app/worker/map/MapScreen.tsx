@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
 import { Button } from '../../../components/buttons/Button';
 import { IconButton } from '../../../components/buttons/IconButton';
-import { Notice } from '../../../components/layouts/Notice';
+import { Notice } from '../../../components/feedback/Notice';
 import { SiteMap } from '../../../components/maps/SiteMap';
 import { RADIUS, SPACING } from '../../../constants/theme';
 import { createThemedStyles } from '../../../hooks/useAppTheme';

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { MutedText } from '../../../components/layouts/MutedText';
-import { StatusChip } from '../../../components/layouts/StatusChip';
+import { StatusChip } from '../../../components/feedback/StatusChip';
 import { BottomSheet } from '../../../components/modals/BottomSheet';
 import { SPACING } from '../../../constants/theme';
 import type { LivePosition } from '../../../hooks/worker/device/useLivePosition';

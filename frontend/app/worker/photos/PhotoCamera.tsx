@@ -6,7 +6,7 @@ import { IconButton } from '../../../components/buttons/IconButton';
 import { CameraGate } from '../../../components/camera/CameraGate';
 import type { CameraHandle } from '../../../components/camera/types';
 import { MutedText } from '../../../components/layouts/MutedText';
-import { Notice } from '../../../components/layouts/Notice';
+import { Notice } from '../../../components/feedback/Notice';
 import { FullScreenModal } from '../../../components/modals/FullScreenModal';
 import { CONTENT_WIDTHS, SPACING } from '../../../constants/theme';
 import { useCameraComponent } from '../../../contexts/PlatformContext';

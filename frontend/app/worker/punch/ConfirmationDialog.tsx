@@ -5,7 +5,7 @@ import { Text } from 'react-native-paper';
 import { Animation } from '../../../components/animations/Animation';
 import { Button } from '../../../components/buttons/Button';
 import { MutedText } from '../../../components/layouts/MutedText';
-import { Notice } from '../../../components/layouts/Notice';
+import { Notice } from '../../../components/feedback/Notice';
 import { Dialog } from '../../../components/modals/Dialog';
 import { RADIUS, SPACING } from '../../../constants/theme';
 import { usePlatform } from '../../../contexts/PlatformContext';

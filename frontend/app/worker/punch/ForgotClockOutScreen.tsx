@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { Button } from '../../../components/buttons/Button';
 import { DateField, TimeField } from '../../../components/forms/DateTimeFields';
 import { FieldColumns } from '../../../components/layouts/Fieldset';
-import { Notice } from '../../../components/layouts/Notice';
+import { Notice } from '../../../components/feedback/Notice';
 import { PageHeading } from '../../../components/layouts/PageHeading';
 import { Screen } from '../../../components/layouts/Screen';
 import { useFormat } from '../../../hooks/useFormat';

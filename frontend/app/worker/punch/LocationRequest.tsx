@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../../components/buttons/Button';
-import { Notice } from '../../../components/layouts/Notice';
+import { Notice } from '../../../components/feedback/Notice';
 import { usePlatform } from '../../../contexts/PlatformContext';
 import { usePermission } from '../../../hooks/worker/device/usePermission';
 

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../../components/buttons/Button';
 import { ButtonStack } from '../../../components/layouts/ButtonStack';
-import { EmptyState, type EmptyStateProps } from '../../../components/layouts/EmptyState';
+import { EmptyState, type EmptyStateProps } from '../../../components/feedback/EmptyState';
 import { Screen } from '../../../components/layouts/Screen';
 import { useIsOnline } from '../../../hooks/worker/sync/syncStatus';
 import { OtherMethods } from './OtherMethods';

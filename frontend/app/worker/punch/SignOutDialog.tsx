@@ -1,6 +1,6 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Notice } from '../../../components/layouts/Notice';
+import { Notice } from '../../../components/feedback/Notice';
 import { ConfirmDialog } from '../../../components/modals/ConfirmDialog';
 import { useSignOut } from '../../../hooks/worker/access';
 import { useClockState } from '../../../hooks/worker/time/clock';

@@ -6,7 +6,7 @@ import { Text } from 'react-native-paper';
 import { Animation } from '../../../components/animations/Animation';
 import { Button } from '../../../components/buttons/Button';
 import { IconDisc } from '../../../components/icons/IconDisc';
-import { LoadingState } from '../../../components/layouts/LoadingState';
+import { LoadingState } from '../../../components/feedback/LoadingState';
 import { MutedText } from '../../../components/layouts/MutedText';
 import { Screen } from '../../../components/layouts/Screen';
 import { usePlatform } from '../../../contexts/PlatformContext';

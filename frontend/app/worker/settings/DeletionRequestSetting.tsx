@@ -1,7 +1,7 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { MutedText } from '../../../components/layouts/MutedText';
-import { Notice } from '../../../components/layouts/Notice';
+import { Notice } from '../../../components/feedback/Notice';
 import { ListRow } from '../../../components/lists/ListRow';
 import { ConfirmDialog } from '../../../components/modals/ConfirmDialog';
 import { useDeletionRequest } from '../../../hooks/worker/settings';

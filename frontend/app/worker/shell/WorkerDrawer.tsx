@@ -2,7 +2,7 @@ import { createDrawerNavigator, type DrawerContentComponentProps } from '@react-
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { IconName } from '../../../components/icons/Icon';
-import { ErrorBoundary } from '../../../components/layouts/ErrorBoundary';
+import { ErrorBoundary } from '../../../components/feedback/ErrorBoundary';
 import { DrawerContent, DrawerItem } from '../../../components/navigation/DrawerContent';
 import { useDrawerOptions } from '../../../components/navigation/navigatorOptions';
 import { useAccount } from '../../../hooks/worker/access';

@@ -1,7 +1,7 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ErrorBoundary } from '../../../components/layouts/ErrorBoundary';
+import { ErrorBoundary } from '../../../components/feedback/ErrorBoundary';
 import { STACK_OPTIONS } from '../../../components/navigation/navigatorOptions';
 import { ThemedNavigationContainer } from '../../../components/navigation/ThemedNavigationContainer';
 import { useAccountLanguageSync } from '../../../hooks/worker/settings';

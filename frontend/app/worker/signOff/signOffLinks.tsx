@@ -8,7 +8,7 @@ import { Button } from '../../../components/buttons/Button';
 import { IconDisc } from '../../../components/icons/IconDisc';
 import { Card } from '../../../components/layouts/Card';
 import { MutedText } from '../../../components/layouts/MutedText';
-import { Notice } from '../../../components/layouts/Notice';
+import { Notice } from '../../../components/feedback/Notice';
 import { useSignOffDrafts, useSignOffProgress } from '../../../hooks/worker/signOffs';
 import { useWorkOrders } from '../../../hooks/worker/workOrders';
 import type { WorkerNavigation } from '../routes';

@@ -6,7 +6,7 @@ import { Text } from 'react-native-paper';
 import { Button } from '../../../components/buttons/Button';
 import { Card } from '../../../components/layouts/Card';
 import { MutedText } from '../../../components/layouts/MutedText';
-import { Notice } from '../../../components/layouts/Notice';
+import { Notice } from '../../../components/feedback/Notice';
 import { Row } from '../../../components/layouts/Row';
 import { useFormat } from '../../../hooks/useFormat';
 import { useMileageFormat } from '../../../hooks/useMileageFormat';

@@ -1,7 +1,7 @@
 import type { SyncState } from '@crewstamp/core';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StatusChip } from '../../../components/layouts/StatusChip';
+import { StatusChip } from '../../../components/feedback/StatusChip';
 
 const APPEARANCES = {
   Pending: { icon: 'cloud-upload-outline', tone: 'attention' },

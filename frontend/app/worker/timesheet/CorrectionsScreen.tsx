@@ -2,7 +2,7 @@ import { CORRECTION_HISTORY_DAY_COUNT } from '@crewstamp/core';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList, StyleSheet } from 'react-native';
-import { EmptyState } from '../../../components/layouts/EmptyState';
+import { EmptyState } from '../../../components/feedback/EmptyState';
 import { PageHeading } from '../../../components/layouts/PageHeading';
 import { Screen } from '../../../components/layouts/Screen';
 import { SPACING } from '../../../constants/theme';

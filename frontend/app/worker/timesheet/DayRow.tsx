@@ -6,7 +6,7 @@ import { Text, TouchableRipple } from 'react-native-paper';
 import { Icon } from '../../../components/icons/Icon';
 import { MutedText } from '../../../components/layouts/MutedText';
 import { Row } from '../../../components/layouts/Row';
-import { StatusChip } from '../../../components/layouts/StatusChip';
+import { StatusChip } from '../../../components/feedback/StatusChip';
 import { RADIUS, SPACING, type Tone } from '../../../constants/theme';
 import { createThemedStyles } from '../../../hooks/useAppTheme';
 import { useFormat } from '../../../hooks/useFormat';

@@ -1,7 +1,7 @@
 import { isEntrySubmitted, isReviewFlag } from '@crewstamp/core';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StatusChip } from '../../../components/layouts/StatusChip';
+import { StatusChip } from '../../../components/feedback/StatusChip';
 import { CorrectionChip } from '../../../components/time/CorrectionChip';
 import type { TimesheetEntry } from '../../../services/time/timesheet';
 import { SyncStateChip } from '../sync/SyncStateChip';

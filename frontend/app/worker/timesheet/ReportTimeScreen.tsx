@@ -5,7 +5,7 @@ import { Button } from '../../../components/buttons/Button';
 import { PickerField } from '../../../components/forms/PickerField';
 import { SwitchRow } from '../../../components/forms/SwitchRow';
 import { TextField } from '../../../components/forms/TextField';
-import { Notice } from '../../../components/layouts/Notice';
+import { Notice } from '../../../components/feedback/Notice';
 import { PageHeading } from '../../../components/layouts/PageHeading';
 import { Screen } from '../../../components/layouts/Screen';
 import { UnsavedChangesGuard } from '../../../components/navigation/UnsavedChangesGuard';

@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../../components/buttons/Button';
-import { Notice } from '../../../components/layouts/Notice';
+import { Notice } from '../../../components/feedback/Notice';
 import { Screen } from '../../../components/layouts/Screen';
 import { usePlatform } from '../../../contexts/PlatformContext';
 import { useClockState, useIsLongShift } from '../../../hooks/worker/time/clock';

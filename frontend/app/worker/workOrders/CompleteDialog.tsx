@@ -2,7 +2,7 @@ import { useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../../components/buttons/Button';
 import { MutedText } from '../../../components/layouts/MutedText';
-import { Notice } from '../../../components/layouts/Notice';
+import { Notice } from '../../../components/feedback/Notice';
 import { Dialog } from '../../../components/modals/Dialog';
 import { usePunchFlow } from '../../../contexts/PunchFlowContext';
 import { useClockState } from '../../../hooks/worker/time/clock';

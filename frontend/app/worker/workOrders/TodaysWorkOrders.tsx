@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Text } from 'react-native-paper';
-import { EmptyState } from '../../../components/layouts/EmptyState';
+import { EmptyState } from '../../../components/feedback/EmptyState';
 import { SPACING } from '../../../constants/theme';
 import { useHasSynced } from '../../../hooks/worker/sync/syncStatus';
 import { useTodaysWorkOrders } from '../../../hooks/worker/workOrders';

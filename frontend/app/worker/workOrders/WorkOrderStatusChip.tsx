@@ -1,7 +1,7 @@
 import type { WorkOrderStatus } from '@crewstamp/core';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StatusChip, type StatusChipProps } from '../../../components/layouts/StatusChip';
+import { StatusChip, type StatusChipProps } from '../../../components/feedback/StatusChip';
 
 const APPEARANCES: Record<WorkOrderStatus, Omit<StatusChipProps, 'label'>> = {
   Assigned: { tone: 'primary' },

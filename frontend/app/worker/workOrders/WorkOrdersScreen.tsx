@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { FlatList, StyleSheet, type ListRenderItemInfo } from 'react-native';
 import { Text } from 'react-native-paper';
 import { ChoiceChips } from '../../../components/forms/ChoiceChips';
-import { EmptyState } from '../../../components/layouts/EmptyState';
+import { EmptyState } from '../../../components/feedback/EmptyState';
 import { Screen } from '../../../components/layouts/Screen';
 import { SPACING } from '../../../constants/theme';
 import { useFormat } from '../../../hooks/useFormat';

@@ -6,7 +6,7 @@ import type { FormStatus } from '../../../hooks/office/forms/useOfficeForm';
 import { Button } from '../../buttons/Button';
 import { ButtonRow } from '../../buttons/ButtonRow';
 import { SubmitContext } from '../../forms/TextField';
-import { Notice } from '../../layouts/Notice';
+import { Notice } from '../../feedback/Notice';
 import { Screen } from '../../layouts/Screen';
 import { UnsavedChangesGuard } from '../../navigation/UnsavedChangesGuard';
 

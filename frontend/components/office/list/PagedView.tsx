@@ -10,9 +10,9 @@ import { useSearchText } from '../../../hooks/office/useSearchText';
 import { Button } from '../../buttons/Button';
 import { IconButton } from '../../buttons/IconButton';
 import { SearchField } from '../../forms/SearchField';
-import { EmptyState, type EmptyStateProps } from '../../layouts/EmptyState';
+import { EmptyState, type EmptyStateProps } from '../../feedback/EmptyState';
 import { MutedText } from '../../layouts/MutedText';
-import { Notice } from '../../layouts/Notice';
+import { Notice } from '../../feedback/Notice';
 import { Row } from '../../layouts/Row';
 import { QueryView } from '../QueryView';
 

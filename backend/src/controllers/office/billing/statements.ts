@@ -17,15 +17,15 @@ import { getCompany } from '../../../services/company/companies';
 import {
   getBillingSettings,
   updateBillingSettings,
-} from '../../../services/statements/billingSettings';
+} from '../../../services/billing/billingSettings';
 import {
   getStatement,
   issueStatement,
   listStatements,
   listUnbilledClients,
   previewStatement,
-} from '../../../services/statements/statements';
-import { writeXeroInvoice } from '../../../services/statements/xeroInvoice';
+} from '../../../services/billing/statements';
+import { writeXeroInvoice } from '../../../services/billing/xeroInvoice';
 import { runTask } from '../../../services/tasks/runTask';
 import { sendDownload } from '../../files';
 import { getRequestLanguage } from '../../language';

@@ -7,7 +7,7 @@ import {
   buildJobReportView,
   getJobReport,
   getReportPhotoPath,
-} from '../../../services/signOffs/jobReports';
+} from '../../../services/workOrders/jobReports';
 import { renderJobReport } from '../../../views/pdf/jobReport';
 import { sendDownload, sendPhoto } from '../../files';
 import { getRequestLanguage } from '../../language';

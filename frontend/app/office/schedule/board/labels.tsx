@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Text } from 'react-native-paper';
 import { MutedText } from '../../../../components/layouts/MutedText';
-import { StatusChip } from '../../../../components/layouts/StatusChip';
+import { StatusChip } from '../../../../components/feedback/StatusChip';
 import { RADIUS, SPACING } from '../../../../constants/theme';
 import { createThemedStyles } from '../../../../hooks/useAppTheme';
 import { useFormat } from '../../../../hooks/useFormat';

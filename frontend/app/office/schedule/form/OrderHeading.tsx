@@ -4,7 +4,7 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../../../components/buttons/Button';
 import { PageHeading } from '../../../../components/layouts/PageHeading';
-import { StatusChip } from '../../../../components/layouts/StatusChip';
+import { StatusChip } from '../../../../components/feedback/StatusChip';
 import { useSnackbar } from '../../../../contexts/SnackbarContext';
 import {
   useSaveWorkOrder,

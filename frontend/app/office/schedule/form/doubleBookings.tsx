@@ -1,7 +1,7 @@
 import type { Job, OfficeWorkOrder } from '@crewstamp/core/office';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Notice } from '../../../../components/layouts/Notice';
+import { Notice } from '../../../../components/feedback/Notice';
 import { useDoubleBookings } from '../../../../hooks/office/workOrders/schedule';
 import { useOfficeSession } from '../../../../hooks/office/session';
 import { useFormatTimeWindow } from '../orderDisplay';
