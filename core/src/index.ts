@@ -9,6 +9,7 @@ export * from './expenses/schemas';
 export * from './identifiers';
 export * from './languages';
 export * from './limits';
+export * from './memoize';
 export * from './signOffs/checklist';
 export * from './signOffs/schemas';
 export * from './signOffs/signature';

@@ -21,7 +21,7 @@ export function formatTileUrl(urlTemplate: string, { z, x, y }: TileCoordinates)
   return urlTemplate.replace('{z}', `${z}`).replace('{x}', `${x}`).replace('{y}', `${y}`);
 }
 
-/** Returns the oldest entries, as many as must go for the rest to fit in `maxBytes`. */
+/** Returns the oldest entries that must be evicted for the rest to fit in `maxBytes`. */
 export function selectEvictions<Entry extends CacheEntry>(
   entries: readonly Entry[],
   maxBytes: number,

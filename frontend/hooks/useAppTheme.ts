@@ -1,3 +1,4 @@
+import { memoize } from '@crewstamp/core';
 import { StyleSheet } from 'react-native';
 import { useTheme } from 'react-native-paper';
 import type { AppTheme } from '../constants/theme';
@@ -10,12 +11,10 @@ export function useAppTheme(): AppTheme {
 export function createThemedStyles<Styles extends StyleSheet.NamedStyles<Styles>>(
   createStyles: (theme: AppTheme) => Styles,
 ): () => Styles {
-  const cache = new Map<boolean, Styles>();
-  function getStyles(theme: AppTheme): Styles {
-    const styles = cache.get(theme.dark) ?? StyleSheet.create(createStyles(theme));
-    cache.set(theme.dark, styles);
-    return styles;
-  }
+  const getStyles = memoize(
+    (theme: AppTheme) => StyleSheet.create(createStyles(theme)),
+    (theme) => theme.dark,
+  );
   return function useStyles() {
     return getStyles(useAppTheme());
   };

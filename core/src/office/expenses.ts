@@ -1,5 +1,5 @@
 import * as z from 'zod/mini';
-import { expenseSchema, SUBMITTED_EXPENSE_STATUSES, type Expense } from '../expenses/schemas';
+import { expenseSchema, SUBMITTED_EXPENSE_STATUSES } from '../expenses/schemas';
 import { dateSchema, idSchema, reasonSchema } from '../validation/fields';
 import { listQuerySchema, MAX_PAGE_SIZE } from './lists';
 
@@ -51,18 +51,3 @@ export const batchExpenseDecisionSchema = z
   })
   .check(hasReasonIfRejected);
 export type BatchExpenseDecision = z.infer<typeof batchExpenseDecisionSchema>;
-
-/** `errorCode` is null for an expense that was decided. */
-export const batchExpenseDecisionReplySchema = z.object({
-  results: z.array(z.object({ id: z.string(), errorCode: z.nullable(z.string()) })),
-});
-export type BatchExpenseDecisionReply = z.infer<typeof batchExpenseDecisionReplySchema>;
-
-type Money = Pick<Expense, 'amountMinor' | 'currency'>;
-
-export function sumByCurrency(amounts: readonly Money[]): Money[] {
-  const totals = new Map<string, number>();
-  for (const { amountMinor, currency } of amounts)
-    totals.set(currency, (totals.get(currency) ?? 0) + amountMinor);
-  return [...totals].map(([currency, amountMinor]) => ({ amountMinor, currency }));
-}

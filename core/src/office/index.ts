@@ -9,6 +9,7 @@ export * from './company/devices';
 export * from './company/people';
 export * from './company/privacy';
 export * from './company/sites';
+export * from './decisions';
 export * from './expenses';
 export * from './fields';
 export * from './integrations/apiKeys';

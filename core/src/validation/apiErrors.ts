@@ -53,10 +53,14 @@ export interface ErrorDetails {
   fields?: FieldErrors;
 }
 
+export function isApiErrorCode(code: string | null): code is ApiErrorCode {
+  return code !== null && Object.keys(API_ERRORS).includes(code);
+}
+
 /** Returns null when `body` is not one of the server's errors, such as a proxy's HTML page. */
 export function parseErrorReply(body: unknown): ErrorDetails | null {
   const result = errorReplySchema.safeParse(body);
-  return result.success && Object.keys(API_ERRORS).includes(result.data.error.code)
+  return result.success && isApiErrorCode(result.data.error.code)
     ? (result.data.error as ErrorDetails)
     : null;
 }

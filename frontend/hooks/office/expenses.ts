@@ -6,9 +6,9 @@ import {
   type NewMileageRate,
 } from '@crewstamp/core';
 import {
-  batchExpenseDecisionReplySchema,
+  decisionResultsSchema,
   officeExpenseSchema,
-  type BatchExpenseDecisionReply,
+  type DecisionResults,
   type ExpenseDecision,
   type OfficeExpense,
 } from '@crewstamp/core/office';
@@ -26,8 +26,8 @@ export const {
   useSave: useDecideExpense,
 } = createResourceHooks<OfficeExpense, ExpenseDecision>(PATH, officeExpenseSchema);
 
-export function useApproveExpenses(): Mutation<BatchExpenseDecisionReply, OfficeExpense[]> {
-  return useOfficeMutation(batchExpenseDecisionReplySchema, (expenses) => ({
+export function useApproveExpenses(): Mutation<DecisionResults, OfficeExpense[]> {
+  return useOfficeMutation(decisionResultsSchema, (expenses) => ({
     method: 'POST',
     url: `${PATH}/decisions`,
     data: { status: 'Approved', expenses: expenses.map(({ id, revision }) => ({ id, revision })) },

@@ -3,6 +3,7 @@ import {
   formatDecimalAmount,
   getCurrencyExponent,
   HOUR_MS,
+  memoize,
   MINUTE_MS,
 } from '@crewstamp/core';
 import type { TFunction } from 'i18next';
@@ -57,19 +58,6 @@ export interface Formatter extends FormatSettings {
   formatMoney(amountMinor: number, currency: string): string;
 }
 
-/** Constructing an Intl formatter is slow, so each set of options is constructed once. */
-function memoizeByOptions<Options, Result>(
-  create: (options: Options) => Result,
-): (options: Options) => Result {
-  const cache = new Map<string, Result>();
-  return (options) => {
-    const key = JSON.stringify(options);
-    const result = cache.get(key) ?? create(options);
-    cache.set(key, result);
-    return result;
-  };
-}
-
 function getTimeOptions({ locale, uses24HourClock }: FormatSettings): Intl.DateTimeFormatOptions {
   const is24Hour =
     uses24HourClock ??
@@ -81,11 +69,14 @@ function getTimeOptions({ locale, uses24HourClock }: FormatSettings): Intl.DateT
 
 export function createFormatter(settings: FormatSettings, t: TFunction): Formatter {
   const timeOptions = getTimeOptions(settings);
-  const getDateFormat = memoizeByOptions(
+  // Constructing an Intl formatter is slow, so each set of options is constructed once.
+  const getDateFormat = memoize(
     (options: Intl.DateTimeFormatOptions) => new Intl.DateTimeFormat(settings.locale, options),
+    JSON.stringify,
   );
-  const getNumberFormat = memoizeByOptions(
+  const getNumberFormat = memoize(
     (options: Intl.NumberFormatOptions) => new Intl.NumberFormat(settings.locale, options),
+    JSON.stringify,
   );
   const formatInstant = (instant: Instant, options: Intl.DateTimeFormatOptions): string =>
     getDateFormat(options).format(new Date(instant));

@@ -1,6 +1,6 @@
 import type {
   BatchExpenseDecision,
-  BatchExpenseDecisionReply,
+  DecisionResults,
   ExpenseDecision,
   ExpensesQuery,
   OfficeExpense,
@@ -78,7 +78,7 @@ export async function decideExpenses(
   context: ServerContext,
   caller: OfficeCaller,
   { expenses, ...decision }: BatchExpenseDecision,
-): Promise<BatchExpenseDecisionReply> {
+): Promise<DecisionResults> {
   const results = await decideEachItem(expenses, ({ id, revision }) =>
     decideExpense(context, caller, id, { ...decision, revision }),
   );

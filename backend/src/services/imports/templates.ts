@@ -1,5 +1,5 @@
 import type { Language } from '@crewstamp/core';
-import type { ImportField, ImportResource, TemplateFormat } from '@crewstamp/core/office';
+import type { ImportField, ImportResource, SpreadsheetFormat } from '@crewstamp/core/office';
 import { writeCsv } from '../spreadsheets/writeCsv';
 import { writeWorkbook } from '../spreadsheets/writeWorkbook';
 import { IMPORT_LANGUAGES, listHeaderSpellings } from './headerSpellings';
@@ -33,7 +33,7 @@ const TEMPLATE_FIELDS: { [Resource in ImportResource]: ImportField<Resource>[] }
 /** A template is a header row. It has no example rows, which could be imported by mistake. */
 export async function createTemplate(
   resource: ImportResource,
-  format: TemplateFormat,
+  format: SpreadsheetFormat,
   language: Language,
 ): Promise<Buffer> {
   const headerLanguage = IMPORT_LANGUAGES.find((candidate) => candidate === language) ?? 'en';

@@ -1,5 +1,6 @@
 import { PassThrough } from 'node:stream';
 import { setImmediate as yieldToEventLoop } from 'node:timers/promises';
+import { memoize } from '@crewstamp/core';
 import type { Cell as ExcelCell } from 'exceljs';
 import type { Cell, Table } from './table';
 
@@ -11,14 +12,8 @@ export interface Sheet extends Table {
   name: string;
 }
 
-const stylesByFormat = new Map<string, ExcelCell['style']>();
-
 /** The library serializes each style object that it has not seen, so cells share theirs. */
-function getStyle(numFmt: string): ExcelCell['style'] {
-  const style = stylesByFormat.get(numFmt) ?? { numFmt };
-  stylesByFormat.set(numFmt, style);
-  return style;
-}
+const getStyle = memoize((numFmt: string): ExcelCell['style'] => ({ numFmt }));
 
 function toExcelCell(cell: NonNullable<Cell>): Pick<ExcelCell, 'value' | 'style'> {
   if (typeof cell !== 'object') return { value: cell, style: getStyle('General') };

@@ -1,12 +1,13 @@
 import {
   describeFieldErrors,
+  idSchema,
   isTokenPunch,
   judgePunch,
   malformedPunchSchema,
   MAX_PUNCHES_PER_BATCH,
+  memoize,
   punchSchema,
   validateInput,
-  idSchema,
   type FieldErrors,
   type Punch,
   type PunchBatch,
@@ -27,7 +28,6 @@ import { wasEverAssigned } from '../../data/workOrders/workOrders';
 import type { PhoneCaller } from '../callers';
 import { getNow, type ServerContext } from '../context';
 import { ApiError } from '../errors';
-import { memoize } from '../memoize';
 import { issueReceipts } from '../proof/punchReceipts';
 import { writeProgress } from '../workOrders/phoneOrders';
 import { findCrewRejectReason } from './crewPunches';

@@ -15,3 +15,10 @@ export const currencyTotalsSchema = z.array(
   z.object({ amountMinor: z.number(), currency: z.string() }),
 );
 export type CurrencyTotals = z.infer<typeof currencyTotalsSchema>;
+
+export function sumByCurrency(amounts: Readonly<CurrencyTotals>): CurrencyTotals {
+  const totals = new Map<string, number>();
+  for (const { amountMinor, currency } of amounts)
+    totals.set(currency, (totals.get(currency) ?? 0) + amountMinor);
+  return [...totals].map(([currency, amountMinor]) => ({ amountMinor, currency }));
+}

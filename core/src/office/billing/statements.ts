@@ -6,10 +6,10 @@ import {
   idSchema,
   noteSchema,
 } from '../../validation/fields';
+import { DATE_ORDERS } from '../fields';
 import { listQuerySchema } from '../lists';
 import { currencyTotalsSchema } from './rates';
 
-export const INVOICE_DATE_ORDERS = ['DayFirst', 'MonthFirst'] as const;
 /** Bounds the transaction that stores a statement, and the length of its PDF. */
 export const MAX_STATEMENT_ENTRIES = 10_000;
 
@@ -17,7 +17,7 @@ export const billingSettingsSchema = z.object({
   accountCode: createRequiredTextSchema(10),
   taxType: createRequiredTextSchema(50),
   dueDays: z.int().check(z.gte(0), z.lte(365)),
-  dateOrder: z.enum(INVOICE_DATE_ORDERS),
+  dateOrder: z.enum(DATE_ORDERS),
   /** Printed below the total, for bank details or an address. */
   paymentNote: noteSchema,
 });

@@ -1,5 +1,5 @@
 import * as z from 'zod/mini';
-import { dateSchema } from '../../validation/fields';
+import { hasOrderedDates, periodShape, spreadsheetFormatSchema } from '../fields';
 import { progressQuerySchema } from '../progress';
 import { currencyTotalsSchema } from './rates';
 
@@ -10,15 +10,8 @@ export const REPORT_GROUPINGS = ['client', 'site', 'person'] as const;
 export type ReportGrouping = (typeof REPORT_GROUPINGS)[number];
 
 const reportScopeSchema = z.extend(progressQuerySchema, {
-  /** Both dates are inclusive. */
-  from: dateSchema,
-  to: dateSchema,
+  ...periodShape,
   groupBy: z._default(z.enum(REPORT_GROUPINGS), 'client'),
-});
-
-const hasOrderedDates = z.refine<{ from: string; to: string }>(({ from, to }) => from <= to, {
-  path: ['to'],
-  error: 'EndBeforeStart',
 });
 
 export const workReportQuerySchema = reportScopeSchema.check(hasOrderedDates);
@@ -27,7 +20,7 @@ export type WorkReportQuery = z.infer<typeof workReportQuerySchema>;
 export const workReportFileQuerySchema = z
   .extend(reportScopeSchema, {
     kind: z._default(z.enum(REPORT_KINDS), 'costs'),
-    format: z._default(z.enum(['csv', 'xlsx']), 'csv'),
+    format: spreadsheetFormatSchema,
   })
   .check(hasOrderedDates);
 export type WorkReportFileQuery = z.infer<typeof workReportFileQuerySchema>;

@@ -7,7 +7,7 @@ import {
   longitudeSchema,
   nameSchema,
 } from '../../validation/fields';
-import { externalRefSchema } from '../fields';
+import { createCommaSeparatedSchema, externalRefSchema } from '../fields';
 import { listQuerySchema } from '../lists';
 
 export const MIN_SITE_RADIUS_M = 50;
@@ -50,15 +50,9 @@ export const MAX_POSTER_COUNT = 1000;
 export const sitePostersQuerySchema = z.extend(
   z.pick(sitesQuerySchema, { search: true, clientId: true }),
   {
-    /** Comma-separated. It takes precedence over `search` and `clientId`. */
+    /** Takes precedence over `search` and `clientId`. */
     ids: z.optional(
-      z.pipe(
-        z.pipe(
-          z.string(),
-          z.transform((text) => text.split(',')),
-        ),
-        z.array(idSchema).check(z.maxLength(MAX_POSTER_COUNT)),
-      ),
+      createCommaSeparatedSchema(z.array(idSchema).check(z.maxLength(MAX_POSTER_COUNT))),
     ),
   },
 );

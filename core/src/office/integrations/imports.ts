@@ -1,5 +1,6 @@
 import * as z from 'zod/mini';
 import { FIELD_ERROR_MESSAGES, type FieldErrorCode } from '../../validation/fieldErrors';
+import { DATE_ORDERS, spreadsheetFormatSchema } from '../fields';
 import { progressQuerySchema } from '../progress';
 
 /** In the order in which they depend on each other. */
@@ -54,11 +55,8 @@ export const IMPORT_FIELDS = {
 export type ImportField<Resource extends ImportResource = ImportResource> =
   (typeof IMPORT_FIELDS)[Resource][number];
 
-/** Stands in the `columns` option for a column that is not imported. */
+/** In the `columns` option, marks a column that is not imported. */
 export const IGNORED_COLUMN = '-';
-
-export const DATE_ORDERS = ['DayFirst', 'MonthFirst'] as const;
-export type DateOrder = (typeof DATE_ORDERS)[number];
 
 /** The codes that imports add to the field error codes, with the wording that API replies use. */
 export const IMPORT_ERROR_MESSAGES = {
@@ -114,12 +112,7 @@ export const importQuerySchema = z.extend(progressQuerySchema, {
 });
 export type ImportQuery = z.infer<typeof importQuerySchema>;
 
-export const TEMPLATE_FORMATS = ['xlsx', 'csv'] as const;
-export type TemplateFormat = (typeof TEMPLATE_FORMATS)[number];
-
-export const templateQuerySchema = z.object({
-  format: z._default(z.enum(TEMPLATE_FORMATS), 'csv'),
-});
+export const templateQuerySchema = z.object({ format: spreadsheetFormatSchema });
 
 const importErrorSchema = z.object({
   code: z.enum(IMPORT_ERROR_CODES),

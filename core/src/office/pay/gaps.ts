@@ -1,5 +1,5 @@
-import { getElapsedMs, MINUTE_MS } from '../../durations';
-import { MAX_BREAK_MS, type TimeRange } from '../../time/entries/entryTimes';
+import { MINUTE_MS } from '../../durations';
+import { countEntryMinutes, MAX_BREAK_MS, type TimeRange } from '../../time/entries/entryTimes';
 import type { DerivedEntry } from '../../time/entries/schemas';
 import type { PayRules } from './rules';
 import type { DayCalendar } from './workdays';
@@ -78,7 +78,7 @@ export function findGaps<Entry extends PayEntry>(
   return entries.map((entry) => {
     let gap: Gap | null = null;
     if (previous && previous.endAt < entry.startAt) {
-      const minutes = Math.floor(getElapsedMs(previous.endAt, entry.startAt) / MINUTE_MS);
+      const minutes = countEntryMinutes(previous.endAt, entry.startAt);
       const type = getGapType(input, previous, entry, minutes);
       gap = { type, startAt: previous.endAt, endAt: entry.startAt, minutes };
     }

@@ -1,10 +1,11 @@
 import * as z from 'zod/mini';
 import { idParamsSchema } from '../../validation/fields';
+import { hasOrderedDates, periodShape } from '../fields';
 import { progressQuerySchema } from '../progress';
 import { currencyTotalsSchema } from '../billing/rates';
 import { PAYROLL_FILE_TYPES, PAYROLL_FORMATS } from './formats';
 import { payMinutesSchema } from './minutes';
-import { hasOrderedDates, hasPayPeriodLength, periodShape, personHoursSchema } from './timesheets';
+import { hasPayPeriodLength, personHoursSchema } from './timesheets';
 
 const formatSchema = z.enum(PAYROLL_FORMATS);
 

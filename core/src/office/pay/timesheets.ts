@@ -2,6 +2,7 @@ import * as z from 'zod/mini';
 import { ROLES } from '../../access/schemas';
 import { ENTRY_STATUSES } from '../../time/entries/schemas';
 import { dateSchema, idSchema } from '../../validation/fields';
+import { hasOrderedDates, periodShape } from '../fields';
 import { listQuerySchema, MAX_PAGE_SIZE } from '../lists';
 import { GAP_TYPES } from './gaps';
 import { payMinutesSchema } from './minutes';
@@ -13,11 +14,6 @@ const MAX_PAY_PERIOD_DAYS = 31;
 /** The statuses that need a decision, most urgent first. */
 export const UNAPPROVED_STATUSES = ['NeedsReview', 'Open', 'Closed'] as const;
 
-export const periodShape = { from: dateSchema, to: dateSchema };
-export const hasOrderedDates = z.refine<PayPeriod>(({ from, to }) => from <= to, {
-  path: ['to'],
-  error: 'EndBeforeStart',
-});
 export const hasPayPeriodLength = z.refine<PayPeriod>(
   (period) => countPeriodDays(period) <= MAX_PAY_PERIOD_DAYS,
   { path: ['to'], error: 'PayPeriodTooLong' },

@@ -1,5 +1,6 @@
 import { TZDate } from '@date-fns/tz';
 import { DAY_MS, toInstant } from '../../durations';
+import { memoize } from '../../memoize';
 
 const EPOCH_WEEKDAY = 4;
 
@@ -30,15 +31,9 @@ export interface DayCalendar {
 /** Zone conversions are slow, so a calendar caches them. Share one between people. */
 export function createDayCalendar(timeZone: string, startsAt = '00:00'): DayCalendar {
   const [hours = 0, minutes = 0] = startsAt.split(':').map(Number);
-  const startsByDay = new Map<number, number>();
-
-  function getStartMs(dayNumber: number): number {
-    const startMs =
-      startsByDay.get(dayNumber) ??
-      new TZDate(1970, 0, 1 + dayNumber, hours, minutes, timeZone).getTime();
-    startsByDay.set(dayNumber, startMs);
-    return startMs;
-  }
+  const getStartMs = memoize((dayNumber: number) =>
+    new TZDate(1970, 0, 1 + dayNumber, hours, minutes, timeZone).getTime(),
+  );
 
   return {
     getStartMs,

@@ -47,12 +47,6 @@ export const batchEntryApprovalSchema = z.object({
   entries: z.array(seenEntrySchema).check(z.minLength(1), z.maxLength(MAX_PAGE_SIZE)),
 });
 
-/** `errorCode` is null for an item that was decided. */
-const decisionResultSchema = z.object({ id: z.string(), errorCode: z.nullable(z.string()) });
-export type DecisionResult = z.infer<typeof decisionResultSchema>;
-
-export const decisionResultsSchema = z.object({ results: z.array(decisionResultSchema) });
-
 export const timeEntriesQuerySchema = z.extend(listQuerySchema, {
   /** First and last `workDate`, both inclusive. */
   from: z.optional(dateSchema),

@@ -1,6 +1,7 @@
 import * as z from 'zod/mini';
 import { addToInstant, getElapsedMs } from '../../durations';
 import { dateSchema, idSchema, instantSchema } from '../../validation/fields';
+import { createCommaSeparatedSchema } from '../fields';
 import { listQuerySchema } from '../lists';
 import { personSchema } from '../company/people';
 import { addLocalDays } from '../timeZones';
@@ -102,14 +103,7 @@ export const scheduleRowSchema = z.extend(assigneeSchema, {
 export type ScheduleRow = z.infer<typeof scheduleRowSchema>;
 
 export const doubleBookingsQuerySchema = z.object({
-  /** Comma-separated. */
-  assigneeIds: z.pipe(
-    z.pipe(
-      z.string(),
-      z.transform((text) => text.split(',')),
-    ),
-    crewSchema,
-  ),
+  assigneeIds: createCommaSeparatedSchema(crewSchema),
   startAt: instantSchema,
   endAt: instantSchema,
   weekCount: z._default(z.pipe(z.coerce.number(), weekCountSchema), 1),

@@ -12,7 +12,7 @@ export const APPROVED_FIELDS = [
   'outReason',
 ] as const;
 
-/** True when `current` pays the same as `approved`, and raises no doubt that the approver did not see. */
+/** True when `current` pays the same as `approved`, and has no review flag that the approver did not see. */
 export function keepsApproval(approved: DerivedEntry, current: DerivedEntry): boolean {
   const hasNewFlag = current.flags.some(
     (flag) => isReviewFlag(flag) && !approved.flags.includes(flag),

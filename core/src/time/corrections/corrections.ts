@@ -26,16 +26,16 @@ export interface RecordedCorrection extends Correction {
   seenCorrectionCount: number;
 }
 
-function isSameMoment(left: string, right: string | null | undefined): boolean {
+function isWithinMergeWindow(left: string, right: string | null | undefined): boolean {
   return typeof right === 'string' && Math.abs(getElapsedMs(left, right)) <= MERGE_WINDOW_MS;
 }
 
 function contradictsCorrection(punch: PunchTime, correction: RecordedCorrection): boolean {
   const wasSeen = correction.seenPunchTimes.some(
-    ({ type, at }) => type === punch.type && isSameMoment(punch.at, at),
+    ({ type, at }) => type === punch.type && isWithinMergeWindow(punch.at, at),
   );
   const correctedAt = punch.type === 'In' ? correction.after?.startAt : correction.after?.endAt;
-  return !wasSeen && !isSameMoment(punch.at, correctedAt);
+  return !wasSeen && !isWithinMergeWindow(punch.at, correctedAt);
 }
 
 /** The entry of an `Added` correction, before `applyCorrections` gives it its times. */

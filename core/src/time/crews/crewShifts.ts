@@ -25,7 +25,7 @@ function hasOwnPunch({ members }: PunchGroup): boolean {
 }
 
 /** True when `out` names one of the Ins of `pairing`. */
-function namesPairing(out: PunchGroup, { first, laterIns }: Pairing): boolean {
+function referencesPairing(out: PunchGroup, { first, laterIns }: Pairing): boolean {
   return [first, ...laterIns].some(({ members }) =>
     members.some(({ id }) => out.members.some(({ inPunchId }) => inPunchId === id)),
   );
@@ -50,20 +50,21 @@ function splitIntoShifts(pairings: readonly Pairing[]): Pairing[][] {
 function joinsPairing(inGroup: PunchGroup, pairing: Pairing, outs: readonly PunchGroup[]): boolean {
   if (pairing.outs.length > 0) return false;
   const isClosedLater = outs.some(
-    (out) => namesPairing(out, pairing) && getGapMs(pairing.first, out) <= MAX_ENTRY_DURATION_MS,
+    (out) =>
+      referencesPairing(out, pairing) && getGapMs(pairing.first, out) <= MAX_ENTRY_DURATION_MS,
   );
   return isClosedLater || getGapMs(pairing.first, inGroup) <= MAX_JOIN_AGE_MS;
 }
 
 /** An Out belongs to the open entries that it names, or else to the latest entry. */
 function findPairingsOfOut(out: PunchGroup, pairings: readonly Pairing[]): Pairing[] {
-  const namedPairings = pairings.filter((pairing) => namesPairing(out, pairing));
-  const openPairings = namedPairings.filter(({ outs }) => outs.length === 0);
+  const referencedPairings = pairings.filter((pairing) => referencesPairing(out, pairing));
+  const openPairings = referencedPairings.filter(({ outs }) => outs.length === 0);
   if (openPairings.length > 0) return openPairings;
   const latest = pairings.at(-1);
   return latest?.first.kept.type === 'In' && getGapMs(latest.first, out) <= MAX_ENTRY_DURATION_MS
     ? [latest]
-    : namedPairings;
+    : referencedPairings;
 }
 
 /** The person knows best when they left, so their first own Out counts ahead of the lead's. */
@@ -72,7 +73,7 @@ function addOut({ outs }: Pairing, out: PunchGroup): void {
   else outs.push(out);
 }
 
-function isStartDoubtful({ first, laterIns }: Pairing, previous: Pairing | undefined): boolean {
+function hasStartConflict({ first, laterIns }: Pairing, previous: Pairing | undefined): boolean {
   if (laterIns.length > 0) {
     return laterIns.some(
       (group) =>
@@ -86,18 +87,18 @@ function isStartDoubtful({ first, laterIns }: Pairing, previous: Pairing | undef
   return first.members.every(({ reason }) => reason === 'Resume') && !isAfterBreak;
 }
 
-function isEndDoubtful(pairing: Pairing, shiftOuts: readonly PunchGroup[]): boolean {
+function hasEndConflict(pairing: Pairing, shiftOuts: readonly PunchGroup[]): boolean {
   const [end, ...otherOuts] = pairing.outs;
   if (!end) return false;
   const isOtherTime = (out: PunchGroup): boolean =>
     Math.abs(getGapMs(end, out)) > SAME_EVENT_WINDOW_MS;
   // One side's break inside the other side's In and Out is no contradiction, but a clock-out is.
-  const isCutShort =
+  const isTruncated =
     end.kept.reason !== 'Break' &&
-    shiftOuts.some((out) => namesPairing(out, pairing) && isOtherTime(out));
+    shiftOuts.some((out) => referencesPairing(out, pairing) && isOtherTime(out));
   const isConfirmed = end.members.some(({ leadName, inPunchId }) => !leadName && inPunchId);
   const isTooLong = !isConfirmed && getGapMs(pairing.first, end) > MAX_UNCONFIRMED_DURATION_MS;
-  return otherOuts.some(isOtherTime) || isCutShort || isTooLong;
+  return otherOuts.some(isOtherTime) || isTruncated || isTooLong;
 }
 
 /** `groups` must be in the order of their stated times. */
@@ -119,7 +120,7 @@ function pairByTime(groups: readonly PunchGroup[]): Pairing[] {
   return pairings.map((pairing, index) => ({
     ...pairing,
     conditions: {
-      CrewConflict: isStartDoubtful(pairing, pairings[index - 1]) || isEndDoubtful(pairing, outs),
+      CrewConflict: hasStartConflict(pairing, pairings[index - 1]) || hasEndConflict(pairing, outs),
     },
   }));
 }

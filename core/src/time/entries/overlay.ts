@@ -87,7 +87,7 @@ function overlayUncorrectedEntries(
 
 /**
  * Returns the server's entries with `localPunches` laid on top, oldest first. A corrected entry stays
- * as the server sent it, because only the server can weigh a punch against a correction.
+ * as the server sent it, because only the server can detect a conflict between a punch and a correction.
  */
 export function overlayPunches(
   userId: string,

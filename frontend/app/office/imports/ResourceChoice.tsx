@@ -1,4 +1,4 @@
-import { IMPORT_RESOURCES, TEMPLATE_FORMATS, type ImportResource } from '@crewstamp/core/office';
+import { IMPORT_RESOURCES, SPREADSHEET_FORMATS, type ImportResource } from '@crewstamp/core/office';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ButtonRow } from '../../../components/buttons/ButtonRow';
@@ -21,7 +21,7 @@ export function ResourceChoice(props: Omit<FieldProps<ImportResource>, 'label'>)
       />
       <MutedText>{t(`resources.${props.value}.hint`)}</MutedText>
       <ButtonRow>
-        {TEMPLATE_FORMATS.map((format) => (
+        {SPREADSHEET_FORMATS.map((format) => (
           <Button
             key={format}
             mode="outlined"

@@ -1,8 +1,4 @@
-import {
-  billingSettingsSchema,
-  INVOICE_DATE_ORDERS,
-  type BillingSettings,
-} from '@crewstamp/core/office';
+import { billingSettingsSchema, DATE_ORDERS, type BillingSettings } from '@crewstamp/core/office';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ChoiceChips } from '../../../components/forms/ChoiceChips';
@@ -62,7 +58,7 @@ function BillingSettingsForm({ settings, onSaved }: BillingSettingsFormProps): R
         <ChoiceChips
           {...getFieldProps('dateOrder')}
           label={t('dateOrder')}
-          options={INVOICE_DATE_ORDERS.map((value) => ({ value, label: t(`dateOrders.${value}`) }))}
+          options={DATE_ORDERS.map((value) => ({ value, label: t(`dateOrders.${value}`) }))}
         />
       </Fieldset>
     </FormFrame>

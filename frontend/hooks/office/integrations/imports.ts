@@ -4,7 +4,7 @@ import {
   type ImportQuery,
   type ImportReport,
   type ImportResource,
-  type TemplateFormat,
+  type SpreadsheetFormat,
 } from '@crewstamp/core/office';
 import { skipToken, useQuery, type UseQueryResult } from '@tanstack/react-query';
 import type { AxiosRequestConfig } from 'axios';
@@ -71,7 +71,7 @@ export function useRunImport(resource: ImportResource): Mutation<ImportReport, I
 export function useTemplateDownload(
   resource: ImportResource,
   baseName: string,
-): Mutation<void, TemplateFormat> {
+): Mutation<void, SpreadsheetFormat> {
   return useDownload((format) => ({
     url: `/imports/${resource}/template`,
     params: { format },

@@ -1,10 +1,6 @@
-import { API_ERRORS, PUNCH_REJECT_REASONS, type ApiErrorCode } from '@crewstamp/core';
+import { isApiErrorCode, PUNCH_REJECT_REASONS } from '@crewstamp/core';
 import { useTranslation } from 'react-i18next';
 import type { Rejection } from '../../../services/store/records';
-
-function isApiErrorCode(code: string | null): code is ApiErrorCode {
-  return code !== null && Object.keys(API_ERRORS).includes(code);
-}
 
 /** Returns a function that says why the server refused something, in the user's language. */
 export function useRejectionText(): (rejection: Rejection) => string {

@@ -1,4 +1,4 @@
-import { getElapsedMs, MINUTE_MS } from '@crewstamp/core';
+import { countEntryMinutes, MINUTE_MS } from '@crewstamp/core';
 import { formatISO } from 'date-fns/formatISO';
 import { useState } from 'react';
 import type { DateFieldProps, TimeFieldProps } from '../../../components/forms/types';
@@ -40,7 +40,7 @@ export function useClaimedEndForm(startAt: string): ClaimedEndForm {
       max: formatLocalDate(nowMs),
     },
     timeField: { value: time, onChange: setTime, error: errors.time },
-    entryMinutes: end.isValid ? Math.floor(getElapsedMs(startAt, end.value) / MINUTE_MS) : null,
+    entryMinutes: end.isValid ? countEntryMinutes(startAt, end.value) : null,
     submit() {
       setWasSubmitted(true);
       if (end.isValid) void runPunch(() => clockOutForgotten(end.value));

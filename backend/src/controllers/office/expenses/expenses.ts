@@ -1,6 +1,6 @@
 import { photoParamsSchema } from '@crewstamp/core';
 import {
-  batchExpenseDecisionReplySchema,
+  decisionResultsSchema,
   batchExpenseDecisionSchema,
   expenseDecisionSchema,
   expensesQuerySchema,
@@ -32,7 +32,7 @@ export const expenseRoutes: Route[] = [
     summary: 'Approve or reject several expenses',
     access: 'office',
     body: batchExpenseDecisionSchema,
-    reply: batchExpenseDecisionReplySchema,
+    reply: decisionResultsSchema,
     handle: ({ context, caller, body }) => decideExpenses(context, caller, body),
   }),
   defineRoute({

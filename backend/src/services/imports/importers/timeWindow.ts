@@ -1,9 +1,8 @@
-import { addCalendarDays, addToInstant, MINUTE_MS, SECOND_MS } from '@crewstamp/core';
+import { addCalendarDays, addToInstant, memoize, MINUTE_MS, SECOND_MS } from '@crewstamp/core';
 import { getInstantOfLocalTime } from '@crewstamp/core/office';
 import { findCompany } from '../../../data/company/companies';
 import { requireRecord } from '../../errors';
 import { ImportError } from '../errors';
-import { memoize } from '../../memoize';
 import type { RowValues } from '../reading/readTable';
 import { inferDateOrder, parseDateTime, type DateTimeParts } from '../values/dates';
 import { parseCell, type ImporterContext } from './importer';
@@ -31,8 +30,8 @@ export function createTimeWindowParsers(context: ImporterContext): TimeWindowPar
       ),
     );
   // A schedule repeats few dates and times, and time zone arithmetic is slow.
-  const parseText = memoize((text) => parseDateTime(text, dateOrder, { areDotsDayFirst }));
-  const getZonedInstant = memoize((local) =>
+  const parseText = memoize((text: string) => parseDateTime(text, dateOrder, { areDotsDayFirst }));
+  const getZonedInstant = memoize((local: string) =>
     getInstantOfLocalTime(local.slice(0, 10), local.slice(11), timeZone),
   );
 

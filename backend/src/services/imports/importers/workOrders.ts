@@ -1,3 +1,4 @@
+import { memoize } from '@crewstamp/core';
 import { newWorkOrderSchema, type NewWorkOrder } from '@crewstamp/core/office';
 import { encodeWorkOrder, listChangedColumns } from '../../../data/imports';
 import { selectAllPeople } from '../../../data/company/people';
@@ -5,7 +6,6 @@ import { selectAllSites } from '../../../data/company/sites';
 import { findWorkOrderBy, listWorkOrdersStartingAt } from '../../../data/workOrders/workOrders';
 import { buildWorkOrder, type UnpublishedWorkOrder } from '../../workOrders/buildWorkOrder';
 import { listAffectedCrewOrderIds } from '../../workOrders/versioning';
-import { memoize } from '../../memoize';
 import type { RowValues } from '../reading/readTable';
 import { indexRecords, indexReferences, resolveReference } from '../recordIndex';
 import { parseWorkOrderStatus } from '../values/choices';
@@ -33,7 +33,7 @@ export function createWorkOrdersImporter(
   ]);
   const parseClientId = createClientIdParser(context);
   // A company can have millions of orders, so only those that a row could match are loaded.
-  const indexOrdersByAssigneeAndStart = memoize((assigneeAndStart) => {
+  const indexOrdersByAssigneeAndStart = memoize((assigneeAndStart: string) => {
     const [assigneeId = '', startAt = ''] = assigneeAndStart.split(' ');
     return indexRecords(listWorkOrdersStartingAt(database, assigneeId, startAt), getOrderKey);
   });
