@@ -204,3 +204,24 @@ test("a request cannot name a colleague's entry", async ({ company, worker, site
   const request = { ...buildCorrectedTime(site, '08:00', '09:00'), entryId };
   expectApiError(await worker.http.put(`/correction-requests/${createId()}`, request), 'NotFound');
 });
+
+describe('a reported entry whose id a late punch changed', () => {
+  test.beforeEach(async ({ worker, site }) => {
+    const entryId = await sendPastShift(worker, site, ['08:00:30', '12:00'], moveNorth(site, 4200));
+    await sendCorrectionRequest(worker, buildCorrectedTime(site, '13:00', '17:00'), entryId);
+    await worker.sendPunches([buildInPunch(site, getPastInstant('08:00'))]);
+  });
+
+  test('is listed only as its request', async ({ company }) => {
+    expect((await getPage(company)).items).toMatchObject([
+      { kind: 'Request', entry: { startAt: getPastInstant('08:00'), status: 'NeedsReview' } },
+    ]);
+  });
+
+  test('is counted only as its request', async ({ company }) => {
+    expect(await readBody(company.http.get('/api/v1/decision-counts'))).toMatchObject({
+      entriesToReview: 0,
+      correctionRequests: 1,
+    });
+  });
+});

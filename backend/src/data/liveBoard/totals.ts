@@ -11,6 +11,7 @@ export function selectDecisionCounts(
   database: Database,
   companyId: string,
   now: string,
+  replacementEntryIds: readonly string[],
 ): DecisionCounts {
   const countRows = (table: string, condition = 'TRUE'): number =>
     database.getValue(
@@ -19,6 +20,7 @@ export function selectDecisionCounts(
       {
         companyId,
         limit: MAX_DECISION_COUNT,
+        replacementEntryIds: JSON.stringify(replacementEntryIds),
         overdueBefore: addToInstant(now, -MAX_ENTRY_DURATION_MS),
       },
     );

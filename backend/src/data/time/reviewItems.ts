@@ -8,10 +8,14 @@ export type ReviewRow = Pick<
   'id' | 'kind' | 'userId' | 'userName' | 'siteName' | 'timeZone' | 'at'
 >;
 
-/** A condition on `time_entries`. An entry with an open request is decided through that request. */
+/**
+ * A condition on `time_entries`. An entry with an open request is decided through that request.
+ * `@replacementEntryIds` is the JSON of what `listReplacementEntryIds` returns.
+ */
 export const HAS_NO_OPEN_REQUEST = `id NOT IN (
   SELECT entry_id FROM correction_requests
-  WHERE company_id = @companyId AND status = 'Open' AND entry_id IS NOT NULL)`;
+  WHERE company_id = @companyId AND status = 'Open' AND entry_id IS NOT NULL
+  UNION ALL SELECT value FROM json_each(@replacementEntryIds))`;
 
 // The IN condition is that of the partial index, which SQLite does not infer. The CAST gives every
 // branch the same column affinity, without which SQLite sorts all items instead of merging a page.
@@ -33,6 +37,7 @@ export function selectReviewPage(
   companyId: string,
   query: ReviewQuery,
   overdueBefore: string,
+  replacementEntryIds: readonly string[],
 ): Page<ReviewRow> {
   return selectPage<ReviewRow>(
     database,
@@ -49,7 +54,12 @@ export function selectReviewPage(
         query.kind && 'item.kind = @kind',
         query.userId && 'item.user_id = @userId',
       ],
-      parameters: { ...query, companyId, overdueBefore },
+      parameters: {
+        ...query,
+        companyId,
+        overdueBefore,
+        replacementEntryIds: JSON.stringify(replacementEntryIds),
+      },
       sortColumn: 'item.at',
       idColumn: 'item.id',
       searchColumn: "concat_ws(' ', users.search_text, sites.search_text)",

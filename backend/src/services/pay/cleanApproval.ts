@@ -2,13 +2,12 @@ import type { CleanApproval, CleanApprovalReply } from '@crewstamp/core/office';
 import { commitEachPage } from '../../data/batches';
 import type { Database } from '../../data/database';
 import { estimateEntryCount, selectCleanEntriesPage } from '../../data/pay/entries';
-import { listRequestsWithReplacedEntryId } from '../../data/time/correctionRequests';
 import type { OfficeCaller } from '../callers';
 import type { ServerContext } from '../context';
 import { trackProgress } from '../tasks/runTask';
 import { approveEntries } from '../time/approval';
+import { listReplacementEntryIds } from '../time/correctionRequests';
 import { EARLIEST_DATE, getRangesByTimeZone } from '../time/entries';
-import { findEntryTrace } from '../time/entryUpdates';
 
 const APPROVALS_PER_COMMIT = 20;
 
@@ -18,9 +17,7 @@ function omitReportedEntries(
   companyId: string,
   entries: readonly { id: string }[],
 ): { id: string }[] {
-  const reportedIds = listRequestsWithReplacedEntryId(database, companyId).map(
-    ({ userId, entryId }) => findEntryTrace(database, userId, entryId)?.entry.id,
-  );
+  const reportedIds = listReplacementEntryIds(database, companyId);
   return entries.filter(({ id }) => !reportedIds.includes(id));
 }
 

@@ -10,6 +10,7 @@ import type { Database } from '../../data/database';
 import { findPunchSiteById } from '../../data/company/sites';
 import {
   findCorrectionRequest,
+  listRequestsWithReplacedEntryId,
   saveCorrectionRequest,
   type StoredRequest,
 } from '../../data/time/correctionRequests';
@@ -31,6 +32,13 @@ function findReportedEntry(
   { userId, entryId }: Pick<StoredRequest, 'userId' | 'entryId'>,
 ): EntryTrace | undefined {
   return entryId ? requireRecord(findEntryTrace(database, userId, entryId), 'entryId') : undefined;
+}
+
+/** Lists the current ids of the entries that an open request names by an earlier id. */
+export function listReplacementEntryIds(database: Database, companyId: string): string[] {
+  return listRequestsWithReplacedEntryId(database, companyId).flatMap(
+    ({ userId, entryId }) => findEntryTrace(database, userId, entryId)?.entry.id ?? [],
+  );
 }
 
 function assertValidRequest({ database, getTime }: ServerContext, request: StoredRequest): void {

@@ -26,6 +26,7 @@ import type { OfficeCaller } from '../callers';
 import { getCompany } from '../company/companies';
 import { getNow, type ServerContext } from '../context';
 import { getSite } from '../company/sites';
+import { listReplacementEntryIds } from './correctionRequests';
 
 const SUMMARY_BATCH_SIZE = 50;
 
@@ -104,7 +105,9 @@ export async function getWeekHours(
 }
 
 export function getDecisionCounts(context: ServerContext, caller: OfficeCaller): DecisionCounts {
-  return selectDecisionCounts(context.database, caller.companyId, getNow(context));
+  const { database } = context;
+  const replacementEntryIds = listReplacementEntryIds(database, caller.companyId);
+  return selectDecisionCounts(database, caller.companyId, getNow(context), replacementEntryIds);
 }
 
 export function getSetupProgress(context: ServerContext, caller: OfficeCaller): SetupProgress {

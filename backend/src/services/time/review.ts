@@ -4,7 +4,6 @@ import {
   getOccupiedEnd,
   MAX_ENTRY_DURATION_MS,
   overlapsRange,
-  toInstant,
   type TimeRange,
 } from '@crewstamp/core';
 import type {
@@ -25,9 +24,13 @@ import type { OfficeCaller } from '../callers';
 import type { ServerContext } from '../context';
 import { requireRecord } from '../errors';
 import { approveEntry } from './approval';
-import { acceptCorrectionRequest, rejectCorrectionRequest } from './correctionRequests';
+import {
+  acceptCorrectionRequest,
+  listReplacementEntryIds,
+  rejectCorrectionRequest,
+} from './correctionRequests';
 import { voidEntry } from './corrections';
-import { getTimeEntry } from './entries';
+import { getOverdueBefore, getTimeEntry } from './entries';
 import { findEntryTrace } from './entryUpdates';
 import { listEntryEvidence, toPunchEvidence } from './evidence';
 import { acceptRejectedPunch, dismissRejectedPunch } from './rejectedPunches';
@@ -95,8 +98,14 @@ export function listReviewItems(
   caller: OfficeCaller,
   query: ReviewQuery,
 ): Page<ReviewItem> {
-  const overdueBefore = toInstant(context.getTime() - MAX_ENTRY_DURATION_MS);
-  const page = selectReviewPage(context.database, caller.companyId, query, overdueBefore);
+  const { database } = context;
+  const page = selectReviewPage(
+    database,
+    caller.companyId,
+    query,
+    getOverdueBefore(context),
+    listReplacementEntryIds(database, caller.companyId),
+  );
   const items = page.items.map((row) =>
     row.kind === 'Punch'
       ? buildPunchItem(context, caller, row)
