@@ -37,9 +37,18 @@ test("a worker downloads a month's PDF after a failed attempt", async ({
 });
 
 test("the office downloads a zip of the month's PDFs", async ({ page, company, site }) => {
-  await (await company.createWorker()).sendPunches([buildInPunch(site, systemClock.getInstant())]);
+  // The 15th of a past month stays in the picker, whenever the test runs and in any time zone.
+  const now = new Date();
+  const workedAt = new Date(Date.UTC(now.getUTCFullYear(), now.getUTCMonth() - 1, 15));
+  const monthName = workedAt.toLocaleString('en-US', { month: 'long', year: 'numeric' });
+  await (await company.createWorker()).sendPunches([buildInPunch(site, workedAt.toISOString())]);
   await openOffice(page, company, 'timesheets');
   await getButton(page, 'Monthly PDFs').click();
+  await page
+    .getByRole('dialog')
+    .getByRole('button', { name: /^Month/ })
+    .click();
+  await page.getByRole('radio', { name: monthName }).click();
   const downloadEvent = page.waitForEvent('download');
   await getButton(page, 'Download zip').click();
   const zip = await readFile(await (await downloadEvent).path());
