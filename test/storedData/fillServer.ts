@@ -1,7 +1,7 @@
 import { updateSearchIndexes } from '@crewstamp/backend/data/searchIndex';
 import { enforceRetention } from '@crewstamp/backend/services/privacy/retention';
 import { HOUR_MS } from '@crewstamp/core';
-import { createBillingSteps } from '../support/steps/billing';
+import { createBillingSteps, issueInterruptedStatement } from '../support/steps/billing';
 import { createTestCompany } from '../support/company';
 import { buildExpense, submitWithPhotos } from '../support/steps/expenses';
 import { START_INSTANT, type FakeServer } from '../support/servers/fakeServer';
@@ -38,7 +38,17 @@ async function replaceReceiptPhoto({ company, worker, ids }: Seed): Promise<void
   await submitWithPhotos(worker, { ...expense, revision: 2, photoIds: [createId()] });
 }
 
-/** Puts at least one row into every table. */
+/** Call this last, because a read of statements unpacks the rows of `statement_entry_chunks`. */
+export async function addInterruptedStatement(server: FakeServer): Promise<void> {
+  const company = await createTestCompany(server, { name: 'Swift Couriers' });
+  const site = await company.createSite();
+  const billing = createBillingSteps(company, site, await company.createWorker());
+  await billing.setRate(5000);
+  await billing.addTime(60);
+  await issueInterruptedStatement(server, company, site.clientId);
+}
+
+/** With `addInterruptedStatement`, puts at least one row into every table. */
 export async function fillServer(server: FakeServer): Promise<Seed> {
   await addErasedPerson(server);
   const seed = await seedCompany(server, 'Acme');
@@ -57,6 +67,7 @@ export async function fillServer(server: FakeServer): Promise<Seed> {
   await readBody(company.http.patch('/api/v1/billing/settings', { dueDays: 14 }));
   await createBillingSteps(company, site, worker).addTime(60);
   await replaceReceiptPhoto(seed);
+  await readBody(company.http.patch(`/api/v1/people/${ids.member}`, { firm: 'Hoist Ltd' }));
 
   const { path } = buildAuthorizationRequest(worker.device.code);
   await readBody(server.http.postForm(path, { email: worker.email, sendCodeBy: 'email' }));

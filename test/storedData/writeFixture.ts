@@ -10,7 +10,7 @@ import { READ_SAMPLES } from '../support/routes/routeSamples';
 import { buildUrl } from '../support/routes/sampleRequest';
 import type { Seed } from '../support/routes/seedCompany';
 import { fillPhone } from './fillPhone';
-import { fillServer } from './fillServer';
+import { addInterruptedStatement, fillServer } from './fillServer';
 import {
   FIXTURES_DIRECTORY,
   type Manifest,
@@ -62,6 +62,8 @@ async function writeFixture(server: FakeServer): Promise<void> {
 
   const seed = await fillServer(server);
   const phone = await fillPhone(server, seed);
+  const reads = await recordReads(seed);
+  await addInterruptedStatement(server);
   const { email, password, token } = seed.company.administrator;
   const manifest: Manifest = {
     schemaVersion,
@@ -73,7 +75,7 @@ async function writeFixture(server: FakeServer): Promise<void> {
       worker: seed.worker.token,
       apiKey: (await seed.company.createApiKey()).key,
     },
-    reads: await recordReads(seed),
+    reads,
     rowCounts: countRowsByTable(server.context.database),
   };
   assertNoneEmpty(Object.entries(manifest.rowCounts), 'fillServer.ts');

@@ -1,6 +1,7 @@
 import { setTimeout as sleep } from 'node:timers/promises';
 import { HOUR_MS, MINUTE_MS, SECOND_MS } from '@crewstamp/core';
 import { deleteExpiredSecrets } from '../data/access/oneTimeSecrets';
+import { unpackEntryChunks } from '../data/billing/entryChunks';
 import { updateSearchIndexes } from '../data/searchIndex';
 import { getNow, type ServerContext } from './context';
 import { pruneTileFiles } from './external/tileFiles';
@@ -38,6 +39,11 @@ const BACKGROUND_JOBS: BackgroundJob[] = [
   { name: 'dispatch webhooks', intervalMs: 5 * SECOND_MS, run: runWebhookDispatcher },
   { name: 'prune the webhook delivery log', intervalMs: HOUR_MS, run: pruneDeliveryLog },
   { name: 'resume payroll export marks', intervalMs: MINUTE_MS, run: resumeExportMarks },
+  {
+    name: 'resume unpacking statement entries',
+    intervalMs: MINUTE_MS,
+    run: ({ database }) => unpackEntryChunks(database),
+  },
   { name: 'enforce retention', intervalMs: HOUR_MS, run: enforceRetention },
 ];
 

@@ -3,6 +3,8 @@ import type { NewStatement, OfficeSite, Statement, StatementPreview } from '@cre
 import type { TestCompany, TestWorker } from '../company';
 import { buildExpense, createApprovedExpense } from './expenses';
 import { readBody } from '../httpClient';
+import { interruptWrite } from '../interruptWrite';
+import type { FakeServer } from '../servers/fakeServer';
 
 export const WORK_DATE = '2025-03-03';
 
@@ -72,4 +74,15 @@ export function createBillingSteps(
     issueStatement: (overrides) =>
       readBody(http.post('/api/v1/statements', { clientId, ...overrides })),
   };
+}
+
+/** Issues a statement, and stops before its entries are unpacked. */
+export function issueInterruptedStatement(
+  server: FakeServer,
+  { http }: TestCompany,
+  clientId: string,
+): Promise<void> {
+  return interruptWrite(server, 'INSERT ON statement_entries', () =>
+    http.post('/api/v1/statements', { clientId }),
+  );
 }

@@ -19,3 +19,10 @@ export function buildLocalDateCondition(instantColumn: string): string {
     AND ${instantColumn} >= (@startsByTimeZone ->> ${PERSON_TIME_ZONE})
     AND ${instantColumn} < (@endsByTimeZone ->> ${PERSON_TIME_ZONE})`;
 }
+
+/** Returns a condition: `instantColumn` is not after the date `to`, in the time zone of `userIdColumn`. */
+export function buildLastDateCondition(instantColumn: string, userIdColumn: string): string {
+  // The first bound holds in every zone, and saves most rows the lookup of their person.
+  return `(${instantColumn} < date(@to, '-1 day') OR ${instantColumn} < (
+    SELECT @endsByTimeZone ->> ${PERSON_TIME_ZONE} FROM users WHERE users.id = ${userIdColumn}))`;
+}

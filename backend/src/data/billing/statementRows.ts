@@ -1,5 +1,6 @@
 // A worker thread encodes the rows as JSON, so that the main thread writes each table with one query.
 import type { StatementLine } from '@crewstamp/core/office';
+import { ROWS_PER_COMMIT, splitIntoChunks } from '../batches';
 import type { Database } from '../database';
 import type { UnbilledEntry, UnbilledExpense } from './unbilled';
 
@@ -13,16 +14,38 @@ interface StatementRows {
   expenses: UnbilledExpense[];
 }
 
-export type EncodedStatementRows = Record<keyof StatementRows, string>;
+export interface EncodedStatementRows {
+  lines: string;
+  entryChunks: string[];
+  expenses: string;
+}
+
+const STORED_ENTRY_FIELDS = [
+  'position',
+  'originalLineId',
+  'entryId',
+  'revision',
+  'siteId',
+  'jobId',
+  'userId',
+  'userName',
+  'kind',
+  'localStart',
+  'localEnd',
+  'minutes',
+];
 
 export function encodeStatementRows({
   lines,
   entries,
   expenses,
 }: StatementRows): EncodedStatementRows {
+  const numberedEntries = entries.map((entry, position) => ({ position, ...entry }));
   return {
     lines: JSON.stringify(lines),
-    entries: JSON.stringify(entries),
+    entryChunks: splitIntoChunks(numberedEntries, ROWS_PER_COMMIT).map((chunk) =>
+      JSON.stringify(chunk, STORED_ENTRY_FIELDS),
+    ),
     expenses: JSON.stringify(expenses),
   };
 }
@@ -40,13 +63,13 @@ export function hasWithdrawnExpense(database: Database, rows: EncodedStatementRo
   );
 }
 
-/** Stores the rows, and marks their time and expenses as billed. */
+/** Stores the rows and marks the expenses as billed. The entries wait for `unpackEntryChunks`. */
 export function insertStatementRows(
   database: Database,
-  statement: { id: string; companyId: string },
+  statementId: string,
   rows: EncodedStatementRows,
 ): void {
-  const parameters = { ...rows, statementId: statement.id, companyId: statement.companyId };
+  const parameters = { ...rows, statementId };
   database.run(
     `INSERT INTO statement_lines (id, statement_id, position, original_line_id, site_name,
        order_title, minutes, hourly_rate_minor, amount_minor, currency)
@@ -56,23 +79,12 @@ export function insertStatementRows(
      FROM jsonb_each(@lines)`,
     parameters,
   );
-  database.run(
-    `INSERT INTO statement_entries (statement_id, position, original_line_id, entry_id, site_id,
-       job_id, user_id, user_name, kind, local_start, local_end, minutes)
-     SELECT @statementId, key, value ->> 'originalLineId', value ->> 'entryId', value ->> 'siteId',
-       value ->> 'jobId', value ->> 'userId', value ->> 'userName', value ->> 'kind',
-       value ->> 'localStart', value ->> 'localEnd', value ->> 'minutes'
-     FROM jsonb_each(@entries) WHERE value ->> 'minutes' <> 0`,
-    parameters,
-  );
-  // An entry that has changed since it was read stays queued, and corrects the next statement.
-  database.run(
-    `DELETE FROM billing_queue WHERE rowid IN (
-       SELECT billing_queue.rowid FROM jsonb_each(@entries) CROSS JOIN billing_queue
-       WHERE company_id = @companyId AND site_id = value ->> 'siteId'
-         AND entry_id = value ->> 'entryId' AND revision = value ->> 'revision')`,
-    parameters,
-  );
+  for (const entries of rows.entryChunks) {
+    database.run(
+      'INSERT INTO statement_entry_chunks (statement_id, entries) VALUES (@statementId, @entries)',
+      { statementId, entries },
+    );
+  }
   database.run(
     `INSERT INTO statement_expenses (expense_id, statement_id, date, supplier, category, amount_minor, currency)
      SELECT value ->> 'id', @statementId, value ->> 'date', value ->> 'supplier',

@@ -1,13 +1,11 @@
 import type { TimeRange } from '@crewstamp/core';
-import type { Page, PersonHours, TimesheetsQuery } from '@crewstamp/core/office';
+import type { Page, Person, TimesheetsQuery } from '@crewstamp/core/office';
 import type { Database } from '../database';
 import { selectPage } from '../pagination';
 import { CURRENT_STATUS, IS_IN_ZONED_RANGE, TIME_ZONE } from '../time/officeEntries';
 
-export interface Payee extends Pick<
-  PersonHours,
-  'userId' | 'displayName' | 'payrollNumber' | 'firm'
-> {
+export interface Payee extends Pick<Person, 'displayName' | 'payrollNumber' | 'role' | 'firm'> {
+  userId: string;
   timeZone: string;
 }
 
@@ -16,7 +14,7 @@ export type RangesByTimeZone = Record<string, TimeRange>;
 
 const PAYEE_COLUMNS = `
   users.id AS userId, display_name AS displayName, payroll_number AS payrollNumber,
-  iif(role = 'Subcontractor', coalesce(firm, display_name), NULL) AS firm, ${TIME_ZONE} AS timeZone`;
+  role, firm, ${TIME_ZONE} AS timeZone`;
 const PAYEE_TABLES = 'users JOIN companies ON companies.id = users.company_id';
 
 /** Lists everyone, since a deactivated person can still be owed pay. */
@@ -26,6 +24,12 @@ export function listPayees(database: Database, companyId: string): Payee[] {
      WHERE company_id = @companyId ORDER BY search_text, users.id`,
     { companyId },
   );
+}
+
+export function getPersonTimeZone(database: Database, userId: string): string {
+  return database.getValue(`SELECT ${TIME_ZONE} FROM ${PAYEE_TABLES} WHERE users.id = @userId`, {
+    userId,
+  });
 }
 
 export function getTimeZoneOverrides(

@@ -73,6 +73,7 @@ export const PURGE_STEPS: readonly ErasureStep[] = [
   ),
   defineDeletion('payroll_lines'),
   defineDeletion('travel_marks'),
+  defineDeletion('past_roles'),
   defineDeletion('payroll_changes'),
 
   defineAuditDeletion('Punch', 'punches'),

@@ -12,7 +12,6 @@ import {
   type UnbilledClient,
 } from '@crewstamp/core/office';
 import { encodeStatementRows, type EncodedStatementRows } from '../../data/billing/statementRows';
-import { countClientStatements } from '../../data/billing/statements';
 import {
   countUndecidedExpenses,
   listUnapprovedTime,
@@ -24,7 +23,6 @@ import {
   type UnbilledGroup,
 } from '../../data/billing/unbilled';
 import { selectAllClients } from '../../data/company/clients';
-import { getSitesVersion } from '../../data/company/companies';
 import type { Database } from '../../data/database';
 import { ApiError } from '../errors';
 import { createId, hashSha256 } from '../identifiers';
@@ -51,10 +49,6 @@ interface Draft {
 export interface StatementPlan {
   summary: Pick<StatementSummary, 'firstDate' | 'lastDate' | 'minutes' | 'totals'>;
   rows: EncodedStatementRows;
-  /** The number of statements that the client had when the plan was made. */
-  previousStatementCount: number;
-  /** Detects that a site has moved to another client, whose statement could bill the same time. */
-  sitesVersion: number;
 }
 
 function buildFilter(
@@ -183,7 +177,5 @@ export function planStatement(
       totals: draft.totals,
     },
     rows: encodeStatementRows({ lines, entries, expenses: draft.expenses }),
-    previousStatementCount: countClientStatements(database, input.clientId),
-    sitesVersion: getSitesVersion(database, input.company.id),
   };
 }

@@ -10,6 +10,7 @@ import {
   type StatementSummary,
   type UnbilledClient,
 } from '@crewstamp/core/office';
+import { unpackEntryChunks } from '../../data/billing/entryChunks';
 import { hasWithdrawnExpense, insertStatementRows } from '../../data/billing/statementRows';
 import {
   countClientStatements,
@@ -57,10 +58,11 @@ export function listStatements(
   return selectStatementsPage(context.database, caller.companyId, query);
 }
 
-export function listUnbilledClients(
+export async function listUnbilledClients(
   context: ServerContext,
   caller: OfficeCaller,
 ): Promise<UnbilledClient[]> {
+  await unpackEntryChunks(context.database);
   return runTask(context, caller, 'sumUnbilledWork', resolveScope(context, caller));
 }
 
@@ -70,6 +72,7 @@ export async function previewStatement(
   { clientId, to }: StatementScope,
 ): Promise<StatementPreview> {
   const { name: clientName } = getClient(context, caller, clientId);
+  await unpackEntryChunks(context.database);
   const draft = await runTask(context, caller, 'draftStatement', {
     ...resolveScope(context, caller, to),
     clientId,
@@ -87,13 +90,16 @@ export async function issueStatement(
   const { database } = context;
   const { name: clientName } = getClient(context, caller, clientId);
   const scope = resolveScope(context, caller, to);
+  const statementCount = countClientStatements(database, clientId);
+  const sitesVersion = getSitesVersion(database, caller.companyId);
+  await unpackEntryChunks(database);
   const plan = await runTask(context, caller, 'planStatement', { ...scope, clientId, previewHash });
 
-  return database.commit(() => {
-    // The plan was made on a snapshot.
+  const statement = await database.commit(() => {
+    // Another statement could have billed the plan's time: this client's, or that of a site's new client.
     const isOutdated =
-      countClientStatements(database, clientId) !== plan.previousStatementCount ||
-      getSitesVersion(database, caller.companyId) !== plan.sitesVersion ||
+      countClientStatements(database, clientId) !== statementCount ||
+      getSitesVersion(database, caller.companyId) !== sitesVersion ||
       hasWithdrawnExpense(database, plan.rows);
     if (isOutdated) throw new ApiError('ChargesChanged');
 
@@ -115,7 +121,7 @@ export async function issueStatement(
       dueDate: addCalendarDays(issueDate, settings.dueDays),
     };
     insertStatementHeader(database, header);
-    insertStatementRows(database, header, plan.rows);
+    insertStatementRows(database, header.id, plan.rows);
     recordAuditEvent(context, caller, {
       subject: {
         type: 'Statement',
@@ -124,5 +130,22 @@ export async function issueStatement(
       },
     });
     return getStatement(context, caller, header.id);
+  });
+  await unpackEntryChunks(database);
+  return statement;
+}
+
+export async function renderStatementFile(
+  context: ServerContext,
+  caller: OfficeCaller,
+  statement: StoredStatement,
+  includesJobReports: boolean,
+): Promise<Uint8Array> {
+  await unpackEntryChunks(context.database);
+  return runTask(context, caller, 'buildStatementPdf', {
+    statement,
+    includesJobReports,
+    dataDirectory: context.settings.dataDirectory,
+    timeZone: getCompany(context, caller).timeZone,
   });
 }

@@ -1,11 +1,12 @@
 import type { Language } from '@crewstamp/core';
-import type {
-  NewPerson,
-  Page,
-  PeopleQuery,
-  Person,
-  PersonChange,
-  UpsertQuery,
+import {
+  getRangeOfDates,
+  type NewPerson,
+  type Page,
+  type PeopleQuery,
+  type Person,
+  type PersonChange,
+  type UpsertQuery,
 } from '@crewstamp/core/office';
 import { savePasswordHash } from '../../data/access/accounts';
 import { deleteSecretsOfUser } from '../../data/access/oneTimeSecrets';
@@ -17,13 +18,15 @@ import {
   savePerson,
   selectPeoplePage,
 } from '../../data/company/people';
+import { getPersonTimeZone } from '../../data/pay/payees';
 import { hashPassword } from '../access/passwords';
 import { revokeCredentials } from '../access/sessions';
 import { recordAuditEvent } from '../audit';
 import type { OfficeCaller, PhoneCaller } from '../callers';
-import type { ServerContext } from '../context';
-import { ApiError, assertUnique, requireRecord } from '../errors';
+import { getNow, type ServerContext } from '../context';
+import { ApiError, assertUnique, createFieldError, requireRecord } from '../errors';
 import { createId } from '../identifiers';
+import { hasRoleChanged, recordRoleChange } from '../pay/roleHistory';
 import { republishCrewOrders } from '../workOrders/versioning';
 
 type PersonInput = Partial<Person> & Pick<Person, 'displayName' | 'email' | 'role'>;
@@ -118,24 +121,37 @@ export function buildPerson(
   return after;
 }
 
+function getRoleStart(context: ServerContext, userId: string, roleSince?: string | null): string {
+  const now = getNow(context);
+  if (!roleSince) return now;
+  const timeZone = getPersonTimeZone(context.database, userId);
+  const { from } = getRangeOfDates(roleSince, roleSince, timeZone);
+  if (from > now) throw createFieldError('roleSince', 'InFuture');
+  return from;
+}
+
 /** Creates a person, or updates `before`. Must be called inside a commit. */
 export function writePerson(
   context: ServerContext,
   caller: OfficeCaller,
   before: Person | undefined,
-  input: PersonInput,
+  { roleSince, ...input }: PersonInput & Pick<PersonChange, 'roleSince'>,
 ): Person {
   const { database } = context;
   const after = buildPerson(database, caller, before, input);
   const isAdministrator = after.role === 'Admin' && after.active;
   if (before?.role === 'Admin' && !isAdministrator) assertOtherAdministrator(database, before);
   savePerson(database, after);
+  if (before && (roleSince || hasRoleChanged(before, after))) {
+    const since = getRoleStart(context, after.id, roleSince);
+    recordRoleChange(database, { userId: after.id, before }, since);
+  }
   if (before && before.displayName !== after.displayName) republishCrewOrders(context, after);
   if (before) applyRevocation(context, after.id, getRevocation(before, after));
   recordAuditEvent(context, caller, {
     subject: { type: 'Person', id: after.id, name: after.displayName },
     before,
-    after,
+    after: { ...after, roleSince },
   });
   return after;
 }

@@ -18,8 +18,10 @@ import {
 } from '@crewstamp/core/office';
 import type { Database } from '../../data/database';
 import { findSiteBy } from '../../data/company/sites';
+import { listPastRoles } from '../../data/pay/pastRoles';
 import { listCorrectionsOfUser } from '../../data/time/corrections';
 import { listEntriesByExtent, type StoredEntry } from '../../data/time/entries';
+import { getRoleAt } from '../pay/roleHistory';
 
 export interface TimesheetSubject {
   company: Company;
@@ -77,9 +79,11 @@ export function readMonthlyTimesheet(
 ): MonthlyTimesheet {
   const { company, person, month } = subject;
   const timeZone = person.timeZone ?? company.timeZone;
-  const entries = listEntriesWithBreaks(database, person.id, getRangeOfMonth(subject)).map(
-    (entry) => ({ ...entry, date: getLocalDate(entry.startAt, timeZone) }),
-  );
+  const range = getRangeOfMonth(subject);
+  const entries = listEntriesWithBreaks(database, person.id, range).map((entry) => ({
+    ...entry,
+    date: getLocalDate(entry.startAt, timeZone),
+  }));
   const corrections = listCorrectionsOfUser(database, person.id, '').filter(({ before, after }) =>
     [before, after].some(
       (times) => times && getLocalDate(times.startAt, timeZone).startsWith(month),
@@ -90,8 +94,10 @@ export function readMonthlyTimesheet(
       (times) => times?.siteId ?? [],
     ),
   );
+  const lastStartAt = entries.findLast(({ date }) => date.startsWith(month))?.startAt ?? range.from;
   return {
     ...subject,
+    person: { ...person, ...getRoleAt(person, listPastRoles(database, person.id), lastStartAt) },
     timeZone,
     days: listPeriodDates(getCalendarMonth(`${month}-01`))
       .map((date) => ({

@@ -1,6 +1,12 @@
 // A batch holds the difference between what is due now and what earlier batches have paid.
-import { compareStrings } from '@crewstamp/core';
-import { calculatePay, getLocalDateTime, MINUTE_FIELDS, NO_MINUTES } from '@crewstamp/core/office';
+import { compareStrings, toInstant } from '@crewstamp/core';
+import {
+  calculatePay,
+  getLocalDateTime,
+  MINUTE_FIELDS,
+  NO_MINUTES,
+  toDayNumber,
+} from '@crewstamp/core/office';
 import type { Database } from '../../data/database';
 import { listPeopleToPurge } from '../../data/privacy/deletionRequests';
 import { listClosedBatches, type ClosedBatch, type DraftBatch } from '../../data/pay/batches';
@@ -12,20 +18,24 @@ import {
   listRepayableExpenses,
   type LedgerLine,
 } from '../../data/pay/ledger';
+import { listPastRoles } from '../../data/pay/pastRoles';
 import { listPayees, type Payee } from '../../data/pay/payees';
 import { listTravelMarks } from '../../data/pay/travelMarks';
 import type { TaskContext } from '../tasks/taskContext';
 import {
   addCalculationMargin,
+  getDayCalendar,
   listPricingPeriods,
   startsInRange,
   type PricingPeriod,
 } from './pricing';
+import { getInvoicingFirm } from './roleHistory';
 
 const FIGURE_FIELDS = [...MINUTE_FIELDS, 'amountMinor'] as const;
 
 function listDueTime(database: Database, payee: Payee, period: PricingPeriod): LedgerLine[] {
   const entries = listApprovedEntries(database, payee.userId, addCalculationMargin(period.range));
+  const pastRoles = listPastRoles(database, payee.userId);
   return calculatePay({ ...period, entries, travelMarks: listTravelMarks(database, payee.userId) })
     .filter(({ entry }) => startsInRange(entry, period.range))
     .map(({ entry, minutes }) => {
@@ -44,11 +54,15 @@ function listDueTime(database: Database, payee: Payee, period: PricingPeriod): L
         // Last, because V8 adds properties after a leading spread several times more slowly.
         ...payee,
         ...minutes,
+        firm: getInvoicingFirm(payee, pastRoles, entry.startAt),
       };
     });
 }
 
 function listDueExpenses(database: Database, payee: Payee, lastDate: string): LedgerLine[] {
+  const pastRoles = listPastRoles(database, payee.userId);
+  const getDayStart = (date: string): string =>
+    toInstant(getDayCalendar(payee.timeZone).getStartMs(toDayNumber(date)));
   return listRepayableExpenses(database, payee.userId, lastDate).map((expense) => ({
     type: 'Expense',
     periodNumber: EXPENSE_PERIOD_NUMBER,
@@ -57,6 +71,7 @@ function listDueExpenses(database: Database, payee: Payee, lastDate: string): Le
     ...payee,
     ...expense,
     ...NO_MINUTES,
+    firm: getInvoicingFirm(payee, pastRoles, getDayStart(expense.date)),
   }));
 }
 

@@ -18,6 +18,7 @@ import {
 } from '@crewstamp/core/office';
 import { listClosedBatches } from '../../data/pay/batches';
 import { listCurrentEntries } from '../../data/pay/entries';
+import { listPastRoles } from '../../data/pay/pastRoles';
 import { selectTimesheetPayeesPage, type Payee } from '../../data/pay/payees';
 import { listTravelMarks } from '../../data/pay/travelMarks';
 import type { OfficeCaller } from '../callers';
@@ -34,6 +35,7 @@ import {
   startsInRange,
   type PeriodSettings,
 } from './pricing';
+import { getInvoicingFirm } from './roleHistory';
 
 const STATUSES_BY_URGENCY: readonly EntryStatus[] = [...UNAPPROVED_STATUSES, 'Approved'];
 
@@ -114,7 +116,10 @@ async function pricePeoplePage<Item>(
   const items: Item[] = [];
   for (const payee of page.items) {
     const range = requireRecord(ranges[payee.timeZone]);
-    items.push(toItem(payee, priceEntries(context, history, payee.userId, range)));
+    const entries = priceEntries(context, history, payee.userId, range);
+    const pastRoles = listPastRoles(database, payee.userId);
+    const firm = getInvoicingFirm(payee, pastRoles, entries.at(-1)?.startAt ?? range.to);
+    items.push(toItem({ ...payee, firm }, entries));
     await yieldToEventLoop();
   }
   return { ...page, items };

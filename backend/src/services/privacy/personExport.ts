@@ -3,6 +3,7 @@ import type { ListQuery, Page, Person } from '@crewstamp/core/office';
 import { BATCH_SIZE } from '../../data/batches';
 import { iteratePages } from '../../data/pagination';
 import { selectPaidLinesPage } from '../../data/pay/ledger';
+import { listPastRoles } from '../../data/pay/pastRoles';
 import { listTravelMarks } from '../../data/pay/travelMarks';
 import {
   listCorrectionHistory,
@@ -44,7 +45,10 @@ function listExportFiles(context: ServerContext, caller: OfficeCaller, person: P
   const { database, settings } = context;
   const userId = person.id;
   return [
-    defineJsonFile('profile.json', () => person),
+    defineJsonFile('profile.json', () => ({
+      ...person,
+      pastRoles: listPastRoles(database, userId),
+    })),
     defineJsonFile('devices.json', () => listDevicesOfUser(database, userId)),
     definePagedFile('punches.json', (query) => selectPunchesPage(database, userId, query)),
     defineJsonFile('rejected-punches.json', () => listRejectionsOfUser(database, userId)),

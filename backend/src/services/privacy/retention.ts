@@ -2,6 +2,7 @@ import { rmSync, statSync } from 'node:fs';
 import { addToInstant, DAY_MS, HOUR_MS } from '@crewstamp/core';
 import type { Person } from '@crewstamp/core/office';
 import { commitInBatches } from '../../data/batches';
+import { unpackEntryChunks } from '../../data/billing/entryChunks';
 import { listPeopleToPurge, markPersonPurged } from '../../data/privacy/deletionRequests';
 import { savePerson } from '../../data/company/people';
 import { deleteSessionsOfErasedPeople, PURGE_STEPS } from '../../data/privacy/erasure';
@@ -24,6 +25,7 @@ const MIN_PHOTO_FILE_AGE_MS = HOUR_MS;
 /** The person's row stays, without a name, because work orders refer to it. */
 async function purgePerson(context: ServerContext, person: Person): Promise<void> {
   const { database } = context;
+  await unpackEntryChunks(database);
   for (const eraseBatch of PURGE_STEPS)
     await commitInBatches(database, () => eraseBatch(database, person.id));
   await erasePunches(context, person.id);

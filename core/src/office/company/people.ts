@@ -1,7 +1,12 @@
 import * as z from 'zod/mini';
 import { ROLES } from '../../access/schemas';
 import { LANGUAGES } from '../../languages';
-import { createRequiredTextSchema, emailSchema, nameSchema } from '../../validation/fields';
+import {
+  createRequiredTextSchema,
+  dateSchema,
+  emailSchema,
+  nameSchema,
+} from '../../validation/fields';
 import { externalRefSchema, passwordSchema, phoneSchema, timeZoneSchema } from '../fields';
 import { listQuerySchema } from '../lists';
 
@@ -22,7 +27,10 @@ export const newPersonSchema = z.object({
 });
 export type NewPerson = z.infer<typeof newPersonSchema>;
 
-export const personChangeSchema = z.partial(newPersonSchema);
+export const personChangeSchema = z.extend(z.partial(newPersonSchema), {
+  /** The first date on which `role` and `firm` apply to unpaid work. By default they apply from now. */
+  roleSince: z.nullish(dateSchema),
+});
 export type PersonChange = z.infer<typeof personChangeSchema>;
 
 export const personSchema = z.object({

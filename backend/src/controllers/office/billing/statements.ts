@@ -13,7 +13,6 @@ import {
   statementSummarySchema,
   unbilledClientsSchema,
 } from '@crewstamp/core/office';
-import { getCompany } from '../../../services/company/companies';
 import {
   getBillingSettings,
   updateBillingSettings,
@@ -24,9 +23,9 @@ import {
   listStatements,
   listUnbilledClients,
   previewStatement,
+  renderStatementFile,
 } from '../../../services/billing/statements';
 import { writeXeroInvoice } from '../../../services/billing/xeroInvoice';
-import { runTask } from '../../../services/tasks/runTask';
 import { sendDownload } from '../../files';
 import { getRequestLanguage } from '../../language';
 import { API_PREFIX, defineRoute, type Route } from '../../route';
@@ -105,13 +104,7 @@ export const statementRoutes: Route[] = [
     produces: 'application/pdf',
     async handle({ context, caller, params, query, response }) {
       const statement = getStatement(context, caller, params.id);
-      const { dataDirectory } = context.settings;
-      const pdf = await runTask(context, caller, 'buildStatementPdf', {
-        statement,
-        dataDirectory,
-        includesJobReports: query.jobReports,
-        timeZone: getCompany(context, caller).timeZone,
-      });
+      const pdf = await renderStatementFile(context, caller, statement, query.jobReports);
       sendDownload(response, `${formatStatementNumber(statement.number)}.pdf`, Buffer.from(pdf));
     },
   }),
