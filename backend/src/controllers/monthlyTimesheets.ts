@@ -6,7 +6,7 @@ import {
   getMonthlyTimesheet,
   streamMonthlyTimesheets,
 } from '../services/monthlyTimesheets/downloads';
-import { trackProgress } from '../services/tasks/runTask';
+import { trackProgress } from '../services/tasks/progress';
 import { sendDownload } from './files';
 import { getRequestLanguage } from './language';
 import { API_PREFIX, defineRoute, type Route, type RouteInput } from './route';

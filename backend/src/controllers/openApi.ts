@@ -5,7 +5,7 @@ import type {
   ZodOpenApiPathsObject,
 } from 'zod-openapi';
 import * as z from 'zod/mini';
-import { API_PREFIX, type Access, type Route } from './route';
+import { API_PREFIX, defineRoute, type Access, type Route } from './route';
 
 const SECURITY_SCHEMES = {
   apiKey: { type: 'http', scheme: 'bearer', description: 'An API key' },
@@ -88,7 +88,16 @@ async function generateOpenApiJson(): Promise<string> {
 
 let openApiJson: Promise<string> | undefined;
 
-export function getOpenApiJson(): Promise<string> {
-  openApiJson ??= generateOpenApiJson();
-  return openApiJson;
-}
+export const openApiRoutes: Route[] = [
+  defineRoute({
+    method: 'get',
+    path: `${API_PREFIX}/openapi.json`,
+    summary: 'Get this OpenAPI document',
+    access: 'public',
+    produces: 'application/json',
+    async handle({ response }) {
+      openApiJson ??= generateOpenApiJson();
+      response.type('json').send(await openApiJson);
+    },
+  }),
+];

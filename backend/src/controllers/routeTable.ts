@@ -1,26 +1,31 @@
+import { healthRoutes } from './health';
 import { monthlyTimesheetRoutes } from './monthlyTimesheets';
+import { statementRoutes } from './office/billing/statements';
+import { workReportRoutes } from './office/billing/workReports';
+import { auditLogRoutes } from './office/company/auditLog';
 import { clientRoutes } from './office/company/clients';
 import { companyRoutes } from './office/company/company';
 import { deviceRoutes } from './office/company/devices';
-import { expenseRoutes } from './office/expenses/expenses';
-import { importRoutes } from './office/integrations/imports';
-import { integrationRoutes } from './office/integrations/integrations';
-import { jobReportRoutes } from './office/workOrders/jobReports';
-import { liveBoardRoutes } from './office/time/liveBoard';
-import { payrollRoutes } from './office/pay/payroll';
-import { mileageRateRoutes } from './office/expenses/mileageRates';
 import { peopleRoutes } from './office/company/people';
 import { posterRoutes } from './office/company/posters';
 import { privacyRoutes } from './office/company/privacy';
-import { progressRoutes } from './office/progress';
-import { reviewRoutes } from './office/time/review';
-import { sessionRoutes } from './office/session';
 import { siteRoutes } from './office/company/sites';
-import { statementRoutes } from './office/billing/statements';
-import { timeEntryRoutes } from './office/time/timeEntries';
+import { expenseRoutes } from './office/expenses/expenses';
+import { mileageRateRoutes } from './office/expenses/mileageRates';
+import { apiKeyRoutes } from './office/integrations/apiKeys';
+import { changeRoutes } from './office/integrations/changes';
+import { importRoutes } from './office/integrations/imports';
+import { webhookRoutes } from './office/integrations/webhooks';
+import { payrollRoutes } from './office/pay/payroll';
 import { timesheetRoutes } from './office/pay/timesheets';
+import { progressRoutes } from './office/progress';
+import { sessionRoutes } from './office/session';
+import { liveBoardRoutes } from './office/time/liveBoard';
+import { reviewRoutes } from './office/time/review';
+import { timeEntryRoutes } from './office/time/timeEntries';
+import { jobReportRoutes } from './office/workOrders/jobReports';
 import { workOrderRoutes } from './office/workOrders/workOrders';
-import { workReportRoutes } from './office/billing/workReports';
+import { openApiRoutes } from './openApi';
 import { fontRoutes } from './pages/fonts';
 import { passwordPageRoutes } from './pages/password';
 import { signInPageRoutes } from './pages/signIn';
@@ -43,6 +48,7 @@ export const ROUTES: readonly Route[] = [
   ...phoneExpenseRoutes,
   ...signOffRoutes,
   ...tileRoutes,
+  ...healthRoutes,
   ...accessRoutes,
   ...signInPageRoutes,
   ...passwordPageRoutes,
@@ -69,5 +75,9 @@ export const ROUTES: readonly Route[] = [
   ...statementRoutes,
   ...workReportRoutes,
   ...privacyRoutes,
-  ...integrationRoutes,
+  ...auditLogRoutes,
+  ...apiKeyRoutes,
+  ...webhookRoutes,
+  ...changeRoutes,
+  ...openApiRoutes,
 ];

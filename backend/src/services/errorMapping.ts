@@ -1,15 +1,11 @@
 import { isTransientDatabaseError } from '../data/database';
 import { InvalidCursorError } from '../data/pagination';
-import { ApiError, createFieldError } from './errors';
+import { ApiError, createFieldError, hasErrorCode } from './errors';
 
 const STORAGE_RETRY_SECONDS = 5;
 
 function isDiskFullError(error: unknown): boolean {
-  return (
-    error instanceof Error &&
-    'code' in error &&
-    (error.code === 'ENOSPC' || error.code === 'EDQUOT' || error.code === 'EFBIG')
-  );
+  return hasErrorCode(error, 'ENOSPC', 'EDQUOT', 'EFBIG');
 }
 
 /** Converts anything that a service can throw into an error that reveals no internals. */

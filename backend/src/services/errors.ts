@@ -6,6 +6,7 @@ import {
   type FieldErrorCode,
   type FieldErrors,
   type Schema,
+  type ValidationResult,
 } from '@crewstamp/core';
 
 interface ApiErrorOptions {
@@ -38,10 +39,14 @@ const ERROR_CODES_BY_FIELD_ERROR: Partial<Record<FieldErrorCode, ApiErrorCode>> 
   AlreadyUsed: 'Conflict',
 };
 
-export function createFieldError(field: string, code: FieldErrorCode): ApiError {
+export function createFieldError(field: string, code: FieldErrorCode, limit?: number): ApiError {
   return new ApiError(ERROR_CODES_BY_FIELD_ERROR[code] ?? 'InvalidInput', {
-    fields: { [field]: { code } },
+    fields: { [field]: { code, limit } },
   });
+}
+
+export function assertNoFieldErrors(fields: FieldErrors | null): void {
+  if (fields && Object.keys(fields).length > 0) throw new ApiError('InvalidInput', { fields });
 }
 
 /** Throws a 404 for a missing record. `field` names the body field that referred to it. */
@@ -59,8 +64,16 @@ export function assertUnique(
   if (holder && holder.id !== ownId) throw createFieldError(field, 'AlreadyUsed');
 }
 
-export function parseInput<Value>(schema: Schema<Value>, input: unknown): Value {
-  const result = validateInput(schema, input);
+export function requireValidValue<Value>(result: ValidationResult<Value>): Value {
   if (!result.isValid) throw new ApiError('InvalidInput', { fields: result.fields });
   return result.value;
+}
+
+export function parseInput<Value>(schema: Schema<Value>, input: unknown): Value {
+  return requireValidValue(validateInput(schema, input));
+}
+
+/** True for a Node error whose `code` is one of `codes`. */
+export function hasErrorCode(error: unknown, ...codes: string[]): boolean {
+  return error instanceof Error && 'code' in error && codes.includes(String(error.code));
 }

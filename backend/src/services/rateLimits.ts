@@ -2,7 +2,7 @@ import { SECOND_MS } from '@crewstamp/core';
 import { RateLimiterMemory, type RateLimiterRes } from 'rate-limiter-flexible';
 import { ApiError } from './errors';
 
-/** `points` requests per `duration` seconds. A whole depot may share one address. */
+/** `points` requests per `duration` seconds. Many phones can share one IP address behind a NAT. */
 const RATE_LIMITS = {
   requestsPerDevice: { points: 3000, duration: 60 },
   requestsPerOfficeCaller: { points: 30_000, duration: 60 },

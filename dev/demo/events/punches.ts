@@ -1,6 +1,6 @@
 import { saveDeviceSync } from '@crewstamp/backend/data/company/devices';
 import { receivePunches } from '@crewstamp/backend/services/time/punchIntake';
-import { reportProgress } from '@crewstamp/backend/services/workOrders/phoneOrders';
+import { submitOrderProgress } from '@crewstamp/backend/services/workOrders/phoneOrders';
 import {
   HOUR_MS,
   MINUTE_MS,
@@ -130,7 +130,8 @@ function planProgress(
 ): DemoEvent {
   return {
     atMs,
-    run: (context) => reportProgress(context, caller, workOrderId, { status, at: toInstant(atMs) }),
+    run: (context) =>
+      submitOrderProgress(context, caller, workOrderId, { status, at: toInstant(atMs) }),
   };
 }
 

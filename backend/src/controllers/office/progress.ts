@@ -1,6 +1,6 @@
 import { idParamsSchema } from '@crewstamp/core';
 import { progressSchema } from '@crewstamp/core/office';
-import { getProgress } from '../../services/tasks/runTask';
+import { getProgress } from '../../services/tasks/progress';
 import { API_PREFIX, defineRoute, type Route } from '../route';
 
 export const progressRoutes: Route[] = [

@@ -7,18 +7,10 @@ import {
 } from '@crewstamp/core';
 import { exchangeAuthorizationCode } from '../../services/access/phoneSignIn';
 import { completeHandover, signOut } from '../../services/access/sessions';
-import { checkDatabase } from '../../services/company/companies';
 import { getDeviceStatus, joinCompany } from '../../services/company/deviceActivation';
 import { defineRoute, getClientAddress, type Route } from '../route';
 
 export const accessRoutes: Route[] = [
-  defineRoute({
-    method: 'get',
-    path: '/health',
-    summary: 'Check that the database answers',
-    access: 'public',
-    handle: ({ context }) => checkDatabase(context),
-  }),
   defineRoute({
     method: 'get',
     path: '/device/status',

@@ -5,7 +5,7 @@ import {
   workOrderProgressReplySchema,
   workOrderProgressSchema,
 } from '@crewstamp/core';
-import { getWorkOrderDelta, reportProgress } from '../../services/workOrders/phoneOrders';
+import { getWorkOrderDelta, submitOrderProgress } from '../../services/workOrders/phoneOrders';
 import { defineRoute, type Route } from '../route';
 
 export const phoneWorkOrderRoutes: Route[] = [
@@ -26,6 +26,7 @@ export const phoneWorkOrderRoutes: Route[] = [
     params: idParamsSchema,
     body: workOrderProgressSchema,
     reply: workOrderProgressReplySchema,
-    handle: ({ context, caller, params, body }) => reportProgress(context, caller, params.id, body),
+    handle: ({ context, caller, params, body }) =>
+      submitOrderProgress(context, caller, params.id, body),
   }),
 ];

@@ -84,15 +84,16 @@ export function listChangedWorkOrders(
   );
 }
 
-export function listSiteWorkOrders(
+export function listSiteOrderIds(
   database: Database,
   site: { id: string; companyId: string },
-): StoredWorkOrder[] {
-  return database.getRows(
-    `SELECT ${WORK_ORDER_COLUMNS} FROM ${WORK_ORDER_TABLES}
-     WHERE work_orders.company_id = @companyId AND site_id = @id`,
-    site,
-  );
+): string[] {
+  return database
+    .getRows<{ id: string }>(
+      'SELECT id FROM work_orders WHERE company_id = @companyId AND site_id = @id',
+      site,
+    )
+    .map(({ id }) => id);
 }
 
 export function listWorkOrderRemovals(

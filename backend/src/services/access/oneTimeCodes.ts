@@ -52,7 +52,7 @@ export function requestOneTimeCode(
   });
 }
 
-/** Returns `account` when `code` is its current code, which is then used up. */
+/** Returns `account` when `code` is its current code, which is then deleted. */
 export function redeemOneTimeCode(
   context: ServerContext,
   account: Account | undefined,

@@ -47,7 +47,7 @@ export type Credentials = { email: string; address: string } & (
   { password: string } | { code: string }
 );
 
-/** Throws unless the device is registered and the redirect address is one of ours. */
+/** Throws unless the device is registered and `redirectUri` is on the allowlist. */
 export function checkAuthorization(
   context: ServerContext,
   parameters: AuthorizationParameters,

@@ -4,7 +4,7 @@ import {
   type CompanyChange,
   type NewCompany,
 } from '@crewstamp/core/office';
-import { countCompanies, findCompany, saveCompany } from '../../data/company/companies';
+import { findCompany, saveCompany } from '../../data/company/companies';
 import { invitePerson } from '../access/passwordLinks';
 import { recordAuditEvent } from '../audit';
 import { createOperatorCaller, type OfficeCaller } from '../callers';
@@ -67,9 +67,4 @@ export async function createCompany(
     sendEmail: false,
   });
   return { companyId: company.id, setupUrl };
-}
-
-/** Throws when the database does not answer. */
-export function checkDatabase(context: ServerContext): void {
-  countCompanies(context.database);
 }

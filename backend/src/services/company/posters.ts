@@ -1,5 +1,6 @@
 import { formatJoinQr, formatSiteCode, type Language } from '@crewstamp/core';
 import { MAX_POSTER_COUNT, type OfficeSite, type SitePostersQuery } from '@crewstamp/core/office';
+import { createDateFormat } from '../../views/pdf/dateFormat';
 import type { Poster } from '../../views/pdf/posters';
 import { invitePerson } from '../access/passwordLinks';
 import type { OfficeCaller } from '../callers';
@@ -12,11 +13,7 @@ import { getPerson } from './people';
 import { getSite, listSites } from './sites';
 
 function formatExpiry(instant: string, language: Language, timeZone: string): string {
-  return new Intl.DateTimeFormat(language, {
-    dateStyle: 'long',
-    timeStyle: 'short',
-    timeZone,
-  }).format(new Date(instant));
+  return createDateFormat(language, { dateStyle: 'long', timeStyle: 'short', timeZone })(instant);
 }
 
 export function buildSitePoster(site: OfficeSite, language: Language): Poster {

@@ -16,7 +16,13 @@ import {
 import { wasEverAssigned } from '../../data/workOrders/workOrders';
 import type { PhoneCaller } from '../callers';
 import { getNow, type ServerContext } from '../context';
-import { ApiError, createFieldError, requireRecord } from '../errors';
+import {
+  ApiError,
+  assertNoFieldErrors,
+  createFieldError,
+  requireRecord,
+  requireValidValue,
+} from '../errors';
 import { getTranslator } from '../i18n';
 import { listMileageRates } from './mileageRates';
 
@@ -40,8 +46,7 @@ function assertValidSubmission(
   caller: PhoneCaller,
   submission: ExpenseContent,
 ): void {
-  const fields = findExpenseErrors(submission);
-  if (Object.keys(fields).length > 0) throw new ApiError('InvalidInput', { fields });
+  assertNoFieldErrors(findExpenseErrors(submission));
   requireRecord(findClientBy(database, caller.companyId, 'id', submission.clientId), 'clientId');
   if (submission.workOrderId && !wasEverAssigned(database, caller.userId, submission.workOrderId)) {
     throw createFieldError('workOrderId', 'NotFound');
@@ -106,9 +111,9 @@ export function submitMileageClaim(
   caller: PhoneCaller,
   claim: MileageClaim,
 ): Promise<StoredExpense> {
-  return storeRevision(context, caller, claim, (submittedAt) => {
-    const result = priceMileageClaim({ ...claim, submittedAt }, listMileageRates(context, caller));
-    if (!result.isValid) throw new ApiError('InvalidInput', { fields: result.fields });
-    return result.value;
-  });
+  return storeRevision(context, caller, claim, (submittedAt) =>
+    requireValidValue(
+      priceMileageClaim({ ...claim, submittedAt }, listMileageRates(context, caller)),
+    ),
+  );
 }

@@ -9,7 +9,7 @@ import { streamZip, type ZipEntry } from '../zip';
 import type { TimesheetSubject } from './readMonthlyTimesheet';
 
 /** Keeps a file name below the 255 bytes that file systems allow. */
-const MAX_FILE_NAME_LETTERS = 50;
+const MAX_NAME_PART_LENGTH = 50;
 const ID_SUFFIX_LENGTH = 8;
 
 interface TimesheetRequest {
@@ -21,7 +21,7 @@ interface TimesheetRequest {
 /** The end of the id distinguishes people of the same name. */
 function getFileName({ person, month }: TimesheetSubject): string {
   const words =
-    person.displayName.slice(0, MAX_FILE_NAME_LETTERS).match(/[\p{L}\p{M}\p{N}]+/gu) ?? [];
+    person.displayName.slice(0, MAX_NAME_PART_LENGTH).match(/[\p{L}\p{M}\p{N}]+/gu) ?? [];
   return `${[month, ...words, person.id.slice(-ID_SUFFIX_LENGTH)].join('-')}.pdf`;
 }
 
@@ -52,7 +52,7 @@ export async function getMonthlyTimesheet(
   return { fileName: file.name, pdf: Buffer.from(await file.readContent()) };
 }
 
-/** Each PDF is its own task, so other tasks get their turn and a cancelled download stops the work. */
+/** Each PDF is its own task, so other tasks can run in between and a cancelled download stops the work. */
 export async function streamMonthlyTimesheets(
   context: ServerContext,
   request: TimesheetRequest,

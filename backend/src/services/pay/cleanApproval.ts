@@ -4,7 +4,7 @@ import type { Database } from '../../data/database';
 import { estimateEntryCount, selectCleanEntriesPage } from '../../data/pay/entries';
 import type { OfficeCaller } from '../callers';
 import type { ServerContext } from '../context';
-import { trackProgress } from '../tasks/runTask';
+import { trackProgress } from '../tasks/progress';
 import { approveEntries } from '../time/approval';
 import { listReplacementEntryIds } from '../time/correctionRequests';
 import { EARLIEST_DATE, getRangesByTimeZone } from '../time/entries';

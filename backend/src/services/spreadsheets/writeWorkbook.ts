@@ -48,7 +48,7 @@ export async function writeWorkbook(sheets: readonly Sheet[]): Promise<Buffer> {
         if (cell !== null) Object.assign(row.getCell(index + 1), toExcelCell(cell));
       }
       row.commit();
-      // The writer has no backpressure, so the compressor needs turns to drain it.
+      // The writer has no backpressure, so the event loop must run for the compressor to drain it.
       if (row.number % ROWS_PER_YIELD === 0) await yieldToEventLoop();
     }
     worksheet.commit();

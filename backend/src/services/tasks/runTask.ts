@@ -1,12 +1,10 @@
 import { MINUTE_MS, SECOND_MS } from '@crewstamp/core';
-import type { Progress } from '@crewstamp/core/office';
 import { Piscina } from 'piscina';
 import { TASK_WORKER_FILE } from '../../resources';
 import type { ServerContext } from '../context';
-import { ApiError } from '../errors';
-import { createId } from '../identifiers';
+import { ApiError, hasErrorCode } from '../errors';
 import type { TaskReply, TaskRequest } from './executeTask';
-import type { TaskContext } from './taskContext';
+import { runWithProgressCounters, type TaskOwner } from './progress';
 import type { TaskInput, TaskName, TaskResult } from './taskTable';
 
 const MAX_HEAP_MB = 320;
@@ -29,20 +27,17 @@ const pool = new Piscina({
   recordTiming: false,
 });
 
-const progressCountersByKey = new Map<string, Uint32Array>();
-
-export interface TaskOwner {
-  companyId: string;
-  /** The id under which `getProgress` finds the task. */
-  progressId?: string;
-}
-
-function getProgressKey({ companyId, progressId = createId() }: TaskOwner): string {
-  return `${companyId}/${progressId}`;
-}
-
-function isOutOfMemoryError(error: unknown): boolean {
-  return error instanceof Error && 'code' in error && error.code === 'ERR_WORKER_OUT_OF_MEMORY';
+async function runInPool<Name extends TaskName>(
+  request: TaskRequest<Name>,
+): Promise<TaskReply<Name>> {
+  try {
+    return await pool.run(request, { signal: AbortSignal.timeout(TASK_TIMEOUT_MS) });
+  } catch (error) {
+    if (!hasErrorCode(error, 'ERR_WORKER_OUT_OF_MEMORY')) throw error;
+    throw new ApiError('PayloadTooLarge', {
+      message: `The request exceeds the memory limit of ${MAX_HEAP_MB} MB.`,
+    });
+  }
 }
 
 /** Runs a task of `taskTable.ts` on a worker thread, so that the main thread keeps answering punches. */
@@ -55,47 +50,9 @@ export async function runTask<Name extends TaskName>(
   if (pool.queueSize >= MAX_QUEUED_TASKS) {
     throw new ApiError('Unavailable', { retryAfterSeconds: QUEUE_RETRY_SECONDS });
   }
-  const request: TaskRequest<Name> = {
-    name,
-    input,
-    databaseSource: context.database.getSource(),
-    progressCounters: new Uint32Array(new SharedArrayBuffer(2 * Uint32Array.BYTES_PER_ELEMENT)),
-  };
-  const progressKey = getProgressKey(owner);
-  progressCountersByKey.set(progressKey, request.progressCounters);
-  try {
-    const reply: TaskReply<Name> = await pool.run(request, {
-      signal: AbortSignal.timeout(TASK_TIMEOUT_MS),
-    });
-    if ('error' in reply) throw new ApiError(reply.error.code, reply.error);
-    return reply.result;
-  } catch (error) {
-    if (!isOutOfMemoryError(error)) throw error;
-    throw new ApiError('PayloadTooLarge', {
-      message: `The request exceeds the memory limit of ${MAX_HEAP_MB} MB.`,
-    });
-  } finally {
-    progressCountersByKey.delete(progressKey);
-  }
-}
-
-/** Lets `getProgress` report on `work` that spans several tasks or commits. */
-export async function trackProgress<Result>(
-  owner: TaskOwner,
-  work: (reportProgress: TaskContext['reportProgress']) => Promise<Result>,
-): Promise<Result> {
-  const progressKey = getProgressKey(owner);
-  const counters = new Uint32Array(2);
-  progressCountersByKey.set(progressKey, counters);
-  try {
-    return await work((completedCount, totalCount) => counters.set([completedCount, totalCount]));
-  } finally {
-    progressCountersByKey.delete(progressKey);
-  }
-}
-
-export function getProgress(owner: Required<TaskOwner>): Progress {
-  const [completedCount = 0, totalCount = 0] =
-    progressCountersByKey.get(getProgressKey(owner)) ?? [];
-  return { completedCount, totalCount };
+  const reply = await runWithProgressCounters(owner, (progressCounters) =>
+    runInPool({ name, input, databaseSource: context.database.getSource(), progressCounters }),
+  );
+  if ('error' in reply) throw new ApiError(reply.error.code, reply.error);
+  return reply.result;
 }

@@ -20,7 +20,7 @@ import { listEntriesByExtent } from '../../data/time/entries';
 import { recordAuditEvent } from '../audit';
 import type { OfficeCaller } from '../callers';
 import { getNow, type ServerContext } from '../context';
-import { ApiError, requireRecord } from '../errors';
+import { assertNoFieldErrors, requireRecord } from '../errors';
 import { createId } from '../identifiers';
 import { getPerson } from '../company/people';
 import { storeApproval } from './approval';
@@ -51,8 +51,7 @@ export function assertValidTime(
     to: time.endAt,
   });
   const otherEntries = entries.filter(({ id }) => id !== entryId);
-  const fields = findCorrectionErrors(time, otherEntries, nowMs);
-  if (fields) throw new ApiError('InvalidInput', { fields });
+  assertNoFieldErrors(findCorrectionErrors(time, otherEntries, nowMs));
 }
 
 function appendCorrection(

@@ -5,7 +5,7 @@ import { listJobOrders } from '../../data/workOrders/officeWorkOrders';
 import { findPersonBy } from '../../data/company/people';
 import { findSiteBy } from '../../data/company/sites';
 import { findWorkOrderBy, type StoredWorkOrder } from '../../data/workOrders/workOrders';
-import { ApiError, assertUnique, createFieldError, requireRecord } from '../errors';
+import { assertNoFieldErrors, assertUnique, createFieldError, requireRecord } from '../errors';
 import { createId } from '../identifiers';
 
 export type UnpublishedWorkOrder = Omit<StoredWorkOrder, 'updatedAt'>;
@@ -84,8 +84,7 @@ export function buildWorkOrder(
   if (input.assigneeId !== before?.assigneeId) {
     assertAssignable(database, companyId, input.assigneeId, 'assigneeId');
   }
-  const fields = findTimeWindowErrors(input);
-  if (Object.keys(fields).length > 0) throw new ApiError('InvalidInput', { fields });
+  assertNoFieldErrors(findTimeWindowErrors(input));
 
   const id = createId();
   const after: UnpublishedWorkOrder = {

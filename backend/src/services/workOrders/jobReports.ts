@@ -3,6 +3,7 @@ import type { JobReport } from '@crewstamp/core/office';
 import { listJobOrders } from '../../data/workOrders/officeWorkOrders';
 import { listJobSignOffs } from '../../data/workOrders/signOffs';
 import { findSiteBy } from '../../data/company/sites';
+import { createDateFormat } from '../../views/pdf/dateFormat';
 import type { JobReportView } from '../../views/pdf/jobReport';
 import type { ServerContext } from '../context';
 import { requireRecord } from '../errors';
@@ -56,16 +57,14 @@ export function buildJobReportView(
   report: JobReport,
   { language, timeZone }: { language: Language; timeZone: string },
 ): JobReportView {
-  const dateTimeFormat = new Intl.DateTimeFormat(language, {
-    dateStyle: 'medium',
-    timeStyle: 'short',
-    timeZone,
-  });
   return {
     report,
     translate: getTranslator(language),
-    // The PDF's font lacks the narrow no-break space that Intl puts before AM and PM.
-    formatDateTime: (instant) => dateTimeFormat.format(new Date(instant)).replace(/\s/g, ' '),
+    formatDateTime: createDateFormat(language, {
+      dateStyle: 'medium',
+      timeStyle: 'short',
+      timeZone,
+    }),
     getPhotoPath: (photoId) => getReportPhotoPath(context, report, photoId),
   };
 }

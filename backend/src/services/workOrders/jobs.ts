@@ -14,7 +14,7 @@ import { insertSeriesJob } from '../../data/workOrders/schedule';
 import type { OfficeCaller } from '../callers';
 import { getCompany } from '../company/companies';
 import type { ServerContext } from '../context';
-import { ApiError, requireRecord } from '../errors';
+import { ApiError, createFieldError, requireRecord } from '../errors';
 import { createId } from '../identifiers';
 import { assertAssignable } from './buildWorkOrder';
 import { assertLeadOnCrew, writeJobLead } from './crews';
@@ -44,9 +44,7 @@ export function createJob(
 ): Promise<Job> {
   const { database } = context;
   const limit = Math.floor(MAX_ORDERS_PER_SERIES / assigneeIds.length);
-  if (weekCount > limit) {
-    throw new ApiError('InvalidInput', { fields: { weekCount: { code: 'TooLarge', limit } } });
-  }
+  if (weekCount > limit) throw createFieldError('weekCount', 'TooLarge', limit);
   assertLeadOnCrew(leadId, assigneeIds);
 
   return database.commit(() => {
@@ -89,27 +87,16 @@ function writeWeekChange(
     );
   }
 
-  const {
-    jobId,
-    siteId,
-    title,
-    description,
-    checklist,
-    contactNotes,
-    contactPhone,
-    startAt,
-    endAt,
-  } = template;
   const fields = {
-    jobId,
-    siteId,
-    title,
-    description,
-    contactNotes,
-    contactPhone,
-    checklist,
-    startAt,
-    endAt,
+    jobId: template.jobId,
+    siteId: template.siteId,
+    title: template.title,
+    description: template.description,
+    checklist: template.checklist,
+    contactNotes: template.contactNotes,
+    contactPhone: template.contactPhone,
+    startAt: template.startAt,
+    endAt: template.endAt,
     hourlyRateMinor: template.hourlyRateMinor,
     ...change,
   };
@@ -148,9 +135,8 @@ export function updateJob(
     const addedIds = crewIds.filter((crewId) => !memberIds.includes(crewId));
     const removedIds = memberIds.filter((memberId) => !crewIds.includes(memberId));
     const limit = Math.floor(MAX_ORDERS_PER_SERIES / weeks.length);
-    if (addedIds.length > 0 && crewIds.length > limit) {
-      throw new ApiError('InvalidInput', { fields: { assigneeIds: { code: 'TooMany', limit } } });
-    }
+    if (addedIds.length > 0 && crewIds.length > limit)
+      throw createFieldError('assigneeIds', 'TooMany', limit);
     for (const addedId of addedIds)
       assertAssignable(database, caller.companyId, addedId, 'assigneeIds');
 

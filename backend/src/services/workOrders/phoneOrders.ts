@@ -62,7 +62,7 @@ export function writeProgress(
   return publishWorkOrder(context, order, { ...order, ...timestamp, status });
 }
 
-export function reportProgress(
+export function submitOrderProgress(
   context: ServerContext,
   caller: PhoneCaller,
   id: string,

@@ -3,7 +3,7 @@ import { listCrewMembers, listCrewOrderIds, saveOrderUpdatedAt } from '../../dat
 import type { Database } from '../../data/database';
 import {
   getLatestUpdatedAt,
-  listSiteWorkOrders,
+  listSiteOrderIds,
   saveWorkOrder,
   saveWorkOrderRemoval,
   type StoredWorkOrder,
@@ -18,7 +18,7 @@ export function getNextUpdatedAt(context: ServerContext, companyId: string): str
   );
 }
 
-/** Puts unchanged orders into the next delta, because each is sent with its crew. */
+/** Puts unchanged orders into the next delta, because each is sent with its crew and its client. */
 export function republishOrders(
   context: ServerContext,
   companyId: string,
@@ -36,6 +36,14 @@ export function republishCrewOrders(
 ): void {
   const orderIds = listCrewOrderIds(context.database, person.id, getNow(context));
   republishOrders(context, person.companyId, orderIds);
+}
+
+/** An order carries its site's `clientId`, so the phones need the orders again when that changes. */
+export function republishSiteOrders(
+  context: ServerContext,
+  site: { id: string; companyId: string },
+): void {
+  republishOrders(context, site.companyId, listSiteOrderIds(context.database, site));
 }
 
 type CrewOrder = Pick<StoredWorkOrder, 'id' | 'jobId' | 'assigneeId' | 'status'>;
@@ -79,14 +87,4 @@ export function publishWorkOrder(
   }
   republishOrders(context, after.companyId, listAffectedCrewOrderIds(database, before, after));
   return after;
-}
-
-/** An order carries its site's `clientId`, so the phones need the orders again when that changes. */
-export function republishSiteOrders(
-  context: ServerContext,
-  site: { id: string; companyId: string },
-): void {
-  for (const order of listSiteWorkOrders(context.database, site)) {
-    publishWorkOrder(context, order, order);
-  }
 }

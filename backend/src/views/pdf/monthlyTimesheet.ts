@@ -12,6 +12,7 @@ import type {
   MonthlyTimesheet,
   TimesheetEntry,
 } from '../../services/monthlyTimesheets/readMonthlyTimesheet';
+import { createDateFormat } from './dateFormat';
 import { PDF_COLORS, PDF_MARGIN } from './document';
 import {
   drawHeading,
@@ -43,11 +44,8 @@ interface View extends MonthlyTimesheet, RenderOptions {
 
 function createView(timesheet: MonthlyTimesheet, options: RenderOptions): View {
   const { timeZone } = timesheet;
-  function createFormat(style: Intl.DateTimeFormatOptions): (value: string) => string {
-    const { format } = new Intl.DateTimeFormat(options.language, style);
-    // Intl puts a narrow no-break space before AM and PM, and the font has no glyph for it.
-    return (value) => format(new Date(value)).replaceAll('\u202f', ' ');
-  }
+  const createFormat = (style: Intl.DateTimeFormatOptions): View['formatDate'] =>
+    createDateFormat(options.language, style);
   return {
     ...timesheet,
     ...options,

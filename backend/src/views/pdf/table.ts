@@ -9,7 +9,6 @@ const MAX_TEXT_HEIGHT = 560;
 const ROW_STYLES = {
   header: { font: 'bold', color: PDF_COLORS.muted, background: PDF_COLORS.tint },
   body: { font: 'regular', color: PDF_COLORS.text, background: null },
-  muted: { font: 'regular', color: PDF_COLORS.muted, background: null },
   total: { font: 'bold', color: PDF_COLORS.text, background: null },
 };
 

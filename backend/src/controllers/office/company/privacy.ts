@@ -1,14 +1,10 @@
 import { pipeline } from 'node:stream/promises';
 import { idParamsSchema } from '@crewstamp/core';
 import {
-  auditEventSchema,
-  auditEventsQuerySchema,
-  createPageSchema,
   deletionDecisionSchema,
   deletionRequestsQuerySchema,
   officeDeletionRequestSchema,
 } from '@crewstamp/core/office';
-import { listAuditEvents } from '../../../services/auditLog';
 import {
   completeDeletionRequest,
   getDeletionRequest,
@@ -38,14 +34,5 @@ export const privacyRoutes: Route[] = [
       const chunks = await exportPerson(context, caller, params.id);
       await pipeline(chunks, response.attachment('personal-data.zip'));
     },
-  }),
-  defineRoute({
-    method: 'get',
-    path: `${API_PREFIX}/audit-events`,
-    summary: 'List the changes that administrators and API keys made',
-    access: 'administrator',
-    query: auditEventsQuerySchema,
-    reply: createPageSchema(auditEventSchema),
-    handle: ({ context, caller, query }) => listAuditEvents(context, caller, query),
   }),
 ];

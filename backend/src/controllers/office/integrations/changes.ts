@@ -1,13 +1,8 @@
 import { changesPageSchema, changesQuerySchema } from '@crewstamp/core/office';
 import { listChanges } from '../../../services/changes';
-import { getOpenApiJson } from '../../openApi';
 import { API_PREFIX, defineRoute, type Route } from '../../route';
-import { apiKeyRoutes } from './apiKeys';
-import { webhookRoutes } from './webhooks';
 
-export const integrationRoutes: Route[] = [
-  ...apiKeyRoutes,
-  ...webhookRoutes,
+export const changeRoutes: Route[] = [
   defineRoute({
     method: 'get',
     path: `${API_PREFIX}/changes`,
@@ -16,15 +11,5 @@ export const integrationRoutes: Route[] = [
     query: changesQuerySchema,
     reply: changesPageSchema,
     handle: ({ context, caller, query }) => listChanges(context, caller, query),
-  }),
-  defineRoute({
-    method: 'get',
-    path: `${API_PREFIX}/openapi.json`,
-    summary: 'Get this OpenAPI document',
-    access: 'public',
-    produces: 'application/json',
-    async handle({ response }) {
-      response.type('json').send(await getOpenApiJson());
-    },
   }),
 ];
