@@ -25,7 +25,7 @@ import {
   type CrewKey,
 } from './people';
 import { SITE_KEYS, SITES, type SiteKey } from './sites';
-import { fixClock } from './events/workday';
+import { freezeClock } from './events/workday';
 
 const COMPANY_AGE_MS = 30 * DAY_MS;
 const PENDING_DEVICE_NAMES = ['Andrei’s new Galaxy A55', 'Van 2 tablet'];
@@ -99,7 +99,7 @@ async function addPendingDevices(
 
 /** Creates the company with its clients, sites, people and devices. */
 export async function createDemoCompany(context: ServerContext): Promise<DemoRecords> {
-  const setupContext = fixClock(context, context.getTime() - COMPANY_AGE_MS);
+  const setupContext = freezeClock(context, context.getTime() - COMPANY_AGE_MS);
   const administrator = await createAdministeredCompany(setupContext, DEMO_COMPANY, {
     displayName: ADMINISTRATOR_NAME,
     password: DEMO_PASSWORD,
@@ -116,10 +116,10 @@ export async function createDemoCompany(context: ServerContext): Promise<DemoRec
     rate: '0.418',
   });
   await addRevokedDevice(setupContext, administrator);
-  await addPendingDevices(fixClock(context, context.getTime() - 3 * HOUR_MS), administrator);
+  await addPendingDevices(freezeClock(context, context.getTime() - 3 * HOUR_MS), administrator);
   await createApiKey(setupContext, administrator, { name: 'Accounting', access: 'ReadOnly' });
   await requestDeletion(
-    fixClock(context, context.getTime() - 2 * DAY_MS),
+    freezeClock(context, context.getTime() - 2 * DAY_MS),
     records.phones.jonas,
     createId(),
   );

@@ -14,7 +14,7 @@ const PAY_RULES = resolvePayRules({
   maxMinutesWithoutBreak: 8.5 * 60,
 });
 
-/** Closes the week before last, and leaves last week for you to close. */
+/** Closes the week before last, and leaves last week open. */
 export async function seedPayroll(
   context: ServerContext,
   administrator: AdministratorCaller,

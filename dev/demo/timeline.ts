@@ -17,7 +17,7 @@ import { CREW_KEYS, TEST_LOGIN_KEYS, type CrewKey } from './people';
 import { INCIDENTS, planPunches } from './events/punches';
 import { getJobs, getLeadKey, isDayOff } from './roster';
 import { planSignOffs } from './events/signOffs';
-import { fixClock, type DemoEvent, type Workday } from './events/workday';
+import { freezeClock, type DemoEvent, type Workday } from './events/workday';
 import { ORDER_LEAD_DAY_COUNT, planWorkOrders } from './events/workOrders';
 
 export const HISTORY_DAY_COUNT = 14;
@@ -111,6 +111,6 @@ export async function runTimeline(
   for (const day of days) {
     // Writes that are queued together keep their order and share one fsync.
     const dayEvents = events.filter(({ atMs }) => isSameDay(atMs, day));
-    await Promise.all(dayEvents.map(({ atMs, run }) => run(fixClock(context, atMs))));
+    await Promise.all(dayEvents.map(({ atMs, run }) => run(freezeClock(context, atMs))));
   }
 }

@@ -3,7 +3,7 @@ import type { TileCoordinates } from '@crewstamp/core';
 import sharp from 'sharp';
 import { deriveFraction } from '../seeding/random';
 
-// Every tile is a window on one endless drawing, whose unit is a pixel at REFERENCE_ZOOM.
+// All tiles share one unbounded coordinate system, whose unit is a pixel at REFERENCE_ZOOM.
 
 const TILE_SIZE_PX = 256;
 const REFERENCE_ZOOM = 16;
@@ -23,7 +23,7 @@ const RIVER_Y =
 /** SVG path data, by layer. */
 type Layers = Record<'parks' | 'districts' | 'buildings' | 'streets' | 'avenues', string>;
 
-/** Bends the street grid, so that it looks grown instead of ruled. */
+/** Displaces the grid point by sine waves, so that streets are not straight. */
 function formatPoint(column: number, row: number): string {
   const x = column + 1.3 * Math.sin(row / 6.1 + column / 17) + 0.22 * Math.sin(column * 1.3);
   const y = row + 1.1 * Math.sin(column / 7.3 - row / 13) + 0.22 * Math.sin(row * 1.7);
@@ -107,7 +107,7 @@ function drawTile({ z, x, y }: TileCoordinates): Promise<Buffer> {
 
 export const drawnTileSource: TileSource = { fetchTile: drawTile };
 
-/** Uses `source` until its first failure and drawn tiles from then on, so that one timeout is the last. */
+/** Uses `source` until its first failure and drawn tiles from then on, so that only the first requests wait for a timeout. */
 export function addDrawnFallback(source: TileSource): TileSource {
   let currentSource = source;
   return {

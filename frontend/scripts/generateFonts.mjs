@@ -14,10 +14,9 @@ const OUTPUT_FORMATS = { ttf: 'sfnt', woff2: 'woff2' };
 
 const ICON_SOURCE_DIRECTORIES = [
   FRONTEND_DIRECTORY,
-  path.join(FRONTEND_DIRECTORY, '../dev'),
   path.join(require.resolve('react-native-paper/package.json'), '../src'),
   path.join(require.resolve('react-native-paper-dates/package.json'), '../src'),
-].filter((directory) => existsSync(directory));
+];
 
 const TEXT_CODE_POINT_RANGES = [
   [0x0020, 0x024f], // Latin, with Extended-A and Extended-B

@@ -29,7 +29,7 @@ export interface ApiKeyCaller extends Actor {
   isReadOnly: boolean;
 }
 
-/** Whoever runs an `admin` command on the server's machine. */
+/** The caller of an `admin` command. */
 export interface OperatorCaller extends Actor {
   type: 'Operator';
   id: null;

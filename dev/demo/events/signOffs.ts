@@ -1,6 +1,6 @@
 import type { ServerContext } from '@crewstamp/backend/services/context';
 import { submitSignOff, uploadSignOffPhoto } from '@crewstamp/backend/services/workOrders/signOffs';
-import { parseChecklist, PHOTO_STAGES, type SignaturePoint } from '@crewstamp/core';
+import { parseChecklist, PHOTO_STAGES, toInstant, type SignaturePoint } from '@crewstamp/core';
 import { deriveId } from '../../seeding/random';
 import { drawRoom } from './roomImage';
 import type { DemoEvent, Visit, Workday } from './workday';
@@ -24,7 +24,7 @@ async function signOffVisit(
   await submitSignOff(context, caller, {
     id,
     workOrderId,
-    at: new Date(endMs).toISOString(),
+    at: toInstant(endMs),
     checklist: parseChecklist(job.checklist).map(({ text }) => ({ text, isDone: true })),
     notes: 'We took the empty boxes away for recycling.',
     photos,

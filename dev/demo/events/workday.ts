@@ -33,6 +33,6 @@ export interface DemoEvent {
   run(context: ServerContext): Promise<unknown>;
 }
 
-export function fixClock(context: ServerContext, epochMs: number): ServerContext {
+export function freezeClock(context: ServerContext, epochMs: number): ServerContext {
   return { ...context, getTime: () => epochMs };
 }

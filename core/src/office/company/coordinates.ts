@@ -14,7 +14,7 @@ const ANGLE_PATTERN = new RegExp(
 
 const URL_DEGREES = String.raw`(-?\d{1,3}\.\d+)`;
 const URL_PAIR = `${URL_DEGREES},[+ ]?${URL_DEGREES}`;
-/** Patterns for a marked place come before those for the centre of the view. */
+/** Patterns for a marker take precedence over those for the centre of the view. */
 const URL_PATTERNS = [
   `^.*!3d${URL_DEGREES}!4d${URL_DEGREES}`,
   `mlat=${URL_DEGREES}&mlon=${URL_DEGREES}`,

@@ -51,7 +51,7 @@ const payrollTotalsSchema = z.extend(payMinutesSchema, {
 });
 export type PayrollTotals = z.infer<typeof payrollTotalsSchema>;
 
-/** Names nobody, so a batch keeps it when a person's data is erased. */
+/** Holds no personal data, so a batch keeps it when a person's data is erased. */
 export const payrollSummarySchema = z.object({
   /** Of the employees, including the lines to enter by hand. */
   totals: payrollTotalsSchema,

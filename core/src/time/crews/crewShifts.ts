@@ -7,7 +7,7 @@ import { followsBreak, getSpan, getStatedAt, listGroups, type Pairing } from '..
 
 /** Two punches at most this far apart state the same arrival or departure. */
 const SAME_EVENT_WINDOW_MS = 15 * MINUTE_MS;
-/** An older entry that nobody closes may be a forgotten one, so a new In does not join it. */
+/** An older entry without an Out may have a missing clock-out, so a new In does not join it. */
 const MAX_JOIN_AGE_MS = 6 * HOUR_MS;
 /** A longer entry needs review unless the person, knowing that it was open, closed it. */
 const MAX_UNCONFIRMED_DURATION_MS = 12 * HOUR_MS;
@@ -67,7 +67,7 @@ function findPairingsOfOut(out: PunchGroup, pairings: readonly Pairing[]): Pairi
     : referencedPairings;
 }
 
-/** The person knows best when they left, so their first own Out counts ahead of the lead's. */
+/** The person's first own Out takes precedence over the lead's. */
 function addOut({ outs }: Pairing, out: PunchGroup): void {
   if (hasOwnPunch(out) && !outs.some(hasOwnPunch)) outs.unshift(out);
   else outs.push(out);

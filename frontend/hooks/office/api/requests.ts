@@ -10,7 +10,7 @@ import {
 import type { AxiosRequestConfig } from 'axios';
 import { useOfficeApi } from '../../../contexts/OfficeContext';
 import { useSnackbar } from '../../../contexts/SnackbarContext';
-import { saveFile } from '../../../services/office/saveFile';
+import { saveFile } from '../../../services/platform/system/saveFile';
 import { useDescribeError, type ErrorMessages } from './useDescribeError';
 
 export type QueryParams = Record<string, string | number | boolean | undefined>;

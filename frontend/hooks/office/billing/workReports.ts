@@ -6,7 +6,7 @@ import {
   type WorkReportQuery,
 } from '@crewstamp/core/office';
 import { useOfficeApi } from '../../../contexts/OfficeContext';
-import { saveFile } from '../../../services/office/saveFile';
+import { saveFile } from '../../../services/platform/system/saveFile';
 
 const PATH = 'reports/work';
 const REPORT_TIMEOUT_MS = 10 * MINUTE_MS;

@@ -1,7 +1,7 @@
 import { useMutation } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 import { useOfficeApi } from '../../../contexts/OfficeContext';
-import { saveFile } from '../../../services/office/saveFile';
+import { saveFile } from '../../../services/platform/system/saveFile';
 import { PERSON_OPTIONS } from '../company/people';
 import { useRecordLabel } from '../api/recordOptions';
 import type { Mutation } from '../api/requests';

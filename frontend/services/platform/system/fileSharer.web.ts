@@ -1,4 +1,4 @@
-import { saveFile } from '../../office/saveFile';
+import { saveFile } from './saveFile';
 import type { FileSharer } from '../types';
 
 export const fileSharer: FileSharer = {
