@@ -12,7 +12,7 @@ import { runWithTabLock } from './services/platform/storage/tabLock';
 import type { BackgroundHandlers, Platform } from './services/platform/types';
 import { loadPreferences } from './services/preferences';
 
-export interface AppOptions {
+interface AppOptions {
   platform: Platform;
   Camera: ComponentType<CameraProps>;
   /** Rendered around the screens, inside the providers. */

@@ -3,7 +3,7 @@ import type { AddressInfo } from 'node:net';
 import { simpleParser } from 'mailparser';
 import { SMTPServer } from 'smtp-server';
 
-export interface InboxMessage {
+interface InboxMessage {
   to: string;
   from: string;
   subject: string;

@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 import { addToInstant, HOUR_MS, SECOND_MS, type CountedPunch, type Punch } from '@crewstamp/core';
 
-export type TestPunch = Punch & CountedPunch;
+type TestPunch = Punch & CountedPunch;
 
 export const LEAD_NAME = 'Lena Fischer';
 

@@ -23,7 +23,7 @@ const RETRY_DELAY_MS = 100;
 const WRITE_INTERVAL_MS = 22;
 const PHOTO_SIDE_PX = 96;
 
-export type AcknowledgedWrite =
+type AcknowledgedWrite =
   | { kind: 'punch' | 'expense'; id: string }
   | { kind: 'photo'; id: string; expenseId: string; sha256: string };
 

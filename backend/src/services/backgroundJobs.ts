@@ -11,7 +11,7 @@ import { enforceRetention } from './privacy/retention';
 import { pruneDeliveryLog } from './webhooks/deliveries';
 import { runWebhookDispatcher } from './webhooks/dispatcher';
 
-export interface BackgroundJob {
+interface BackgroundJob {
   name: string;
   /** The delay between the end of one run and the start of the next. */
   intervalMs: number;

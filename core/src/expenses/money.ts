@@ -6,7 +6,7 @@ const EXPONENTS = new Map(currencies.map(({ code, digits }) => [code, digits]));
 
 export const CURRENCY_CODES: readonly string[] = [...EXPONENTS.keys()];
 
-export type ParsedAmount = { amountMinor: number } | { error: FieldError };
+type ParsedAmount = { amountMinor: number } | { error: FieldError };
 
 export function isCurrencyCode(code: string): boolean {
   return EXPONENTS.has(code);

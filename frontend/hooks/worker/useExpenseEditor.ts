@@ -47,7 +47,7 @@ export interface ExpenseEditor extends ExpenseDraft, PhotoEditor {
 }
 
 /** Without `expenseId`, starts a new receipt, or a new mileage claim if `isMileage` is set. */
-export interface ExpenseTarget {
+interface ExpenseTarget {
   expenseId?: string;
   workOrderId?: string;
   isMileage: boolean;

@@ -2,8 +2,7 @@ import { errorReplySchema, SECOND_MS, type FieldErrors } from '@crewstamp/core';
 import type { AxiosResponse } from 'axios';
 
 /** Only `Refused` says anything about the item that was sent. */
-export type FailureKind =
-  'Unreachable' | 'ServerBusy' | 'Unauthenticated' | 'DeviceRevoked' | 'Refused';
+type FailureKind = 'Unreachable' | 'ServerBusy' | 'Unauthenticated' | 'DeviceRevoked' | 'Refused';
 
 interface FailureDetails {
   /** The server's error code. Absent when something else answered, such as a proxy. */

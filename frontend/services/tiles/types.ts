@@ -1,6 +1,6 @@
 import type { TileCoordinates } from '@crewstamp/core';
 
-export interface StoredTile {
+interface StoredTile {
   image: Uint8Array;
   storedAtMs: number;
 }

@@ -10,7 +10,7 @@ import { seedCompany, type Seed } from '../../support/routes/seedCompany';
 
 type Callers = Awaited<ReturnType<typeof createCallers>>;
 
-export interface Outcome extends HttpReply {
+interface Outcome extends HttpReply {
   /** The old and the new version of each row that the request added, changed or deleted. */
   changedRows: string[];
 }

@@ -21,7 +21,7 @@ export interface PhoneEnvironment {
 }
 
 /** One process of the field app, from its start until it is killed. */
-export interface App extends FieldServices {
+interface App extends FieldServices {
   platform: MemoryPlatform;
   isKilled: boolean;
   /** True while its user waits for the result of an action. */

@@ -2,7 +2,7 @@ import { request as sendRequest, type IncomingMessage } from 'node:http';
 import { text } from 'node:stream/consumers';
 import type { AxiosInstance } from 'axios';
 
-export interface Reply {
+interface Reply {
   status: number;
   headers: Record<string, string>;
   data: string;

@@ -1,6 +1,6 @@
 import type { Unsubscribe } from '../../../frontend/services/platform/types';
 
-export interface Emitter<Event> {
+interface Emitter<Event> {
   subscribe(listener: (event: Event) => void): Unsubscribe;
   emit(event: Event): void;
 }

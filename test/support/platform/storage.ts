@@ -11,7 +11,7 @@ export interface DeviceStorage {
   beforeAccess?: (access: StorageAccess) => void;
 }
 
-export interface StorageAccess {
+interface StorageAccess {
   store: 'items' | 'secrets' | 'photos';
   operation: 'read' | 'write' | 'remove';
   /** Absent when all keys are listed. */

@@ -6,7 +6,7 @@ import { PUBLIC_SAMPLES } from './publicSamples';
 import type { SampleTable } from './sampleRequest';
 import { WAGE_READ_SAMPLES, WAGE_WRITE_SAMPLES } from './wageSamples';
 
-export type PermittedCaller =
+type PermittedCaller =
   'anonymous' | 'worker' | 'handoverToken' | 'administrator' | 'readWriteKey' | 'readOnlyKey';
 
 export interface RouteSample {

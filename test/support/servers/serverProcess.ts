@@ -11,7 +11,7 @@ import { waitUntil } from '../waitUntil';
 const MAIN_ARGUMENTS = ['--heap-growing-percent=100', 'backend/dist/main.js'];
 const ADMIN_PATH = 'backend/dist/admin.js';
 
-export interface ServerProcessOptions extends ServerOptions {
+interface ServerProcessOptions extends ServerOptions {
   /** The server logs to this file instead of to `logLines`, so that this process reads none of it. */
   logFilePath?: string;
 }

@@ -21,7 +21,7 @@ export interface ServerOptions {
 }
 
 /** The loopback services and the data directory that a server under test depends on. */
-export interface ServerInfrastructure {
+interface ServerInfrastructure {
   /** The address of `proxy`, which is also `PUBLIC_URL`. */
   url: string;
   /** A client without a bearer token. */

@@ -9,7 +9,7 @@ export interface StoredReceipt {
   hash: Buffer;
 }
 
-export interface SignedReceipt extends StoredReceipt {
+interface SignedReceipt extends StoredReceipt {
   signature: Buffer;
 }
 

@@ -31,7 +31,7 @@ const REFUSAL_DESCRIPTIONS: Record<SignInRefusal, string> = {
   Administrator: 'Administrators sign in to the back office.',
 };
 
-export interface AuthorizationParameters {
+interface AuthorizationParameters {
   deviceCode: string;
   redirectUri: string;
   state: string;

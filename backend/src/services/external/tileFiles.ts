@@ -4,7 +4,7 @@ import { selectEvictions, type CacheEntry, type TileCoordinates } from '@crewsta
 
 const MAX_CACHE_BYTES = 500_000_000;
 
-export interface CachedTile {
+interface CachedTile {
   image: Buffer;
   fetchedAtMs: number;
 }

@@ -27,7 +27,7 @@ const RETRY_DELAYS_MS = [
   24 * HOUR_MS,
 ];
 
-export interface WebhookDispatcher {
+interface WebhookDispatcher {
   /** Enqueues new changes and starts the due deliveries. It does not wait for any receiver. */
   startDeliveries(): Promise<void>;
   waitUntilIdle(): Promise<void>;

@@ -6,7 +6,7 @@ const COLUMN_GAP = 16;
 /** A heading moves to the next page unless this much fits, so that it never ends a page. */
 const MIN_SECTION_HEIGHT = 120;
 
-export interface PageFrame {
+interface PageFrame {
   companyName: string;
   /** The kind of document, such as "Statement". */
   title: string;
@@ -16,7 +16,7 @@ export interface PageFrame {
   createdAt: string;
 }
 
-export interface LabeledValue {
+interface LabeledValue {
   label: string;
   value: string;
 }

@@ -1,7 +1,7 @@
 import { PDF_MARGIN } from './document';
 import { drawHeading, drawParagraph, getContentWidth } from './layout';
 
-export interface PhotoPage {
+interface PhotoPage {
   heading: string;
   caption: string;
   /** The path or the content of a JPEG or PNG file. */

@@ -12,7 +12,7 @@ const ROW_STYLES = {
   total: { font: 'bold', color: PDF_COLORS.text, background: null },
 };
 
-export interface TableColumn {
+interface TableColumn {
   title: string;
   /** The column's share of the table's width. */
   flex: number;

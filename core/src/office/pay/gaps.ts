@@ -29,7 +29,7 @@ export const GAP_TYPES = [
   'UnpaidGap',
   'Off',
 ] as const;
-export type GapType = (typeof GAP_TYPES)[number];
+type GapType = (typeof GAP_TYPES)[number];
 
 /** The time between an entry and the one before it. It is paid with the later entry. */
 export interface Gap {

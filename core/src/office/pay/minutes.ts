@@ -24,7 +24,7 @@ export const NO_MINUTES: PayMinutes = {
 
 /** Each paid minute is in exactly one of these. */
 export const RATE_FIELDS = ['regularMinutes', 'overtimeMinutes', 'doubleMinutes'] as const;
-export type RateField = (typeof RATE_FIELDS)[number];
+type RateField = (typeof RATE_FIELDS)[number];
 export const MINUTE_FIELDS = [...RATE_FIELDS, 'travelMinutes', 'paidBreakMinutes'] as const;
 
 export function sumPayMinutes(items: readonly Partial<PayMinutes>[]): PayMinutes {
@@ -105,7 +105,7 @@ function createRateAllocator(rules: PayRules): (part: WorkdayPart) => Record<Rat
   };
 }
 
-export interface EntryPay<Entry> {
+interface EntryPay<Entry> {
   entry: Entry;
   gap: Gap | null;
   /** Of the entry, and of the gap when that is paid. */

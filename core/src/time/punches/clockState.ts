@@ -13,7 +13,7 @@ export type ClockState =
   /** `entry` is the one that the break ended. */
   | { status: 'OnBreak'; entry: DerivedEntry; since: string };
 
-export type PunchDecision =
+type PunchDecision =
   | { action: 'Record' }
   | { action: 'Merge'; into: CountedPunch }
   | { action: 'RefuseAlreadyIn'; entry: DerivedEntry }
