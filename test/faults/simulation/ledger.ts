@@ -52,6 +52,6 @@ export function countConfirmedItems({
     expenses: expensesById.size,
     mileageClaims: mileageClaims.length,
     signOffs: signOffs.length,
-    photos: [...expensesById.values()].flatMap(({ photoHashes }) => photoHashes).length,
+    receiptPhotos: [...expensesById.values()].flatMap(({ photoHashes }) => photoHashes).length,
   };
 }

@@ -1,6 +1,6 @@
 import { setImmediate as flushMicrotasks } from 'node:timers/promises';
 import { registerDevice, signInUser } from './actions/access';
-import { sendAgain } from './actions/sync';
+import { resendRejectedItems } from './actions/sync';
 import { deliverRequest } from './faults/requests';
 import type { Operation } from './operation';
 import { OPERATIONS } from './operations';
@@ -33,13 +33,13 @@ async function syncEveryPhone(world: World): Promise<void> {
   }
 }
 
-/** Ends every fault and lets the phones sync. Nobody signs in, so hand-overs must do their part. */
+/** Ends every fault and lets the phones sync. No user signs in, so the queues of signed-out users need a hand-over. */
 export async function recoverFromFaults(world: World): Promise<void> {
   // Only what is in storage may count.
   for (const { app } of world.phones) killApp(app);
   for (const operation of OPERATIONS.filter(({ isRecovery }) => isRecovery))
     await runOnEveryPhone(world, operation);
-  await runOnEveryPhone(world, sendAgain);
+  await runOnEveryPhone(world, resendRejectedItems);
   await syncEveryPhone(world);
 }
 

@@ -7,7 +7,7 @@ import type { SimulationOptions, SimulationResult } from './simulate';
 const OPERATIONS_PER_SEED = 5000;
 
 const OPERATION_DEFINITION = `An operation is one step of the simulation: a worker's or the office's action, a fault or its
-end, or the fate of one HTTP request. Set-up, the final sync and the checks are not counted.`;
+end, or the outcome of one HTTP request. Set-up, the final sync and the checks are not counted.`;
 
 /** Runs `runs` one after the other in a child process, because a simulation replaces the timers. */
 async function runInWorker(runs: SimulationOptions[]): Promise<SimulationResult[]> {

@@ -1,4 +1,3 @@
-import { hashSha256 } from '@crewstamp/backend/services/identifiers';
 import { formatDecimalAmount, isExpenseEditable, MAX_PHOTOS_PER_EXPENSE } from '@crewstamp/core';
 import { deleteExpenseDraft } from '../../../../frontend/services/expenses/drafts';
 import { createExpenseDraft } from '../../../../frontend/services/expenses/expenseOptions';
@@ -11,9 +10,9 @@ import {
   removeReceiptPhoto,
 } from '../../../../frontend/services/expenses/receiptPhotos';
 import { submitExpense } from '../../../../frontend/services/expenses/submission';
-import { encodeDataUri } from '../../../support/platform/storage';
 import { defineUserAction, type Operation } from '../operation';
 import { getRecords, type Phone } from '../phone';
+import { createPhotoUri, hashLocalPhotos } from '../photos';
 import type { World } from '../world';
 
 interface ExpenseAction extends Pick<Operation, 'name' | 'weight'> {
@@ -34,11 +33,6 @@ function defineExpenseAction({ appliesTo, run, ...operation }: ExpenseAction): O
       await run(world.random.pickItem(listCandidates(phone)), phone, world);
     },
   });
-}
-
-/** Decoders ignore the bytes after the end of a JPEG, which make each photo unique. */
-export function createPhotoUri({ jpeg, random }: World): string {
-  return encodeDataUri(Buffer.concat([jpeg, random.getBytes(8)]));
 }
 
 export const expenseActions: Operation[] = [
@@ -81,12 +75,10 @@ export const expenseActions: Operation[] = [
     weight: 12,
     appliesTo: ({ status }) => isExpenseEditable(status),
     async run(expense, phone, { ledger }) {
-      const { app, storage } = phone;
+      const { app } = phone;
       const { userId } = getRecords(phone);
       const { supplier, amountText } = expense.fields;
-      const photoHashes = expense.photos.map(({ localPath }) =>
-        hashSha256(storage.photos.get(localPath!)!),
-      );
+      const photoHashes = hashLocalPhotos(phone, expense.photos);
       const errors = await submitExpense(app, expense);
       if (Object.keys(errors).length === 0 && !app.isKilled)
         ledger.expensesById.set(expense.id, { userId, supplier, amountText, photoHashes });

@@ -1,4 +1,3 @@
-import { hashSha256 } from '@crewstamp/backend/services/identifiers';
 import { MAX_PHOTOS_PER_STAGE, PHOTO_STAGES } from '@crewstamp/core';
 import {
   createSignOffDraft,
@@ -10,7 +9,7 @@ import type { LocalSignOff } from '../../../../frontend/services/store/records';
 import { selectWorkOrders } from '../../../../frontend/services/workOrders/workOrders';
 import { defineUserAction, type Operation } from '../operation';
 import { getRecords, type Phone } from '../phone';
-import { createPhotoUri } from './expenses';
+import { createPhotoUri, hashLocalPhotos } from '../photos';
 
 function findDraft(phone: Phone): LocalSignOff | undefined {
   return selectSignOffDrafts(getRecords(phone))[0];
@@ -35,13 +34,11 @@ export const signOffActions: Operation[] = [
     weight: 12,
     isEnabled: (phone) => findDraft(phone) !== undefined,
     async run(phone, { ledger, random }) {
-      const { app, storage } = phone;
+      const { app } = phone;
       const { userId } = getRecords(phone);
       const draft = findDraft(phone)!;
       const customerName = random.getBytes(8).toString('hex');
-      const photoHashes = draft.photos.map(({ localPath }) =>
-        hashSha256(storage.photos.get(localPath!)!),
-      );
+      const photoHashes = hashLocalPhotos(phone, draft.photos);
       await submitSignOff(app, { ...draft, fields: { ...draft.fields, customerName } });
       if (!app.isKilled) ledger.signOffs.push({ userId, customerName, photoHashes });
     },

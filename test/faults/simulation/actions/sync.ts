@@ -10,7 +10,7 @@ function listRejectedItems(phone: Phone): QueueItem[] {
   return selectQueueItems(getRecords(phone)).filter(({ syncState }) => syncState === 'Rejected');
 }
 
-export const sendAgain = defineUserAction({
+export const resendRejectedItems = defineUserAction({
   name: 'send rejected items again',
   weight: 3,
   isEnabled: (phone) => listRejectedItems(phone).length > 0,
@@ -20,7 +20,7 @@ export const sendAgain = defineUserAction({
 });
 
 export const syncActions: Operation[] = [
-  sendAgain,
+  resendRejectedItems,
   {
     name: 'worker: bring the app to the foreground',
     weight: 2,

@@ -23,7 +23,7 @@ function describeEntry({ id, startAt, endAt, minutes }: DerivedEntry): string {
   return `${id} (${startAt} to ${endAt}, ${minutes} minutes)`;
 }
 
-function compareEntries(
+function listEntryDifferences(
   source: string,
   entries: DerivedEntry[],
   serverEntries: DerivedEntry[],
@@ -43,7 +43,7 @@ function compareEntries(
 /** The server updates entries batch by batch. Arrival order must not have changed the result. */
 function checkDerivation(world: World, userId: string): string[] {
   const punches = listPunchesInRange(world.server.context.database, userId, ALL_TIME);
-  return compareEntries(
+  return listEntryDifferences(
     'a derivation from all punches',
     deriveEntries(punches),
     listServerEntries(world, userId),
@@ -55,7 +55,7 @@ function checkConfirmedMinutes(world: World, userId: string): string[] {
   return listServerEntries(world, userId).flatMap((entry) =>
     world.ledger.closedEntries
       .filter(({ id, outPunchId }) => id === entry.id && outPunchId === entry.outPunchId)
-      .flatMap((confirmed) => compareEntries('a confirmation', [confirmed], [entry])),
+      .flatMap((confirmed) => listEntryDifferences('a confirmation', [confirmed], [entry])),
   );
 }
 
@@ -68,7 +68,7 @@ function checkTimesheet(world: World, phone: Phone): string[] {
   const since = world.serverClock.getInstant(-TIMESHEET_DAY_COUNT * DAY_MS);
   const isListed = ({ startAt, endAt }: DerivedEntry): boolean =>
     startAt >= since || endAt === null;
-  return compareEntries(
+  return listEntryDifferences(
     "a phone's timesheet",
     selectEntries(records).filter(isListed),
     listServerEntries(world, records.userId).filter(isListed),

@@ -7,7 +7,7 @@ function countKey(keys: string[], key: string): number {
 }
 
 /**
- * Each confirmed punch must be on the server exactly once. The simulation gives cause for only two
+ * Each confirmed punch must be on the server exactly once. The simulation causes only two
  * rejections, a replaced site token and a lead's punch for a deactivated member. Such a punch must
  * be in the office's list.
  */
