@@ -78,6 +78,8 @@ export interface LocalPhoto {
 export interface QueuedUpload extends Queued {
   /** The photos that are still to be uploaded. Null until the server has accepted `body`. */
   missingPhotoIds: string[] | null;
+  /** The number of runs in which one of its photos timed out or got a server error. */
+  failedUploadCount?: number;
 }
 
 export interface QueuedSubmission extends QueuedUpload {
@@ -187,6 +189,7 @@ export interface DeviceRecords {
   registration?: { deviceCode: string; status: DeviceStatus };
   clockObservation?: { latestTimeMs: number; hasJumpedBack: boolean };
   isAutoDetectDisabled?: boolean;
+  isNotificationOfferAnswered?: boolean;
   arrival?: ArrivalRecord;
   /** The language of each notification that is shown or scheduled, by its id. */
   notificationLanguages?: Record<string, string>;

@@ -1,8 +1,8 @@
 import type { PunchLocator } from '../time/punchLocator';
 import { pushChanges } from './pushChanges';
-import { pushExpenses, pushReceiptPhotos } from './pushExpenses';
+import { pushPhotos } from './pushPhotos';
 import { pushPunches } from './pushPunches';
-import { pushSignOffPhotos, pushSignOffs } from './pushSignOffs';
+import { pushExpenses, pushSignOffs } from './pushSubmissions';
 import { runDespiteServerErrors } from './tasks';
 import type { UserSync } from './userSync';
 
@@ -15,13 +15,6 @@ export function pushRecords(sync: UserSync, punchLocator: PunchLocator): Promise
   ]);
 }
 
-export function pushQueuedPhotos(sync: UserSync): Promise<void> {
-  return runDespiteServerErrors([() => pushReceiptPhotos(sync), () => pushSignOffPhotos(sync)]);
-}
-
 export function pushQueue(sync: UserSync, punchLocator: PunchLocator): Promise<void> {
-  return runDespiteServerErrors([
-    () => pushRecords(sync, punchLocator),
-    () => pushQueuedPhotos(sync),
-  ]);
+  return runDespiteServerErrors([() => pushRecords(sync, punchLocator), () => pushPhotos(sync)]);
 }

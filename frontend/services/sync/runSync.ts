@@ -7,7 +7,8 @@ import type { FieldContext } from '../fieldContext';
 import type { PunchLocator } from '../time/punchLocator';
 import { handOverQueue } from './handover';
 import { pullServerData } from './pull';
-import { pushQueuedPhotos, pushRecords } from './pushQueue';
+import { pushPhotos } from './pushPhotos';
+import { pushRecords } from './pushQueue';
 import { runDespiteServerErrors, runIndependently, waitForAll } from './tasks';
 import { createUserSync, type UserSync } from './userSync';
 
@@ -20,7 +21,7 @@ async function pushAndPull(sync: UserSync, punchLocator: PunchLocator): Promise<
   await runDespiteServerErrors([
     () => pushRecords(sync, punchLocator),
     () =>
-      pushQueuedPhotos(sync).catch((error: unknown) => {
+      pushPhotos(sync).catch((error: unknown) => {
         if (!isRequestFailure(error, 'Unreachable')) throw error;
         // A photo can time out on a connection that is fast enough for the pull.
         uploadFailure = error;
