@@ -28,7 +28,11 @@ beforeAll(async () => {
 afterAll(() => server.close());
 beforeEach(async () => {
   const worker = await company.createWorker();
-  const order = await assignWorkOrder(company, { siteId: site.id, assigneeId: worker.id });
+  const order = await assignWorkOrder(company, {
+    siteId: site.id,
+    assigneeId: worker.id,
+    checklist: 'Return the keys',
+  });
   orderId = order.id;
   platform = createMemoryPlatform(server);
   platform.storage.secrets.set('installId', worker.device.installId).set('token', worker.token);
@@ -100,10 +104,13 @@ test('an odometer that runs backwards is refused beside its field', async () => 
   expect(await screen.findByText(/higher than the reading at the start/)).toBeOnTheScreen();
 });
 
-test('a drawn signature reaches the office', async () => {
+async function openSignOff(customerName: string): Promise<void> {
   await pressButton(/Move the archive/);
   await pressButton(/Job sign-off/);
-  fireEvent.changeText(await screen.findByLabelText('Customer’s name'), 'Aoife Byrne');
+  fireEvent.changeText(await screen.findByLabelText('Customer’s name'), customerName);
+}
+
+async function drawSignature(): Promise<void> {
   const { gesture } = screen.UNSAFE_getAllByType(GestureDetector).at(-1)!.props;
   await act(async () =>
     fireGestureHandler(gesture, [
@@ -113,6 +120,20 @@ test('a drawn signature reaches the office', async () => {
       { state: State.END, x: 60, y: 80 },
     ]),
   );
+}
+
+function listSignOffControls(): unknown[] {
+  return [
+    screen.getByRole('checkbox', { name: 'Return the keys' }),
+    ...screen.getAllByRole('button', { name: /^(Take photo|Gallery|Remove: .*)$/ }),
+    screen.getByLabelText('Notes on the job'),
+    screen.getByLabelText('Customer’s name'),
+  ];
+}
+
+test('a drawn signature reaches the office', async () => {
+  await openSignOff('Aoife Byrne');
+  await drawSignature();
   await pressButton('Complete order');
   await pressButton('Complete');
 
@@ -120,6 +141,32 @@ test('a drawn signature reaches the office', async () => {
     const { signOffs } = await fetchJobReport(company, orderId);
     expect(signOffs[0]?.signature.flat(2)).toEqual([10, 20, 60, 80]);
   });
+});
+
+test('a signature locks the checklist, photos, notes and name', async () => {
+  platform.photoSource.galleryFile = await createJpeg();
+  await openSignOff('Aoife Byrne');
+  fireEvent.press(screen.getAllByLabelText('Gallery')[0]!);
+  await screen.findByLabelText('Remove: Before photo 1');
+  await drawSignature();
+
+  for (const control of listSignOffControls()) expect(control).toBeDisabled();
+});
+
+test('clearing the signature unlocks the sign-off', async () => {
+  await openSignOff('Aoife Byrne');
+  await drawSignature();
+  await pressButton('Clear signature');
+
+  for (const control of listSignOffControls()) expect(control).toBeEnabled();
+});
+
+test('a missing name can be entered after the signature', async () => {
+  await openSignOff('');
+  await drawSignature();
+  fireEvent.changeText(screen.getByLabelText('Customer’s name'), 'A');
+
+  expect(screen.getByLabelText('Customer’s name')).toBeEnabled();
 });
 
 test('the work order list filters by status', async () => {

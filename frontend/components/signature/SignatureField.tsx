@@ -65,4 +65,7 @@ export function SignatureField({
   );
 }
 
-const styles = StyleSheet.create({ field: { maxWidth: 520, gap: SPACING.xs }, hint: { flex: 1 } });
+const styles = StyleSheet.create({
+  field: { maxWidth: 520, gap: SPACING.xs },
+  hint: { flexGrow: 1, flexBasis: 120 },
+});

@@ -26,16 +26,29 @@ interface PhotoFieldProps {
   getPhotoTitle: (number: number) => string;
   maxPhotoCount: number;
   isRequired?: boolean;
+  /** Hides the buttons that add and remove photos. */
   isLocked?: boolean;
+  /** Disables those buttons, which keeps the field's height. */
+  isDisabled?: boolean;
   error?: FieldError;
 }
 
-interface PhotoTileProps extends Pick<PhotoFieldProps, 'editor' | 'ownerUrl' | 'isLocked'> {
+interface PhotoTileProps extends Pick<
+  PhotoFieldProps,
+  'editor' | 'ownerUrl' | 'isLocked' | 'isDisabled'
+> {
   photo: LocalPhoto;
   title: string;
 }
 
-function PhotoTile({ editor, ownerUrl, isLocked, photo, title }: PhotoTileProps): ReactElement {
+function PhotoTile({
+  editor,
+  ownerUrl,
+  isLocked,
+  isDisabled,
+  photo,
+  title,
+}: PhotoTileProps): ReactElement {
   const { t } = useTranslation('expenses');
   const styles = useStyles();
   const image = usePhotoImage(ownerUrl, photo);
@@ -54,6 +67,7 @@ function PhotoTile({ editor, ownerUrl, isLocked, photo, title }: PhotoTileProps)
           icon="trash-can-outline"
           label={t('photos.remove', { title })}
           style={styles.removeButton}
+          isDisabled={isDisabled}
           onPress={() => setIsConfirming(true)}
         />
       )}
@@ -78,6 +92,7 @@ export function PhotoField({
   maxPhotoCount,
   isRequired,
   isLocked,
+  isDisabled,
   error,
 }: PhotoFieldProps): ReactElement {
   const { t } = useTranslation(['expenses', 'errors']);
@@ -112,6 +127,7 @@ export function PhotoField({
               photo={photo}
               ownerUrl={ownerUrl}
               isLocked={isLocked}
+              isDisabled={isDisabled}
               title={getPhotoTitle(index + 1)}
             />
           ))}
@@ -125,13 +141,14 @@ export function PhotoField({
               icon="camera"
               label={t('photos.take')}
               isLoading={photoStatus === 'Importing'}
+              isDisabled={isDisabled}
               onPress={openCamera}
             />
             <Button
               mode="tonal"
               icon="image-outline"
               label={t('photos.pick')}
-              isDisabled={photoStatus === 'Importing'}
+              isDisabled={isDisabled || photoStatus === 'Importing'}
               onPress={editor.pickPhoto}
             />
           </ButtonRow>

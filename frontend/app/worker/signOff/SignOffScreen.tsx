@@ -3,6 +3,7 @@ import {
   MAX_NOTE_LENGTH,
   MAX_PHOTOS_PER_STAGE,
   PHOTO_STAGES,
+  type Signature,
 } from '@crewstamp/core';
 import { useEffect, useRef, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -30,7 +31,12 @@ import { PhotoField } from '../photos/PhotoField';
 import type { WorkerScreenProps } from '../routes';
 import { CompleteDialog } from '../workOrders/CompleteDialog';
 
-function ChecklistFields({ editor }: { editor: SignOffEditor }): ReactElement | null {
+interface SignOffFieldsProps {
+  editor: SignOffEditor;
+  isSigned: boolean;
+}
+
+function ChecklistFields({ editor, isSigned }: SignOffFieldsProps): ReactElement | null {
   const { t } = useTranslation('workOrders');
   const { checklist } = editor.draft.fields;
   if (checklist.length === 0) return null;
@@ -49,10 +55,47 @@ function ChecklistFields({ editor }: { editor: SignOffEditor }): ReactElement | 
             key={text}
             label={text}
             value={isDone}
+            isDisabled={isSigned}
             onChange={(value) => setItemDone(text, value)}
           />
         ))}
       </View>
+    </Fieldset>
+  );
+}
+
+function CustomerFields({ editor, isSigned }: SignOffFieldsProps): ReactElement {
+  const { t } = useTranslation('workOrders');
+  const { draft, errors, changeFields } = editor;
+  const isNamed = draft.fields.customerName.trim() !== '';
+  // A signature requires a name, so a missing one can still be entered.
+  const [wasNamedAtSigning, setWasNamedAtSigning] = useState(isNamed);
+
+  function changeSignature(signature: Signature): void {
+    setWasNamedAtSigning(isNamed);
+    changeFields({ signature });
+  }
+
+  return (
+    <Fieldset legend={t('signOff.customer')}>
+      <TextField
+        label={t('signOff.customerName')}
+        autoCapitalize="words"
+        autoComplete="off"
+        autoCorrect={false}
+        returnKeyType="done"
+        maxLength={MAX_NAME_LENGTH}
+        value={draft.fields.customerName}
+        error={errors.customerName}
+        isDisabled={isSigned && wasNamedAtSigning}
+        onChange={(customerName) => changeFields({ customerName })}
+      />
+      <SignatureField
+        label={t('signOff.signature')}
+        value={draft.fields.signature}
+        onChange={changeSignature}
+      />
+      {isSigned && <Notice icon="lock-outline" message={t('signOff.signedHint')} />}
     </Fieldset>
   );
 }
@@ -77,6 +120,8 @@ function SignOffForm({
     After: useSignOffPhotos(editor, 'After'),
   };
   const isImporting = PHOTO_STAGES.some((stage) => photoEditors[stage].photoStatus === 'Importing');
+  // Signed fields are disabled and not hidden, so that the pad does not move between two strokes.
+  const isSigned = draft.fields.signature.length > 0;
   const scrollRef = useRef<ScrollView>(null);
   const [isCompleting, setIsCompleting] = useState(false);
   const [isFinished, setIsFinished] = useState(false);
@@ -108,7 +153,7 @@ function SignOffForm({
     <Screen scrollRef={scrollRef} footer={footer}>
       <PageHeading title={draft.orderTitle} subtitle={t('signOff.subtitle')} />
       {isOrderWithdrawn && <Notice tone="attention" message={t('signOff.withdrawnNotice')} />}
-      <ChecklistFields editor={editor} />
+      <ChecklistFields editor={editor} isSigned={isSigned} />
       {PHOTO_STAGES.map((stage) => (
         <PhotoField
           key={stage}
@@ -122,6 +167,7 @@ function SignOffForm({
           }}
           getPhotoTitle={(number) => t(`signOff.photoTitles.${stage}`, { number })}
           maxPhotoCount={MAX_PHOTOS_PER_STAGE}
+          isDisabled={isSigned}
         />
       ))}
       <Fieldset legend={t('signOff.notes')}>
@@ -132,27 +178,11 @@ function SignOffForm({
           maxLength={MAX_NOTE_LENGTH}
           value={draft.fields.notes}
           error={errors.notes}
+          isDisabled={isSigned}
           onChange={(notes) => changeFields({ notes })}
         />
       </Fieldset>
-      <Fieldset legend={t('signOff.customer')}>
-        <TextField
-          label={t('signOff.customerName')}
-          autoCapitalize="words"
-          autoComplete="off"
-          autoCorrect={false}
-          returnKeyType="done"
-          maxLength={MAX_NAME_LENGTH}
-          value={draft.fields.customerName}
-          error={errors.customerName}
-          onChange={(customerName) => changeFields({ customerName })}
-        />
-        <SignatureField
-          label={t('signOff.signature')}
-          value={draft.fields.signature}
-          onChange={(signature) => changeFields({ signature })}
-        />
-      </Fieldset>
+      <CustomerFields editor={editor} isSigned={isSigned} />
       {editor.isStored && (
         <DeleteDraftButton
           hasPhotos={draft.photos.length > 0}
