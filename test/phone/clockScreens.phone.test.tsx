@@ -210,3 +210,50 @@ describe('Settings', () => {
     await waitFor(async () => expect((await worker.getState()).profile.language).toBe('en'));
   });
 });
+
+describe('the notification permission', () => {
+  const allowLabel = 'Allow notifications';
+
+  async function waitForOfferToClose(): Promise<void> {
+    await waitFor(() => expect(screen.queryByText(allowLabel)).not.toBeOnTheScreen());
+  }
+
+  beforeEach(() => {
+    platform.notifier.permission.status = 'Undetermined';
+  });
+
+  test('is not offered before a clock-in', async () => {
+    await renderSynced();
+    expect(screen.queryByText(allowLabel)).toBeNull();
+  });
+
+  test('is offered after a clock-in, without a system prompt', async () => {
+    await renderSynced();
+    await pressButton('Scan QR');
+    await readQrCode(formatSiteCode(site.siteToken));
+    await pressButton('Done');
+    await screen.findByText(allowLabel);
+    expect(platform.notifier.permission.requestCount).toBe(0);
+  });
+
+  test('is requested when the offer is accepted', async () => {
+    await renderClockedIn(1);
+    await pressButton(allowLabel);
+    await waitForOfferToClose();
+    expect(platform.notifier.permission.status).toBe('Granted');
+  });
+
+  test('is not requested when the offer is declined', async () => {
+    await renderClockedIn(1);
+    await pressButton('Not now');
+    await waitForOfferToClose();
+    expect(platform.notifier.permission.requestCount).toBe(0);
+  });
+
+  test('can be granted in Settings', async () => {
+    await renderMenuScreen('Settings');
+    await pressButton(allowLabel);
+    await waitForOfferToClose();
+    expect(platform.notifier.permission.status).toBe('Granted');
+  });
+});

@@ -13,6 +13,7 @@ import { TodaysCrew } from '../crew/TodaysCrew';
 import type { WorkerNavigation } from '../routes';
 import { TodaysWorkOrders } from '../workOrders/TodaysWorkOrders';
 import { BreakControls, PunchControls } from './ClockControls';
+import { NotificationOffer } from './NotificationOffer';
 import { StatusCard } from './StatusCard';
 
 function SyncNotice(): ReactElement | null {
@@ -73,6 +74,7 @@ export function TodayScreen(): ReactElement {
       )}
       <SyncNotice />
       {offlineCache && <UpdateNotice offlineCache={offlineCache} />}
+      {state.status === 'ClockedIn' && !isLongShift && <NotificationOffer />}
       <TodaysWorkOrders />
       <AutoDetectNotice />
     </Screen>
