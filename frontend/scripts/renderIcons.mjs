@@ -1,4 +1,5 @@
-// Renders the PNG icons in assets/icon/ and public/icons/ from mark.svg.
+// Renders the PNG icons in assets/icon/ and public/icons/ from mark.svg, and copies it for the server's pages.
+import { copyFile } from 'node:fs/promises';
 import { fileURLToPath } from 'node:url';
 import sharp from 'sharp';
 
@@ -37,3 +38,7 @@ async function renderIcons(icons, outputDirectory) {
 
 await renderIcons(APP_ICONS, 'assets/icon');
 await renderIcons(WEB_MANIFEST_ICONS, 'public/icons');
+await copyFile(
+  resolvePath('assets/icon/mark.svg'),
+  resolvePath('../backend/src/views/templates/mark.svg'),
+);

@@ -31,6 +31,7 @@ export type Page = { title: MessageKey } & (
 
 const templates = new Eta({ views: TEMPLATES_DIRECTORY, cache: true });
 const stylesheet = readFileSync(path.join(TEMPLATES_DIRECTORY, 'page.css'), 'utf8');
+const markBase64 = readFileSync(path.join(TEMPLATES_DIRECTORY, 'mark.svg'), 'base64');
 const passwordLength = { min: MIN_PASSWORD_LENGTH, max: MAX_PASSWORD_LENGTH };
 
 export function renderPage(page: Page, language: Language): string {
@@ -38,6 +39,7 @@ export function renderPage(page: Page, language: Language): string {
     ...page,
     language,
     stylesheet,
+    markUrl: `data:image/svg+xml;base64,${markBase64}`,
     passwordLength,
     t: getTranslator(language),
   });

@@ -16,7 +16,6 @@
   --shell: #0072ae;
   --primary: #0072ae;
   --on-primary: #fff;
-  --container: #d6e4ff;
   --background: #f7f9fc;
   --card: #fff;
   --text: #181c20;
@@ -29,7 +28,6 @@
     --shell: #004b74;
     --primary: #8ecdff;
     --on-primary: #00344f;
-    --container: #1e3f66;
     --background: #101418;
     --card: #1b2127;
     --text: #e0e3e8;
@@ -69,7 +67,7 @@ header p {
 main {
   width: min(400px, 100% - 32px);
   margin: -60px auto 24px;
-  padding: 32px min(32px, 6vw);
+  padding: min(32px, 6vw);
   border-radius: 24px;
   background: var(--card);
   box-shadow: 0 2px 12px rgb(0 0 0 / 14%);
@@ -77,20 +75,15 @@ main {
 main > p {
   color: var(--muted);
 }
-.disc {
-  width: 72px;
-  height: 72px;
+.mark {
+  display: block;
+  box-sizing: content-box;
+  width: 36px;
+  height: 36px;
   margin: 0 auto;
-  padding: 16px;
-  border-radius: 50%;
-  background: var(--container);
-}
-svg {
-  fill: none;
-  stroke: var(--primary);
-  stroke-width: 2;
-  stroke-linecap: round;
-  stroke-linejoin: round;
+  padding: 14px;
+  border-radius: 16px;
+  background: var(--shell);
 }
 h1 {
   margin: 12px 0 8px;
@@ -125,6 +118,12 @@ input[aria-invalid='true'] {
 :focus-visible {
   outline: 2px solid var(--primary);
   outline-offset: 2px;
+}
+input:focus-visible {
+  outline-offset: -1px;
+}
+input[aria-invalid='true']:focus-visible {
+  outline-color: var(--error);
 }
 .error,
 .hint {
