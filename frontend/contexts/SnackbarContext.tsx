@@ -27,17 +27,20 @@ export function SnackbarProvider({ children }: PropsWithChildren): ReactElement 
   return (
     <SnackbarContext value={showSnackbar}>
       {children}
-      <Snackbar
-        key={snackbar.key}
-        visible={snackbar.isVisible}
-        duration={SNACKBAR_DURATION_MS}
-        onDismiss={() => setSnackbar((current) => ({ ...current, isVisible: false }))}
-        wrapperStyle={styles.wrapper}
-        style={styles.snackbar}
-        pointerEvents="none"
-      >
-        {snackbar.message}
-      </Snackbar>
+      {/* Paper animates a hidden snackbar when it mounts. */}
+      {snackbar.message !== '' && (
+        <Snackbar
+          key={snackbar.key}
+          visible={snackbar.isVisible}
+          duration={SNACKBAR_DURATION_MS}
+          onDismiss={() => setSnackbar((current) => ({ ...current, isVisible: false }))}
+          wrapperStyle={styles.wrapper}
+          style={styles.snackbar}
+          pointerEvents="none"
+        >
+          {snackbar.message}
+        </Snackbar>
+      )}
     </SnackbarContext>
   );
 }

@@ -3,8 +3,8 @@ import { StyleSheet, View } from 'react-native';
 import { Text } from 'react-native-paper';
 import { RADIUS, SPACING } from '../../constants/theme';
 import { useAppTheme } from '../../hooks/useAppTheme';
+import { ButtonRow } from '../buttons/ButtonRow';
 import { Icon, type IconName } from '../icons/Icon';
-import { Row } from '../layouts/Row';
 
 const DEFAULT_ICONS = {
   primary: 'information-outline',
@@ -48,7 +48,7 @@ export function Notice({
         <Text variant="bodyMedium" style={{ color }}>
           {message}
         </Text>
-        {children ? <Row style={styles.actions}>{children}</Row> : null}
+        {children ? <ButtonRow style={styles.actions}>{children}</ButtonRow> : null}
       </View>
     </View>
   );

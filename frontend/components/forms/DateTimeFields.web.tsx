@@ -30,6 +30,7 @@ function BrowserField({
           boxSizing: 'border-box',
           width: '100%',
           minHeight: FIELD_HEIGHT,
+          paddingBlock: SPACING.md - 1,
           paddingInline: SPACING.lg - 1,
           appearance: 'none',
           border: error ? `2px solid ${colors.error}` : `1px solid ${colors.outline}`,

@@ -78,6 +78,6 @@ const useStyles = createThemedStyles(({ colors }) => ({
   pressed: { backgroundColor: colors.surfaceVariant },
   invalid: { borderWidth: 2, borderColor: colors.error, paddingVertical: 11, paddingLeft: 14 },
   disabled: { opacity: DISABLED_OPACITY },
-  text: { flex: 1 },
+  text: { flex: 1, minWidth: 0 },
   invalidLabel: { color: colors.error },
 }));

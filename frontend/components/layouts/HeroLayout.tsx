@@ -2,7 +2,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
 import { Text } from 'react-native-paper';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { RADIUS, SPACING, type Tone } from '../../constants/theme';
+import { MAX_HEADING_FONT_SCALE, RADIUS, SPACING, type Tone } from '../../constants/theme';
 import { createThemedStyles } from '../../hooks/useAppTheme';
 import { useBreakpoint } from '../../hooks/useBreakpoint';
 import type { IconName } from '../icons/Icon';
@@ -50,7 +50,11 @@ export function HeroLayout({
       >
         <View style={[styles.hero, isWide ? styles.wideHero : styles.narrowHero]}>
           <Brand />
-          <Text variant={isWide ? 'displaySmall' : 'headlineSmall'} style={styles.headline}>
+          <Text
+            variant={isWide ? 'displaySmall' : 'headlineSmall'}
+            maxFontSizeMultiplier={MAX_HEADING_FONT_SCALE}
+            style={styles.headline}
+          >
             {headline}
           </Text>
           <Text variant="bodyLarge" style={styles.tagline}>
@@ -67,7 +71,12 @@ export function HeroLayout({
           <Card style={[styles.card, { padding: cardPadding }]}>
             <View style={styles.cardHeader}>
               <IconDisc icon={icon} tone={iconTone} size={64} />
-              <Text role="heading" variant="headlineSmall" style={styles.title}>
+              <Text
+                role="heading"
+                variant="headlineSmall"
+                maxFontSizeMultiplier={MAX_HEADING_FONT_SCALE}
+                style={styles.title}
+              >
                 {title}
               </Text>
             </View>
@@ -106,5 +115,5 @@ const useStyles = createThemedStyles(({ colors }) => ({
   wideBody: { flex: 1, justifyContent: 'center', paddingTop: SPACING.xl },
   card: { width: '100%', maxWidth: 400, gap: SPACING.lg, borderRadius: RADIUS.xl },
   cardHeader: { alignItems: 'center', gap: SPACING.md },
-  title: { color: colors.primary, textAlign: 'center' },
+  title: { maxWidth: '100%', color: colors.primary, textAlign: 'center' },
 }));

@@ -1,7 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 import { Text } from 'react-native-paper';
-import { SPACING } from '../../constants/theme';
+import { MAX_HEADING_FONT_SCALE, SPACING } from '../../constants/theme';
 import { createThemedStyles } from '../../hooks/useAppTheme';
 import { useBreakpoint } from '../../hooks/useBreakpoint';
 import { ButtonRow } from '../buttons/ButtonRow';
@@ -24,7 +24,13 @@ export function PageHeading({ title, subtitle, status, actions }: PageHeadingPro
   return (
     <View style={[styles.heading, isWide && styles.wideHeading]}>
       <View style={[styles.text, isWide && styles.wideText]}>
-        <Text role="heading" aria-level={2} variant="headlineSmall" style={styles.title}>
+        <Text
+          role="heading"
+          aria-level={2}
+          variant="headlineSmall"
+          maxFontSizeMultiplier={MAX_HEADING_FONT_SCALE}
+          style={styles.title}
+        >
           {title}
         </Text>
         {subtitle ? <MutedText>{subtitle}</MutedText> : null}

@@ -10,7 +10,7 @@ interface ScreenProps {
   /** Stays visible below the content and above the keyboard. */
   footer?: ReactNode;
   width?: keyof typeof CONTENT_WIDTHS;
-  /** Pass false when a child scrolls, such as a FlatList. The content then has no gutters. */
+  /** Pass false when a child scrolls, such as a FlatList. That child adds 16 px of padding itself. */
   isScrollable?: boolean;
   scrollRef?: Ref<ScrollView>;
 }
@@ -50,7 +50,13 @@ export function Screen({
           {children}
         </ScrollView>
       ) : (
-        <View style={[columnStyle, styles.fixedContent, { paddingBottom: contentInset }]}>
+        <View
+          style={[
+            columnStyle,
+            styles.fixedContent,
+            { paddingHorizontal: gutter - SPACING.lg, paddingBottom: contentInset },
+          ]}
+        >
           {children}
         </View>
       )}

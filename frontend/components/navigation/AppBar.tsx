@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Text } from 'react-native-paper';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { APP_BAR_HEIGHT, SPACING } from '../../constants/theme';
+import { APP_BAR_HEIGHT, MAX_HEADING_FONT_SCALE, SPACING } from '../../constants/theme';
 import { createThemedStyles } from '../../hooks/useAppTheme';
 import { useBreakpoint } from '../../hooks/useBreakpoint';
 import { IconButton } from '../buttons/IconButton';
@@ -40,7 +40,7 @@ export function AppBar({ title, onBack, onOpenMenu, right }: AppBarProps): React
           role="heading"
           variant="titleLarge"
           numberOfLines={isNarrow ? 2 : 1}
-          maxFontSizeMultiplier={1.4}
+          maxFontSizeMultiplier={MAX_HEADING_FONT_SCALE}
           style={[
             styles.title,
             isNarrow && styles.narrowTitle,

@@ -4,7 +4,13 @@ import { useTranslation } from 'react-i18next';
 import { Platform, ScrollView, View } from 'react-native';
 import { Text, TouchableRipple } from 'react-native-paper';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { APP_BAR_HEIGHT, RADIUS, SPACING, TOUCH_TARGET_SIZE } from '../../constants/theme';
+import {
+  APP_BAR_HEIGHT,
+  MAX_HEADING_FONT_SCALE,
+  RADIUS,
+  SPACING,
+  TOUCH_TARGET_SIZE,
+} from '../../constants/theme';
 import { createThemedStyles, useAppTheme } from '../../hooks/useAppTheme';
 import { useBreakpoint } from '../../hooks/useBreakpoint';
 import { Icon, type IconName } from '../icons/Icon';
@@ -93,6 +99,7 @@ export function DrawerItem({
         <Icon name={icon} size={isCompact ? 18 : 22} color={color} />
         <Text
           variant={isCompact ? 'labelLarge' : 'titleMedium'}
+          maxFontSizeMultiplier={MAX_HEADING_FONT_SCALE}
           style={[styles.itemLabel, { color }]}
         >
           {label}
@@ -109,7 +116,7 @@ const CONTENT_INDENT = SPACING.md + SPACING.lg;
 const useStyles = createThemedStyles(({ colors }) => ({
   drawer: { flex: 1 },
   brand: { minHeight: APP_BAR_HEIGHT, justifyContent: 'center', paddingLeft: SPACING.xl },
-  items: { paddingHorizontal: SPACING.md, paddingVertical: SPACING.xs },
+  items: { flexGrow: 1, paddingHorizontal: SPACING.md, paddingVertical: SPACING.xs },
   caption: {
     marginHorizontal: CONTENT_INDENT,
     marginVertical: SPACING.sm,
@@ -123,7 +130,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
     letterSpacing: 1,
     textTransform: 'uppercase',
   },
-  item: { borderRadius: RADIUS.xl },
+  item: { justifyContent: 'center', borderRadius: RADIUS.xl },
   activeItem: { backgroundColor: colors.shellContainer },
   itemContent: {
     minHeight: TOUCH_TARGET_SIZE,
@@ -133,5 +140,5 @@ const useStyles = createThemedStyles(({ colors }) => ({
     paddingHorizontal: SPACING.lg,
   },
   compactItemContent: { minHeight: COMPACT_ITEM_HEIGHT },
-  itemLabel: { flex: 1 },
+  itemLabel: { flex: 1, minWidth: 0 },
 }));

@@ -5,6 +5,7 @@ import { Text } from 'react-native-paper';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Button } from '../../../components/buttons/Button';
 import { IconButton } from '../../../components/buttons/IconButton';
+import { Row } from '../../../components/layouts/Row';
 import { CONTENT_WIDTHS, SPACING } from '../../../constants/theme';
 import { createThemedStyles } from '../../../hooks/useAppTheme';
 
@@ -21,13 +22,15 @@ export function ArrivalPrompt({ siteName, onAccept, onDismiss }: ArrivalPromptPr
   const insets = useSafeAreaInsets();
   return (
     <View role="status" aria-live="polite" style={[styles.bar, { paddingBottom: insets.bottom }]}>
-      <View style={styles.content}>
+      <Row style={styles.content}>
         <Text variant="titleSmall" numberOfLines={4} style={styles.message}>
           {t('notifications:arrival.title', { site: siteName })}
         </Text>
-        <Button label={t('clockIn')} onPress={onAccept} style={styles.acceptButton} />
-        <IconButton icon="close" label={t('notNow')} onPress={onDismiss} />
-      </View>
+        <View style={styles.actions}>
+          <Button label={t('clockIn')} onPress={onAccept} style={styles.acceptButton} />
+          <IconButton icon="close" label={t('notNow')} onPress={onDismiss} />
+        </View>
+      </Row>
     </View>
   );
 }
@@ -37,13 +40,18 @@ const useStyles = createThemedStyles(({ colors }) => ({
   content: {
     width: '100%',
     maxWidth: CONTENT_WIDTHS.regular,
-    flexDirection: 'row',
-    alignItems: 'center',
     paddingVertical: SPACING.md,
     paddingLeft: SPACING.lg,
     paddingRight: SPACING.xs,
+  },
+  // The message takes the spare width. The actions fill a line only after they have wrapped.
+  message: { flexGrow: 100, flexBasis: 176, color: colors.onPrimaryContainer },
+  actions: {
+    flexGrow: 1,
+    maxWidth: '100%',
+    flexDirection: 'row',
+    alignItems: 'center',
     gap: SPACING.xs,
   },
-  message: { flex: 1, marginRight: SPACING.sm, color: colors.onPrimaryContainer },
-  acceptButton: { maxWidth: '45%' },
+  acceptButton: { flexGrow: 1, flexShrink: 1 },
 }));

@@ -7,7 +7,7 @@ import { IconDisc } from '../../../components/icons/IconDisc';
 import { EmptyState } from '../../../components/feedback/EmptyState';
 import { MutedText } from '../../../components/layouts/MutedText';
 import { Screen } from '../../../components/layouts/Screen';
-import { SPACING } from '../../../constants/theme';
+import { MAX_HEADING_FONT_SCALE, SPACING } from '../../../constants/theme';
 import { useActiveSite, useArrivalPrompt } from '../../../hooks/worker/sites/arrival';
 import { useLivePosition } from '../../../hooks/worker/device/useLivePosition';
 import { GpsClockIn } from '../map/GpsClockIn';
@@ -44,7 +44,13 @@ export function ArrivalScreen({ route, navigation }: WorkerScreenProps<'Arrival'
       <View style={styles.column}>
         <View style={styles.summary}>
           <IconDisc icon="map-marker-radius-outline" size={96} />
-          <Text role="heading" aria-level={2} variant="headlineMedium" style={styles.name}>
+          <Text
+            role="heading"
+            aria-level={2}
+            variant="headlineMedium"
+            maxFontSizeMultiplier={MAX_HEADING_FONT_SCALE}
+            style={styles.name}
+          >
             {site.name}
           </Text>
           <MutedText variant="bodyLarge" style={styles.address}>

@@ -6,6 +6,7 @@ import { Button } from '../../../components/buttons/Button';
 import { IconDisc } from '../../../components/icons/IconDisc';
 import { MutedText } from '../../../components/layouts/MutedText';
 import { Dialog } from '../../../components/modals/Dialog';
+import { MAX_HEADING_FONT_SCALE } from '../../../constants/theme';
 import { usePlatform } from '../../../contexts/PlatformContext';
 import { usePunchFlow } from '../../../contexts/PunchFlowContext';
 import { useFormat } from '../../../hooks/useFormat';
@@ -101,7 +102,12 @@ export function RefusalDialog({ refusal, request, onDismiss }: RefusalDialogProp
         icon={refusal.result === 'OutsideGeofence' ? 'map-marker-distance' : 'alert-outline'}
         tone={refusal.result === 'NotStored' ? 'error' : 'attention'}
       />
-      <Text role="heading" aria-level={2} variant="titleLarge">
+      <Text
+        role="heading"
+        aria-level={2}
+        variant="titleLarge"
+        maxFontSizeMultiplier={MAX_HEADING_FONT_SCALE}
+      >
         {title}
       </Text>
       {message ? <MutedText variant="bodyLarge">{message}</MutedText> : null}

@@ -32,4 +32,4 @@ export function CorrectionsScreen(): ReactElement {
   );
 }
 
-const styles = StyleSheet.create({ list: { gap: SPACING.md, padding: SPACING.lg } });
+const styles = StyleSheet.create({ list: { flexGrow: 1, gap: SPACING.md, padding: SPACING.lg } });

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Text } from 'react-native-paper';
 import { IconDisc } from '../../../components/icons/IconDisc';
-import { RADIUS, SPACING } from '../../../constants/theme';
+import { MAX_HEADING_FONT_SCALE, RADIUS, SPACING } from '../../../constants/theme';
 import { createThemedStyles } from '../../../hooks/useAppTheme';
 import { useBreakpoint } from '../../../hooks/useBreakpoint';
 import { useFormat } from '../../../hooks/useFormat';
@@ -80,6 +80,7 @@ export function StatusCard({ state }: { state: ClockState }): ReactElement {
             role="heading"
             aria-level={2}
             variant={titleVariant}
+            maxFontSizeMultiplier={MAX_HEADING_FONT_SCALE}
             numberOfLines={isNarrow ? 2 : 3}
             style={styles.title}
           >

@@ -8,6 +8,7 @@ import { EmptyState } from '../../../components/feedback/EmptyState';
 import { Screen } from '../../../components/layouts/Screen';
 import { SPACING } from '../../../constants/theme';
 import { useFormat } from '../../../hooks/useFormat';
+import { useHasSynced } from '../../../hooks/worker/sync/syncStatus';
 import { useStartOfToday } from '../../../hooks/worker/time/clock';
 import { useWorkOrders } from '../../../hooks/worker/workOrders';
 import { UnsentSignOffNotices } from '../signOff/signOffLinks';
@@ -16,11 +17,15 @@ import { WorkOrderCard } from './WorkOrderCard';
 const FILTERS = ['All', ...WORK_ORDER_STATUSES] as const;
 
 export function WorkOrdersScreen(): ReactElement {
-  const { t } = useTranslation(['workOrders', 'clock']);
+  const { t } = useTranslation(['workOrders', 'clock', 'sync']);
   const { formatDate } = useFormat();
   const [filter, setFilter] = useState<(typeof FILTERS)[number]>('All');
   const startOfToday = useStartOfToday();
-  const orders = useWorkOrders().filter(({ status }) => filter === 'All' || status === filter);
+  const hasSynced = useHasSynced();
+  const allOrders = useWorkOrders();
+  const hasOrders = allOrders.length > 0;
+  const emptyHint = t(hasSynced ? 'list.emptyHint' : 'sync:firstSyncWaiting');
+  const orders = allOrders.filter(({ status }) => filter === 'All' || status === filter);
   const upcomingOrders = orders.filter(({ endAt }) => endAt > startOfToday);
   const earlierOrders = orders.filter(({ endAt }) => endAt <= startOfToday).reverse();
   const listedOrders = [...upcomingOrders, ...earlierOrders];
@@ -57,23 +62,25 @@ export function WorkOrdersScreen(): ReactElement {
         ListHeaderComponent={
           <>
             <UnsentSignOffNotices />
-            <ChoiceChips
-              isLabelHidden
-              label={t('list.filter')}
-              value={filter}
-              onChange={setFilter}
-              options={FILTERS.map((value) => ({
-                value,
-                label: value === 'All' ? t('list.all') : t(`statuses.${value}`),
-              }))}
-            />
+            {hasOrders && (
+              <ChoiceChips
+                isLabelHidden
+                label={t('list.filter')}
+                value={filter}
+                onChange={setFilter}
+                options={FILTERS.map((value) => ({
+                  value,
+                  label: value === 'All' ? t('list.all') : t(`statuses.${value}`),
+                }))}
+              />
+            )}
           </>
         }
         ListEmptyComponent={
           <EmptyState
             icon="clipboard-text-outline"
-            title={t(filter === 'All' ? 'list.empty' : 'list.noMatches')}
-            message={t(filter === 'All' ? 'list.emptyHint' : 'list.noMatchesHint')}
+            title={t(hasOrders ? 'list.noMatches' : 'list.empty')}
+            message={hasOrders ? t('list.noMatchesHint') : emptyHint}
           />
         }
       />
