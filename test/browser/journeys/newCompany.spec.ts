@@ -16,6 +16,7 @@ import {
   openOffice,
   openSection,
 } from '../../support/browser/office';
+import { createTestCompany } from '../../support/company';
 import { closeConfirmation } from '../field/clockSteps';
 
 const WORKER = {
@@ -30,6 +31,19 @@ const SITES_CSV = [
   'Name;Client;Address;Latitude;Longitude',
   'Harbour Depot;Northwind Offices;Alexanderplatz 1, Berlin;52,5219;13,4132',
 ].join('\n');
+
+/** Returns a time zone in which the current hour is 12. `Etc/GMT+1` is one hour behind UTC. */
+function getNoonTimeZone(): string {
+  const hoursBehindUtc = new Date().getUTCHours() - 12;
+  return `Etc/GMT${hoursBehindUtc < 0 ? '' : '+'}${hoursBehindUtc}`;
+}
+
+// The server runs on the real clock. In this zone, no day, week or month ends during the journey.
+test.use({
+  timezoneId: getNoonTimeZone(),
+  company: async ({ server, timezoneId }, provide) =>
+    provide(await createTestCompany(server, { timeZone: timezoneId })),
+});
 
 async function importRow(office: Page, csv: string): Promise<void> {
   await chooseCsv(office, 'Choose a file', csv);
