@@ -9,3 +9,7 @@ test.each([
 ])('the preferences %j resolve to %s', (preferredTags, expected) => {
   expect(resolveLanguage(preferredTags)).toBe(expected);
 });
+
+test('a preferred language that is not offered yields to the next one', () => {
+  expect(resolveLanguage(['uk-UA', 'de-DE'], ['en', 'de'])).toBe('de');
+});

@@ -5,10 +5,13 @@ function getPrimarySubtag(languageTag: string): string {
   return languageTag.toLowerCase().replace(/[-_].*/, '');
 }
 
-/** Returns the first supported language among BCP 47 `preferredTags`, or English. */
-export function resolveLanguage(preferredTags: readonly string[]): Language {
+/** Returns the first of the BCP 47 `preferredTags` that is among `languages`, or English. */
+export function resolveLanguage(
+  preferredTags: readonly string[],
+  languages: readonly Language[] = LANGUAGES,
+): Language {
   for (const tag of preferredTags) {
-    const match = LANGUAGES.find(
+    const match = languages.find(
       (language) => getPrimarySubtag(language) === getPrimarySubtag(tag),
     );
     if (match) return match;

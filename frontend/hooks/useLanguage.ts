@@ -1,12 +1,12 @@
-import { LANGUAGES, resolveLanguage, type Language } from '@crewstamp/core';
+import { resolveLanguage, type Language } from '@crewstamp/core';
 import { useTranslation } from 'react-i18next';
-import { isLanguageAvailable } from '../services/i18n';
+import { listAvailableLanguages } from '../services/i18n';
 
 /** Returns the language in use, and those that have translations. `usePreferences` changes it. */
 export function useLanguage(): { language: Language; availableLanguages: Language[] } {
   const { i18n } = useTranslation();
   return {
     language: resolveLanguage([i18n.language]),
-    availableLanguages: LANGUAGES.filter(isLanguageAvailable),
+    availableLanguages: listAvailableLanguages(),
   };
 }

@@ -1,5 +1,5 @@
 import './pluralRules';
-import { resolveLanguage, type Language } from '@crewstamp/core';
+import { LANGUAGES, resolveLanguage, type Language } from '@crewstamp/core';
 import { getLocales } from 'expo-localization';
 import i18next from 'i18next';
 import type { Catalog, Namespaces } from './catalog';
@@ -33,8 +33,10 @@ export function addCatalog(catalog: Catalog): void {
   addNamespaces('en', catalog.english);
 }
 
-export function isLanguageAvailable(language: Language): boolean {
-  return language === 'en' || [...catalogs].every(({ loaders }) => language in loaders);
+export function listAvailableLanguages(): Language[] {
+  return LANGUAGES.filter(
+    (language) => language === 'en' || [...catalogs].every(({ loaders }) => language in loaders),
+  );
 }
 
 export function getCurrentLanguage(): Language {
@@ -42,12 +44,13 @@ export function getCurrentLanguage(): Language {
 }
 
 /**
- * Switches to `override`, or to the device's language when it is null. Rejects and keeps the
- * current language when the translations cannot be loaded.
+ * Switches to the first available one of `override` and the device's languages. Rejects and keeps
+ * the current language when the translations cannot be loaded.
  */
 export async function applyLanguage(override: Language | null): Promise<void> {
-  const preferred = override ?? resolveLanguage(getLocales().map((locale) => locale.languageTag));
-  const language = isLanguageAvailable(preferred) ? preferred : 'en';
+  const deviceTags = getLocales().map((locale) => locale.languageTag);
+  const preferredTags = override ? [override, ...deviceTags] : deviceTags;
+  const language = resolveLanguage(preferredTags, listAvailableLanguages());
   requestedLanguage = language;
   await Promise.all(
     [...catalogs].map(async ({ loaders }) => {
