@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { Text } from 'react-native-paper';
 import { RADIUS, SPACING } from '../../constants/theme';
 import { createThemedStyles } from '../../hooks/useAppTheme';
-import { Row } from '../layouts/Row';
+import { ButtonRow } from '../buttons/ButtonRow';
 import { CopyButton } from './CopyButton';
 
 export function CopyableText({
@@ -14,12 +14,12 @@ export function CopyableText({
 }): ReactElement {
   const styles = useStyles();
   return (
-    <Row>
+    <ButtonRow>
       <Text selectable variant="bodyMedium" style={styles.text}>
         {text}
       </Text>
       <CopyButton label={copyLabel} text={text} />
-    </Row>
+    </ButtonRow>
   );
 }
 

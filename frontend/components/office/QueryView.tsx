@@ -1,8 +1,9 @@
 import type { UseQueryResult } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
-import { useDescribeError } from '../../hooks/office/api/useDescribeError';
+import { isNotFoundError, useDescribeError } from '../../hooks/office/api/useDescribeError';
 import { ErrorState } from '../feedback/ErrorState';
 import { LoadingState } from '../feedback/LoadingState';
+import { NotFoundState } from './NotFoundState';
 
 interface QueryViewProps<Data> {
   query: UseQueryResult<Data>;
@@ -14,5 +15,6 @@ export function QueryView<Data>({ query, children }: QueryViewProps<Data>): Reac
   const describeError = useDescribeError();
   if (query.data !== undefined) return children(query.data);
   if (!query.error) return <LoadingState />;
+  if (isNotFoundError(query.error)) return <NotFoundState />;
   return <ErrorState message={describeError(query.error)} onRetry={query.refetch} />;
 }

@@ -22,12 +22,15 @@ export function useListParams(): [ListParams, (change: ListParams) => void] {
 export interface ListState {
   /** The screen's parameters and the cursor. Pass it to the resource's list hook. */
   queryParams: QueryParams;
+  /** The names of the parameters that narrow the list, `search` included. */
+  activeFilterNames: string[];
   pageNumber: number;
   showNextPage: (cursor: string) => void;
   showPreviousPage: () => void;
 }
 
-export function useListState(): ListState {
+/** `scopeNames` are the route's parameters that are not filters, such as a record's `id`. */
+export function useListState(scopeNames: readonly string[] = []): ListState {
   const [params] = useListParams();
   const paramsKey = JSON.stringify(params);
   const [paging, setPaging] = useState({ paramsKey, cursors: [] as string[] });
@@ -37,6 +40,9 @@ export function useListState(): ListState {
   const { cursors } = paging;
   return {
     queryParams: { ...params, cursor: cursors.at(-1) },
+    activeFilterNames: Object.keys(params).filter(
+      (name) => params[name] && name !== 'order' && !scopeNames.includes(name),
+    ),
     pageNumber: cursors.length + 1,
     showNextPage: (cursor) => setPaging({ paramsKey, cursors: [...cursors, cursor] }),
     showPreviousPage: () => setPaging({ paramsKey, cursors: cursors.slice(0, -1) }),

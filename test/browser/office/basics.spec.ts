@@ -124,3 +124,9 @@ test('a short window scrolls the drawer to the active section', async ({ page, c
   await openOffice(page, company, 'audit-log');
   await expect(getButton(page.getByRole('navigation'), 'Audit log')).toBeInViewport();
 });
+
+test('a record that does not exist offers no retry', async ({ page, company }) => {
+  await openOffice(page, company, `people/${company.id}`);
+  await expect(page.getByText('There is nothing at this address')).toBeVisible();
+  await expect(getButton(page, 'Try again')).toHaveCount(0);
+});

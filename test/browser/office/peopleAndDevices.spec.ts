@@ -80,3 +80,29 @@ test('imported people are invited together', async ({ page, company, server }) =
     .poll(() => server.inbox.messages.map(({ to }) => to))
     .toEqual(expect.arrayContaining(['ana@example.com', 'ben@example.com']));
 });
+
+test('selecting a row shows the bulk action without moving the rows', async ({ page, company }) => {
+  const rows = Array.from(
+    { length: 30 },
+    (_, index) => `Worker ${index},worker${index}@example.com`,
+  );
+  await runImport(company, 'people', ['name,email', ...rows].join('\n'));
+  await openOffice(page, company, 'people');
+  const checkbox = page.getByRole('checkbox', { name: 'Select Worker 0' });
+  const expectedBox = await checkbox.boundingBox();
+  await checkbox.click();
+  await expect(getButton(page, 'Invite 1 person')).toBeInViewport();
+  expect(await checkbox.boundingBox()).toEqual(expectedBox);
+});
+
+test('a change of role can be backdated', async ({ page, company }) => {
+  const person = await company.createPerson();
+  await openOffice(page, company, `people/${person.id}/edit`);
+  await page.getByRole('radio', { name: 'Subcontractor' }).click();
+  await page.getByLabel('Applies from').fill('2026-06-01');
+  const responseEvent = page.waitForResponse((response) => response.request().method() === 'PATCH');
+  await getButton(page, 'Save').click();
+  const response = await responseEvent;
+  expect(response.request().postDataJSON()).toMatchObject({ roleSince: '2026-06-01' });
+  expect(response.status()).toBe(200);
+});

@@ -107,3 +107,18 @@ test('an order is cancelled from the list', async ({ page, company, schedule }) 
   await expect(page.getByRole('row', { name: JOB_DEFAULTS.title })).toContainText('Cancelled');
   await expectAccessible(page);
 });
+
+test('a company without workers is asked to add one in any week', async ({ page, company }) => {
+  await openOffice(page, company, 'schedule?date=2026-06-15');
+  await expect(getButton(page, 'Add a person')).toBeVisible();
+});
+
+test('saving a job without a crew scrolls to that field', async ({ page, company, site }) => {
+  await page.setViewportSize({ width: 390, height: 640 });
+  await openOffice(page, company, 'schedule/new');
+  await fillFields(page, { Title: 'Move the archive' });
+  await getButton(page, 'Site').click();
+  await page.getByRole('radio', { name: site.name }).click();
+  await getButton(page, 'Save').click();
+  await expect(getButton(page, 'Add to the crew')).toBeInViewport();
+});

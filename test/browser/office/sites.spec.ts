@@ -20,7 +20,7 @@ async function saveSite(page: Page): Promise<OfficeSite> {
 
 test('pasted coordinates and the slider set the geofence', async ({ page, company, site }) => {
   await openOffice(page, company, `sites/${site.id}/edit`);
-  await fillFields(page, { 'Paste coordinates or a map link': `33°54'S 18°25'30"E` });
+  await fillFields(page, { 'Coordinates or map link': `33°54'S 18°25'30"E` });
   await page.getByRole('slider').fill('300');
   await expectAccessible(page);
   expect(await saveSite(page)).toMatchObject({ lat: -33.9, lng: 18.425, radiusM: 300 });
@@ -51,4 +51,15 @@ test('a tag written after a replacement holds the new code', async ({ page, comp
   await expect(page.getByText('Tag written.')).toBeVisible();
   const { body } = await company.http.get<OfficeSite>(`/api/v1/sites/${site.id}`);
   expect(await page.evaluate(() => window.writtenNfcText)).toBe(formatSiteCode(body.siteToken));
+});
+
+test("the first site's form opens with the client that was just added", async ({
+  page,
+  company,
+}) => {
+  await openOffice(page, company, 'sites/new');
+  await getButton(page, 'Add client').click();
+  await fillFields(page, { Name: 'Contoso' });
+  await getButton(page, 'Save').click();
+  await expect(getButton(page, 'Client: Contoso')).toBeVisible();
 });

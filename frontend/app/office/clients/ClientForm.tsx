@@ -15,6 +15,7 @@ import {
 } from '../../../hooks/office/forms/formValues';
 import { useOfficeSession } from '../../../hooks/office/session';
 import { useOfficeForm } from '../../../hooks/office/forms/useOfficeForm';
+import { useFormat } from '../../../hooks/useFormat';
 import type { OfficeScreenProps } from '../shell/section';
 
 interface ClientFormProps {
@@ -23,15 +24,16 @@ interface ClientFormProps {
 }
 
 function ClientForm({ client, onSaved }: ClientFormProps): ReactElement {
-  const { t } = useTranslation('clients');
+  const { t } = useTranslation(['clients', 'office']);
   const { currency } = useOfficeSession().company;
+  const { locale } = useFormat();
   const saveClient = useSaveClient();
   const { getFieldProps, ...form } = useOfficeForm({
     schema: newClientSchema,
     defaultValues: {
       name: client?.name ?? '',
       externalRef: client?.externalRef ?? '',
-      hourlyRateMinor: formatOptionalAmount(client?.hourlyRateMinor ?? null, currency),
+      hourlyRateMinor: formatOptionalAmount(client?.hourlyRateMinor ?? null, currency, locale),
     },
     toInput: (values) => ({
       ...values,
@@ -43,19 +45,20 @@ function ClientForm({ client, onSaved }: ClientFormProps): ReactElement {
       onSaved();
     },
     successMessage: t('saved'),
+    invalidMessages: { hourlyRateMinor: t('office:invalidAmount') },
   });
 
   return (
     <FormFrame form={form}>
       <Fieldset legend={t('client')}>
+        <TextField
+          {...getFieldProps('name')}
+          label={t('name')}
+          autoCapitalize="words"
+          autoComplete="off"
+          autoFocus={!client}
+        />
         <FieldColumns>
-          <TextField
-            {...getFieldProps('name')}
-            label={t('name')}
-            autoCapitalize="words"
-            autoComplete="off"
-            autoFocus={!client}
-          />
           <HourlyRateField {...getFieldProps('hourlyRateMinor')} owner="client" />
           <ExternalRefField {...getFieldProps('externalRef')} />
         </FieldColumns>

@@ -9,6 +9,7 @@ import { useListState } from '../../../hooks/office/listState';
 import { useOfficeSession } from '../../../hooks/office/session';
 import { useFormat } from '../../../hooks/useFormat';
 import type { OfficeScreenProps } from '../shell/section';
+import { OpenImportButton } from '../imports/OpenImportButton';
 
 export function ClientsScreen({ navigation }: OfficeScreenProps<'Clients'>): ReactElement {
   const { t } = useTranslation(['clients', 'office', 'statements']);
@@ -51,6 +52,7 @@ export function ClientsScreen({ navigation }: OfficeScreenProps<'Clients'>): Rea
           icon: 'briefcase-outline',
           title: t('empty.title'),
           message: t('empty.message'),
+          children: <OpenImportButton resource="clients" />,
         }}
       />
     </Screen>

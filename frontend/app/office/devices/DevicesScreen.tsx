@@ -83,6 +83,7 @@ export function DevicesScreen({ navigation }: OfficeScreenProps<'Devices'>): Rea
           },
         ]}
         renderActions={(device) => <DeviceActions key={device.status} device={device} />}
+        isSelectable={({ status }) => status === 'Pending'}
         renderBulkActions={(devices, clearSelection) => (
           <ApproveDevicesButton devices={devices} onApproved={clearSelection} />
         )}

@@ -22,6 +22,7 @@ import {
 import { useOfficeSession } from '../../../hooks/office/session';
 import { useAction } from '../../../hooks/office/forms/useAction';
 import { useFormat } from '../../../hooks/useFormat';
+import { AppAddressCard } from './AppAddressCard';
 
 function ValidJoinCode({ joinCode, expiresAt }: JoinCode): ReactElement {
   const { t } = useTranslation('devices');
@@ -86,6 +87,7 @@ export function JoinCodeScreen(): ReactElement {
       <QueryView query={useJoinCode()}>
         {(code) => (code ? <ValidJoinCode {...code} /> : <MissingJoinCode />)}
       </QueryView>
+      <AppAddressCard />
     </Screen>
   );
 }

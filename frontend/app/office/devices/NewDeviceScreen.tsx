@@ -9,6 +9,7 @@ import { useSaveDevice } from '../../../hooks/office/company/devices';
 import { parseOptionalText } from '../../../hooks/office/forms/formValues';
 import { useOfficeForm } from '../../../hooks/office/forms/useOfficeForm';
 import type { OfficeScreenProps } from '../shell/section';
+import { AppAddressCard } from './AppAddressCard';
 
 export function NewDeviceScreen({ navigation }: OfficeScreenProps<'NewDevice'>): ReactElement {
   const { t } = useTranslation('devices');
@@ -22,6 +23,7 @@ export function NewDeviceScreen({ navigation }: OfficeScreenProps<'NewDevice'>):
       navigation.goBack();
     },
     successMessage: t('register.done'),
+    invalidMessages: { code: t('register.invalidCode') },
   });
 
   return (
@@ -45,6 +47,7 @@ export function NewDeviceScreen({ navigation }: OfficeScreenProps<'NewDevice'>):
           />
         </FieldColumns>
       </Fieldset>
+      <AppAddressCard />
     </FormFrame>
   );
 }

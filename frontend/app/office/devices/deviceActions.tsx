@@ -46,17 +46,15 @@ interface ApproveDevicesButtonProps {
   onApproved: () => void;
 }
 
-/** Approves those of `devices` that are pending. */
 export function ApproveDevicesButton({
   devices,
   onApproved,
 }: ApproveDevicesButtonProps): ReactElement {
   const { t } = useTranslation('devices');
   const approval = useApproveDevices();
-  const pendingDevices = devices.filter((device) => device.status === 'Pending');
 
   async function approveDevices(): Promise<void> {
-    await approval.mutateAsync(pendingDevices.map(({ id }) => id));
+    await approval.mutateAsync(devices.map(({ id }) => id));
     onApproved();
   }
 
@@ -65,8 +63,7 @@ export function ApproveDevicesButton({
       tone="working"
       icon="check"
       label={t('approveMany.label')}
-      isDisabled={pendingDevices.length === 0}
-      question={t('approveMany.question', { count: pendingDevices.length })}
+      question={t('approveMany.question', { count: devices.length })}
       message={t('approveMany.message')}
       onConfirm={approveDevices}
     />

@@ -4,11 +4,11 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Text } from 'react-native-paper';
 import { Button } from '../../../components/buttons/Button';
+import { ButtonRow } from '../../../components/buttons/ButtonRow';
 import { PickerField } from '../../../components/forms/PickerField';
 import { IconDisc } from '../../../components/icons/IconDisc';
 import { MutedText } from '../../../components/layouts/MutedText';
 import { Notice } from '../../../components/feedback/Notice';
-import { Row } from '../../../components/layouts/Row';
 import { RADIUS, SPACING } from '../../../constants/theme';
 import type { ImportFlow } from '../../../hooks/office/integrations/useImportFlow';
 import { createThemedStyles } from '../../../hooks/useAppTheme';
@@ -40,7 +40,7 @@ export function FileChoice({ flow }: { flow: ImportFlow }): ReactElement {
   return (
     <>
       <div onDragOver={handleDrag} onDragLeave={handleDrag} onDrop={handleDrag}>
-        <Row
+        <ButtonRow
           style={[
             styles.dropZone,
             !upload && styles.emptyDropZone,
@@ -65,7 +65,7 @@ export function FileChoice({ flow }: { flow: ImportFlow }): ReactElement {
             isDisabled={flow.isImporting}
             onPress={() => inputRef.current?.click()}
           />
-        </Row>
+        </ButtonRow>
         <input
           ref={inputRef}
           hidden
@@ -102,7 +102,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
     borderColor: colors.outline,
     backgroundColor: colors.surface,
   },
-  emptyDropZone: { paddingVertical: 2 * SPACING.xl },
+  emptyDropZone: { paddingVertical: SPACING.xxl },
   activeDropZone: { borderColor: colors.primary, backgroundColor: colors.primaryContainer },
   text: { flexGrow: 1, flexShrink: 1, flexBasis: 160 },
 }));

@@ -2,8 +2,8 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Button } from '../../../components/buttons/Button';
+import { ButtonRow } from '../../../components/buttons/ButtonRow';
 import { Notice } from '../../../components/feedback/Notice';
-import { Row } from '../../../components/layouts/Row';
 import { TaskProgress } from '../../../components/office/TaskProgress';
 import type { ImportFlow } from '../../../hooks/office/integrations/useImportFlow';
 import { useFormat } from '../../../hooks/useFormat';
@@ -35,7 +35,7 @@ export function ImportFooter({ flow, progressId, onShowPreview }: ImportFooterPr
   return (
     <>
       {flow.importErrorMessage ? <Notice tone="error" message={flow.importErrorMessage} /> : null}
-      <Row aria-live="polite">
+      <ButtonRow aria-live="polite">
         {report?.errorCount === 0 && <ImportCounts report={report} />}
         {report && report.errorCount > 0 && report.columns.length > 0 && (
           <Button
@@ -63,7 +63,7 @@ export function ImportFooter({ flow, progressId, onShowPreview }: ImportFooterPr
           onPress={flow.runImport}
           style={styles.submitButton}
         />
-      </Row>
+      </ButtonRow>
     </>
   );
 }

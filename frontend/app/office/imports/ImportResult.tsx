@@ -1,5 +1,4 @@
 import { IMPORT_RESOURCES, type ImportReport, type ImportResource } from '@crewstamp/core/office';
-import { useLinkTo } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
@@ -7,6 +6,7 @@ import { Button } from '../../../components/buttons/Button';
 import { ButtonRow } from '../../../components/buttons/ButtonRow';
 import { EmptyState } from '../../../components/feedback/EmptyState';
 import { Screen } from '../../../components/layouts/Screen';
+import { useOpenPath } from '../../../hooks/office/useOpenPath';
 import { ImportCounts } from './ImportCounts';
 
 const LIST_PATHS: Record<ImportResource, string> = {
@@ -24,7 +24,7 @@ interface ImportResultProps {
 
 export function ImportResult({ resource, report, onContinue }: ImportResultProps): ReactElement {
   const { t } = useTranslation('imports');
-  const linkTo = useLinkTo();
+  const openPath = useOpenPath();
   const nextResource = IMPORT_RESOURCES[IMPORT_RESOURCES.indexOf(resource) + 1] ?? resource;
   return (
     <Screen>
@@ -39,7 +39,7 @@ export function ImportResult({ resource, report, onContinue }: ImportResultProps
           <Button
             mode="outlined"
             label={t(`resources.${resource}.view`)}
-            onPress={() => linkTo(LIST_PATHS[resource])}
+            onPress={() => openPath(LIST_PATHS[resource])}
           />
           <Button
             label={t(`resources.${resource}.continue`)}

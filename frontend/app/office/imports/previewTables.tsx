@@ -6,9 +6,9 @@ import { Notice } from '../../../components/feedback/Notice';
 import { StatusChip } from '../../../components/feedback/StatusChip';
 import { ItemCards } from '../../../components/office/list/ItemCards';
 import { ItemTable } from '../../../components/office/list/ItemTable';
-import { useOfficeSession } from '../../../hooks/office/session';
 import { useBreakpoint } from '../../../hooks/useBreakpoint';
 import { useFormat } from '../../../hooks/useFormat';
+import { useFormatTimeWindow } from '../schedule/orderDisplay';
 import { ACTION_CHIPS } from './ImportCounts';
 import { useDescribeImportError } from './useDescribeImportError';
 
@@ -57,16 +57,13 @@ export function ErrorTable({ report }: { report: ImportReport }): ReactElement {
 
 export function RowTable({ report }: { report: ImportReport }): ReactElement {
   const { t } = useTranslation('imports');
-  const { formatDateTime } = useFormat();
-  const { timeZone } = useOfficeSession().company;
+  const formatTimeWindow = useFormatTimeWindow('medium');
   const Items = useBreakpoint('desktop') ? ItemTable : ItemCards;
   const rowCount = report.created + report.updated;
 
   function describeRow({ details, startAt, endAt }: ImportPreviewRow): string {
-    const timeWindow = [startAt, endAt].flatMap((instant) =>
-      instant ? formatDateTime(instant, timeZone) : [],
-    );
-    return `${details.join(' · ')}\n${timeWindow.join(' – ')}`.trim();
+    const timeWindow = startAt && endAt ? formatTimeWindow({ startAt, endAt }) : '';
+    return `${details.join(' · ')}\n${timeWindow}`.trim();
   }
 
   return (

@@ -4,12 +4,12 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Text } from 'react-native-paper';
 import { Button } from '../../../components/buttons/Button';
-import { EmptyState } from '../../../components/feedback/EmptyState';
 import { MutedText } from '../../../components/layouts/MutedText';
 import { Row } from '../../../components/layouts/Row';
 import { StatusChip } from '../../../components/feedback/StatusChip';
 import { OptionFilter } from '../../../components/office/list/filters';
 import { ResourceList } from '../../../components/office/list/ResourceList';
+import { SectionHeading } from '../../../components/office/SectionHeading';
 import { useSnackbar } from '../../../contexts/SnackbarContext';
 import { useListState } from '../../../hooks/office/listState';
 import { useOfficeSession } from '../../../hooks/office/session';
@@ -65,20 +65,13 @@ export function DeliveryLog({ webhookId }: { webhookId: string }): ReactElement 
   const { t } = useTranslation(['integrations', 'office']);
   const { formatDateTime } = useFormat();
   const { timeZone } = useOfficeSession().company;
-  const list = useListState();
+  const list = useListState(['id']);
   const query = useDeliveries(webhookId, list.queryParams);
-  const emptyState = {
-    icon: 'send-outline',
-    title: t('deliveries.empty'),
-    message: t('deliveries.emptyHint'),
-  } as const;
 
   return (
     <>
-      <Row>
-        <Text role="heading" aria-level={3} variant="titleMedium" style={styles.heading}>
-          {t('deliveries.title')}
-        </Text>
+      <Row style={styles.header}>
+        <SectionHeading title={t('deliveries.title')} />
         <OptionFilter
           name="status"
           label={t('office:status')}
@@ -88,45 +81,41 @@ export function DeliveryLog({ webhookId }: { webhookId: string }): ReactElement 
           }))}
         />
       </Row>
-      {/* The list's own empty state would take the route's id for a filter, and offer to clear it. */}
-      {query.data?.items.length === 0 ? (
-        <EmptyState {...emptyState} />
-      ) : (
-        <ResourceList
-          list={list}
-          query={query}
-          nameColumn={{
-            title: t('deliveries.event'),
-            flex: 1.5,
-            defaultOrder: 'desc',
-            getName: ({ eventType }) => t(`deliveries.events.${eventType}`),
-            getDescription: ({ createdAt }) => formatDateTime(createdAt, timeZone),
-          }}
-          columns={[
-            {
-              title: t('office:status'),
-              renderCell: ({ status }) => (
-                <StatusChip
-                  tone={STATUS_TONES[status]}
-                  label={t(`deliveries.statuses.${status}`)}
-                />
-              ),
-            },
-            {
-              title: t('deliveries.result'),
-              flex: 2.5,
-              renderCell: (delivery) =>
-                delivery.attemptCount > 0 ? <DeliveryResult delivery={delivery} /> : null,
-            },
-          ]}
-          renderActions={({ id, attemptCount }) =>
-            attemptCount > 0 ? <ResendButton deliveryId={id} /> : null
-          }
-          emptyState={emptyState}
-        />
-      )}
+      <ResourceList
+        list={list}
+        query={query}
+        nameColumn={{
+          title: t('deliveries.event'),
+          flex: 1.5,
+          defaultOrder: 'desc',
+          getName: ({ eventType }) => t(`deliveries.events.${eventType}`),
+          getDescription: ({ createdAt }) => formatDateTime(createdAt, timeZone),
+        }}
+        columns={[
+          {
+            title: t('office:status'),
+            renderCell: ({ status }) => (
+              <StatusChip tone={STATUS_TONES[status]} label={t(`deliveries.statuses.${status}`)} />
+            ),
+          },
+          {
+            title: t('deliveries.result'),
+            flex: 2.5,
+            renderCell: (delivery) =>
+              delivery.attemptCount > 0 ? <DeliveryResult delivery={delivery} /> : null,
+          },
+        ]}
+        renderActions={({ id, attemptCount }) =>
+          attemptCount > 0 ? <ResendButton deliveryId={id} /> : null
+        }
+        emptyState={{
+          icon: 'send-outline',
+          title: t('deliveries.empty'),
+          message: t('deliveries.emptyHint'),
+        }}
+      />
     </>
   );
 }
 
-const styles = StyleSheet.create({ heading: { flexGrow: 1 } });
+const styles = StyleSheet.create({ header: { justifyContent: 'space-between' } });

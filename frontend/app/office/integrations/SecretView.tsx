@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Button } from '../../../components/buttons/Button';
+import { ButtonRow } from '../../../components/buttons/ButtonRow';
 import { Card } from '../../../components/layouts/Card';
 import { Notice } from '../../../components/feedback/Notice';
 import { PageHeading } from '../../../components/layouts/PageHeading';
@@ -28,9 +29,14 @@ export function SecretView({ textKey, secret }: SecretViewProps): ReactElement {
         <CopyableText text={secret} copyLabel={t(`${textKey}.created.copy`)} />
         <Notice tone="attention" message={t('shownOnce')} />
       </Card>
-      <Button label={t('common:done')} onPress={navigation.goBack} style={styles.doneButton} />
+      <ButtonRow style={styles.actions}>
+        <Button label={t('common:done')} onPress={navigation.goBack} style={styles.doneButton} />
+      </ButtonRow>
     </Screen>
   );
 }
 
-const styles = StyleSheet.create({ doneButton: { alignSelf: 'flex-end', minWidth: 140 } });
+const styles = StyleSheet.create({
+  actions: { justifyContent: 'flex-end' },
+  doneButton: { minWidth: 140 },
+});

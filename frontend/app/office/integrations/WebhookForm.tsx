@@ -40,6 +40,7 @@ function WebhookForm({ webhook, onSubmit }: WebhookFormProps): ReactElement {
     },
     onSubmit,
     successMessage: webhook && t('webhooks.saved'),
+    invalidMessages: { url: t('webhooks.invalidUrl') },
   });
   const typesField = getFieldProps('types');
 

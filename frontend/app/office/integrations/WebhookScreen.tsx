@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../../components/buttons/Button';
 import { Notice } from '../../../components/feedback/Notice';
+import { StatusChip } from '../../../components/feedback/StatusChip';
 import { PageHeading } from '../../../components/layouts/PageHeading';
 import { Screen } from '../../../components/layouts/Screen';
 import { ConfirmButton } from '../../../components/office/ConfirmButton';
@@ -14,6 +15,7 @@ import {
 } from '../../../hooks/office/integrations/webhooks';
 import type { OfficeScreenProps } from '../shell/section';
 import { DeliveryLog } from './DeliveryLog';
+import { WebhookStatusChip } from './WebhookStatusChip';
 
 export function WebhookScreen({ navigation, route }: OfficeScreenProps<'Webhook'>): ReactElement {
   const { t } = useTranslation(['integrations', 'office']);
@@ -28,15 +30,23 @@ export function WebhookScreen({ navigation, route }: OfficeScreenProps<'Webhook'
 
   return (
     <QueryView query={useWebhook(id)}>
-      {({ url, active }) => (
+      {(webhook) => (
         <Screen width="wide">
           <PageHeading
-            title={new URL(url).host}
-            subtitle={url}
+            title={new URL(webhook.url).host}
+            subtitle={webhook.url}
+            status={
+              <>
+                <WebhookStatusChip webhook={webhook} />
+                {webhook.types.map((type) => (
+                  <StatusChip key={type} tone="primary" label={t(`webhooks.types.${type}`)} />
+                ))}
+              </>
+            }
             actions={
               <>
                 <ConfirmButton
-                  mode="text"
+                  mode="outlined"
                   tone="error"
                   label={t('webhooks.delete.label')}
                   question={t('webhooks.delete.question')}
@@ -52,7 +62,7 @@ export function WebhookScreen({ navigation, route }: OfficeScreenProps<'Webhook'
                 <Button
                   icon="send-outline"
                   label={t('webhooks.sendTest')}
-                  isDisabled={!active}
+                  isDisabled={!webhook.active}
                   isLoading={testEvent.isRunning}
                   onPress={() => testEvent.runAction(id)}
                 />
@@ -60,13 +70,7 @@ export function WebhookScreen({ navigation, route }: OfficeScreenProps<'Webhook'
             }
           />
           {testEvent.errorMessage ? <Notice tone="error" message={testEvent.errorMessage} /> : null}
-          {!active && (
-            <Notice
-              tone="attention"
-              title={t('webhooks.paused')}
-              message={t('webhooks.pausedHint')}
-            />
-          )}
+          {!webhook.active && <Notice tone="attention" message={t('webhooks.pausedHint')} />}
           <DeliveryLog webhookId={id} />
         </Screen>
       )}

@@ -1,21 +1,14 @@
-import { MAX_WEBHOOK_COUNT, type Webhook } from '@crewstamp/core/office';
+import { MAX_WEBHOOK_COUNT } from '@crewstamp/core/office';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../../components/buttons/Button';
 import { PageHeading } from '../../../components/layouts/PageHeading';
 import { Screen } from '../../../components/layouts/Screen';
-import { StatusChip } from '../../../components/feedback/StatusChip';
 import { ResourceList } from '../../../components/office/list/ResourceList';
 import { useListState } from '../../../hooks/office/listState';
 import { useWebhooks } from '../../../hooks/office/integrations/webhooks';
 import type { OfficeScreenProps } from '../shell/section';
-
-function WebhookStatusChip({ webhook }: { webhook: Webhook }): ReactElement {
-  const { t } = useTranslation(['integrations', 'office']);
-  if (!webhook.active) return <StatusChip label={t('webhooks.paused')} />;
-  if (webhook.failing) return <StatusChip tone="error" label={t('webhooks.failing')} />;
-  return <StatusChip tone="working" label={t('office:active')} />;
-}
+import { WebhookStatusChip } from './WebhookStatusChip';
 
 export function WebhooksScreen({ navigation }: OfficeScreenProps<'Webhooks'>): ReactElement {
   const { t } = useTranslation(['integrations', 'office']);
@@ -45,7 +38,7 @@ export function WebhooksScreen({ navigation }: OfficeScreenProps<'Webhooks'>): R
           title: t('webhooks.url'),
           flex: 3,
           getName: ({ url }) => new URL(url).host,
-          getDescription: ({ url }) => url,
+          getDescription: ({ url }) => url.replace(new URL(url).origin, ''),
         }}
         columns={[
           {

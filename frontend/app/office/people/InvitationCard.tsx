@@ -27,6 +27,7 @@ export function InvitationCard({ person }: { person: Person }): ReactElement {
   const downloadLetter = useDownloadInvitationLetter();
   const wasEmailRequested = variables?.sendEmail === true;
   const name = person.displayName;
+  const mainButtonMode = person.hasPassword ? 'outlined' : 'contained';
 
   return (
     <Card title={t('invitation.title')}>
@@ -35,9 +36,11 @@ export function InvitationCard({ person }: { person: Person }): ReactElement {
           ? t('invitation.resetMessage', { name })
           : t('invitation.message', { name })}
       </MutedText>
+      {!canSendEmail && <MutedText>{t('invitation.noEmail')}</MutedText>}
       <ButtonRow>
         {canSendEmail && (
           <Button
+            mode={mainButtonMode}
             icon="email-outline"
             label={t('invitation.sendEmail')}
             isLoading={isPending && wasEmailRequested}
@@ -45,7 +48,7 @@ export function InvitationCard({ person }: { person: Person }): ReactElement {
           />
         )}
         <Button
-          mode={canSendEmail ? 'outlined' : 'contained'}
+          mode={canSendEmail ? 'outlined' : mainButtonMode}
           icon="link-variant"
           label={t('invitation.createLink')}
           isLoading={isPending && !wasEmailRequested}

@@ -10,16 +10,15 @@ interface InvitePeopleButtonProps {
   onInvited: () => void;
 }
 
-/** E-mails an invitation to each of `people` who is active and has no password. */
+/** E-mails an invitation to each of `people`. */
 export function InvitePeopleButton({ people, onInvited }: InvitePeopleButtonProps): ReactElement {
   const { t } = useTranslation('people');
   const showSnackbar = useSnackbar();
   const { mutateAsync: emailInvitations } = useEmailInvitations();
-  const invitees = people.filter(({ active, hasPassword }) => active && !hasPassword);
-  const count = invitees.length;
+  const count = people.length;
 
   async function invitePeople(): Promise<void> {
-    const failedPeople = await emailInvitations(invitees);
+    const failedPeople = await emailInvitations(people);
     if (failedPeople.length > 0) {
       const names = failedPeople.map(({ displayName }) => displayName).join(', ');
       showSnackbar(t('inviteMany.failed', { names }));

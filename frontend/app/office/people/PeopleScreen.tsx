@@ -70,6 +70,7 @@ export function PeopleScreen({ navigation }: OfficeScreenProps<'People'>): React
           },
         ]}
         onOpen={({ id }) => navigation.navigate('Person', { id })}
+        isSelectable={({ active, hasPassword }) => active && !hasPassword}
         renderBulkActions={
           canSendEmail
             ? (people, clearSelection) => (

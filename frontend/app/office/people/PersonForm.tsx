@@ -1,10 +1,11 @@
-import { LANGUAGES, ROLES } from '@crewstamp/core';
-import { newPersonSchema, type Person } from '@crewstamp/core/office';
+import { LANGUAGES, ROLES, type Language, type Role } from '@crewstamp/core';
+import { personChangeSchema, type Person } from '@crewstamp/core/office';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { PickerField } from '../../../components/forms/PickerField';
 import { RadioCards } from '../../../components/forms/RadioCards';
 import { TextField } from '../../../components/forms/TextField';
+import { DateField } from '../../../components/forms/DateTimeFields';
 import { FieldColumns, Fieldset } from '../../../components/layouts/Fieldset';
 import { ExternalRefField } from '../../../components/office/form/ExternalRefField';
 import { FormFrame } from '../../../components/office/form/FormFrame';
@@ -15,6 +16,8 @@ import { parseOptionalText } from '../../../hooks/office/forms/formValues';
 import { usePerson, useSavePerson } from '../../../hooks/office/company/people';
 import { useOfficeSession } from '../../../hooks/office/session';
 import { useOfficeForm } from '../../../hooks/office/forms/useOfficeForm';
+import { useCompanyToday } from '../../../hooks/office/dates';
+import { useLanguage } from '../../../hooks/useLanguage';
 import type { OfficeScreenProps } from '../shell/section';
 
 interface PersonFormProps {
@@ -22,19 +25,43 @@ interface PersonFormProps {
   onSaved: (person: Person) => void;
 }
 
+interface RoleValues {
+  role: Role;
+  firm: string;
+}
+
+function parseFirm({ role, firm }: RoleValues): string | null {
+  return role === 'Subcontractor' ? parseOptionalText(firm) : null;
+}
+
+/** Another firm counts as another role, because payroll totals subcontractors by firm. */
+function isRoleChanged(person: Person | undefined, values: RoleValues): boolean {
+  return person !== undefined && (person.role !== values.role || person.firm !== parseFirm(values));
+}
+
+/** Returns the office's language, or the administrator's own when the office does not have it. */
+function useDefaultLanguage(): Language {
+  const { language, availableLanguages } = useLanguage();
+  const ownLanguage = useOfficeSession().person.language;
+  return availableLanguages.includes(ownLanguage) ? language : ownLanguage;
+}
+
 function PersonForm({ person, onSaved }: PersonFormProps): ReactElement {
   const { t } = useTranslation(['people', 'common']);
-  const session = useOfficeSession();
+  const { company } = useOfficeSession();
+  const today = useCompanyToday();
+  const defaultLanguage = useDefaultLanguage();
   const savePerson = useSavePerson();
   const { getFieldProps, ...form } = useOfficeForm({
-    schema: newPersonSchema,
+    schema: personChangeSchema,
     defaultValues: {
       displayName: person?.displayName ?? '',
       email: person?.email ?? '',
       phone: person?.phone ?? '',
-      language: person?.language ?? session.person.language,
+      language: person?.language ?? defaultLanguage,
       role: person?.role ?? 'Worker',
       firm: person?.firm ?? '',
+      roleSince: '',
       payrollNumber: person?.payrollNumber ?? '',
       timeZone: person?.timeZone ?? null,
       externalRef: person?.externalRef ?? '',
@@ -42,7 +69,8 @@ function PersonForm({ person, onSaved }: PersonFormProps): ReactElement {
     toInput: (values) => ({
       ...values,
       phone: parseOptionalText(values.phone),
-      firm: values.role === 'Subcontractor' ? parseOptionalText(values.firm) : null,
+      firm: parseFirm(values),
+      roleSince: isRoleChanged(person, values) ? parseOptionalText(values.roleSince) : null,
       payrollNumber: parseOptionalText(values.payrollNumber),
       externalRef: parseOptionalText(values.externalRef),
     }),
@@ -50,6 +78,7 @@ function PersonForm({ person, onSaved }: PersonFormProps): ReactElement {
     successMessage: t('saved'),
   });
   const roleProps = getFieldProps('role');
+  const firmProps = getFieldProps('firm');
   const timeZoneProps = getFieldProps('timeZone');
 
   return (
@@ -100,7 +129,15 @@ function PersonForm({ person, onSaved }: PersonFormProps): ReactElement {
           }))}
         />
         {roleProps.value === 'Subcontractor' && (
-          <TextField {...getFieldProps('firm')} label={t('fields.firm')} hint={t('hints.firm')} />
+          <TextField {...firmProps} label={t('fields.firm')} hint={t('hints.firm')} />
+        )}
+        {isRoleChanged(person, { role: roleProps.value, firm: firmProps.value }) && (
+          <DateField
+            {...getFieldProps('roleSince')}
+            label={t('fields.roleSince')}
+            hint={t('hints.roleSince')}
+            max={today}
+          />
         )}
       </Fieldset>
       <Fieldset legend={t('legends.payroll')}>
@@ -115,7 +152,7 @@ function PersonForm({ person, onSaved }: PersonFormProps): ReactElement {
         <TimeZoneField
           {...timeZoneProps}
           label={t('fields.timeZone')}
-          hint={t('hints.timeZone', { timeZone: formatTimeZone(session.company.timeZone) })}
+          hint={t('hints.timeZone', { timeZone: formatTimeZone(company.timeZone) })}
           onClear={() => timeZoneProps.onChange(null)}
         />
       </Fieldset>

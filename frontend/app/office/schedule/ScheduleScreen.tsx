@@ -32,7 +32,7 @@ export function ScheduleScreen({ navigation }: OfficeScreenProps<'Schedule'>): R
   const date = parseDateParam(params.date) ?? today;
   const weekStart = getIsoWeekStart(date);
   const days = listWeekDays(weekStart, today, useOfficeSession().company.timeZone);
-  const list = useListState();
+  const list = useListState(['date']);
   const { search, cursor } = list.queryParams;
   const query = useSchedule({ search, cursor, from: weekStart, limit: PEOPLE_PER_PAGE });
 
@@ -50,7 +50,7 @@ export function ScheduleScreen({ navigation }: OfficeScreenProps<'Schedule'>): R
           start: formatCalendarDate(weekStart, 'short'),
           end: formatCalendarDate(addCalendarDays(weekStart, DAYS_PER_WEEK - 1)),
         })}
-        subtitle={t(isDesktop ? 'board.dragHint' : 'board.tapHint')}
+        subtitle={isDesktop ? t('board.dragHint') : undefined}
         actions={
           <>
             <Button

@@ -12,6 +12,7 @@ import { PERSON_OPTIONS } from '../../../hooks/office/company/people';
 import { useWorkOrders } from '../../../hooks/office/workOrders/schedule';
 import { SITE_OPTIONS } from '../../../hooks/office/company/sites';
 import type { OfficeScreenProps } from '../shell/section';
+import { OpenImportButton } from '../imports/OpenImportButton';
 import { OrderStatusChip, useFormatTimeWindow } from './orderDisplay';
 
 export function WorkOrdersScreen({ navigation }: OfficeScreenProps<'WorkOrders'>): ReactElement {
@@ -65,6 +66,7 @@ export function WorkOrdersScreen({ navigation }: OfficeScreenProps<'WorkOrders'>
           icon: 'clipboard-text-outline',
           title: t('list.emptyTitle'),
           message: t('list.emptyMessage'),
+          children: <OpenImportButton resource="work-orders" />,
         }}
       />
     </Screen>

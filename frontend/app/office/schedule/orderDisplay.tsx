@@ -7,6 +7,7 @@ import { StatusChip } from '../../../components/feedback/StatusChip';
 import type { Tone } from '../../../constants/theme';
 import { useOfficeSession } from '../../../hooks/office/session';
 import { useFormat } from '../../../hooks/useFormat';
+import type { DateStyle } from '../../../services/i18n/format';
 
 export const STATUS_STYLES: Record<WorkOrderStatus, { tone: Tone; icon: IconName }> = {
   Assigned: { tone: 'primary', icon: 'calendar-check-outline' },
@@ -21,12 +22,14 @@ export function OrderStatusChip({ status }: { status: WorkOrderStatus }): ReactE
 }
 
 /** Returns a function that formats a window in the company's time zone: "Mon, Jan 4, 08:00 – 16:00". */
-export function useFormatTimeWindow(): (window: TimeWindow) => string {
+export function useFormatTimeWindow(
+  dateStyle: DateStyle = 'shortWithWeekday',
+): (window: TimeWindow) => string {
   const { t } = useTranslation('schedule');
   const { formatDate, formatTime } = useFormat();
   const { timeZone } = useOfficeSession().company;
   const formatWithDate = (instant: string): string =>
-    `${formatDate(instant, 'shortWithWeekday', timeZone)}, ${formatTime(instant, timeZone)}`;
+    `${formatDate(instant, dateStyle, timeZone)}, ${formatTime(instant, timeZone)}`;
 
   return ({ startAt, endAt }) => {
     const isSameDay = getLocalDate(startAt, timeZone) === getLocalDate(endAt, timeZone);

@@ -7,12 +7,18 @@ import {
   DrawerHeading,
   DrawerItem,
 } from '../../../components/navigation/DrawerContent';
+import { TOUCH_TARGET_SIZE } from '../../../constants/theme';
 import { useDecisionCounts } from '../../../hooks/office/decisionCounts';
 import { useOfficeSession } from '../../../hooks/office/session';
+import { useHasTouchScreen } from '../../../hooks/office/useHasTouchScreen';
 import { SECTION_GROUPS } from '../sections';
 import { findSection, OFFICE_SCREENS, openSection } from './routing';
 import type { OfficeSection } from './section';
 import { useTitleTranslation } from './useTitleTranslation';
+
+const ITEM_STYLE = { display: 'grid', scrollMarginBlock: TOUCH_TARGET_SIZE };
+/** Compact items share the drawer's spare height, so that all sections show without scrolling. */
+const COMPACT_ITEM_STYLE = { ...ITEM_STYLE, flexGrow: 1, maxHeight: TOUCH_TARGET_SIZE };
 
 function getBadgeCount({ badgeQueues = [] }: OfficeSection, counts: DecisionCounts): number {
   return badgeQueues.reduce((total, queue) => total + counts[queue], 0);
@@ -29,7 +35,7 @@ export function OfficeDrawer({ state, navigation }: DrawerContentComponentProps)
   const [stackRoute] = state.routes;
   const routeName = stackRoute && getFocusedRouteNameFromRoute(stackRoute);
   const activeSection = findSection(routeName ?? OFFICE_SCREENS[0]?.name);
-  const hasMouse = window.matchMedia('(pointer: fine)').matches;
+  const isCompact = !useHasTouchScreen();
 
   return (
     <DrawerContent caption={company.name}>
@@ -38,12 +44,12 @@ export function OfficeDrawer({ state, navigation }: DrawerContentComponentProps)
           {headingKey && <DrawerHeading label={translateTitle(headingKey)} />}
           {sections.map((section) => (
             <div
-              style={{ display: 'grid' }}
+              style={isCompact ? COMPACT_ITEM_STYLE : ITEM_STYLE}
               key={section.rootScreen.name}
               ref={section === activeSection ? scrollToItem : null}
             >
               <DrawerItem
-                isCompact={hasMouse}
+                isCompact={isCompact}
                 label={translateTitle(section.rootScreen.titleKey)}
                 icon={section.icon}
                 badgeCount={decisionCounts && getBadgeCount(section, decisionCounts)}

@@ -4,7 +4,8 @@ import { useTranslation } from 'react-i18next';
 import { Button } from '../../../components/buttons/Button';
 import { TextField } from '../../../components/forms/TextField';
 import { FieldColumns, Fieldset } from '../../../components/layouts/Fieldset';
-import { Notice } from '../../../components/feedback/Notice';
+import { Screen } from '../../../components/layouts/Screen';
+import { EmptyState } from '../../../components/feedback/EmptyState';
 import { ExternalRefField } from '../../../components/office/form/ExternalRefField';
 import { FormFrame } from '../../../components/office/form/FormFrame';
 import { RecordField } from '../../../components/office/form/RecordField';
@@ -18,19 +19,18 @@ import { LocationFields } from './LocationFields';
 
 interface SiteFormProps {
   site?: OfficeSite;
-  /** Shown above the fields. */
-  notice?: ReactElement | null;
+  defaultClientId?: string;
   onSaved: (site: OfficeSite) => void;
 }
 
-function SiteForm({ site, notice, onSaved }: SiteFormProps): ReactElement {
+function SiteForm({ site, defaultClientId, onSaved }: SiteFormProps): ReactElement {
   const { t } = useTranslation('sites');
   const saveSite = useSaveSite();
   const { getFieldProps, ...form } = useOfficeForm({
     schema: newSiteSchema,
     defaultValues: {
       name: site?.name ?? '',
-      clientId: site?.clientId ?? null,
+      clientId: site?.clientId ?? defaultClientId ?? null,
       address: site?.address ?? '',
       lat: String(site?.lat ?? ''),
       lng: String(site?.lng ?? ''),
@@ -50,7 +50,6 @@ function SiteForm({ site, notice, onSaved }: SiteFormProps): ReactElement {
 
   return (
     <FormFrame form={form}>
-      {notice}
       <Fieldset legend={t('site')}>
         <FieldColumns>
           <TextField
@@ -64,7 +63,6 @@ function SiteForm({ site, notice, onSaved }: SiteFormProps): ReactElement {
             {...getFieldProps('clientId')}
             label={t('fields.client')}
             source={CLIENT_OPTIONS}
-            emptyMessage={t('noClients')}
           />
         </FieldColumns>
         <TextField {...getFieldProps('address')} label={t('fields.address')} autoComplete="off" />
@@ -83,13 +81,32 @@ function SiteForm({ site, notice, onSaved }: SiteFormProps): ReactElement {
 
 export function NewSiteScreen({ navigation }: OfficeScreenProps<'NewSite'>): ReactElement {
   const { t } = useTranslation(['sites', 'clients']);
-  const hasNoClients = useClients({ limit: 1 }).data?.items.length === 0;
-  const notice = hasNoClients ? (
-    <Notice message={t('noClients')}>
-      <Button label={t('clients:add')} onPress={() => navigation.navigate('NewClient')} />
-    </Notice>
-  ) : null;
-  return <SiteForm notice={notice} onSaved={({ id }) => navigation.replace('Site', { id })} />;
+  return (
+    <QueryView query={useClients({ limit: 1 })}>
+      {({ items: [firstClient], nextCursor }) =>
+        firstClient ? (
+          <SiteForm
+            defaultClientId={nextCursor ? undefined : firstClient.id}
+            onSaved={({ id }) => navigation.replace('Site', { id })}
+          />
+        ) : (
+          <Screen>
+            <EmptyState
+              icon="briefcase-outline"
+              title={t('clients:empty.title')}
+              message={t('noClients')}
+            >
+              <Button
+                icon="plus"
+                label={t('clients:add')}
+                onPress={() => navigation.navigate('NewClient')}
+              />
+            </EmptyState>
+          </Screen>
+        )
+      }
+    </QueryView>
+  );
 }
 
 export function EditSiteScreen({ navigation, route }: OfficeScreenProps<'EditSite'>): ReactElement {

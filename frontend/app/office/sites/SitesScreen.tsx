@@ -10,6 +10,7 @@ import { CLIENT_OPTIONS } from '../../../hooks/office/company/clients';
 import { useListState } from '../../../hooks/office/listState';
 import { useSites } from '../../../hooks/office/company/sites';
 import type { OfficeScreenProps } from '../shell/section';
+import { OpenImportButton } from '../imports/OpenImportButton';
 import { PrintPostersButton } from './PrintPostersButton';
 
 export function SitesScreen({ navigation }: OfficeScreenProps<'Sites'>): ReactElement {
@@ -64,6 +65,7 @@ export function SitesScreen({ navigation }: OfficeScreenProps<'Sites'>): ReactEl
           },
         ]}
         onOpen={({ id }) => navigation.navigate('Site', { id })}
+        isSelectable={(site) => site.active}
         renderBulkActions={(sites) => (
           <PrintPostersButton
             label={t('posters.selected')}
@@ -74,6 +76,7 @@ export function SitesScreen({ navigation }: OfficeScreenProps<'Sites'>): ReactEl
           icon: 'map-marker-outline',
           title: t('empty.title'),
           message: t('empty.message'),
+          children: <OpenImportButton resource="sites" />,
         }}
       />
     </Screen>

@@ -1,8 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
-import { useEffect, useEffectEvent, type ReactElement, type ReactNode } from 'react';
+import { useEffect, useEffectEvent, useRef, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, type ScrollView } from 'react-native';
 import type { FormStatus } from '../../../hooks/office/forms/useOfficeForm';
+import { useBreakpoint } from '../../../hooks/useBreakpoint';
 import { Button } from '../../buttons/Button';
 import { ButtonRow } from '../../buttons/ButtonRow';
 import { SubmitContext } from '../../forms/TextField';
@@ -19,24 +20,32 @@ interface FormFrameProps {
 
 /** A form screen with Cancel and Save. Enter submits it, and leaving with changes asks first. */
 export function FormFrame({ form, submitLabel, children }: FormFrameProps): ReactElement {
-  const { t } = useTranslation(['common', 'errors']);
+  const { t } = useTranslation(['common', 'office']);
   const navigation = useNavigation();
-  const errorMessage = form.hasFieldErrors ? t('errors:api.InvalidInput') : form.errorMessage;
+  const scrollRef = useRef<ScrollView & HTMLElement>(null);
+  // On the narrowest screens, two buttons would stack. The app bar's Back does the same as Cancel.
+  const hasCancelButton = useBreakpoint('regular') && navigation.canGoBack();
+  const errorMessage = form.hasFieldErrors ? t('office:checkFields') : form.errorMessage;
 
-  const focusInvalidField = useEffectEvent(() => {
-    if (form.hasFieldErrors) document.querySelector<HTMLElement>('[aria-invalid="true"]')?.focus();
+  const showFirstError = useEffectEvent(() => {
+    const content = scrollRef.current;
+    if (!content || !form.hasFieldErrors) return;
+    content.querySelector<HTMLElement>('[aria-invalid="true"]')?.focus({ preventScroll: true });
+    // Pickers have no `aria-invalid`, but every field's error is an alert.
+    content.querySelector('[role="alert"]')?.scrollIntoView({ block: 'center' });
   });
   useEffect(() => {
-    if (!form.isSubmitting) focusInvalidField();
+    if (!form.isSubmitting) showFirstError();
   }, [form.isSubmitting]);
 
   return (
     <Screen
+      scrollRef={scrollRef}
       footer={
         <>
           {errorMessage ? <Notice tone="error" message={errorMessage} /> : null}
           <ButtonRow style={styles.actions}>
-            {navigation.canGoBack() && (
+            {hasCancelButton && (
               <Button mode="text" label={t('cancel')} onPress={navigation.goBack} />
             )}
             <Button

@@ -104,12 +104,18 @@ export function DateRangeFilter(): ReactElement {
   const [params, setParams] = useListParams();
   const range = { from: readDateParam(params.from), to: readDateParam(params.to) };
   const isActive = params.from !== undefined || params.to !== undefined;
-  const dateLabels = [range.from, range.to].map((date) => (date ? formatCalendarDate(date) : '…'));
+
+  function formatRange(): string {
+    const [from, to] = [range.from, range.to].map((date) => date && formatCalendarDate(date));
+    if (!from) return to ? t('dates.until', { date: to }) : '…';
+    if (!to) return t('dates.since', { date: from });
+    return from === to ? from : `${from} – ${to}`;
+  }
 
   return (
     <FilterChip
       label={t('dates.label')}
-      valueLabel={isActive ? [...new Set(dateLabels)].join(' – ') : undefined}
+      valueLabel={isActive ? formatRange() : undefined}
       onRemove={() => setParams({ from: undefined, to: undefined })}
       renderEditor={(closeEditor) => (
         <DateRangeDialog

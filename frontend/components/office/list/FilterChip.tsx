@@ -66,10 +66,11 @@ const useStyles = createThemedStyles(({ colors }) => ({
     flexDirection: 'row',
     alignItems: 'center',
     gap: SPACING.xs,
+    paddingVertical: SPACING.sm,
     paddingLeft: SPACING.lg,
     paddingRight: SPACING.sm,
   },
   activeContent: { paddingRight: 0 },
-  label: { flexShrink: 1, color: colors.onSurfaceVariant },
+  label: { flexShrink: 1, minWidth: 0, color: colors.onSurfaceVariant },
   activeLabel: { color: colors.onPrimaryContainer },
 }));

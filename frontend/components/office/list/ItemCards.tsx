@@ -9,51 +9,60 @@ import { CellContent, NameCell, SelectionCheckbox } from './cells';
 import { ItemSurface } from './ItemSurface';
 import type { ItemsProps } from './types';
 
-export function ItemCards<Item extends { id: string }>({
-  items,
+interface ItemCardProps<Item> extends Omit<ItemsProps<Item>, 'items'> {
+  item: Item;
+}
+
+function ItemCard<Item extends { id: string }>({
+  item,
   nameColumn,
   columns,
   onOpen,
   renderActions,
   selection,
+}: ItemCardProps<Item>): ReactElement {
+  const styles = useStyles();
+  const actions = renderActions?.(item);
+  return (
+    <ItemSurface role="listitem" onPress={onOpen && (() => onOpen(item))} style={styles.card}>
+      <View style={styles.header}>
+        <View style={styles.name}>
+          <NameCell item={item} nameColumn={nameColumn} onOpen={onOpen} />
+        </View>
+        {selection && (
+          <SelectionCheckbox
+            selection={selection}
+            item={{ id: item.id, name: nameColumn.getName(item) }}
+          />
+        )}
+        {onOpen && <Icon name="chevron-right" />}
+      </View>
+      {columns.map(({ title, renderCell }) => {
+        const content = renderCell(item);
+        if (content === null) return null;
+        return (
+          <View key={title} style={styles.detail}>
+            <MutedText style={styles.detailTitle}>{title}</MutedText>
+            <View style={styles.detailContent}>
+              <CellContent content={content} />
+            </View>
+          </View>
+        );
+      })}
+      {actions ? <Row style={styles.actions}>{actions}</Row> : null}
+    </ItemSurface>
+  );
+}
+
+export function ItemCards<Item extends { id: string }>({
+  items,
+  ...cardProps
 }: ItemsProps<Item>): ReactElement {
   const styles = useStyles();
   return (
     <View role="list" style={styles.list}>
       {items.map((item) => (
-        <ItemSurface
-          key={item.id}
-          role="listitem"
-          onPress={onOpen && (() => onOpen(item))}
-          style={styles.card}
-        >
-          <View style={styles.header}>
-            <View style={styles.name}>
-              <NameCell item={item} nameColumn={nameColumn} onOpen={onOpen} />
-            </View>
-            {selection && (
-              <SelectionCheckbox
-                selection={selection}
-                ids={[item.id]}
-                name={nameColumn.getName(item)}
-              />
-            )}
-            {onOpen && <Icon name="chevron-right" />}
-          </View>
-          {columns.map(({ title, renderCell }) => {
-            const content = renderCell(item);
-            if (content === null) return null;
-            return (
-              <View key={title} style={styles.detail}>
-                <MutedText style={styles.detailTitle}>{title}</MutedText>
-                <View style={styles.detailContent}>
-                  <CellContent content={content} />
-                </View>
-              </View>
-            );
-          })}
-          {renderActions && <Row style={styles.actions}>{renderActions(item)}</Row>}
-        </ItemSurface>
+        <ItemCard key={item.id} {...cardProps} item={item} />
       ))}
     </View>
   );
@@ -72,8 +81,9 @@ const useStyles = createThemedStyles(({ colors }) => ({
   },
   header: { flexDirection: 'row', alignItems: 'center' },
   name: { flex: 1 },
-  detail: { flexDirection: 'row', alignItems: 'baseline', gap: SPACING.md },
-  detailTitle: { flex: 2, maxWidth: 140 },
-  detailContent: { flex: 3 },
+  // A value that does not fit beside its title gets the full width below it.
+  detail: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'baseline', columnGap: SPACING.sm },
+  detailTitle: { flexBasis: '44%', maxWidth: 140 },
+  detailContent: { flexGrow: 1, flexShrink: 1 },
   actions: { justifyContent: 'flex-end' },
 }));

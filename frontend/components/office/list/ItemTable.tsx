@@ -71,8 +71,8 @@ export function ItemTable<Item extends { id: string }>({
     <View role="table" style={styles.table}>
       <View role="row" style={[styles.row, styles.headerRow]}>
         {selection && (
-          <View role="cell">
-            <SelectionCheckbox selection={selection} ids={items.map(({ id }) => id)} />
+          <View role="cell" style={styles.selectionCell}>
+            <SelectionCheckbox selection={selection} />
           </View>
         )}
         {[nameColumn, ...allColumns].map((column) => (
@@ -87,11 +87,10 @@ export function ItemTable<Item extends { id: string }>({
           style={[styles.row, styles.itemRow]}
         >
           {selection && (
-            <View role="cell">
+            <View role="cell" style={styles.selectionCell}>
               <SelectionCheckbox
                 selection={selection}
-                ids={[item.id]}
-                name={nameColumn.getName(item)}
+                item={{ id: item.id, name: nameColumn.getName(item) }}
               />
             </View>
           )}
@@ -125,6 +124,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
   },
   headerRow: { backgroundColor: colors.elevation.level3 },
   itemRow: { paddingVertical: SPACING.xs, borderTopWidth: 1, borderColor: colors.outlineVariant },
+  selectionCell: { width: TOUCH_TARGET_SIZE },
   sortButton: {
     minHeight: TOUCH_TARGET_SIZE,
     flexDirection: 'row',

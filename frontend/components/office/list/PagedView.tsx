@@ -40,12 +40,9 @@ function ListSearch({ label }: { label: string }): ReactElement {
   );
 }
 
-function EmptyList(emptyState: EmptyStateProps): ReactElement {
+function NoMatches({ filterNames }: { filterNames: string[] }): ReactElement {
   const { t } = useTranslation(['office', 'common']);
-  const [params, setParams] = useListParams();
-  const filterNames = Object.keys(params).filter((name) => name !== 'order' && params[name]);
-  if (filterNames.length === 0) return <EmptyState {...emptyState} />;
-
+  const [, setParams] = useListParams();
   const clearFilters = (): void =>
     setParams(Object.fromEntries(filterNames.map((name) => [name, undefined])));
   return (
@@ -75,6 +72,12 @@ export function PagedView<Item>({
     containerRef.current?.scrollIntoView();
   }
 
+  function renderPage({ items }: Page<Item>): ReactNode {
+    if (items.length > 0) return children(items);
+    if (list.activeFilterNames.length === 0) return <EmptyState {...emptyState} />;
+    return <NoMatches filterNames={list.activeFilterNames} />;
+  }
+
   return (
     <View ref={containerRef} style={styles.container}>
       {searchLabel || filters ? (
@@ -86,9 +89,7 @@ export function PagedView<Item>({
       {query.isRefetchError && (
         <Notice tone="attention" title={t('list.outdated')} message={describeError(query.error)} />
       )}
-      <QueryView query={query}>
-        {({ items }) => (items.length > 0 ? children(items) : <EmptyList {...emptyState} />)}
-      </QueryView>
+      <QueryView query={query}>{renderPage}</QueryView>
       {nextCursor || list.pageNumber > 1 ? (
         <Row style={styles.pager}>
           <IconButton

@@ -1,18 +1,16 @@
 import { useState, type ReactElement, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
-import { Text } from 'react-native-paper';
-import { RADIUS, SPACING } from '../../../constants/theme';
-import { createThemedStyles } from '../../../hooks/useAppTheme';
 import { useBreakpoint } from '../../../hooks/useBreakpoint';
-import { Row } from '../../layouts/Row';
+import { BulkActionBar } from './BulkActionBar';
 import { ItemCards } from './ItemCards';
 import { ItemTable } from './ItemTable';
 import { PagedView, type PagedViewProps } from './PagedView';
-import type { ItemLayout } from './types';
+import type { ItemLayout, Selection } from './types';
 
 interface ResourceListProps<Item> extends Omit<PagedViewProps<Item>, 'children'>, ItemLayout<Item> {
   /** Adds checkboxes. Returns the buttons for the selected items of the current page. */
   renderBulkActions?: (selectedItems: Item[], clearSelection: () => void) => ReactNode;
+  /** Limits the checkboxes to the items that the bulk actions apply to. */
+  isSelectable?: (item: Item) => boolean;
 }
 
 /** The list of the back office: a table on a desktop, and cards on anything narrower. */
@@ -22,47 +20,39 @@ export function ResourceList<Item extends { id: string }>({
   onOpen,
   renderActions,
   renderBulkActions,
+  isSelectable = () => true,
   ...viewProps
 }: ResourceListProps<Item>): ReactElement {
-  const { t } = useTranslation('office');
-  const styles = useStyles();
   const Items = useBreakpoint('desktop') ? ItemTable : ItemCards;
   const [selectedIds, setSelectedIds] = useState<readonly string[]>([]);
-  const selectedItems =
-    viewProps.query.data?.items.filter(({ id }) => selectedIds.includes(id)) ?? [];
+  const pageItems = viewProps.query.data?.items ?? [];
+  const selectableItems = renderBulkActions ? pageItems.filter(isSelectable) : [];
+  const selectedItems = selectableItems.filter(({ id }) => selectedIds.includes(id));
+  const selection: Selection = {
+    selectableIds: selectableItems.map(({ id }) => id),
+    selectedIds: selectedItems.map(({ id }) => id),
+    setSelectedIds,
+  };
 
   return (
     <PagedView {...viewProps}>
       {(items) => (
         <>
-          {selectedItems.length > 0 && (
-            <Row style={styles.bulkBar}>
-              <Text role="status" variant="titleSmall" style={styles.selectedCount}>
-                {t('list.selected', { total: selectedItems.length })}
-              </Text>
-              {renderBulkActions?.(selectedItems, () => setSelectedIds([]))}
-            </Row>
-          )}
           <Items
             items={items}
             nameColumn={nameColumn}
             columns={columns}
             onOpen={onOpen}
             renderActions={renderActions}
-            selection={renderBulkActions && { selectedIds, setSelectedIds }}
+            selection={selectableItems.length > 0 ? selection : undefined}
           />
+          {selectedItems.length > 0 && (
+            <BulkActionBar selection={selection}>
+              {renderBulkActions?.(selectedItems, () => setSelectedIds([]))}
+            </BulkActionBar>
+          )}
         </>
       )}
     </PagedView>
   );
 }
-
-const useStyles = createThemedStyles(({ colors }) => ({
-  bulkBar: {
-    padding: SPACING.sm,
-    paddingLeft: SPACING.lg,
-    borderRadius: RADIUS.md,
-    backgroundColor: colors.primaryContainer,
-  },
-  selectedCount: { flexGrow: 1, color: colors.onPrimaryContainer },
-}));

@@ -2,7 +2,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable, View } from 'react-native';
 import { Text } from 'react-native-paper';
-import { DISABLED_OPACITY, TOUCH_TARGET_SIZE } from '../../../constants/theme';
+import { DISABLED_OPACITY, SPACING, TOUCH_TARGET_SIZE } from '../../../constants/theme';
 import { createThemedStyles } from '../../../hooks/useAppTheme';
 import { Checkbox } from '../../forms/Checkbox';
 import { MutedText } from '../../layouts/MutedText';
@@ -46,18 +46,23 @@ export function NameCell<Item>({ item, nameColumn, onOpen }: NameCellProps<Item>
 
 interface SelectionCheckboxProps {
   selection: Selection;
-  ids: readonly string[];
-  /** The item's name. It is omitted for the checkbox that selects the whole page. */
-  name?: string;
+  /** Omitted for the checkbox that selects the whole page. */
+  item?: { id: string; name: string };
 }
 
-export function SelectionCheckbox({ selection, ids, name }: SelectionCheckboxProps): ReactElement {
+export function SelectionCheckbox({
+  selection,
+  item,
+}: SelectionCheckboxProps): ReactElement | null {
   const { t } = useTranslation('office');
+  const ids = selection.selectableIds.filter((id) => !item || id === item.id);
+  if (ids.length === 0) return null;
+
   const otherIds = selection.selectedIds.filter((id) => !ids.includes(id));
   return (
     <Checkbox
       isLabelHidden
-      label={name === undefined ? t('list.selectAll') : t('list.select', { name })}
+      label={item ? t('list.select', { name: item.name }) : t('list.selectAll')}
       value={ids.every((id) => selection.selectedIds.includes(id))}
       onChange={(isChecked) =>
         selection.setSelectedIds(isChecked ? [...otherIds, ...ids] : otherIds)
@@ -67,7 +72,7 @@ export function SelectionCheckbox({ selection, ids, name }: SelectionCheckboxPro
 }
 
 const useStyles = createThemedStyles(({ colors }) => ({
-  cell: { minHeight: TOUCH_TARGET_SIZE, justifyContent: 'center' },
+  cell: { minHeight: TOUCH_TARGET_SIZE, justifyContent: 'center', paddingVertical: SPACING.xs },
   name: { fontSize: 15 },
   link: { color: colors.primary },
   pressed: { opacity: DISABLED_OPACITY },

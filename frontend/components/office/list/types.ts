@@ -18,6 +18,8 @@ export interface NameColumn<Item> extends Omit<Column<Item>, 'renderCell'> {
 }
 
 export interface Selection {
+  /** The items of the current page that have a checkbox. */
+  selectableIds: readonly string[];
   selectedIds: readonly string[];
   setSelectedIds: (ids: readonly string[]) => void;
 }

@@ -18,6 +18,13 @@ export function parseOptionalAmount(text: string, currency: string): number | st
   return 'error' in result ? text : result.amountMinor;
 }
 
-export function formatOptionalAmount(amountMinor: number | null, currency: string): string {
-  return amountMinor === null ? '' : formatDecimalAmount(amountMinor, currency);
+/** Returns the text of an amount field, with the decimal separator of `locale`. */
+export function formatOptionalAmount(
+  amountMinor: number | null,
+  currency: string,
+  locale: string,
+): string {
+  if (amountMinor === null) return '';
+  const decimalSeparator = (0.5).toLocaleString(locale).charAt(1);
+  return formatDecimalAmount(amountMinor, currency).replace('.', decimalSeparator);
 }

@@ -26,6 +26,8 @@ interface OfficeFormOptions<Values, Input> {
   onSubmit: (input: Input) => Promise<void>;
   /** Shown in a snackbar after `onSubmit` resolves. */
   successMessage?: string;
+  /** Replaces a field's general text for the code `Invalid` with one that names the format. */
+  invalidMessages?: Partial<Record<keyof Values, string>>;
 }
 
 export interface FormStatus {
@@ -50,14 +52,19 @@ export function useOfficeForm<Values extends FieldValues, Input>({
   toInput = (values) => values,
   onSubmit,
   successMessage,
+  invalidMessages = {},
 }: OfficeFormOptions<Values, Input>): OfficeForm<Values> {
   const { t } = useTranslation('errors');
   const showSnackbar = useSnackbar();
   const describeError = useDescribeError();
-  const toFormError = ({ code, limit }: FieldError): { type: string; message: string } => ({
-    type: code,
-    message: t(`field.${code}`, { count: limit }),
-  });
+
+  function toFormError(
+    path: string,
+    { code, limit }: FieldError,
+  ): { type: string; message: string } {
+    const fieldMessage = code === 'Invalid' ? invalidMessages[path] : undefined;
+    return { type: code, message: fieldMessage ?? t(`field.${code}`, { count: limit }) };
+  }
 
   const form = useForm<Values, unknown, Input>({
     defaultValues: defaultValues as DefaultValues<Values>,
@@ -66,7 +73,7 @@ export function useOfficeForm<Values extends FieldValues, Input>({
       if (result.isValid) return { values: result.value, errors: {} };
       const errors: FieldErrors<Values> = {};
       for (const [path, error] of Object.entries(result.fields))
-        set(errors, path, toFormError(error));
+        set(errors, path, toFormError(path, error));
       return { values: {}, errors };
     },
   });
@@ -79,7 +86,7 @@ export function useOfficeForm<Values extends FieldValues, Input>({
       ([path]) => get(values, path) !== undefined,
     );
     for (const [path, fieldError] of formFields)
-      form.setError(path as Path<Values>, toFormError(fieldError));
+      form.setError(path as Path<Values>, toFormError(path, fieldError));
     if (formFields.length === 0) form.setError('root', { message: describeError(error) });
   }
 

@@ -4,7 +4,7 @@ import { useState, type DragEvent, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable, StyleSheet, View } from 'react-native';
 import { Icon } from '../../../../components/icons/Icon';
-import { RADIUS, SPACING } from '../../../../constants/theme';
+import { RADIUS, SPACING, TOUCH_TARGET_SIZE } from '../../../../constants/theme';
 import { useAppTheme } from '../../../../hooks/useAppTheme';
 import { useFormat } from '../../../../hooks/useFormat';
 import type { Day } from '../weekDays';
@@ -17,6 +17,8 @@ const DRAG_DATA_TYPE = 'application/x-crewstamp-order';
 interface BoardCellProps extends BoardActions {
   row: ScheduleRow;
   day: Day;
+  /** Makes the plan button a touch target that shows without hovering. */
+  isTouchScreen: boolean;
   onDragStart: (order: ScheduledOrder) => void;
   onDrop: () => void;
 }
@@ -25,6 +27,7 @@ interface BoardCellProps extends BoardActions {
 export function BoardCell({
   row,
   day,
+  isTouchScreen,
   onOpen,
   onPlan,
   onDragStart,
@@ -74,6 +77,7 @@ export function BoardCell({
           .map((order) => (
             <div
               key={order.id}
+              title={`${order.title}\n${order.siteName}`}
               draggable={isWorkOrderOpen(order)}
               onDragStart={(event) => startDrag(event, order)}
             >
@@ -92,9 +96,15 @@ export function BoardCell({
             onPress={() => onPlan({ assigneeId: row.id, date: day.date })}
             onHoverIn={() => setIsHovered(true)}
             onHoverOut={() => setIsHovered(false)}
-            style={[styles.planButton, isHovered && { backgroundColor: colors.surfaceVariant }]}
+            style={[
+              styles.planButton,
+              isTouchScreen && styles.touchPlanButton,
+              isHovered && { backgroundColor: colors.surfaceVariant },
+            ]}
           >
-            {isHovered && <Icon name="plus" size={18} color={colors.primary} />}
+            {(isHovered || isTouchScreen) && (
+              <Icon name="plus" size={18} color={isHovered ? colors.primary : colors.outline} />
+            )}
           </Pressable>
         )}
       </View>
@@ -106,9 +116,10 @@ const styles = StyleSheet.create({
   content: { flex: 1, gap: SPACING.xs, padding: SPACING.xs },
   planButton: {
     flexGrow: 1,
-    minHeight: SPACING.xl,
+    minHeight: SPACING.xxl,
     alignItems: 'center',
     justifyContent: 'center',
     borderRadius: RADIUS.sm,
   },
+  touchPlanButton: { minHeight: TOUCH_TARGET_SIZE },
 });

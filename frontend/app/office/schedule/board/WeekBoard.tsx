@@ -4,6 +4,7 @@ import { View } from 'react-native';
 import { MutedText } from '../../../../components/layouts/MutedText';
 import { RADIUS, SPACING } from '../../../../constants/theme';
 import { createThemedStyles } from '../../../../hooks/useAppTheme';
+import { useHasTouchScreen } from '../../../../hooks/office/useHasTouchScreen';
 import { BoardCell } from './BoardCell';
 import { DayLabel, PersonLabel } from './labels';
 import type { BoardProps } from './types';
@@ -13,6 +14,7 @@ export function WeekBoard({ rows, days, ...actions }: BoardProps): ReactElement 
   const { t } = useTranslation('schedule');
   const styles = useStyles();
   const { startDrag, dropOrder, scopeDialog } = useOrderDrag();
+  const isTouchScreen = useHasTouchScreen();
 
   return (
     <View style={styles.frame}>
@@ -50,6 +52,7 @@ export function WeekBoard({ rows, days, ...actions }: BoardProps): ReactElement 
                 {...actions}
                 row={row}
                 day={day}
+                isTouchScreen={isTouchScreen}
                 onDragStart={(order) => startDrag(order, day.date)}
                 onDrop={() => dropOrder(row, day.date)}
               />

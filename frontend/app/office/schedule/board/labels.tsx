@@ -16,10 +16,12 @@ export function PersonLabel({ row }: { row: ScheduleRow }): ReactElement {
   const styles = useStyles();
   return (
     <View style={styles.person}>
-      <Text variant="titleSmall" numberOfLines={2}>
-        {row.displayName}
-      </Text>
-      {row.firm ? <MutedText variant="bodySmall">{row.firm}</MutedText> : null}
+      <Text variant="titleSmall">{row.displayName}</Text>
+      {row.firm ? (
+        <MutedText variant="bodySmall" numberOfLines={1}>
+          {row.firm}
+        </MutedText>
+      ) : null}
       <MutedText variant="bodySmall">
         {row.plannedMinutes > 0
           ? t('board.planned', { hours: formatNumber(row.plannedMinutes / 60, 2) })
@@ -44,7 +46,7 @@ export function DayLabel({ day }: { day: Day }): ReactElement {
 }
 
 const useStyles = createThemedStyles(({ colors }) => ({
-  person: { flex: 1 },
+  person: { flex: 1, gap: 2 },
   day: { alignItems: 'center' },
   dayNumber: { minWidth: 32, padding: SPACING.xs, borderRadius: RADIUS.pill, textAlign: 'center' },
   todayNumber: { backgroundColor: colors.primary, color: colors.onPrimary },

@@ -99,8 +99,13 @@ const useStyles = createThemedStyles(({ colors }) => ({
     flexDirection: 'row',
     alignItems: 'center',
     paddingLeft: SPACING.lg,
-    borderRadius: RADIUS.pill,
+    borderRadius: RADIUS.xl,
     backgroundColor: colors.primaryContainer,
   },
-  name: { flexShrink: 1, color: colors.onPrimaryContainer },
+  name: {
+    flexShrink: 1,
+    minWidth: 0,
+    paddingVertical: SPACING.sm,
+    color: colors.onPrimaryContainer,
+  },
 }));

@@ -24,6 +24,7 @@ import {
 import { useOfficeSession } from '../../../../hooks/office/session';
 import { SITE_OPTIONS } from '../../../../hooks/office/company/sites';
 import { useOfficeForm } from '../../../../hooks/office/forms/useOfficeForm';
+import { useFormat } from '../../../../hooks/useFormat';
 import type { OfficeScreenProps } from '../../shell/section';
 import { ScopeField, type ScopeContext } from '../changeScope';
 import { JobReportCard } from '../JobReportCard';
@@ -50,7 +51,7 @@ interface JobFormProps {
 }
 
 function JobForm({ initialValues, existing, onClose }: JobFormProps): ReactElement {
-  const { t } = useTranslation('schedule');
+  const { t } = useTranslation(['schedule', 'office']);
   const { company } = useOfficeSession();
   const saveJob = useSaveJob();
   const scopedChange = useScopedChange();
@@ -62,6 +63,7 @@ function JobForm({ initialValues, existing, onClose }: JobFormProps): ReactEleme
     toInput: (values) => toJobInput(values, company),
     onSubmit: saveInput,
     successMessage: t(existing ? 'form.saved' : 'form.created'),
+    invalidMessages: { hourlyRateMinor: t('office:invalidAmount') },
   });
   const scope = getFieldProps('scope').value;
   const doubleBookings = useFormDoubleBookings({ getFieldProps }, existing?.job);
@@ -163,6 +165,7 @@ function OrderEditor({
   onClose: () => void;
 }): ReactElement {
   const { company } = useOfficeSession();
+  const { locale } = useFormat();
   return (
     <QueryView query={useJob(order.jobId)}>
       {(job) => {
@@ -174,7 +177,7 @@ function OrderEditor({
         };
         return (
           <JobForm
-            initialValues={readOrderValues(order, memberIds, company)}
+            initialValues={readOrderValues(order, memberIds, company, locale)}
             existing={{ order, job, scopeContext }}
             onClose={onClose}
           />

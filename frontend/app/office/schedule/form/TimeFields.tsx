@@ -6,6 +6,7 @@ import { DateField, TimeField } from '../../../../components/forms/DateTimeField
 import { TextField } from '../../../../components/forms/TextField';
 import { FieldColumns } from '../../../../components/layouts/Fieldset';
 import { MutedText } from '../../../../components/layouts/MutedText';
+import { formatTimeZone } from '../../../../components/office/form/TimeZoneField';
 import { useOfficeSession } from '../../../../hooks/office/session';
 import type { OfficeForm } from '../../../../hooks/office/forms/useOfficeForm';
 import { parseDateParam } from '../weekDays';
@@ -52,7 +53,7 @@ export function TimeFields({ getFieldProps }: JobFields): ReactElement {
         <TimeField {...getFieldProps('endAt')} label={t('form.endTime')} />
       </FieldColumns>
       <MutedText variant="bodySmall">
-        {t('timeZone', { timeZone: timeZone.replaceAll('_', ' ') })}
+        {t('timeZone', { timeZone: formatTimeZone(timeZone) })}
       </MutedText>
     </>
   );

@@ -85,6 +85,7 @@ export function readOrderValues(
   order: OfficeWorkOrder,
   assigneeIds: string[],
   { timeZone, currency }: Company,
+  locale: string,
 ): JobValues {
   const { title, siteId, assigneeId, description, contactNotes } = order;
   const values: JobValues = {
@@ -99,7 +100,7 @@ export function readOrderValues(
     checklist: order.checklist ?? '',
     contactPhone: order.contactPhone ?? '',
     leadId: order.leadId,
-    hourlyRateMinor: formatOptionalAmount(order.hourlyRateMinor, currency),
+    hourlyRateMinor: formatOptionalAmount(order.hourlyRateMinor, currency, locale),
     startAt: getLocalTime(order.startAt, timeZone),
     endAt: getLocalTime(order.endAt, timeZone),
   };
