@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { Text } from 'react-native-paper';
 import { SPACING } from '../../constants/theme';
 import { useAction } from '../../hooks/office/forms/useAction';
+import { useBreakpoint } from '../../hooks/useBreakpoint';
 import { Button } from '../buttons/Button';
 import { ButtonRow } from '../buttons/ButtonRow';
 import type { IconName } from '../icons/Icon';
@@ -48,6 +49,8 @@ export function DecisionCard({
   headerControl,
 }: DecisionCardProps): ReactElement {
   const { t } = useTranslation('office');
+  const isWide = useBreakpoint('wide');
+  const isNarrow = !useBreakpoint('regular');
   const approval = useAction(async () => onApprove?.());
 
   return (
@@ -57,7 +60,7 @@ export function DecisionCard({
           <View style={[styles.request, isEvidenceWide && styles.wideRequest]}>
             <View style={styles.header}>
               {headerControl}
-              <IconDisc icon={icon} />
+              {(isWide || !headerControl) && <IconDisc icon={icon} />}
               <View style={styles.headerText}>
                 <Text variant="titleMedium">{title}</Text>
                 {subtitle ? <MutedText>{subtitle}</MutedText> : null}
@@ -70,7 +73,7 @@ export function DecisionCard({
             {otherActions}
             <Button
               tone="working"
-              icon="check"
+              icon={isNarrow ? undefined : 'check'}
               label={approveLabel ?? t('approve')}
               isDisabled={!onApprove}
               isLoading={approval.isRunning}

@@ -37,12 +37,12 @@ function ItemCard<Item extends { id: string }>({
         )}
         {onOpen && <Icon name="chevron-right" />}
       </View>
-      {columns.map(({ title, renderCell }) => {
+      {columns.map(({ title, renderCell, isFullWidth }) => {
         const content = renderCell(item);
         if (content === null) return null;
         return (
           <View key={title} style={styles.detail}>
-            <MutedText style={styles.detailTitle}>{title}</MutedText>
+            {!isFullWidth && <MutedText style={styles.detailTitle}>{title}</MutedText>}
             <View style={styles.detailContent}>
               <CellContent content={content} />
             </View>

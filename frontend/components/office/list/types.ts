@@ -7,6 +7,8 @@ export interface Column<Item> {
   /** The column's share of the table's width. Defaults to 1. */
   flex?: number;
   isNumeric?: boolean;
+  /** A card then shows the cell across its width, without the title. */
+  isFullWidth?: boolean;
   /** Set on the column by which the server sorts. Its header then reverses the order. */
   defaultOrder?: 'asc' | 'desc';
 }
