@@ -3,11 +3,13 @@ import { backupCommand, restoreCommand } from './backup';
 import type { Command } from './command';
 import { createApiKeyCommand } from './createApiKey';
 import { createCompanyCommand } from './createCompany';
+import { resetPasswordCommand } from './resetPassword';
 import { verifyCommand } from './verify';
 
 const COMMANDS: Command[] = [
   createCompanyCommand,
   createApiKeyCommand,
+  resetPasswordCommand,
   backupCommand,
   restoreCommand,
   verifyCommand,

@@ -31,6 +31,30 @@ describe('admin commands', () => {
     });
   });
 
+  test('reset-password prints a link with which the administrator sets a new password', async () => {
+    const { email } = await company.createPerson({ role: 'Admin' });
+    const password = 'a replacement password';
+    const [link] = await server.runAdminCommand<{ setupUrl: string }[]>([
+      'reset-password',
+      '--email',
+      email.toUpperCase(),
+    ]);
+    await server.http.postForm(link!.setupUrl, { password });
+    expect((await server.http.post('/api/v1/session', { email, password })).body).toHaveProperty(
+      'token',
+    );
+  });
+
+  test("reset-password refuses a worker's address", async () => {
+    const { email } = await company.createPerson();
+    await expect(
+      server.runAdminCommand(['reset-password', '--email', email]),
+    ).rejects.toMatchObject({
+      code: 1,
+      stderr: expect.stringContaining('No active administrator'),
+    });
+  });
+
   test('create-api-key prints a key that opens the API', async () => {
     const { http } = await company.createApiKey();
     expect((await http.get('/api/v1/company')).body).toMatchObject({ id: company.id });

@@ -8,7 +8,7 @@ import {
 } from '../../data/access/accounts';
 import { findPasswordLink, insertPasswordLink } from '../../data/access/oneTimeSecrets';
 import { recordAuditEvent } from '../audit';
-import type { OfficeCaller } from '../callers';
+import { createOperatorCaller, type OfficeCaller } from '../callers';
 import { getNow, type ServerContext } from '../context';
 import { ApiError } from '../errors';
 import { getTranslator } from '../i18n';
@@ -86,6 +86,26 @@ export async function invitePerson(
       language: account.language,
     }));
   return { ...link, emailSent };
+}
+
+/** Creates, as the server's operator, a link for each company that `email` administers. */
+export function inviteAdministrator(
+  context: ServerContext,
+  email: string,
+): Promise<{ companyId: string; companyName: string; setupUrl: string }[]> {
+  const accounts = listAccountsByEmail(context.database, email).filter(
+    ({ role }) => role === 'Admin',
+  );
+  if (accounts.length === 0) {
+    throw new ApiError('NotFound', { message: `No active administrator has the email ${email}.` });
+  }
+  return Promise.all(
+    accounts.map(async ({ id, companyId, companyName }) => {
+      const operator = createOperatorCaller(companyId);
+      const { setupUrl } = await invitePerson(context, operator, id, { sendEmail: false });
+      return { companyId, companyName, setupUrl };
+    }),
+  );
 }
 
 export function requestPasswordReset(
