@@ -59,6 +59,7 @@ header {
 }
 header p {
   margin: 0;
+  text-wrap: balance;
 }
 .brand {
   font-size: 2rem;
@@ -74,6 +75,7 @@ main {
 }
 main > p {
   color: var(--muted);
+  text-wrap: balance;
 }
 .mark {
   display: block;

@@ -47,7 +47,12 @@ export function ErrorTable({ report }: { report: ImportReport }): ReactElement {
         }}
         columns={[
           { title: t('problems.value'), flex: 1.5, renderCell: ({ value }) => value ?? null },
-          { title: t('problems.problem'), flex: 3, renderCell: describeImportError },
+          {
+            title: t('problems.problem'),
+            flex: 3,
+            isFullWidth: true,
+            renderCell: describeImportError,
+          },
         ]}
       />
       <TruncationNote shownCount={report.errors.length} totalCount={report.errorCount} />

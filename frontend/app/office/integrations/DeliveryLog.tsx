@@ -101,6 +101,7 @@ export function DeliveryLog({ webhookId }: { webhookId: string }): ReactElement 
           {
             title: t('deliveries.result'),
             flex: 2.5,
+            isFullWidth: true,
             renderCell: (delivery) =>
               delivery.attemptCount > 0 ? <DeliveryResult delivery={delivery} /> : null,
           },

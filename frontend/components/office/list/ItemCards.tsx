@@ -81,9 +81,9 @@ const useStyles = createThemedStyles(({ colors }) => ({
   },
   header: { flexDirection: 'row', alignItems: 'center' },
   name: { flex: 1 },
-  // A value that does not fit beside its title gets the full width below it.
   detail: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'baseline', columnGap: SPACING.sm },
   detailTitle: { flexBasis: '44%', maxWidth: 140 },
-  detailContent: { flexGrow: 1, flexShrink: 1 },
-  actions: { justifyContent: 'flex-end' },
+  // With `minWidth: 'auto'`, a value whose longest word does not fit wraps below its title.
+  detailContent: { flex: 1, minWidth: 'auto', maxWidth: '100%' },
+  actions: { justifyContent: 'flex-end', marginRight: -SPACING.sm, marginBottom: -SPACING.sm },
 }));

@@ -7,6 +7,7 @@ import { SPACING } from '../../../constants/theme';
 import { useListParams, type ListState } from '../../../hooks/office/listState';
 import { useDescribeError } from '../../../hooks/office/api/useDescribeError';
 import { useSearchText } from '../../../hooks/office/useSearchText';
+import { useBreakpoint } from '../../../hooks/useBreakpoint';
 import { Button } from '../../buttons/Button';
 import { IconButton } from '../../buttons/IconButton';
 import { SearchField } from '../../forms/SearchField';
@@ -30,11 +31,12 @@ export interface PagedViewProps<Item> {
 
 function ListSearch({ label }: { label: string }): ReactElement {
   const [params, setParams] = useListParams();
+  const isWide = useBreakpoint('wide');
   const [text, setText] = useSearchText(params.search ?? '', (search) =>
     setParams({ search: search || undefined }),
   );
   return (
-    <View style={styles.search}>
+    <View style={isWide ? styles.wideSearch : styles.search}>
       <SearchField label={label} value={text} onChange={setText} />
     </View>
   );
@@ -113,6 +115,7 @@ export function PagedView<Item>({
 
 const styles = StyleSheet.create({
   container: { flexGrow: 1, gap: SPACING.md },
-  search: { flexGrow: 1, flexShrink: 1, flexBasis: 280, maxWidth: 420 },
+  search: { width: '100%' },
+  wideSearch: { flexGrow: 1, flexShrink: 1, flexBasis: 280, maxWidth: 420 },
   pager: { justifyContent: 'center' },
 });
