@@ -28,6 +28,9 @@ export function watchCore(signal: AbortSignal): void {
   const subdirectories = readdirSync(sourceDirectory, { recursive: true, withFileTypes: true })
     .filter((entry) => entry.isDirectory())
     .map((entry) => path.join(entry.parentPath, entry.name));
-  for (const directory of [sourceDirectory, ...subdirectories])
-    watch(directory, { signal }, scheduleBuild);
+  const watchers = [sourceDirectory, ...subdirectories].map((directory) =>
+    watch(directory, scheduleBuild),
+  );
+  // One listener for all, because Node warns about more than ten on a signal.
+  signal.addEventListener('abort', () => watchers.forEach((watcher) => watcher.close()));
 }
