@@ -4,7 +4,7 @@ import type { DemoSite } from '../demoApi';
 
 const INVALID_CODE = 'https://lunch-menu.example';
 
-/** The simulated surroundings of the phone. The panel writes them and the stand-ins read them. */
+/** The simulated environment of the phone. The panel writes it and the stand-ins read it. */
 export interface SimulatorState {
   site: DemoSite | null;
   position: 'AtSite' | 'Away' | 'Off' | 'Real';

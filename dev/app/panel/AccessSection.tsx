@@ -1,4 +1,5 @@
 import { useFieldServices } from '@crewstamp/frontend/contexts/FieldServicesContext';
+import { useClockState } from '@crewstamp/frontend/hooks/worker/time/clock';
 import { useFieldStore } from '@crewstamp/frontend/hooks/worker/useFieldStore';
 import { selectAccessStage } from '@crewstamp/frontend/services/access/deviceStatus';
 import { useState, useTransition, type ReactElement } from 'react';
@@ -9,6 +10,7 @@ import { registerThisDevice, signInAs } from './accessActions';
 export function AccessSection({ logins }: { logins: TestLogin[] }): ReactElement {
   const services = useFieldServices();
   const stage = useFieldStore(selectAccessStage);
+  const isClockedIn = useClockState().status !== 'Off';
   const [isPending, startTransition] = useTransition();
   const [errorMessage, setErrorMessage] = useState('');
 
@@ -51,7 +53,12 @@ export function AccessSection({ logins }: { logins: TestLogin[] }): ReactElement
             ))}
         </>
       )}
-      {stage === 'SignedIn' && (
+      {stage === 'SignedIn' && isClockedIn && (
+        <p>
+          <strong>You are on the office’s live board.</strong> Try going offline, or another site.
+        </p>
+      )}
+      {stage === 'SignedIn' && !isClockedIn && (
         <p>
           <strong>Step 3 of 3.</strong> Press Scan QR in the app. Its camera sees the code below.
         </p>

@@ -9,7 +9,7 @@ import { useSimulator } from '../simulator';
 import { AccessSection } from './AccessSection';
 import { LinksSection } from './LinksSection';
 import './panel.css';
-import { SurroundingsSection } from './SurroundingsSection';
+import { EnvironmentSection } from './EnvironmentSection';
 import { useDemo } from './useDemo';
 
 function SimulatorPanel(): ReactElement {
@@ -40,7 +40,7 @@ function SimulatorPanel(): ReactElement {
         {demo ? (
           <>
             <AccessSection logins={demo.logins} />
-            <SurroundingsSection sites={demo.sites} />
+            <EnvironmentSection sites={demo.sites} />
             <LinksSection logins={demo.logins} />
           </>
         ) : (

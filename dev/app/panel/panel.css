@@ -1,5 +1,6 @@
 /* SimulatorFrame sets one custom property for each colour of the app's theme. */
 .simulator {
+  --control-height: 44px;
   background: var(--surface);
   color: var(--onSurface);
   font-size: 14px;
@@ -38,7 +39,7 @@
   display: flex;
   align-items: center;
   gap: 12px;
-  height: 44px;
+  height: var(--control-height);
   padding: 0 16px;
   background: var(--inverseSurface);
   color: var(--inverseOnSurface);
@@ -75,7 +76,7 @@
   display: grid;
   place-items: center;
   width: 100%;
-  min-height: 44px;
+  min-height: var(--control-height);
   border: 1px solid transparent;
   border-radius: 22px;
   background: var(--primary);
@@ -105,7 +106,7 @@
 }
 .simulator select {
   width: 100%;
-  height: 44px;
+  height: var(--control-height);
   padding: 0 8px;
   border: 1px solid var(--outline);
   border-radius: 12px;
@@ -121,7 +122,8 @@
 .simulator .segments label {
   position: relative;
   flex: auto;
-  padding: 12px 8px;
+  padding: 0 8px;
+  line-height: var(--control-height);
   border-radius: 12px;
   color: var(--onSurfaceVariant);
   text-align: center;
@@ -187,7 +189,10 @@
   gap: 8px;
 }
 @media (pointer: coarse) {
+  .simulator {
+    --control-height: 48px;
+  }
   .simulator .switch {
-    height: 44px;
+    height: var(--control-height);
   }
 }

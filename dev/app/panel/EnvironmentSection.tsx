@@ -48,7 +48,7 @@ function PresentedCode(): ReactElement {
   );
 }
 
-export function SurroundingsSection({ sites }: { sites: DemoSite[] }): ReactElement {
+export function EnvironmentSection({ sites }: { sites: DemoSite[] }): ReactElement {
   const state = useSimulator();
   return (
     <section>
