@@ -18,7 +18,7 @@ function listUndeliveredItems({ recordStore, userId }: UserSync): QueueItem[] {
 async function deliverQueue(sync: UserSync, punchLocator: PunchLocator): Promise<void> {
   const { api, recordStore, userId } = sync;
   await api.requestJson(acknowledgementSchema, { method: 'POST', url: '/auth/sign-out' });
-  // Nobody is there to press "Send again".
+  // A signed-out user cannot resend an item, so it is requeued here.
   for (const item of listUndeliveredItems(sync)) await requeueItem(sync, userId, item);
   await pushQueue(sync, punchLocator);
 

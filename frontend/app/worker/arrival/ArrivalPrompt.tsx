@@ -45,7 +45,12 @@ const useStyles = createThemedStyles(({ colors }) => ({
     paddingRight: SPACING.xs,
   },
   // The message takes the spare width. The actions fill a line only after they have wrapped.
-  message: { flexGrow: 100, flexBasis: 176, color: colors.onPrimaryContainer },
+  message: {
+    flexGrow: 100,
+    flexBasis: 152,
+    marginRight: SPACING.sm,
+    color: colors.onPrimaryContainer,
+  },
   actions: {
     flexGrow: 1,
     maxWidth: '100%',

@@ -7,6 +7,7 @@ import { DeleteDraftButton } from '../../../components/buttons/DeleteDraftButton
 import { Notice } from '../../../components/feedback/Notice';
 import { Screen } from '../../../components/layouts/Screen';
 import { UnsavedChangesGuard } from '../../../components/navigation/UnsavedChangesGuard';
+import { SPACING } from '../../../constants/theme';
 import { useOfferedJobs } from '../../../hooks/worker/expenses';
 import { useExpenseEditor } from '../../../hooks/worker/useExpenseEditor';
 import type { WorkerScreenProps } from '../routes';
@@ -27,7 +28,7 @@ export function ExpenseScreen({
   const { stored, isLocked, saveErrorMessage } = editor;
   const hasNoClient = useOfferedJobs().clients.length === 0 && editor.fields.clientId === null;
   const scrollRef = useRef<ScrollView>(null);
-  const jobFieldsOffset = useRef(0);
+  const jobFieldsRef = useRef<View>(null);
   const [isFinished, setIsFinished] = useState(false);
 
   // Puts the id in a browser's URL, so that a reload opens the same expense.
@@ -46,7 +47,9 @@ export function ExpenseScreen({
     const invalidFields = Object.keys(await editor.submit());
     const hasOnlyJobErrors =
       invalidFields.length > 0 && invalidFields.every((name) => JOB_FIELD_NAMES.includes(name));
-    scrollRef.current?.scrollTo({ y: hasOnlyJobErrors ? jobFieldsOffset.current : 0 });
+    if (hasOnlyJobErrors)
+      jobFieldsRef.current?.measure((_x, y) => scrollRef.current?.scrollTo({ y: y - SPACING.lg }));
+    else scrollRef.current?.scrollTo({ y: 0 });
   }
 
   if (stored && isLocked) {
@@ -92,11 +95,7 @@ export function ExpenseScreen({
           <PurchaseFields editor={editor} />
         </>
       )}
-      <View
-        onLayout={({ nativeEvent }) => {
-          jobFieldsOffset.current = nativeEvent.layout.y;
-        }}
-      >
+      <View ref={jobFieldsRef} collapsable={false}>
         <JobFields editor={editor} />
       </View>
       {stored?.status === 'Draft' && (

@@ -26,7 +26,7 @@ export function UnrecognizedCode({ onRetry }: { onRetry: () => void }): ReactEle
   const isOnline = useIsOnline();
   return (
     <PunchProblem
-      icon="qrcode-remove"
+      icon="alert-circle-outline"
       tone="error"
       title={t('code.unknown')}
       message={t(isOnline ? 'code.unknownHint' : 'code.unknownOfflineHint')}

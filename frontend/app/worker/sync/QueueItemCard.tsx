@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Text } from 'react-native-paper';
 import { Button } from '../../../components/buttons/Button';
+import { ButtonRow } from '../../../components/buttons/ButtonRow';
 import { Card } from '../../../components/layouts/Card';
 import { MutedText } from '../../../components/layouts/MutedText';
 import { Notice } from '../../../components/feedback/Notice';
@@ -85,7 +86,7 @@ export function QueueItemCard({ item, onResend, onDiscard }: QueueItemCardProps)
             }
           />
           {item.kind === 'Punch' && <MutedText>{t('reinstateHint')}</MutedText>}
-          <Row>
+          <ButtonRow>
             <Button mode="tonal" label={t('sendAgain')} onPress={() => onResend(item)} />
             {onDiscard && (
               <Button
@@ -106,7 +107,7 @@ export function QueueItemCard({ item, onResend, onDiscard }: QueueItemCardProps)
                 }
               />
             )}
-          </Row>
+          </ButtonRow>
         </>
       )}
     </Card>

@@ -39,7 +39,12 @@ export function ActionTile({
 }
 
 const styles = StyleSheet.create({
-  tile: { flex: 1, minHeight: 72, justifyContent: 'center', borderRadius: RADIUS.lg },
-  content: { alignItems: 'center', gap: SPACING.xs, padding: SPACING.xs },
+  tile: { flex: 1, borderRadius: RADIUS.lg },
+  content: {
+    alignItems: 'center',
+    gap: SPACING.xs,
+    paddingHorizontal: SPACING.xs,
+    paddingVertical: SPACING.md,
+  },
   label: { maxWidth: '100%', textAlign: 'center' },
 });

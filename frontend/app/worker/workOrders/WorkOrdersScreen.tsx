@@ -33,7 +33,10 @@ export function WorkOrdersScreen(): ReactElement {
   function getGroupTitle({ startAt, endAt }: WorkOrder): string {
     if (endAt <= startOfToday) return t('list.earlier');
     const isToday = startAt < startOfToday || formatDate(startAt) === formatDate(startOfToday);
-    return isToday ? t('clock:screens.Today') : formatDate(startAt, 'long');
+    if (isToday) return t('clock:screens.Today');
+    // Most languages write the weekday in lower case.
+    const date = formatDate(startAt, 'long');
+    return date.charAt(0).toUpperCase() + date.slice(1);
   }
 
   function renderOrder({ item: order, index }: ListRenderItemInfo<WorkOrder>): ReactElement {
