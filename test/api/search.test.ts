@@ -1,9 +1,12 @@
 import { updateSearchIndexes } from '@crewstamp/backend/data/searchIndex';
+import { HOUR_MS } from '@crewstamp/core';
 import type { OfficeWorkOrder, Page } from '@crewstamp/core/office';
-import { expect } from 'vitest';
+import { describe, expect } from 'vitest';
 import type { TestCompany } from '../support/company';
 import { readBody } from '../support/httpClient';
+import { buildExpense, submitWithPhotos } from '../support/steps/expenses';
 import { generateCsv, runImport } from '../support/steps/imports';
+import { buildInPunch, punchShift } from '../support/steps/punches';
 import { test } from '../support/serverTest';
 import { createWorkOrder, updateWorkOrder } from '../support/steps/workOrders';
 
@@ -14,6 +17,90 @@ async function searchTitles({ http }: TestCompany, search: string): Promise<stri
   const { items } = await readBody(http.get<Page<OfficeWorkOrder>>(path));
   return items.map(({ title }) => title);
 }
+
+async function countMatches({ http }: TestCompany, list: string, search: string): Promise<number> {
+  const query = new URLSearchParams({ search, from: '2026-06-15', to: '2026-06-21' });
+  return (await readBody(http.get<Page<unknown>>(`/api/v1/${list}?${query}`))).items.length;
+}
+
+/** Imports enough people, clients and sites with `name` that a search for it has no candidates. */
+async function importNamesakes(company: TestCompany, name: string): Promise<void> {
+  const csv = generateCsv(
+    'name,email,client,address,lat,lng',
+    301,
+    (index) => `${name} ${index},${index}@example.com,${name} 0,Rua A,1,2`,
+  );
+  for (const resource of ['people', 'clients', 'sites'] as const)
+    await runImport(company, resource, csv);
+}
+
+const NAME_SEARCHES = [
+  {
+    search: 'maria silva',
+    lists: [
+      'people',
+      'devices',
+      'schedule/people',
+      'live-board/people',
+      'timesheets',
+      'work-orders',
+      'expenses',
+      'time-entries',
+      'rejected-punches',
+      'review-items',
+    ],
+  },
+  {
+    search: 'harbour depot',
+    lists: ['sites', 'work-orders', 'time-entries', 'rejected-punches', 'review-items'],
+  },
+  { search: 'northwind', lists: ['clients', 'sites', 'work-orders', 'expenses'] },
+];
+
+describe.for(NAME_SEARCHES)('the name $search', ({ search, lists }) => {
+  test.beforeEach(async ({ server, site, worker }) => {
+    const now = server.clock.getInstant();
+    await createWorkOrder(server, site, worker);
+    await submitWithPhotos(worker, buildExpense(site.clientId, now));
+    await punchShift(worker, site, { startAt: server.clock.getInstant(-HOUR_MS), endAt: now });
+    await worker.sendPunches([
+      buildInPunch({ ...site, siteToken: 'x'.repeat(site.siteToken.length) }, now),
+    ]);
+  });
+
+  async function expectMatchCount(company: TestCompany, expected: number): Promise<void> {
+    for (const list of lists)
+      expect(await countMatches(company, list, search), list).toBe(expected);
+  }
+
+  test('is found before it is indexed', ({ company }) => expectMatchCount(company, 1));
+
+  test('is found through the index', async ({ server, company }) => {
+    await updateSearchIndexes(server.context.database);
+    await expectMatchCount(company, 1);
+  });
+
+  test('is found when many records share it', async ({ server, company, otherCompany }) => {
+    await importNamesakes(otherCompany, search);
+    await updateSearchIndexes(server.context.database);
+    await expectMatchCount(company, 1);
+  });
+
+  test('is not found by another company', async ({ server, otherCompany }) => {
+    await updateSearchIndexes(server.context.database);
+    await expectMatchCount(otherCompany, 0);
+  });
+});
+
+test("a row that reuses a deleted row's rowid is found", async ({ server, company }) => {
+  const { database } = server.context;
+  await company.createClient();
+  await updateSearchIndexes(database);
+  await database.commit(() => database.run('DELETE FROM clients'));
+  await updateSearchIndexes(database);
+  await company.createClient({ name: 'Contoso' });
+  expect(await countMatches(company, 'clients', 'contoso')).toBe(1);
+});
 
 test.for(['FLUGEL', 'ügel 🎹', '"b-2', '" OR l', 't*', '*', '🎹'])(
   'the search for %s finds an indexed order',

@@ -1,6 +1,6 @@
 import { updateSearchIndexes } from '@crewstamp/backend/data/searchIndex';
 import { enforceRetention } from '@crewstamp/backend/services/privacy/retention';
-import { HOUR_MS } from '@crewstamp/core';
+import { HOUR_MS, type ExpenseSubmission } from '@crewstamp/core';
 import { createBillingSteps, issueInterruptedStatement } from '../support/steps/billing';
 import { createTestCompany } from '../support/company';
 import { buildExpense, submitWithPhotos } from '../support/steps/expenses';
@@ -27,15 +27,21 @@ async function addErasedPerson(server: FakeServer): Promise<void> {
   await readBody(worker.http.post('/deletion-requests', { id }));
   await readBody(company.http.patch(`/api/v1/deletion-requests/${id}`, { status: 'Done' }));
   clock.setTime(START_INSTANT);
-  await enforceRetention(server.context);
 }
 
-async function replaceReceiptPhoto({ company, worker, ids }: Seed): Promise<void> {
-  const expense = await submitWithPhotos(worker, buildExpense(ids.client, START_INSTANT));
+async function replaceReceiptPhoto(
+  { company, worker }: Seed,
+  expense: ExpenseSubmission,
+): Promise<void> {
   await readBody(
     company.http.patch(`/api/v1/expenses/${expense.id}`, { status: 'Rejected', reason: 'Blurred' }),
   );
-  await submitWithPhotos(worker, { ...expense, revision: 2, photoIds: [createId()] });
+  await submitWithPhotos(worker, {
+    ...expense,
+    revision: 2,
+    supplier: 'Harbour Fuel',
+    photoIds: [createId()],
+  });
 }
 
 /** Call this last, because a read of statements unpacks the rows of `statement_entry_chunks`. */
@@ -52,13 +58,16 @@ export async function addInterruptedStatement(server: FakeServer): Promise<void>
 export async function fillServer(server: FakeServer): Promise<Seed> {
   await addErasedPerson(server);
   const seed = await seedCompany(server, 'Acme');
-  await updateSearchIndexes(server.context.database);
   const { company, site, worker, ids } = seed;
+  const expense = await submitWithPhotos(worker, buildExpense(ids.client, START_INSTANT));
+  // Each later change or deletion of a searched text leaves a row in a search backlog.
+  await updateSearchIndexes(server.context.database);
+  await enforceRetention(server.context);
 
   const schedule = createScheduleClient(company, site, worker);
   await readBody(schedule.postJob({ weekCount: 2 }));
   const order = await readBody(schedule.postOrder());
-  await readBody(schedule.patchOrder(order.id, { assigneeId: ids.member }));
+  await readBody(schedule.patchOrder(order.id, { assigneeId: ids.member, title: 'Move the safe' }));
 
   const secondSite = await company.createSite();
   await readBody(company.http.post(`/api/v1/sites/${secondSite.id}/replace-token`));
@@ -66,7 +75,9 @@ export async function fillServer(server: FakeServer): Promise<Seed> {
   await readBody(company.http.put(`/api/v1/time-entries/${ids.entry}/travel`, { isTravel: true }));
   await readBody(company.http.patch('/api/v1/billing/settings', { dueDays: 14 }));
   await createBillingSteps(company, site, worker).addTime(60);
-  await replaceReceiptPhoto(seed);
+  await replaceReceiptPhoto(seed, expense);
+  for (const path of [`clients/${ids.client}`, `sites/${secondSite.id}`, `devices/${ids.device}`])
+    await readBody(company.http.patch(`/api/v1/${path}`, { name: 'Renamed' }));
   await readBody(company.http.patch(`/api/v1/people/${ids.member}`, { firm: 'Hoist Ltd' }));
 
   const { path } = buildAuthorizationRequest(worker.device.code);

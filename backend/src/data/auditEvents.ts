@@ -1,5 +1,5 @@
 import type { AuditEvent, AuditEventsQuery, Page } from '@crewstamp/core/office';
-import { CANDIDATE_ROW_IDS } from './candidates';
+import { buildIndexClause, CANDIDATE_ROW_IDS } from './candidates';
 import type { Database } from './database';
 import { buildSearchText, selectPage } from './pagination';
 import { findSearchCandidates } from './searchIndex';
@@ -40,7 +40,7 @@ export function selectAuditEventsPage(
     {
       columns: `id, at, actor_type AS actorType, actor_id AS actorId, actor_name AS actorName, action,
         subject_type AS subjectType, subject_id AS subjectId, subject_name AS subjectName, changes`,
-      from: `audit_events ${candidates ? 'NOT INDEXED' : `INDEXED BY ${chooseIndex(query)}`}`,
+      from: `audit_events ${buildIndexClause(candidates, chooseIndex(query))}`,
       where: [
         'company_id = @companyId',
         candidates && `rowid IN ${CANDIDATE_ROW_IDS}`,

@@ -2,8 +2,14 @@ import type { Database, SqlParameters } from './database';
 
 const MAX_CANDIDATE_COUNT = 2000;
 
-/** The right side of `rowid IN`. The table needs `NOT INDEXED`, which still permits rowid lookups. */
+/** The right side of `rowid IN`. The table needs the clause of `buildIndexClause`. */
 export const CANDIDATE_ROW_IDS = '(SELECT value FROM json_each(@candidates))';
+
+/** `NOT INDEXED` leaves only rowid lookups. Without `candidates` and `scanIndex`, the planner chooses. */
+export function buildIndexClause(candidates: string | undefined, scanIndex?: string): string {
+  if (candidates) return 'NOT INDEXED';
+  return scanIndex ? `INDEXED BY ${scanIndex}` : '';
+}
 
 /**
  * A filter that few rows meet makes a scan in page order read the whole table. `queries` select,

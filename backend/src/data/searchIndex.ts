@@ -3,13 +3,24 @@ import { BATCH_SIZE } from './batches';
 import { findCandidates } from './candidates';
 import type { Database } from './database';
 
-/** The tables that grow with time. Each has a trigram index of its `search_text`. */
-const INDEXED_TABLES = ['work_orders', 'expenses', 'audit_events'] as const;
-type IndexedTable = (typeof INDEXED_TABLES)[number];
+/**
+ * The tables that have a trigram index of their `search_text`. In a smaller table, a scan in page
+ * order beats a sort from fewer candidates on.
+ */
+const MAX_CANDIDATE_COUNTS = {
+  users: 300,
+  clients: 300,
+  sites: 300,
+  devices: 300,
+  work_orders: 2000,
+  expenses: 2000,
+  audit_events: 2000,
+};
+type IndexedTable = keyof typeof MAX_CANDIDATE_COUNTS;
 
-/** Returns a subquery for the ids of the company's rows that contain `@search`. */
-export function buildMatchingIdsQuery(table: 'users' | 'clients' | 'sites'): string {
-  return `(SELECT id FROM ${table} WHERE company_id = @companyId AND instr(search_text, @search))`;
+export interface SearchFilter {
+  companyId: string;
+  search?: string;
 }
 
 /** Returns an FTS5 query, which must hold no NUL. It is empty for fewer than three characters. */
@@ -23,11 +34,23 @@ function buildTrigramQuery(search: string): string {
     .join(' ');
 }
 
-/** Calls `findCandidates` for the rows whose own text can contain `search`, and `relatedQueries`. */
+function buildNewRowsQuery(table: IndexedTable): string {
+  return `SELECT rowid AS row_id FROM ${table}
+    WHERE rowid > (SELECT last_row_id FROM search_progress WHERE table_name = '${table}')`;
+}
+
+function buildUnindexedRowsQuery(table: IndexedTable): string {
+  return `SELECT row_id FROM ${table}_search_backlog UNION ALL ${buildNewRowsQuery(table)}`;
+}
+
+/**
+ * Calls `findCandidates` for the rows whose own text can contain `filter.search`, and for
+ * `relatedQueries`, which take their parameters from `filter`.
+ */
 export function findSearchCandidates(
   database: Database,
   table: IndexedTable,
-  filter: { companyId: string; search?: string },
+  filter: SearchFilter,
   relatedQueries: readonly string[] = [],
 ): string | undefined {
   const search = normalizeForSearch(filter.search ?? '');
@@ -36,15 +59,25 @@ export function findSearchCandidates(
   const indexQuery = trigrams
     ? `SELECT rowid FROM ${table}_search(@trigrams)`
     : `SELECT doc FROM ${table}_trigrams WHERE term >= @search AND term <= @search || char(0x10FFFF)`;
-  const backlogQuery = `SELECT row_id FROM ${table}_search_backlog`;
-  return findCandidates(database, [indexQuery, backlogQuery, ...relatedQueries], {
-    companyId: filter.companyId,
-    search,
-    trigrams,
-  });
+  return findCandidates(
+    database,
+    [indexQuery, buildUnindexedRowsQuery(table), ...relatedQueries],
+    { ...filter, search, trigrams },
+    MAX_CANDIDATE_COUNTS[table],
+  );
 }
 
-function indexBacklogBatch(database: Database, table: IndexedTable): void {
+function addNewRowsToBacklog(database: Database, table: IndexedTable): void {
+  const rowIds = `${buildNewRowsQuery(table)} ORDER BY rowid LIMIT ${BATCH_SIZE}`;
+  database.run(`INSERT OR IGNORE INTO ${table}_search_backlog ${rowIds}`);
+  database.run(
+    `UPDATE search_progress SET last_row_id = coalesce((SELECT max(row_id) FROM (${rowIds})), last_row_id)
+     WHERE table_name = '${table}'`,
+  );
+}
+
+function indexBatch(database: Database, table: IndexedTable): void {
+  addNewRowsToBacklog(database, table);
   const rowIds = `(SELECT row_id FROM ${table}_search_backlog ORDER BY row_id LIMIT ${BATCH_SIZE})`;
   database.run(`DELETE FROM ${table}_search WHERE rowid IN ${rowIds}`);
   // The padding lets the last two characters start a trigram, which a short search looks up.
@@ -55,11 +88,11 @@ function indexBacklogBatch(database: Database, table: IndexedTable): void {
   database.run(`DELETE FROM ${table}_search_backlog WHERE row_id IN ${rowIds}`);
 }
 
-/** Indexes the rows that changed. A search finds them before that too, only more slowly. */
+/** Indexes new and changed rows. A search finds them before that too, only more slowly. */
 export async function updateSearchIndexes(database: Database, signal?: AbortSignal): Promise<void> {
-  for (const table of INDEXED_TABLES) {
-    while (!signal?.aborted && database.getRow(`SELECT 1 FROM ${table}_search_backlog`)) {
-      await database.commit(() => indexBacklogBatch(database, table));
+  for (const table of Object.keys(MAX_CANDIDATE_COUNTS) as IndexedTable[]) {
+    while (!signal?.aborted && database.getRow(buildUnindexedRowsQuery(table))) {
+      await database.commit(() => indexBatch(database, table));
     }
   }
 }

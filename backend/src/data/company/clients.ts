@@ -1,8 +1,10 @@
 import type { Client } from '@crewstamp/core';
 import type { ListQuery, OfficeClient, Page } from '@crewstamp/core/office';
 import { incrementSitesVersion } from './companies';
+import { buildIndexClause, CANDIDATE_ROW_IDS } from '../candidates';
 import type { Database } from '../database';
 import { buildSearchText, selectPage } from '../pagination';
+import { findSearchCandidates } from '../searchIndex';
 
 const CLIENT_COLUMNS = `
   id, company_id AS companyId, name, external_ref AS externalRef,
@@ -50,14 +52,15 @@ export function selectClientsPage(
   companyId: string,
   query: ListQuery,
 ): Page<OfficeClient> {
+  const candidates = findSearchCandidates(database, 'clients', { ...query, companyId });
   return selectPage<OfficeClient>(
     database,
     query,
     {
       columns: CLIENT_COLUMNS,
-      from: 'clients',
-      where: ['company_id = @companyId'],
-      parameters: { companyId },
+      from: `clients ${buildIndexClause(candidates)}`,
+      where: ['company_id = @companyId', candidates && `rowid IN ${CANDIDATE_ROW_IDS}`],
+      parameters: { companyId, candidates },
       sortColumn: 'search_text',
       idColumn: 'id',
       searchColumn: 'search_text',

@@ -1,6 +1,9 @@
 import type { Device, DevicesQuery, JoinCode, Page } from '@crewstamp/core/office';
+import { buildIndexClause, CANDIDATE_ROW_IDS } from '../candidates';
 import type { Database, WithIntegerBooleans } from '../database';
 import { buildSearchText, selectPage } from '../pagination';
+import { buildRelatedRowsQuery, prepareNameSearch } from '../nameSearch';
+import { findSearchCandidates } from '../searchIndex';
 
 export interface StoredDevice extends Device {
   installIdHash: string | null;
@@ -13,7 +16,7 @@ const DEVICE_COLUMNS = `
   registered_at AS registeredAt, last_sync_at AS lastSyncAt, last_user_id AS lastUserId,
   users.display_name AS lastUserName, install_id_hash AS installIdHash,
   EXISTS (SELECT 1 FROM sessions WHERE device_id = devices.id AND can_hand_over) AS canHandOver`;
-const DEVICE_TABLES = 'devices LEFT JOIN users ON users.id = last_user_id';
+const USER_JOIN = 'LEFT JOIN users ON users.id = last_user_id';
 
 function toDevice(row: DeviceRow): StoredDevice {
   return { ...row, canHandOver: Boolean(row.canHandOver) };
@@ -25,7 +28,7 @@ export function findDevice(
   id: string,
 ): StoredDevice | undefined {
   const row = database.getRow<DeviceRow>(
-    `SELECT ${DEVICE_COLUMNS} FROM ${DEVICE_TABLES} WHERE devices.company_id = @companyId AND devices.id = @id`,
+    `SELECT ${DEVICE_COLUMNS} FROM devices ${USER_JOIN} WHERE devices.company_id = @companyId AND devices.id = @id`,
     { companyId, id },
   );
   return row && toDevice(row);
@@ -34,7 +37,7 @@ export function findDevice(
 /** Not scoped by company: the code is how a device's company is found. */
 export function findDeviceByCode(database: Database, code: string): StoredDevice | undefined {
   const row = database.getRow<DeviceRow>(
-    `SELECT ${DEVICE_COLUMNS} FROM ${DEVICE_TABLES} WHERE code = @code`,
+    `SELECT ${DEVICE_COLUMNS} FROM devices ${USER_JOIN} WHERE code = @code`,
     { code },
   );
   return row && toDevice(row);
@@ -45,18 +48,26 @@ export function selectDevicesPage(
   companyId: string,
   query: DevicesQuery,
 ): Page<StoredDevice> {
+  const parameters = prepareNameSearch(database, ['users'], { ...query, companyId });
+  const candidates = findSearchCandidates(database, 'devices', parameters, [
+    buildRelatedRowsQuery('devices', 'last_user_id', 'users'),
+  ]);
   return selectPage(
     database,
     query,
     {
       columns: DEVICE_COLUMNS,
-      from: DEVICE_TABLES,
-      where: ['devices.company_id = @companyId', query.status && 'status = @status'],
-      parameters: { companyId, status: query.status },
+      from: `devices ${buildIndexClause(candidates)} ${USER_JOIN}`,
+      where: [
+        'devices.company_id = @companyId',
+        candidates && `devices.rowid IN ${CANDIDATE_ROW_IDS}`,
+        query.status && 'status = @status',
+        query.search && 'instr(devices.search_text, @search) OR instr(users.search_text, @search)',
+      ],
+      parameters: { ...parameters, candidates },
       sortColumn: 'created_at',
       idColumn: 'devices.id',
       defaultOrder: 'desc',
-      searchColumn: "concat_ws(' ', devices.search_text, users.search_text)",
     },
     toDevice,
   );

@@ -1,7 +1,9 @@
 import type { Language } from '@crewstamp/core';
 import type { Page, PeopleQuery, Person } from '@crewstamp/core/office';
+import { buildIndexClause, CANDIDATE_ROW_IDS } from '../candidates';
 import type { Database, WithIntegerBooleans } from '../database';
 import { buildSearchText, selectPage } from '../pagination';
+import { findSearchCandidates } from '../searchIndex';
 
 type PersonRow = WithIntegerBooleans<Person>;
 
@@ -40,18 +42,20 @@ export function selectPeoplePage(
   companyId: string,
   query: PeopleQuery,
 ): Page<Person> {
+  const candidates = findSearchCandidates(database, 'users', { ...query, companyId });
   return selectPage(
     database,
     query,
     {
       columns: PERSON_COLUMNS,
-      from: 'users',
+      from: `users ${buildIndexClause(candidates)}`,
       where: [
         'company_id = @companyId',
+        candidates && `rowid IN ${CANDIDATE_ROW_IDS}`,
         query.role && 'role = @role',
         query.active !== undefined && 'active = @active',
       ],
-      parameters: { companyId, role: query.role, active: Number(query.active) },
+      parameters: { companyId, candidates, role: query.role, active: Number(query.active) },
       sortColumn: 'search_text',
       idColumn: 'id',
       searchColumn: 'search_text',

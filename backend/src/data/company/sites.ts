@@ -1,8 +1,11 @@
 import type { PunchSite } from '@crewstamp/core';
 import type { OfficeSite, Page, SitesQuery } from '@crewstamp/core/office';
 import { incrementSitesVersion } from './companies';
+import { buildIndexClause, CANDIDATE_ROW_IDS } from '../candidates';
 import type { Database, WithIntegerBooleans } from '../database';
 import { buildSearchText, selectPage } from '../pagination';
+import { buildRelatedRowsQuery, prepareNameSearch } from '../nameSearch';
+import { findSearchCandidates } from '../searchIndex';
 
 type SiteRow = WithIntegerBooleans<OfficeSite>;
 
@@ -10,7 +13,7 @@ const SITE_COLUMNS = `
   sites.id, sites.company_id AS companyId, client_id AS clientId, clients.name AS clientName,
   sites.name, address, lat, lng, radius_m AS radiusM, site_token AS siteToken,
   sites.external_ref AS externalRef, deactivated_at IS NULL AS active`;
-const SITE_TABLES = 'sites JOIN clients ON clients.id = client_id';
+const CLIENT_JOIN = 'CROSS JOIN clients ON clients.id = client_id';
 const PUNCH_SITE_COLUMNS = 'id, lat, lng, radius_m AS radiusM, deactivated_at AS deactivatedAt';
 
 function toSite(row: SiteRow): OfficeSite {
@@ -24,7 +27,7 @@ export function findSiteBy(
   value: string,
 ): OfficeSite | undefined {
   const row = database.getRow<SiteRow>(
-    `SELECT ${SITE_COLUMNS} FROM ${SITE_TABLES} WHERE sites.company_id = @companyId AND sites.${column} = @value`,
+    `SELECT ${SITE_COLUMNS} FROM sites ${CLIENT_JOIN} WHERE sites.company_id = @companyId AND sites.${column} = @value`,
     { companyId, value },
   );
   return row && toSite(row);
@@ -33,7 +36,7 @@ export function findSiteBy(
 export function selectAllSites(database: Database, companyId: string): OfficeSite[] {
   return database
     .getRows<SiteRow>(
-      `SELECT ${SITE_COLUMNS} FROM ${SITE_TABLES} WHERE sites.company_id = @companyId ORDER BY sites.search_text`,
+      `SELECT ${SITE_COLUMNS} FROM sites ${CLIENT_JOIN} WHERE sites.company_id = @companyId ORDER BY sites.search_text`,
       { companyId },
     )
     .map(toSite);
@@ -44,21 +47,26 @@ export function selectSitesPage(
   companyId: string,
   query: SitesQuery,
 ): Page<OfficeSite> {
+  const parameters = prepareNameSearch(database, ['clients'], { ...query, companyId });
+  const candidates = findSearchCandidates(database, 'sites', parameters, [
+    buildRelatedRowsQuery('sites', 'client_id', 'clients'),
+  ]);
   return selectPage(
     database,
     query,
     {
       columns: SITE_COLUMNS,
-      from: SITE_TABLES,
+      from: `sites ${buildIndexClause(candidates)} ${CLIENT_JOIN}`,
       where: [
         'sites.company_id = @companyId',
+        candidates && `sites.rowid IN ${CANDIDATE_ROW_IDS}`,
+        query.search && 'instr(sites.search_text, @search) OR instr(clients.search_text, @search)',
         query.clientId && 'client_id = @clientId',
         query.active !== undefined && '(deactivated_at IS NULL) = @active',
       ],
-      parameters: { companyId, clientId: query.clientId, active: Number(query.active) },
+      parameters: { ...parameters, candidates, active: Number(query.active) },
       sortColumn: 'sites.search_text',
       idColumn: 'sites.id',
-      searchColumn: "sites.search_text || ' ' || clients.search_text",
     },
     toSite,
   );

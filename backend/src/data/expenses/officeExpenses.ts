@@ -1,9 +1,10 @@
 import type { ExpensesQuery, OfficeExpense, Page } from '@crewstamp/core/office';
-import { CANDIDATE_ROW_IDS } from '../candidates';
+import { buildIndexClause, CANDIDATE_ROW_IDS } from '../candidates';
 import type { Database } from '../database';
 import { EXPENSE_COLUMNS, toExpense, type ExpenseRow } from './expenses';
 import { selectPage } from '../pagination';
-import { buildMatchingIdsQuery, findSearchCandidates } from '../searchIndex';
+import { buildNameCondition, buildRelatedRowsQuery, prepareNameSearch } from '../nameSearch';
+import { findSearchCandidates } from '../searchIndex';
 
 type OfficeExpenseRow = ExpenseRow &
   Pick<OfficeExpense, 'userName' | 'clientName' | 'workOrderTitle'> & {
@@ -30,9 +31,9 @@ const NAME_JOINS = `
   CROSS JOIN users ON users.id = expenses.user_id
   CROSS JOIN clients ON clients.id = expenses.client_id
   LEFT JOIN work_orders ON work_orders.id = expenses.work_order_id`;
-const USER_MATCHES = `expenses.user_id IN ${buildMatchingIdsQuery('users')}`;
-const CLIENT_MATCHES = `expenses.client_id IN ${buildMatchingIdsQuery('clients')}`;
-// Reads only indexed columns, so an expense that does not match costs no join and no row lookup.
+const USER_MATCHES = buildNameCondition('expenses.user_id', 'users');
+const CLIENT_MATCHES = buildNameCondition('expenses.client_id', 'clients');
+// Reads only indexed columns of an expense, so one that does not match costs no row lookup.
 const MATCHES_SEARCH = `instr(expenses.search_text, @search) OR ${USER_MATCHES} OR ${CLIENT_MATCHES}`;
 
 function getPossibleDuplicate(row: OfficeExpenseRow): OfficeExpense['possibleDuplicate'] {
@@ -76,17 +77,17 @@ export function selectExpensesPage(
   companyId: string,
   query: ExpensesQuery,
 ): Page<OfficeExpense> {
-  const candidates = findSearchCandidates(database, 'expenses', { ...query, companyId }, [
-    `SELECT rowid FROM expenses WHERE ${USER_MATCHES}`,
-    `SELECT rowid FROM expenses WHERE ${CLIENT_MATCHES}`,
+  const parameters = prepareNameSearch(database, ['users', 'clients'], { ...query, companyId });
+  const candidates = findSearchCandidates(database, 'expenses', parameters, [
+    buildRelatedRowsQuery('expenses', 'user_id', 'users'),
+    buildRelatedRowsQuery('expenses', 'client_id', 'clients'),
   ]);
-  const indexClause = candidates ? 'NOT INDEXED' : `INDEXED BY ${chooseIndex(query)}`;
   return selectPage(
     database,
     query,
     {
       columns: OFFICE_EXPENSE_COLUMNS,
-      from: `expenses ${indexClause} ${NAME_JOINS}`,
+      from: `expenses ${buildIndexClause(candidates, chooseIndex(query))} ${NAME_JOINS}`,
       where: [
         'expenses.company_id = @companyId',
         candidates && `expenses.rowid IN ${CANDIDATE_ROW_IDS}`,
@@ -97,7 +98,7 @@ export function selectExpensesPage(
         query.to && 'expenses.date <= @to',
         query.search && MATCHES_SEARCH,
       ],
-      parameters: { ...query, companyId, candidates },
+      parameters: { ...parameters, candidates },
       sortColumn: 'expenses.date',
       idColumn: 'expenses.id',
       defaultOrder: 'desc',

@@ -6,10 +6,11 @@ import {
   type Presence,
   type PresenceQuery,
 } from '@crewstamp/core/office';
-import { CANDIDATE_ROW_IDS, findCandidates } from '../candidates';
-import type { Database, WithIntegerBooleans } from '../database';
+import { buildIndexClause, CANDIDATE_ROW_IDS, findCandidates } from '../candidates';
+import type { Database, SqlParameters, WithIntegerBooleans } from '../database';
 import { ENDS_AFTER_FROM } from '../workOrders/officeWorkOrders';
 import { selectPage } from '../pagination';
+import { findSearchCandidates } from '../searchIndex';
 
 /** Lower than for other lists, because each candidate costs several lookups. */
 const MAX_CANDIDATE_COUNT = 300;
@@ -29,8 +30,8 @@ const BREAK_ENTRY_ROW = `
 
 // A clock-in that names no order leaves the order Assigned, so time at its site also counts as arrival.
 const LATE_ORDER_ROW = `
-  SELECT rowid FROM work_orders AS due INDEXED BY work_orders_not_started
-  WHERE assignee_id = users.id AND status = 'Assigned' AND end_at > @from AND start_at < @lateBefore
+  SELECT rowid FROM work_orders AS due INDEXED BY work_orders_by_assignee_and_start
+  WHERE assignee_id = users.id AND ${IS_DUE}
     AND (entry.site_id IS NULL OR entry.site_id <> due.site_id)
     AND NOT EXISTS (
       SELECT 1 FROM time_entries INDEXED BY time_entries_by_user
@@ -64,6 +65,18 @@ function listUserIdQueries({ siteId, status }: PresenceQuery): string[] {
   return [];
 }
 
+function findFilterCandidates(
+  database: Database,
+  query: PresenceQuery,
+  parameters: SqlParameters,
+): string | undefined {
+  const queries = listUserIdQueries(query).map(
+    (userIds) => `SELECT users.rowid FROM (${userIds}) CROSS JOIN users ON users.id = user_id`,
+  );
+  if (queries.length === 0) return undefined;
+  return findCandidates(database, queries, parameters, MAX_CANDIDATE_COUNT);
+}
+
 function toPresence(row: WithIntegerBooleans<Presence>): Presence {
   return {
     ...row,
@@ -89,13 +102,9 @@ export function selectPresencePage(
     overdueBefore: addToInstant(now, -MAX_ENTRY_DURATION_MS),
     staleBefore: addToInstant(now, -STALE_SYNC_THRESHOLD_MS),
   };
-  const queries = listUserIdQueries(query).map(
-    (userIds) => `SELECT users.rowid FROM (${userIds}) CROSS JOIN users ON users.id = user_id`,
-  );
   const candidates =
-    queries.length > 0
-      ? findCandidates(database, queries, parameters, MAX_CANDIDATE_COUNT)
-      : undefined;
+    findSearchCandidates(database, 'users', { ...query, companyId }) ??
+    findFilterCandidates(database, query, parameters);
 
   return selectPage(
     database,
@@ -109,7 +118,7 @@ export function selectPresencePage(
         entry.end_at IS NULL AND entry.start_at < @overdueBefore AS isClockOutMissing,
         last_sync_at AS lastSyncAt, coalesce(last_sync_at < @staleBefore, TRUE) AS isSyncStale`,
       from: `
-        users ${candidates ? 'NOT INDEXED' : 'INDEXED BY users_by_name'}
+        users ${buildIndexClause(candidates, 'users_by_name')}
         LEFT JOIN time_entries AS entry
           ON entry.rowid = coalesce((${OPEN_ENTRY_ROW}), (${BREAK_ENTRY_ROW}))
         LEFT JOIN work_orders AS late_order ON late_order.rowid = (${LATE_ORDER_ROW})

@@ -1,9 +1,9 @@
-import { normalizeForSearch, type TimeRange } from '@crewstamp/core';
+import type { TimeRange } from '@crewstamp/core';
 import type { OfficeTimeEntry, Page, TimeEntriesQuery } from '@crewstamp/core/office';
-import { CANDIDATE_ROW_IDS, findCandidates } from '../candidates';
+import { buildIndexClause, CANDIDATE_ROW_IDS, findCandidates } from '../candidates';
 import type { Database } from '../database';
 import { selectPage } from '../pagination';
-import { buildMatchingIdsQuery } from '../searchIndex';
+import { buildNameCondition, buildRelatedRowsQuery, prepareNameSearch } from '../nameSearch';
 import { ENTRY_COLUMNS, toStoredEntry, type EntryRow, type StoredEntry } from './entries';
 
 type EntryNames = Pick<OfficeTimeEntry, 'userName' | 'siteName' | 'timeZone'>;
@@ -27,11 +27,10 @@ export const IS_IN_ZONED_RANGE = `start_at >= @ranges -> ${TIME_ZONE} ->> 'from'
 export const CURRENT_STATUS =
   "iif(end_at IS NULL AND start_at < @overdueBefore, 'NeedsReview', status)";
 const STARTS_IN_RANGE = 'start_at >= @earliestStart AND start_at < @latestStart';
-const USER_MATCHES = `user_id IN ${buildMatchingIdsQuery('users')}`;
-const SITE_MATCHES = `site_id IN ${buildMatchingIdsQuery('sites')}`;
+const MATCHES_SEARCH = `${buildNameCondition('user_id', 'users')} OR ${buildNameCondition('site_id', 'sites')}`;
 const SEARCH_QUERIES = [
-  `SELECT rowid FROM time_entries WHERE ${USER_MATCHES} AND extent_to >= @earliestStart`,
-  `SELECT rowid FROM time_entries WHERE ${SITE_MATCHES} AND ${STARTS_IN_RANGE}`,
+  `${buildRelatedRowsQuery('time_entries', 'user_id', 'users')} WHERE extent_to >= @earliestStart`,
+  `${buildRelatedRowsQuery('time_entries', 'site_id', 'sites')} WHERE ${STARTS_IN_RANGE}`,
 ];
 
 function toNamedEntry(row: EntryRow & EntryNames): NamedEntry {
@@ -79,9 +78,7 @@ export function selectEntriesPage(
 ): Page<NamedEntry> {
   const ranges = Object.values(filter.rangesByTimeZone);
   const parameters = {
-    ...filter,
-    companyId,
-    search: normalizeForSearch(filter.search ?? ''),
+    ...prepareNameSearch(database, ['users', 'sites'], { ...filter, companyId }),
     ranges: JSON.stringify(filter.rangesByTimeZone),
     earliestStart: ranges
       .map(({ from }) => from)
@@ -93,7 +90,7 @@ export function selectEntriesPage(
       .at(-1),
   };
   const candidates = filter.search && findCandidates(database, SEARCH_QUERIES, parameters);
-  const indexClause = candidates ? 'NOT INDEXED' : `INDEXED BY ${chooseIndex(filter)}`;
+  const indexClause = buildIndexClause(candidates, chooseIndex(filter));
 
   return selectPage(
     database,
@@ -104,7 +101,7 @@ export function selectEntriesPage(
       where: [
         `entry.company_id = @companyId AND ${STARTS_IN_RANGE}`,
         candidates && `entry.rowid IN ${CANDIDATE_ROW_IDS}`,
-        filter.search && `${USER_MATCHES} OR ${SITE_MATCHES}`,
+        filter.search && MATCHES_SEARCH,
         IS_IN_ZONED_RANGE,
         filter.userId && 'user_id = @userId AND extent_to >= @earliestStart',
         filter.siteId && 'site_id = @siteId',

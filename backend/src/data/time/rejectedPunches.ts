@@ -2,6 +2,7 @@ import type { PunchRejectReason, RejectedPunch } from '@crewstamp/core';
 import type { ListQuery, OfficeRejectedPunch, Page } from '@crewstamp/core/office';
 import type { Database } from '../database';
 import { selectPage } from '../pagination';
+import { matchesNoName } from '../nameSearch';
 import type { StoredPunch } from './punches';
 
 /** A malformed punch keeps only the fields that were valid. */
@@ -76,6 +77,8 @@ export function selectRejectedPunchesPage(
   companyId: string,
   query: ListQuery,
 ): Page<OfficeRejectedPunch> {
+  if (matchesNoName(database, ['users', 'sites'], { ...query, companyId }))
+    return { items: [], nextCursor: null };
   return selectPage<OfficeRejectedPunch>(
     database,
     query,

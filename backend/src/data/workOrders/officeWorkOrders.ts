@@ -1,8 +1,14 @@
 import type { OfficeWorkOrder, Page, WorkOrdersQuery } from '@crewstamp/core/office';
-import { CANDIDATE_ROW_IDS } from '../candidates';
+import { buildIndexClause, CANDIDATE_ROW_IDS } from '../candidates';
 import type { Database } from '../database';
 import { selectPage } from '../pagination';
-import { buildMatchingIdsQuery, findSearchCandidates } from '../searchIndex';
+import {
+  buildMatchingIdsQuery,
+  buildNameCondition,
+  buildRelatedRowsQuery,
+  prepareNameSearch,
+} from '../nameSearch';
+import { findSearchCandidates } from '../searchIndex';
 import { WORK_ORDER_COLUMNS, WORK_ORDER_TABLES, type StoredWorkOrder } from './workOrders';
 
 export type NamedWorkOrder = StoredWorkOrder & OfficeWorkOrder;
@@ -31,10 +37,10 @@ export const ENDS_AFTER_FROM = `end_at > @from AND start_at >= (
     unixepoch(@from) - coalesce(max(${DURATION_SECONDS}), ${LONG_ORDER_SECONDS}), 'unixepoch')
   FROM work_orders WHERE company_id = @companyId AND ${DURATION_SECONDS} > ${LONG_ORDER_SECONDS})`;
 
-const ASSIGNEE_MATCHES = `assignee_id IN ${buildMatchingIdsQuery('users')}`;
-const SITE_MATCHES = `site_id IN (
-  SELECT id FROM ${buildMatchingIdsQuery('sites')}
-  UNION ALL SELECT id FROM sites WHERE client_id IN ${buildMatchingIdsQuery('clients')})`;
+const CLIENT_MATCHES = `site_id IN (
+  SELECT id FROM sites WHERE client_id IN ${buildMatchingIdsQuery('clients')})`;
+const MATCHES_SEARCH = `instr(search_text, @search) OR ${buildNameCondition('assignee_id', 'users')}
+  OR ${buildNameCondition('site_id', 'sites')} OR ${CLIENT_MATCHES}`;
 
 export function findNamedWorkOrderBy(
   database: Database,
@@ -61,9 +67,14 @@ export function selectWorkOrdersPage(
   companyId: string,
   query: WorkOrdersQuery,
 ): Page<NamedWorkOrder> {
-  const candidates = findSearchCandidates(database, 'work_orders', { ...query, companyId }, [
-    `SELECT rowid FROM work_orders WHERE ${ASSIGNEE_MATCHES}`,
-    `SELECT rowid FROM work_orders WHERE company_id = @companyId AND ${SITE_MATCHES}`,
+  const parameters = prepareNameSearch(database, ['users', 'sites', 'clients'], {
+    ...query,
+    companyId,
+  });
+  const candidates = findSearchCandidates(database, 'work_orders', parameters, [
+    buildRelatedRowsQuery('work_orders', 'assignee_id', 'users'),
+    buildRelatedRowsQuery('work_orders', 'site_id', 'sites'),
+    `SELECT rowid FROM work_orders WHERE ${CLIENT_MATCHES}`,
   ]);
   // Without joins, SQLite reads at most one page for each status of an IN list.
   const { items: rowIds, nextCursor } = selectPage<{ rowId: number }, number>(
@@ -71,7 +82,7 @@ export function selectWorkOrdersPage(
     query,
     {
       columns: 'rowid AS rowId',
-      from: `work_orders ${candidates ? 'NOT INDEXED' : `INDEXED BY ${chooseIndex(query)}`}`,
+      from: `work_orders ${buildIndexClause(candidates, chooseIndex(query))}`,
       where: [
         'company_id = @companyId',
         candidates && `rowid IN ${CANDIDATE_ROW_IDS}`,
@@ -81,9 +92,9 @@ export function selectWorkOrdersPage(
         query.open !== undefined && (query.open ? IS_OPEN : IS_CLOSED),
         query.from && ENDS_AFTER_FROM,
         query.to && 'start_at < @to',
-        query.search && `instr(search_text, @search) OR ${ASSIGNEE_MATCHES} OR ${SITE_MATCHES}`,
+        query.search && MATCHES_SEARCH,
       ],
-      parameters: { ...query, companyId, candidates },
+      parameters: { ...parameters, candidates },
       sortColumn: 'start_at',
       idColumn: 'id',
     },

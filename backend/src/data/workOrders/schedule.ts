@@ -1,5 +1,6 @@
 import type { TimeRange } from '@crewstamp/core';
 import type { Assignee, ListQuery, Page } from '@crewstamp/core/office';
+import { buildIndexClause, CANDIDATE_ROW_IDS } from '../candidates';
 import type { Database, WithIntegerBooleans } from '../database';
 import {
   ENDS_AFTER_FROM,
@@ -9,6 +10,7 @@ import {
   type NamedWorkOrder,
 } from './officeWorkOrders';
 import { selectPage } from '../pagination';
+import { findSearchCandidates } from '../searchIndex';
 
 const OVERLAPS_RANGE = `${ENDS_AFTER_FROM} AND start_at < @to`;
 const IS_ASSIGNABLE = "active AND role <> 'Admin'";
@@ -22,17 +24,19 @@ export function selectAssigneesPage(
   query: ListQuery,
   range?: TimeRange,
 ): Page<Assignee> {
+  const candidates = findSearchCandidates(database, 'users', { ...query, companyId });
   return selectPage(
     database,
     query,
     {
       columns: 'id, display_name AS displayName, email, firm, active',
-      from: 'users',
+      from: `users ${buildIndexClause(candidates)}`,
       where: [
         'company_id = @companyId',
+        candidates && `rowid IN ${CANDIDATE_ROW_IDS}`,
         range ? `(${IS_ASSIGNABLE}) OR ${HAS_OPEN_ORDER}` : IS_ASSIGNABLE,
       ],
-      parameters: { companyId, ...range },
+      parameters: { companyId, candidates, ...range },
       sortColumn: 'search_text',
       idColumn: 'id',
       searchColumn: 'search_text',
