@@ -69,3 +69,15 @@ test('a plan stays valid when another order is started', async ({ server, compan
 
   expect(await commit()).toBe(true);
 });
+
+test('a plan is stale after another order took its externalRef', async ({
+  server,
+  company,
+  site,
+}) => {
+  const order = await createWorkOrder(server, site, await company.createPerson());
+  const commit = await prepareCommit(server, company, 'work-orders', `${ORDER_CSV}J-1`);
+  await updateWorkOrder(server, order, { externalRef: 'J-1' });
+
+  expect(await commit()).toBe(false);
+});

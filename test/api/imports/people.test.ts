@@ -3,6 +3,8 @@ import { expect } from 'vitest';
 import type { TestCompany } from '../../support/company';
 import { listRecords, previewImport, runImport, sendImport } from '../../support/steps/imports';
 import { expectApiError, test } from '../../support/serverTest';
+import { getDelta } from '../../support/steps/schedule';
+import { createWorkOrder } from '../../support/steps/workOrders';
 
 const PEOPLE_CSV = `displayName,email,role,payrollNumber
 Şükrü Yılmaz,sukru@example.com,Worker,007
@@ -149,4 +151,21 @@ test('an import is one audit event', async ({ server, company }) => {
      FROM audit_events WHERE actor_type = 'Administrator' AND action <> 'PasswordSet'`,
   );
   expect(events).toEqual([{ subjectType: 'Import', created: 2 }]);
+});
+
+test("a person's new name reaches the phones of their crew", async ({
+  server,
+  company,
+  site,
+  worker,
+}) => {
+  const colleague = await company.createPerson({ displayName: 'Tom Weber' });
+  const { jobId } = await createWorkOrder(server, site, worker);
+  await createWorkOrder(server, site, colleague, { jobId });
+  const { nextSince } = await getDelta(worker);
+  await runImport(company, 'people', `name,email\nTom Vogel,${colleague.email}`);
+
+  expect((await getDelta(worker, nextSince)).items).toMatchObject([
+    { crew: [{ name: 'Maria Silva' }, { name: 'Tom Vogel' }] },
+  ]);
 });

@@ -2,6 +2,8 @@ import type { OfficeClient, OfficeSite } from '@crewstamp/core/office';
 import { expect } from 'vitest';
 import { listRecords, previewImport, runImport } from '../../support/steps/imports';
 import { test } from '../../support/serverTest';
+import { getDelta } from '../../support/steps/schedule';
+import { createWorkOrder } from '../../support/steps/workOrders';
 
 const HEADER = 'name,client,address,lat,lng';
 const ROW = 'Depot,Şükrü AŞ,"Rua A, 1",-23.55,-46.633';
@@ -114,4 +116,27 @@ test('a comma in a file of one column stays in the name', async ({ company }) =>
     { name: 'Acme' },
     { name: 'Müller, Meier & Co' },
   ]);
+});
+
+test("a site's new client reaches the phones with its orders", async ({
+  server,
+  company,
+  worker,
+}) => {
+  const site = await company.createSite({ externalRef: 'S-1' });
+  const order = await createWorkOrder(server, site, worker);
+  const client = await company.createClient({ name: 'Şükrü AŞ' });
+  await runImport(company, 'sites', `${HEADER},externalRef\n${ROW},S-1`);
+
+  expect((await getDelta(worker, order.updatedAt)).items).toMatchObject([
+    { id: order.id, clientId: client.id },
+  ]);
+});
+
+test.for([true, false])('an import changes active to %s', async (active, { company }) => {
+  await company.createClient({ name: 'Şükrü AŞ' });
+  await runImport(company, 'sites', `${HEADER},active\n${ROW},${!active}`);
+  await runImport(company, 'sites', `${HEADER},active\n${ROW},${active}`);
+
+  expect(await listRecords(company, 'sites')).toMatchObject([{ active }]);
 });

@@ -187,3 +187,23 @@ test('an imported cancellation reaches the phones of the rest of the crew', asyn
 
   expect((await getDelta(worker, nextSince)).items).toMatchObject([{ id: order.id }]);
 });
+
+test('one file can update an order and create another', async ({
+  server,
+  company,
+  site,
+  worker,
+}) => {
+  const order = await createWorkOrder(server, site, worker, { externalRef: 'J-1' });
+  const csv = generateCsv(
+    `${HEADER},externalRef`,
+    2,
+    (index) => `Job ${index},${site.id},${worker.id},2026-07-01,8:00,9:00,J-${index}`,
+  );
+  await runImport(company, 'work-orders', csv);
+
+  expect((await getDelta(worker, order.updatedAt)).items).toMatchObject([
+    { id: order.id, title: 'Job 1' },
+    { title: 'Job 0' },
+  ]);
+});

@@ -28,19 +28,20 @@ export function saveJobLead(
     database.run('REPLACE INTO job_leads (job_id, user_id) VALUES (@jobId, @leadId)', change);
 }
 
-/** Lists the other orders of each job of the user that ends after `endsAfter`. */
-export function listCrewOrderIds(database: Database, userId: string, endsAfter: string): string[] {
+/** Lists the other orders of each job of these users that ends after `endsAfter`. */
+export function listCrewOrderIds(
+  database: Database,
+  userIds: readonly string[],
+  endsAfter: string,
+): string[] {
   return database
     .getRows<{ id: string }>(
-      `SELECT other.id FROM work_orders AS own JOIN work_orders AS other USING (job_id)
-       WHERE own.assignee_id = @userId AND own.end_at > @endsAfter AND other.id <> own.id`,
-      { userId, endsAfter },
+      `SELECT DISTINCT other.id FROM work_orders AS own JOIN work_orders AS other USING (job_id)
+       WHERE own.assignee_id IN (SELECT value FROM json_each(@userIds))
+         AND own.end_at > @endsAfter AND other.id <> own.id`,
+      { userIds: JSON.stringify(userIds), endsAfter },
     )
     .map(({ id }) => id);
-}
-
-export function saveOrderUpdatedAt(database: Database, id: string, updatedAt: string): void {
-  database.run('UPDATE work_orders SET updated_at = @updatedAt WHERE id = @id', { id, updatedAt });
 }
 
 /** Selects the orders that were the user's, and not cancelled, until `@at` or later. */

@@ -51,7 +51,7 @@ export function listPlannedOrderIds(
 ): string[] {
   return database
     .getRows<{ id: string }>(
-      `SELECT id FROM work_orders
+      `SELECT id FROM work_orders INDEXED BY work_orders_by_assignee_and_start
        WHERE assignee_id = @userId AND site_id = @siteId AND status <> 'Cancelled'
          AND start_at < @to AND end_at > @from`,
       { userId, siteId, ...range },
@@ -86,12 +86,14 @@ export function listChangedWorkOrders(
 
 export function listSiteOrderIds(
   database: Database,
-  site: { id: string; companyId: string },
+  siteIds: readonly string[],
+  endsAfter: string,
 ): string[] {
   return database
     .getRows<{ id: string }>(
-      'SELECT id FROM work_orders WHERE company_id = @companyId AND site_id = @id',
-      site,
+      `SELECT id FROM work_orders
+       WHERE site_id IN (SELECT value FROM json_each(@siteIds)) AND end_at >= @endsAfter`,
+      { siteIds: JSON.stringify(siteIds), endsAfter },
     )
     .map(({ id }) => id);
 }

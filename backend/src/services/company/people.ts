@@ -146,7 +146,8 @@ export function writePerson(
     const since = getRoleStart(context, after.id, roleSince);
     recordRoleChange(database, { userId: after.id, before }, since);
   }
-  if (before && before.displayName !== after.displayName) republishCrewOrders(context, after);
+  if (before && before.displayName !== after.displayName)
+    republishCrewOrders(context, after.companyId, [after.id]);
   if (before) applyRevocation(context, after.id, getRevocation(before, after));
   recordAuditEvent(context, caller, {
     subject: { type: 'Person', id: after.id, name: after.displayName },

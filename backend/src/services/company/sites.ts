@@ -102,7 +102,8 @@ export function writeSite(
 ): OfficeSite {
   const after = buildSite(context.database, caller, before, input);
   saveSite(context.database, after, getNow(context));
-  if (before && before.clientId !== after.clientId) republishSiteOrders(context, after);
+  if (before && before.clientId !== after.clientId)
+    republishSiteOrders(context, after.companyId, [after.id]);
   recordAuditEvent(context, caller, {
     subject: { type: 'Site', id: after.id, name: after.name },
     before,

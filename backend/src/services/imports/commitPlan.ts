@@ -1,44 +1,53 @@
-import { addToInstant } from '@crewstamp/core';
 import type { ImportResource } from '@crewstamp/core/office';
-import {
-  getRecordsVersion,
-  hasConflictingWorkOrders,
-  upsertEncodedClients,
-  upsertEncodedPeople,
-  upsertEncodedSites,
-  upsertEncodedWorkOrders,
-  type EncodedRows,
-} from '../../data/imports';
-import { saveWorkOrderRemoval } from '../../data/workOrders/workOrders';
+import { insertRows, updateRows } from '../../data/bulkWrites';
+import { incrementSitesVersion } from '../../data/company/companies';
+import { getRecordsVersion, saveSitesDeactivatedAt } from '../../data/imports';
+import { hasConflictingWorkOrders, saveWorkOrderChanges } from '../../data/workOrders/bulkWrites';
 import { recordAuditEvent } from '../audit';
 import type { OfficeCaller } from '../callers';
 import { getNow, type ServerContext } from '../context';
 import { createId } from '../identifiers';
 import { applyRevocation } from '../company/people';
-import { getNextUpdatedAt, republishOrders } from '../workOrders/versioning';
+import { recordRoleChange } from '../pay/roleHistory';
+import {
+  getNextUpdatedAt,
+  republishCrewOrders,
+  republishOrders,
+  republishSiteOrders,
+} from '../workOrders/versioning';
 import type { ImportWrites } from './importers/importer';
 import type { ImportPlan } from './planImport';
 
-type Writer = (context: ServerContext, rows: EncodedRows, writes: ImportWrites) => void;
+type Writer = (context: ServerContext, companyId: string, writes: ImportWrites) => void;
 
 const WRITERS: Record<ImportResource, Writer> = {
-  people(context, rows, { revocations = [] }) {
-    upsertEncodedPeople(context.database, rows);
+  people(context, companyId, writes) {
+    const { created, updated, renamedUserIds = [], roleChanges = [], revocations = [] } = writes;
+    const now = getNow(context);
+    updateRows(context.database, 'users', updated);
+    insertRows(context.database, 'users', companyId, created);
+    republishCrewOrders(context, companyId, renamedUserIds);
+    for (const change of roleChanges) recordRoleChange(context.database, change, now);
     for (const { userId, revocation } of revocations) applyRevocation(context, userId, revocation);
   },
-  clients: (context, rows) => upsertEncodedClients(context.database, rows),
-  sites: (context, rows) => upsertEncodedSites(context.database, rows, getNow(context)),
-  'work-orders'(context, rows, { reassignments = [], changedColumns = [], crewOrderIds = [] }) {
-    const firstUpdatedAt = getNextUpdatedAt(context, rows.companyId);
-    upsertEncodedWorkOrders(context.database, rows, firstUpdatedAt, changedColumns);
-    for (const { index, userId, workOrderId } of reassignments) {
-      saveWorkOrderRemoval(context.database, {
-        userId,
-        workOrderId,
-        removedAt: addToInstant(firstUpdatedAt, index),
-      });
-    }
-    republishOrders(context, rows.companyId, [...new Set(crewOrderIds)]);
+  clients({ database }, companyId, { created, updated }) {
+    updateRows(database, 'clients', updated);
+    insertRows(database, 'clients', companyId, created);
+    incrementSitesVersion(database, companyId);
+  },
+  sites(context, companyId, writes) {
+    const { database } = context;
+    const { deactivatedSiteIds = [], reactivatedSiteIds = [], movedSiteIds = [] } = writes;
+    updateRows(database, 'sites', writes.updated);
+    insertRows(database, 'sites', companyId, writes.created);
+    saveSitesDeactivatedAt(database, deactivatedSiteIds, getNow(context));
+    saveSitesDeactivatedAt(database, reactivatedSiteIds, null);
+    incrementSitesVersion(database, companyId);
+    republishSiteOrders(context, companyId, movedSiteIds);
+  },
+  'work-orders'(context, companyId, writes) {
+    saveWorkOrderChanges(context.database, companyId, writes, getNextUpdatedAt(context, companyId));
+    republishOrders(context, companyId, writes.crewOrderIds ?? []);
   },
 };
 
@@ -51,16 +60,16 @@ export async function commitPlan(
 ): Promise<boolean> {
   if (!writes) return true;
   const { database } = context;
-  const rows = { companyId: caller.companyId, json: writes.json };
+  const { companyId } = caller;
 
   return database.commit(() => {
     const isStale =
-      getRecordsVersion(database, caller.companyId).directoryVersion !==
-        writes.version.directoryVersion ||
-      (resource === 'work-orders' && hasConflictingWorkOrders(database, rows, writes.version));
+      getRecordsVersion(database, companyId).directoryVersion !== writes.version.directoryVersion ||
+      (resource === 'work-orders' &&
+        hasConflictingWorkOrders(database, companyId, writes, writes.version));
     if (isStale) return false;
 
-    WRITERS[resource](context, rows, writes);
+    WRITERS[resource](context, companyId, writes);
     recordAuditEvent(context, caller, {
       subject: { type: 'Import', id: createId(), name: resource },
       action: 'Completed',

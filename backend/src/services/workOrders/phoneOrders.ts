@@ -1,8 +1,6 @@
 import {
   applyProgress,
-  DAY_MS,
   getCoveringRange,
-  MAX_EXPENSE_AGE_DAYS,
   toInstant,
   type WorkOrder,
   type WorkOrderDelta,
@@ -18,7 +16,7 @@ import type { PhoneCaller } from '../callers';
 import type { ServerContext } from '../context';
 import { ApiError } from '../errors';
 import { attachCrew } from './crews';
-import { publishWorkOrder } from './versioning';
+import { getExpenseCutoff, publishWorkOrder } from './versioning';
 
 const EPOCH = toInstant(0);
 
@@ -28,8 +26,7 @@ export function getWorkOrderDelta(
   since = EPOCH,
 ): WorkOrderDelta {
   // A first sync omits orders that are too old to take an expense. A delta omits nothing.
-  const endsAfter =
-    since === EPOCH ? toInstant(context.getTime() - (MAX_EXPENSE_AGE_DAYS + 1) * DAY_MS) : '';
+  const endsAfter = since === EPOCH ? getExpenseCutoff(context) : '';
   const items = listChangedWorkOrders(context.database, { userId, since, endsAfter });
   const removals = listWorkOrderRemovals(context.database, userId, since);
   const changeTimes = [

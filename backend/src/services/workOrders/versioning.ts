@@ -1,5 +1,6 @@
-import { toInstant } from '@crewstamp/core';
-import { listCrewMembers, listCrewOrderIds, saveOrderUpdatedAt } from '../../data/workOrders/crews';
+import { DAY_MS, MAX_EXPENSE_AGE_DAYS, toInstant } from '@crewstamp/core';
+import { touchWorkOrders } from '../../data/workOrders/bulkWrites';
+import { listCrewMembers, listCrewOrderIds } from '../../data/workOrders/crews';
 import type { Database } from '../../data/database';
 import {
   getLatestUpdatedAt,
@@ -24,26 +25,32 @@ export function republishOrders(
   companyId: string,
   orderIds: readonly string[],
 ): void {
-  for (const id of orderIds) {
-    saveOrderUpdatedAt(context.database, id, getNextUpdatedAt(context, companyId));
-  }
+  if (orderIds.length > 0)
+    touchWorkOrders(context.database, orderIds, getNextUpdatedAt(context, companyId));
 }
 
-/** Sends a person's new name to the phones of their current and future crews. */
+/** Sends the new names of people to the phones of their current and future crews. */
 export function republishCrewOrders(
   context: ServerContext,
-  person: { id: string; companyId: string },
+  companyId: string,
+  userIds: readonly string[],
 ): void {
-  const orderIds = listCrewOrderIds(context.database, person.id, getNow(context));
-  republishOrders(context, person.companyId, orderIds);
+  republishOrders(context, companyId, listCrewOrderIds(context.database, userIds, getNow(context)));
 }
 
-/** An order carries its site's `clientId`, so the phones need the orders again when that changes. */
+/** An order that ended before this instant is too old to take an expense. */
+export function getExpenseCutoff(context: ServerContext): string {
+  return toInstant(context.getTime() - (MAX_EXPENSE_AGE_DAYS + 1) * DAY_MS);
+}
+
+/** An order carries its site's `clientId` for expenses, so phones need it again when that changes. */
 export function republishSiteOrders(
   context: ServerContext,
-  site: { id: string; companyId: string },
+  companyId: string,
+  siteIds: readonly string[],
 ): void {
-  republishOrders(context, site.companyId, listSiteOrderIds(context.database, site));
+  const orderIds = listSiteOrderIds(context.database, siteIds, getExpenseCutoff(context));
+  republishOrders(context, companyId, orderIds);
 }
 
 type CrewOrder = Pick<StoredWorkOrder, 'id' | 'jobId' | 'assigneeId' | 'status'>;

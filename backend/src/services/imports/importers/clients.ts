@@ -1,6 +1,7 @@
 import { newClientSchema, type NewClient, type OfficeClient } from '@crewstamp/core/office';
 import { findClientBy, selectAllOfficeClients } from '../../../data/company/clients';
-import { encodeClient } from '../../../data/imports';
+import { encodeChangedRows } from '../../../data/bulkWrites';
+import { CLIENT_ENCODERS } from '../../../data/imports';
 import { buildClient } from '../../company/clients';
 import type { RowValues } from '../reading/readTable';
 import { indexRecords, indexReferences, resolveReference } from '../recordIndex';
@@ -43,8 +44,6 @@ export function createClientsImporter({
       name,
       details: externalRef ? [externalRef] : [],
     }),
-    encodeChanges: (changes) => ({
-      json: JSON.stringify(changes.map(({ after }) => encodeClient(after))),
-    }),
+    encodeChanges: (changes) => encodeChangedRows(database, changes, CLIENT_ENCODERS),
   };
 }

@@ -1,9 +1,10 @@
 import type { Schema } from '@crewstamp/core';
 import type { DateOrder, ImportField, ImportPreviewRow } from '@crewstamp/core/office';
+import type { EncodedChanges } from '../../../data/bulkWrites';
 import type { Database } from '../../../data/database';
-import type { WorkOrderColumn } from '../../../data/imports';
 import type { OfficeCaller } from '../../callers';
 import type { Revocation } from '../../company/people';
+import type { RoleChange } from '../../pay/roleHistory';
 import { ImportError, type ImportIssue } from '../errors';
 import type { RowValues, Table } from '../reading/readTable';
 import type { ImportRecord } from '../recordIndex';
@@ -27,15 +28,16 @@ export interface Change<Item> {
 }
 
 /** What the commit writes. */
-export interface ImportWrites {
-  /** The rows for `data/imports.ts`. A string crosses threads much faster than objects do. */
-  json: string;
-  changedColumns?: WorkOrderColumn[];
-  /** Orders that the phones need again, because their crew changes. */
-  crewOrderIds?: string[];
+export interface ImportWrites extends EncodedChanges {
+  renamedUserIds?: string[];
+  roleChanges?: RoleChange[];
   revocations?: { userId: string; revocation: Revocation }[];
-  /** `index` is the position of the order in `json`, and `userId` is its previous assignee. */
-  reassignments?: { index: number; workOrderId: string; userId: string }[];
+  deactivatedSiteIds?: string[];
+  reactivatedSiteIds?: string[];
+  /** Sites that get another client. */
+  movedSiteIds?: string[];
+  /** Orders outside the file that the phones need again, because their crew changes. */
+  crewOrderIds?: string[];
 }
 
 /** What differs between resources when rows are planned. */
@@ -60,6 +62,16 @@ export interface Importer<Input extends ImportInput, Item extends ImportRecord> 
   /** Applies the rules that concern the file as a whole. */
   checkChanges?(changes: Change<Item>[]): ImportIssue[];
   encodeChanges(changes: Change<Item>[]): ImportWrites;
+}
+
+/** Lists the ids of the existing records whose `field` changes. */
+export function listChangedIds<Item extends ImportRecord>(
+  changes: readonly Change<Item>[],
+  field: keyof Item,
+): string[] {
+  return changes
+    .filter(({ before, after }) => before && before[field] !== after[field])
+    .map(({ after }) => after.id);
 }
 
 /** Parses the cell of `field` unless it is empty, and attributes an error to that field. */

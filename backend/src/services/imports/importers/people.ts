@@ -1,11 +1,13 @@
 import { newPersonSchema, type Person } from '@crewstamp/core/office';
 import * as z from 'zod/mini';
-import { encodePerson } from '../../../data/imports';
+import { encodeChangedRows } from '../../../data/bulkWrites';
+import { PERSON_ENCODERS } from '../../../data/imports';
 import { findPersonBy, listActiveAdministrators } from '../../../data/company/people';
 import { buildPerson, getRevocation } from '../../company/people';
+import { hasRoleChanged } from '../../pay/roleHistory';
 import { parseBoolean, parseLanguage, parseRole } from '../values/choices';
 import { joinParts } from '../values/text';
-import { parseCell, type Importer, type ImporterContext } from './importer';
+import { listChangedIds, parseCell, type Importer, type ImporterContext } from './importer';
 
 const personRowSchema = z.partial(z.omit(newPersonSchema, { password: true }), { role: true });
 
@@ -58,7 +60,13 @@ export function createPeopleImporter({
       return [{ code: 'LastAdministrator', row: lastRemoval.rowNumber }];
     },
     encodeChanges: (changes) => ({
-      json: JSON.stringify(changes.map(({ after }) => encodePerson(after))),
+      ...encodeChangedRows(database, changes, PERSON_ENCODERS),
+      renamedUserIds: listChangedIds(changes, 'displayName'),
+      roleChanges: changes.flatMap(({ before, after }) =>
+        before && hasRoleChanged(before, after)
+          ? [{ userId: after.id, before: { role: before.role, firm: before.firm } }]
+          : [],
+      ),
       revocations: changes.flatMap(({ before, after }) => {
         const revocation = before && getRevocation(before, after);
         return revocation ? [{ userId: after.id, revocation }] : [];

@@ -1,6 +1,7 @@
 import type { Coordinates } from '@crewstamp/core';
 import { newSiteSchema, type NewSite, type OfficeSite } from '@crewstamp/core/office';
-import { encodeSite } from '../../../data/imports';
+import { encodeChangedRows } from '../../../data/bulkWrites';
+import { SITE_ENCODERS } from '../../../data/imports';
 import { selectAllSites } from '../../../data/company/sites';
 import { buildSite } from '../../company/sites';
 import type { RowValues } from '../reading/readTable';
@@ -9,7 +10,7 @@ import { parseBoolean } from '../values/choices';
 import { parseCoordinatePair, parseDegrees, parseMeters } from '../values/numbers';
 import { joinParts, normalizeName } from '../values/text';
 import { createClientIdParser } from './clients';
-import { parseCell, type Importer, type ImporterContext } from './importer';
+import { listChangedIds, parseCell, type Importer, type ImporterContext } from './importer';
 
 export function getSiteKey({ clientId, name }: Pick<NewSite, 'clientId' | 'name'>): string {
   return `${clientId} ${normalizeName(name)}`;
@@ -56,7 +57,15 @@ export function createSitesImporter(context: ImporterContext): Importer<NewSite,
       details: [clientName, address, `${lat}, ${lng}`],
     }),
     encodeChanges: (changes) => ({
-      json: JSON.stringify(changes.map(({ after }) => encodeSite(after))),
+      ...encodeChangedRows(database, changes, SITE_ENCODERS),
+      deactivatedSiteIds: changes
+        .filter(({ before, after }) => !after.active && before?.active !== false)
+        .map(({ after }) => after.id),
+      reactivatedSiteIds: listChangedIds(
+        changes.filter(({ after }) => after.active),
+        'active',
+      ),
+      movedSiteIds: listChangedIds(changes, 'clientId'),
     }),
   };
 }

@@ -1,9 +1,11 @@
-import { memoize } from '@crewstamp/core';
+import { compareStrings, memoize } from '@crewstamp/core';
 import { newWorkOrderSchema, type NewWorkOrder } from '@crewstamp/core/office';
-import { encodeWorkOrder, listChangedColumns } from '../../../data/imports';
+import { encodeChangedRows } from '../../../data/bulkWrites';
 import { selectAllPeople } from '../../../data/company/people';
 import { selectAllSites } from '../../../data/company/sites';
+import { WORK_ORDER_ENCODERS } from '../../../data/workOrders/bulkWrites';
 import { findWorkOrderBy, listWorkOrdersStartingAt } from '../../../data/workOrders/workOrders';
+import { createId } from '../../identifiers';
 import { buildWorkOrder, type UnpublishedWorkOrder } from '../../workOrders/buildWorkOrder';
 import { listAffectedCrewOrderIds } from '../../workOrders/versioning';
 import type { RowValues } from '../reading/readTable';
@@ -11,12 +13,25 @@ import { indexRecords, indexReferences, resolveReference } from '../recordIndex'
 import { parseWorkOrderStatus } from '../values/choices';
 import { normalizeName } from '../values/text';
 import { createClientIdParser } from './clients';
-import { parseCell, type Importer, type ImporterContext } from './importer';
+import { parseCell, type Change, type Importer, type ImporterContext } from './importer';
 import { getSiteKey } from './sites';
 import { createTimeWindowParsers } from './timeWindow';
 
 function getOrderKey({ assigneeId, startAt, siteId, title }: NewWorkOrder): string {
   return `${assigneeId} ${startAt} ${siteId} ${normalizeName(title)}`;
+}
+
+/** Rows are written in id order, and the commit is shorter when each assignee's rows are adjacent. */
+function renumberNewOrders(
+  changes: Change<UnpublishedWorkOrder>[],
+): Change<UnpublishedWorkOrder>[] {
+  return changes
+    .toSorted((left, right) => compareStrings(left.after.assigneeId, right.after.assigneeId))
+    .map((change) => {
+      if (change.before) return change;
+      const id = createId();
+      return { ...change, after: { ...change.after, id, jobId: id } };
+    });
 }
 
 export function createWorkOrdersImporter(
@@ -82,17 +97,17 @@ export function createWorkOrdersImporter(
       startAt,
       endAt,
     }),
-    encodeChanges: (changes) => ({
-      json: JSON.stringify(changes.map(({ after }) => encodeWorkOrder(after))),
-      changedColumns: listChangedColumns(changes),
-      crewOrderIds: changes.flatMap(({ before, after }) =>
-        before ? listAffectedCrewOrderIds(database, before, after) : [],
-      ),
-      reassignments: changes.flatMap(({ before, after }, index) =>
-        before && before.assigneeId !== after.assigneeId
-          ? [{ index, workOrderId: after.id, userId: before.assigneeId }]
-          : [],
-      ),
-    }),
+    encodeChanges(changes) {
+      const crewOrderIds = new Set(
+        changes.flatMap(({ before, after }) =>
+          before ? listAffectedCrewOrderIds(database, before, after) : [],
+        ),
+      );
+      for (const { after } of changes) crewOrderIds.delete(after.id);
+      return {
+        ...encodeChangedRows(database, renumberNewOrders(changes), WORK_ORDER_ENCODERS),
+        crewOrderIds: [...crewOrderIds],
+      };
+    },
   };
 }
