@@ -45,6 +45,18 @@ test('a day shows its entries, its break and its total', async ({ site, worker }
   expect(text).toContain('Total 0:30 7:45');
 });
 
+test('a day that continues on the next page repeats its date', async ({ site, worker }) => {
+  const hours = Array.from({ length: 16 }, (_, hour) => `06-02T${String(hour).padStart(2, '0')}`);
+  await worker.sendPunches(
+    hours.flatMap((hour) => [
+      ...buildShift(site, `${hour}:00`, `${hour}:20`),
+      ...buildShift(site, `${hour}:30`, `${hour}:50`),
+    ]),
+  );
+  const pages = await readPdfPages((await worker.http.get('/me/timesheet?month=2026-06')).bytes);
+  expect(pages[1]).toContain('Tue, Jun 2 Harbour Depot');
+});
+
 test('a month without time still has its signature line', async ({ worker }) => {
   expect(await readOwnTimesheet(worker)).toContain('Date and signature: Maria Silva');
 });

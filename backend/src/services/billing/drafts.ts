@@ -27,10 +27,8 @@ import type { Database } from '../../data/database';
 import { ApiError } from '../errors';
 import { createId, hashSha256 } from '../identifiers';
 import type { TaskContext } from '../tasks/taskContext';
+import { EARLIEST_DATE } from '../time/entries';
 import { buildBillingScope } from './billingScope';
-
-/** Unbilled work never expires. */
-const EARLIEST_DATE = '1900-01-01';
 
 export interface DraftInput {
   company: Company;

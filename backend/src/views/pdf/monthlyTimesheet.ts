@@ -91,6 +91,7 @@ function describeEntry(view: View, entry: TimesheetEntry): string {
 
 function buildDayRows(view: View, { date, entries }: MonthlyTimesheet['days'][number]): TableRow[] {
   return entries.map((entry, index) => ({
+    continuationLabel: view.formatDate(date),
     cells: [
       index === 0 ? view.formatDate(date) : '',
       describeEntry(view, entry),

@@ -142,9 +142,9 @@ const drawEntries: DrawSection = (document, { entries }, { t, formatDate, format
   drawTable(
     document,
     [
-      { title: t('billing.date'), flex: 1.1 },
-      { title: t('billing.groups.person'), flex: 1.7 },
-      { title: t('billing.groups.site'), flex: 1.9 },
+      { title: t('billing.date'), flex: 1 },
+      { title: t('billing.groups.person'), flex: 1.6 },
+      { title: t('billing.groups.site'), flex: 2.3 },
       { title: t('billing.times'), flex: 1.3 },
       { title: t('billing.hours'), flex: 1.1, align: 'right' },
     ],

@@ -22,6 +22,8 @@ interface TableColumn {
 export interface TableRow {
   /** One text per column. It wraps, and can hold line breaks. */
   cells: readonly string[];
+  /** Replaces the first cell at the top of a page, where the row above it is out of view. */
+  continuationLabel?: string;
   /** Defaults to `body`. */
   style?: keyof typeof ROW_STYLES;
 }
@@ -74,7 +76,8 @@ export function drawTable(
     const isFirstRow = index === 0;
     const isNewPage = reserveHeight(document, isFirstRow ? headerHeight + height : height);
     if (isFirstRow || isNewPage) drawRow(header, headerHeight);
-    drawRow(row, height);
+    const label = isNewPage ? row.continuationLabel : undefined;
+    drawRow(label ? { ...row, cells: [label, ...row.cells.slice(1)] } : row, height);
   });
   document.y += 14;
 }
