@@ -21,6 +21,8 @@ test.for([
   ['approver', ID, 'Approver', 'Another record'],
   ['payRules', { paidTravel: true }, 'Pay rules', 'Paid travel: Yes'],
   ['limits', { daily: 8, weekly: null, yearly: 2 }, 'Limits', 'Daily: 8\nYearly: 2'],
+  ['weekStartsOn', 1, 'Week starts on', 'Monday'],
+  ['maxMinutesAtWork', 510, 'Max minutes at work', VOCABULARY.formatter.formatDuration(510)],
   ['nickname', 'McDonald', 'Nickname', 'McDonald'],
 ] as const)('the unlabelled field %s reads as plain words', ([field, value, label, after]) => {
   expect(describeChanges({ [field]: { before: null, after: value } }, VOCABULARY)).toEqual([

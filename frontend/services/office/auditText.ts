@@ -1,5 +1,5 @@
 import { dateSchema, idSchema, localInstantSchema } from '@crewstamp/core';
-import type { AuditEvent } from '@crewstamp/core/office';
+import { formatWeekdayName, type AuditEvent } from '@crewstamp/core/office';
 import type { Formatter } from '../i18n/format';
 
 /** People type these, so a value is shown as it is even when it resembles an enum, id or date. */
@@ -69,7 +69,8 @@ function formatQuantity(
   { formatter, currency }: AuditVocabulary,
 ): string {
   if (field.endsWith('Minor')) return formatter.formatMoney(value, currency);
-  if (/minutes$/i.test(field)) return formatter.formatDuration(value);
+  if (field === 'weekStartsOn') return formatWeekdayName(value, formatter.locale);
+  if (/minutes/i.test(field)) return formatter.formatDuration(value);
   if (field.endsWith('M')) return formatter.formatDistance(value);
   return formatter.formatNumber(value, MAX_FRACTION_DIGITS);
 }
@@ -83,7 +84,7 @@ function formatValue(field: string, value: unknown, vocabulary: AuditVocabulary)
   }
   if (value instanceof Object) {
     return Object.entries(value)
-      .filter(([, item]) => !isEmpty(item))
+      .filter(([, item]) => !isEmpty(item) && !(Array.isArray(item) && item.length === 0))
       .map(
         ([key, item]) => `${getFieldLabel(key, vocabulary)}: ${formatValue(key, item, vocabulary)}`,
       )

@@ -6,4 +6,5 @@ export * from './periods';
 export * from './rules';
 export * from './timesheets';
 export * from './warnings';
+export * from './weekdayNames';
 export * from './workdays';

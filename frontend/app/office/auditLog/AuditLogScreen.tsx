@@ -22,6 +22,7 @@ export function AuditLogScreen(): ReactElement {
   const importLabels: Record<string, string> = t('importedResources', { returnObjects: true });
 
   function getSubjectName({ subjectType, subjectName }: AuditEvent): string {
+    if (subjectType === 'PayrollBatch') return `${t('subjects.PayrollBatch')} ${subjectName}`;
     const name = subjectType === 'Import' ? importLabels[subjectName] : subjectName;
     return name || t(`subjects.${subjectType}`);
   }

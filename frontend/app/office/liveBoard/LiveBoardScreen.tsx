@@ -1,6 +1,7 @@
 import { useRef, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StatusChip } from '../../../components/feedback/StatusChip';
 import { PageHeading } from '../../../components/layouts/PageHeading';
 import { Screen } from '../../../components/layouts/Screen';
 import { QueryView } from '../../../components/office/QueryView';
@@ -21,7 +22,7 @@ import { WeekHoursCard } from './WeekHoursCard';
 const SIDEBAR_BREAKPOINT = 1260;
 
 function LiveBoard(): ReactElement {
-  const { t } = useTranslation(['liveBoard', 'common']);
+  const { t } = useTranslation('liveBoard');
   const { formatCalendarDate, formatTime } = useFormat();
   const { company } = useOfficeSession();
   const today = useCompanyToday();
@@ -40,7 +41,12 @@ function LiveBoard(): ReactElement {
     <Screen width="wide">
       <PageHeading
         title={formatCalendarDate(today, 'long')}
-        subtitle={summaryQuery.data ? t('updated', { time: updateTime }) : t('common:loading')}
+        subtitle={summaryQuery.data ? t('updated', { time: updateTime }) : t('refreshHint')}
+        status={
+          summaryQuery.isRefetchError && (
+            <StatusChip tone="attention" icon="alert-outline" label={t('outdated')} />
+          )
+        }
       />
       <StatusTiles
         counts={summaryQuery.data?.counts}

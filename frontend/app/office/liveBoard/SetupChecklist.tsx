@@ -29,6 +29,7 @@ const STEPS = [
     name: 'hasSites',
     icon: 'map-marker-outline',
     actions: [
+      { name: 'importClients', path: '/office/imports?resource=clients' },
       { name: 'importSites', path: '/office/imports?resource=sites' },
       { name: 'addSite', path: '/office/sites/new' },
       { name: 'printPosters', path: '/office/sites' },

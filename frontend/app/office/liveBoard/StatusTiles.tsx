@@ -5,7 +5,7 @@ import {
 } from '@crewstamp/core/office';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { Text } from 'react-native-paper';
 import { IconDisc } from '../../../components/icons/IconDisc';
 import { Card } from '../../../components/layouts/Card';
@@ -52,11 +52,11 @@ export function StatusTiles({ counts, onSelect }: StatusTilesProps): ReactElemen
               isSelected && { borderColor: color, backgroundColor: container },
             ]}
           >
-            <IconDisc {...appearance} size={40} />
-            <View style={styles.text}>
+            <Row style={styles.figure}>
               <Text variant="headlineMedium">{value}</Text>
-              <MutedText variant="labelLarge">{label}</MutedText>
-            </View>
+              <IconDisc {...appearance} size={36} />
+            </Row>
+            <MutedText variant="labelLarge">{label}</MutedText>
           </Card>
         );
       })}
@@ -66,12 +66,6 @@ export function StatusTiles({ counts, onSelect }: StatusTilesProps): ReactElemen
 
 const styles = StyleSheet.create({
   tiles: { alignItems: 'stretch' },
-  tile: {
-    flexGrow: 1,
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignItems: 'center',
-    padding: SPACING.md,
-  },
-  text: { flexShrink: 1 },
+  tile: { flexGrow: 1, gap: 0, paddingVertical: SPACING.md },
+  figure: { justifyContent: 'space-between', gap: 0 },
 });

@@ -91,16 +91,14 @@ export function AllExpensesScreen({ navigation }: OfficeScreenProps<'AllExpenses
           },
         ]}
         onOpen={({ id }) => navigation.navigate('OfficeExpense', { id })}
-        renderBulkActions={(selectedExpenses, clearSelection) => {
-          const expenses = selectedExpenses.filter(isApprovable);
-          return (
-            <ApproveManyButton
-              label={t('many.selected', { total: expenses.length })}
-              expenses={expenses}
-              onApproved={clearSelection}
-            />
-          );
-        }}
+        isSelectable={isApprovable}
+        renderBulkActions={(expenses, clearSelection) => (
+          <ApproveManyButton
+            label={t('many.selected', { total: expenses.length })}
+            expenses={expenses}
+            onApproved={clearSelection}
+          />
+        )}
         emptyState={{
           icon: 'receipt-text-outline',
           title: t('all.empty'),

@@ -64,8 +64,6 @@ export function ExpenseEvidence({ expense }: { expense: OfficeExpense }): ReactE
     { label: t('fields.date'), value: formatCalendarDate(expense.date) },
     { label: t('fields.category'), value: t(`categories.${expense.category}`) },
     ...mileageDetails,
-    { label: t('fields.client'), value: expense.clientName },
-    { label: t('officeExpenses:workOrder'), value: expense.workOrderTitle },
     { label: t('fields.kind'), value: t(`kinds.${expense.kind}`) },
     {
       label: t('officeExpenses:paidBy'),
@@ -73,9 +71,14 @@ export function ExpenseEvidence({ expense }: { expense: OfficeExpense }): ReactE
     },
     { label: t('officeExpenses:received'), value: formatDateTime(expense.receivedAt, timeZone) },
   ];
+  const longDetails = [
+    { label: t('fields.client'), value: expense.clientName },
+    { label: t('officeExpenses:workOrder'), value: expense.workOrderTitle },
+    { label: t('officeExpenses:note'), value: expense.note },
+  ];
 
   return (
-    <Row style={styles.layout}>
+    <Row style={[styles.layout, !isWide && styles.centered]}>
       {photoIds.length > 0 && (
         <Row style={styles.receipts}>
           {photoIds.map((photoId, index) => (
@@ -93,7 +96,9 @@ export function ExpenseEvidence({ expense }: { expense: OfficeExpense }): ReactE
             ) : null,
           )}
         </Row>
-        {expense.note ? <DetailRow label={t('officeExpenses:note')} value={expense.note} /> : null}
+        {longDetails.map(({ label, value }) =>
+          value ? <DetailRow key={label} label={label} value={value} /> : null,
+        )}
         <ExpenseWarnings expense={expense} />
       </View>
     </Row>
@@ -102,6 +107,7 @@ export function ExpenseEvidence({ expense }: { expense: OfficeExpense }): ReactE
 
 const styles = StyleSheet.create({
   layout: { alignItems: 'flex-start', gap: SPACING.lg },
+  centered: { justifyContent: 'center' },
   receipts: { width: RECEIPT_WIDTH, gap: SPACING.sm },
   firstReceipt: { width: RECEIPT_WIDTH, aspectRatio: 3 / 4 },
   otherReceipt: { width: (RECEIPT_WIDTH - SPACING.sm) / 2, aspectRatio: 1 },

@@ -40,14 +40,12 @@ function RateRow({ rate, isCurrent }: { rate: MileageRate; isCurrent: boolean })
   return (
     <Row>
       <View style={styles.rate}>
-        <Text variant="titleMedium">{rateText}</Text>
+        <Row>
+          <Text variant="titleMedium">{rateText}</Text>
+          {isCurrent && <StatusChip tone="working" label={t('rates.current')} />}
+        </Row>
         <MutedText>{t('rates.since', { date: formatCalendarDate(rate.validFrom) })}</MutedText>
       </View>
-      {isCurrent && (
-        <View>
-          <StatusChip tone="working" label={t('rates.current')} />
-        </View>
-      )}
       <ConfirmButton
         mode="text"
         tone="error"
@@ -119,4 +117,4 @@ export function MileageRatesScreen(): ReactElement {
   );
 }
 
-const styles = StyleSheet.create({ rate: { flexGrow: 1 } });
+const styles = StyleSheet.create({ rate: { flex: 1 } });

@@ -4,11 +4,11 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Text } from 'react-native-paper';
 import { Button } from '../../../components/buttons/Button';
+import { ButtonRow } from '../../../components/buttons/ButtonRow';
 import { Card } from '../../../components/layouts/Card';
 import { MutedText } from '../../../components/layouts/MutedText';
 import { Notice } from '../../../components/feedback/Notice';
 import { PageHeading } from '../../../components/layouts/PageHeading';
-import { Row } from '../../../components/layouts/Row';
 import { Screen } from '../../../components/layouts/Screen';
 import { QueryView } from '../../../components/office/QueryView';
 import { usePayrollBatch, usePayrollDownload } from '../../../hooks/office/pay/payroll';
@@ -29,7 +29,7 @@ function FileRow({
   const download = usePayrollDownload(batch.id, file);
   const name = t(`files.${file.type}.name`);
   return (
-    <Row>
+    <ButtonRow>
       <View style={styles.fileText}>
         <Text variant="titleSmall">{name}</Text>
         <MutedText>{t(`files.${file.type}.description`)}</MutedText>
@@ -42,7 +42,7 @@ function FileRow({
         isLoading={download.isPending}
         onPress={() => download.mutate()}
       />
-    </Row>
+    </ButtonRow>
   );
 }
 
@@ -83,5 +83,6 @@ export function BatchScreen({ route }: OfficeScreenProps<'PayrollBatch'>): React
 }
 
 const styles = StyleSheet.create({
-  fileText: { flexGrow: 1, flexShrink: 1, flexBasis: 150 },
+  // The button gets the spare width only when it wraps to a line of its own.
+  fileText: { flexGrow: 1000, flexShrink: 1, flexBasis: 150 },
 });

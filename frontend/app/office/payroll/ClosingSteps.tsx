@@ -7,7 +7,9 @@ import {
 import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import { Button } from '../../../components/buttons/Button';
+import { ButtonRow } from '../../../components/buttons/ButtonRow';
 import { RadioCards } from '../../../components/forms/RadioCards';
 import { Fieldset } from '../../../components/layouts/Fieldset';
 import { MutedText } from '../../../components/layouts/MutedText';
@@ -17,6 +19,7 @@ import { Screen } from '../../../components/layouts/Screen';
 import { ConfirmButton } from '../../../components/office/ConfirmButton';
 import { QueryView } from '../../../components/office/QueryView';
 import { TaskProgress } from '../../../components/office/TaskProgress';
+import { SPACING } from '../../../constants/theme';
 import { useCompanyToday } from '../../../hooks/office/dates';
 import { useClosePayPeriod, usePayrollPreview } from '../../../hooks/office/pay/payroll';
 import { useCreateProgressId } from '../../../hooks/office/api/progress';
@@ -64,27 +67,29 @@ export function ClosingSteps({ heading, request, firstOpenDate }: ClosingStepsPr
           {(preview.isLoading || preview.isPlaceholderData) && (
             <TaskProgress label={t('calculating')} progressId={previewId} />
           )}
-          {(lacksCodes || lacksNumbers) && (
-            <MutedText>{t(lacksCodes ? 'close.needsCodes' : 'close.needsNumbers')}</MutedText>
-          )}
-          <ConfirmButton
-            // When a colleague closes this period, an open dialog must not move on to the next one.
-            key={request.to}
-            icon="lock-outline"
-            label={t('close.label')}
-            isDisabled={!preview.data || preview.isPlaceholderData || lacksCodes || lacksNumbers}
-            question={t('close.question', { period: formatDates(request) })}
-            message={t('close.message')}
-            onConfirm={closePeriod}
-          >
-            {runningNotice}
-            {Boolean(preview.data?.unresolved.length) && (
-              <Notice tone="attention" message={t('close.unresolved')} />
+          <ButtonRow style={styles.actions}>
+            {(lacksCodes || lacksNumbers) && (
+              <MutedText>{t(lacksCodes ? 'close.needsCodes' : 'close.needsNumbers')}</MutedText>
             )}
-            {closing.isPending && (
-              <TaskProgress label={t('close.progress')} progressId={closingId} />
-            )}
-          </ConfirmButton>
+            <ConfirmButton
+              // When a colleague closes this period, an open dialog must not move on to the next one.
+              key={request.to}
+              icon="lock-outline"
+              label={t('close.label')}
+              isDisabled={!preview.data || preview.isPlaceholderData || lacksCodes || lacksNumbers}
+              question={t('close.question', { period: formatDates(request) })}
+              message={t('close.message')}
+              onConfirm={closePeriod}
+            >
+              {runningNotice}
+              {Boolean(preview.data?.unresolved.length) && (
+                <Notice tone="attention" message={t('close.unresolved')} />
+              )}
+              {closing.isPending && (
+                <TaskProgress label={t('close.progress')} progressId={closingId} />
+              )}
+            </ConfirmButton>
+          </ButtonRow>
         </>
       }
     >
@@ -119,7 +124,7 @@ export function ClosingSteps({ heading, request, firstOpenDate }: ClosingStepsPr
             tone="attention"
             message={t('codes.missing', { format: t(`files.${format}.name`) })}
           >
-            <Button label={t('codes.enter')} onPress={openCodes} />
+            <Button tone="attention" label={t('codes.enter')} onPress={openCodes} />
           </Notice>
         )}
         {isCodedFormat(format) && !lacksCodes && (
@@ -136,3 +141,7 @@ export function ClosingSteps({ heading, request, firstOpenDate }: ClosingStepsPr
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  actions: { justifyContent: 'flex-end', columnGap: SPACING.lg },
+});

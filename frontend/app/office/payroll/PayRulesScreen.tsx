@@ -1,5 +1,5 @@
-import { addCalendarDays } from '@crewstamp/core';
 import {
+  formatWeekdayName,
   PAY_PERIOD_TYPES,
   PAY_PRESETS,
   payRulesSchema,
@@ -35,13 +35,10 @@ import {
   type LimitName,
 } from './ruleValues';
 
-const A_SUNDAY = '2023-01-01';
-
 function listWeekdayOptions(locale: string): Option[] {
-  const format = new Intl.DateTimeFormat(locale, { weekday: 'long', timeZone: 'UTC' });
   return [1, 2, 3, 4, 5, 6, 0].map((weekday) => ({
     value: String(weekday),
-    label: format.format(new Date(addCalendarDays(A_SUNDAY, weekday))),
+    label: formatWeekdayName(weekday, locale),
   }));
 }
 

@@ -1,4 +1,5 @@
 import {
+  getPaidMinutes,
   MINUTE_FIELDS,
   type ManualLine,
   type PayrollLine,
@@ -17,11 +18,16 @@ import { Notice } from '../../../components/feedback/Notice';
 import { Row } from '../../../components/layouts/Row';
 import { StatusChip } from '../../../components/feedback/StatusChip';
 import { ListRow } from '../../../components/lists/ListRow';
+import { LoadedList } from '../../../components/office/list/LoadedList';
+import { useFormatTotals } from '../../../hooks/office/billing/useFormatTotals';
 import { useFormat } from '../../../hooks/useFormat';
 import type { OfficeNavigation } from '../shell/section';
 import { TotalsCard } from './TotalsCard';
 
 const COLLAPSED_LINE_COUNT = 5;
+/** The others move up as these get their payroll numbers. */
+const MAX_PERSON_COUNT = 20;
+const INITIAL_FIRM_COUNT = 10;
 
 function LineRow({ line }: { line: PayrollLine | ManualLine }): ReactElement {
   const { t } = useTranslation(['payroll', 'timesheets']);
@@ -76,6 +82,39 @@ function LinesCard({ kind, lines, count }: LinesCardProps): ReactElement | null 
   );
 }
 
+function FirmList({ firms }: Pick<PayrollPreview, 'firms'>): ReactElement {
+  const { t } = useTranslation('payroll');
+  const { formatDuration } = useFormat();
+  const formatTotals = useFormatTotals();
+  return (
+    <>
+      <MutedText>{t('summary.firmsHint')}</MutedText>
+      <LoadedList
+        items={firms.map((totals) => ({ ...totals, id: totals.firm }))}
+        initialCount={INITIAL_FIRM_COUNT}
+        nameColumn={{
+          title: t('files.Subcontractors.name'),
+          flex: 2,
+          getName: ({ firm }) => firm,
+          getDescription: ({ personCount }) => t('summary.people', { count: personCount }),
+        }}
+        columns={[
+          {
+            title: t('batches.hours'),
+            isNumeric: true,
+            renderCell: (totals) => formatDuration(getPaidMinutes(totals)),
+          },
+          {
+            title: t('summary.expenses'),
+            isNumeric: true,
+            renderCell: ({ reimbursements }) => formatTotals(reimbursements),
+          },
+        ]}
+      />
+    </>
+  );
+}
+
 export function PreviewSummary({ preview }: { preview: PayrollPreview }): ReactElement {
   const { t } = useTranslation('payroll');
   const navigation = useNavigation<OfficeNavigation>();
@@ -86,7 +125,7 @@ export function PreviewSummary({ preview }: { preview: PayrollPreview }): ReactE
         <Card>
           <Notice tone="error" message={t('summary.missingNumbers', { count: people.length })} />
           <View>
-            {people.map(({ userId, displayName }) => (
+            {people.slice(0, MAX_PERSON_COUNT).map(({ userId, displayName }) => (
               <ListRow
                 key={userId}
                 label={displayName}
@@ -100,10 +139,7 @@ export function PreviewSummary({ preview }: { preview: PayrollPreview }): ReactE
       <TotalsCard totals={preview.totals} />
       <LinesCard kind="manualLines" lines={preview.manualLines} count={preview.manualLineCount} />
       <LinesCard kind="adjustments" lines={preview.adjustments} count={preview.adjustmentCount} />
-      {preview.firms.length > 0 && <MutedText>{t('summary.firmsHint')}</MutedText>}
-      {preview.firms.map((totals) => (
-        <TotalsCard key={totals.firm} totals={totals} firm={totals.firm} />
-      ))}
+      {preview.firms.length > 0 && <FirmList firms={preview.firms} />}
     </>
   );
 }

@@ -5,19 +5,12 @@ import { Card } from '../../../components/layouts/Card';
 import { useFormat } from '../../../hooks/useFormat';
 import { MinuteFigures } from '../timesheets/MinuteFigures';
 
-/** The totals of the employees, or of the subcontractors of `firm`. */
-export function TotalsCard({
-  totals,
-  firm,
-}: {
-  totals: PayrollTotals;
-  firm?: string;
-}): ReactElement {
+/** The totals of the employees. */
+export function TotalsCard({ totals }: { totals: PayrollTotals }): ReactElement {
   const { t } = useTranslation('payroll');
   const { formatMoney } = useFormat();
-  const count = totals.personCount;
   return (
-    <Card title={firm ? t('summary.firm', { firm, count }) : t('summary.employees', { count })}>
+    <Card title={t('summary.employees', { count: totals.personCount })}>
       <MinuteFigures
         minutes={totals}
         otherFigures={totals.reimbursements.map(({ amountMinor, currency }) => ({

@@ -4,9 +4,9 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Text } from 'react-native-paper';
 import { Button } from '../../../components/buttons/Button';
+import { ButtonRow } from '../../../components/buttons/ButtonRow';
 import { Checkbox } from '../../../components/forms/Checkbox';
 import { PageHeading } from '../../../components/layouts/PageHeading';
-import { Row } from '../../../components/layouts/Row';
 import { Screen } from '../../../components/layouts/Screen';
 import { ConfirmButton } from '../../../components/office/ConfirmButton';
 import { OptionFilter, RecordFilter } from '../../../components/office/list/filters';
@@ -16,6 +16,7 @@ import { useSnackbar } from '../../../contexts/SnackbarContext';
 import { useListState } from '../../../hooks/office/listState';
 import { PERSON_OPTIONS } from '../../../hooks/office/company/people';
 import { useReviewActions, useReviewItems } from '../../../hooks/office/time/review';
+import { useBreakpoint } from '../../../hooks/useBreakpoint';
 import type { OfficeScreenProps } from '../shell/section';
 import { ReviewCard } from './ReviewCard';
 
@@ -31,6 +32,7 @@ function SelectionActions({ items }: { items: ReviewItem[] }): ReactElement {
   const { t } = useTranslation('review');
   const showSnackbar = useSnackbar();
   const { decideItems } = useReviewActions();
+  const isWide = useBreakpoint('wide');
   const count = items.length;
 
   async function submitDecision(decision: ReviewDecision): Promise<void> {
@@ -44,8 +46,8 @@ function SelectionActions({ items }: { items: ReviewItem[] }): ReactElement {
   }
 
   return (
-    <Row style={styles.actions}>
-      <Text variant="titleSmall" style={styles.count}>
+    <ButtonRow style={styles.actions}>
+      <Text variant="titleSmall" style={isWide ? styles.wideCount : styles.narrowCount}>
         {t('many.selected', { total: count })}
       </Text>
       <RejectButton
@@ -62,7 +64,7 @@ function SelectionActions({ items }: { items: ReviewItem[] }): ReactElement {
         message={t('many.acceptConsequence')}
         onConfirm={() => submitDecision({ action: 'Accept' })}
       />
-    </Row>
+    </ButtonRow>
   );
 }
 
@@ -146,5 +148,6 @@ export function ReviewScreen({ navigation }: OfficeScreenProps<'Review'>): React
 
 const styles = StyleSheet.create({
   actions: { justifyContent: 'flex-end' },
-  count: { flexGrow: 1 },
+  wideCount: { flexGrow: 1 },
+  narrowCount: { width: '100%' },
 });

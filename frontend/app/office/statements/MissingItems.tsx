@@ -42,6 +42,7 @@ export function MissingItems({ clientId, preview }: MissingItemsProps): ReactEle
           })}
         >
           <Button
+            tone="error"
             label={t('missing.setRate')}
             onPress={() => openPath(`/office/clients/${clientId}`)}
           />
@@ -58,6 +59,7 @@ export function MissingItems({ clientId, preview }: MissingItemsProps): ReactEle
           })}
         >
           <Button
+            tone="attention"
             label={t('missing.openTimesheets')}
             onPress={() => openPath('/office/timesheets')}
           />
@@ -70,6 +72,7 @@ export function MissingItems({ clientId, preview }: MissingItemsProps): ReactEle
           message={t('missing.expensesHint')}
         >
           <Button
+            tone="attention"
             label={t('missing.openExpenses')}
             onPress={() => openPath(`/office/expenses/all?status=Submitted&clientId=${clientId}`)}
           />

@@ -1,6 +1,8 @@
 import { dateSchema, validateInput } from '@crewstamp/core';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { ButtonRow } from '../../../components/buttons/ButtonRow';
 import { DateField } from '../../../components/forms/DateTimeFields';
 import { EmptyState } from '../../../components/feedback/EmptyState';
 import { MutedText } from '../../../components/layouts/MutedText';
@@ -46,22 +48,26 @@ export function NewStatementScreen({
         return (
           <Screen
             footer={
-              <ConfirmButton
-                label={t('preview.issue')}
-                question={t('preview.question', {
-                  name: preview.clientName,
-                  amount: formatTotals(preview.totals),
-                })}
-                message={t('preview.consequence')}
-                isDisabled={!hasCharges || isRateMissing || !isDateValid || query.isPlaceholderData}
-                onConfirm={() => issueStatement(preview.previewHash)}
-              >
-                {settings && (
-                  <MutedText>
-                    {t('preview.settings', { ...settings, count: settings.dueDays })}
-                  </MutedText>
-                )}
-              </ConfirmButton>
+              <ButtonRow style={styles.actions}>
+                <ConfirmButton
+                  label={t('preview.issue')}
+                  question={t('preview.question', {
+                    name: preview.clientName,
+                    amount: formatTotals(preview.totals),
+                  })}
+                  message={t('preview.consequence')}
+                  isDisabled={
+                    !hasCharges || isRateMissing || !isDateValid || query.isPlaceholderData
+                  }
+                  onConfirm={() => issueStatement(preview.previewHash)}
+                >
+                  {settings && (
+                    <MutedText>
+                      {t('preview.settings', { ...settings, count: settings.dueDays })}
+                    </MutedText>
+                  )}
+                </ConfirmButton>
+              </ButtonRow>
             }
           >
             <PageHeading title={preview.clientName} subtitle={t('preview.subtitle')} />
@@ -87,3 +93,5 @@ export function NewStatementScreen({
     </QueryView>
   );
 }
+
+const styles = StyleSheet.create({ actions: { justifyContent: 'flex-end' } });

@@ -7,11 +7,11 @@ import { StatusChip } from '../../../components/feedback/StatusChip';
 
 const STATUS_TONES = {
   Open: 'working',
-  Closed: 'neutral',
+  Closed: 'primary',
   NeedsReview: 'error',
   Voided: 'neutral',
-  Approved: 'primary',
-  Exported: 'primary',
+  Approved: 'neutral',
+  Exported: 'neutral',
 } as const;
 
 export function EntryStatusChip({ status }: { status: EntryStatus }): ReactElement {

@@ -61,7 +61,7 @@ export function DayDialog({
   return (
     <Dialog
       isVisible
-      title={`${displayName} · ${formatCalendarDate(day.date, 'shortWithWeekday')}`}
+      title={formatCalendarDate(day.date, 'long')}
       onDismiss={onDismiss}
       actions={
         <>
@@ -77,6 +77,7 @@ export function DayDialog({
         </>
       }
     >
+      <MutedText variant="titleMedium">{displayName}</MutedText>
       <MinuteFigures minutes={day} />
       {day.warnings.map(({ type, entryId, minutes }) => (
         <Notice

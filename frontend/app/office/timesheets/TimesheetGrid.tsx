@@ -10,8 +10,9 @@ import { useAppTheme } from '../../../hooks/useAppTheme';
 import { useFormat } from '../../../hooks/useFormat';
 import { DayCell, getAllOvertimeMinutes } from './DayCell';
 
-const NAME_WIDTH = 168;
-const TOTAL_WIDTH = 112;
+const NAME_WIDTH = 200;
+const TOTAL_WIDTH = 132;
+const DAY_PADDING = 2;
 /** The window width from which a card holds seven touch targets in one row. */
 const WEEK_ROW_BREAKPOINT = 390;
 
@@ -78,7 +79,7 @@ export function TimesheetTable({ timesheets, dates, onOpenDay }: GridProps): Rea
   const { t } = useTranslation('timesheets');
   const { colors } = useAppTheme();
   const border = `1px solid ${colors.outlineVariant}`;
-  const minWidth = NAME_WIDTH + dates.length * TOUCH_TARGET_SIZE + TOTAL_WIDTH;
+  const minWidth = NAME_WIDTH + dates.length * (TOUCH_TARGET_SIZE + 2 * DAY_PADDING) + TOTAL_WIDTH;
 
   return (
     <div tabIndex={0} style={{ overflowX: 'auto', border, borderRadius: RADIUS.md }}>
@@ -130,7 +131,7 @@ export function TimesheetCards({ timesheets, dates, onOpenDay }: GridProps): Rea
         <PersonTotal timesheet={timesheet} />
       </View>
       {timesheet.days.length > 0 && (
-        <View style={styles.calendar}>
+        <View style={[styles.calendar, fitsWeek && styles.weekCalendar]}>
           {(fitsWeek ? dates : timesheet.days.map(({ date }) => date)).map((date) => (
             <View key={date} style={[styles.calendarDay, !fitsWeek && styles.workedDay]}>
               <DateLabel date={date} />
@@ -167,14 +168,18 @@ const TOTAL_CELL_STYLE: CSSProperties = {
   width: TOTAL_WIDTH,
   textAlign: 'right',
 };
-const DAY_CELL_STYLE: CSSProperties = { height: TOUCH_TARGET_SIZE, padding: `${SPACING.xs}px 2px` };
+const DAY_CELL_STYLE: CSSProperties = {
+  height: TOUCH_TARGET_SIZE,
+  padding: `${SPACING.xs}px ${DAY_PADDING}px`,
+};
 
 const styles = StyleSheet.create({
   name: { flexShrink: 1 },
   total: { textAlign: 'right' },
   date: { alignItems: 'center', paddingVertical: SPACING.xs },
   cardHeading: { flexDirection: 'row', justifyContent: 'space-between', gap: SPACING.md },
-  calendar: { flexDirection: 'row', flexWrap: 'wrap', marginHorizontal: -SPACING.md },
+  calendar: { flexDirection: 'row', flexWrap: 'wrap' },
+  weekCalendar: { marginHorizontal: -SPACING.md },
   calendarDay: { width: '14.28%', paddingHorizontal: 0.5 },
-  workedDay: { width: '20%', paddingHorizontal: 2 },
+  workedDay: { width: '20%', paddingHorizontal: 1 },
 });

@@ -42,7 +42,7 @@ export function TimesheetsScreen({
     payRules ?? CLOCKED_TIME_RULES,
     parseDateParam(route.params?.date) ?? today,
   );
-  const list = useListState();
+  const list = useListState(['date']);
   const query = useTimesheets({ ...list.queryParams, ...period });
 
   const [selection, setSelection] = useState<{ userId: string; date: string } | null>(null);
