@@ -37,3 +37,16 @@ test('listeners stay paused until the last of two tasks has settled', async () =
 
   expect(listener).not.toHaveBeenCalled();
 });
+
+test('waitUntilResumed resolves only after the running task has settled', async () => {
+  const { store } = createObservedStore();
+  const events: string[] = [];
+  void store.runWithListenersPaused(async () => {
+    await new Promise((resolve) => setTimeout(resolve));
+    events.push('task settled');
+  });
+
+  await store.waitUntilResumed();
+
+  expect(events).toEqual(['task settled']);
+});

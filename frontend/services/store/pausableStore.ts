@@ -3,15 +3,20 @@ import { createStore, type StoreApi } from 'zustand/vanilla';
 export interface PausableStore<State> extends StoreApi<State> {
   /** Runs `task`, and calls the listeners only once it has settled. `getState` stays current. */
   runWithListenersPaused<Result>(task: () => Promise<Result>): Promise<Result>;
+  /** Resolves once no task of `runWithListenersPaused` is running. */
+  waitUntilResumed(): Promise<void>;
 }
 
 export function createPausableStore<State>(initialState: State): PausableStore<State> {
   const currentStore = createStore<State>(() => initialState);
   const publishedStore = createStore<State>(() => initialState);
+  const resumeCallbacks: (() => void)[] = [];
   let pauseCount = 0;
 
   function publishState(): void {
-    if (pauseCount === 0) publishedStore.setState(currentStore.getState(), true);
+    if (pauseCount > 0) return;
+    for (const callback of resumeCallbacks.splice(0)) callback();
+    publishedStore.setState(currentStore.getState(), true);
   }
   currentStore.subscribe(publishState);
 
@@ -26,6 +31,9 @@ export function createPausableStore<State>(initialState: State): PausableStore<S
         pauseCount -= 1;
         publishState();
       }
+    },
+    async waitUntilResumed() {
+      if (pauseCount > 0) await new Promise<void>((resolve) => resumeCallbacks.push(resolve));
     },
   };
 }

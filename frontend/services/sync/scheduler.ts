@@ -76,8 +76,8 @@ export function createSyncScheduler(
   async function runNow(): Promise<void> {
     if (isStopped) return;
     isRunRequested = true;
-    // Started in a microtask, so that `activeLoop` is set before any store listener can call back.
-    activeLoop ??= Promise.resolve().then(runWhileRequested);
+    // Starts after a punch's confirmation has been painted, and never before `activeLoop` is set.
+    activeLoop ??= store.waitUntilResumed().then(runWhileRequested);
     return activeLoop;
   }
 

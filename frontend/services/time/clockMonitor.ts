@@ -37,6 +37,8 @@ export function createClockMonitor({ platform, store, recordStore }: FieldContex
   return {
     hasJumpedBack,
     observeClock: () => saveObservation(hasJumpedBack()),
-    resetJump: () => saveObservation(false),
+    resetJump() {
+      if (hasJumpedBack()) saveObservation(false);
+    },
   };
 }

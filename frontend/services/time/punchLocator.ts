@@ -31,7 +31,7 @@ export function toPositionFields(result: PositionResult): PositionFields {
   return { lat, lng, accuracyM, mocked };
 }
 
-export function createPunchLocator({ platform, recordStore }: FieldContext): PunchLocator {
+export function createPunchLocator({ platform, store, recordStore }: FieldContext): PunchLocator {
   const attachments = new Set<Promise<void>>();
   let earlyRequest: { startedAtMs: number; result: Promise<PositionResult> } | null = null;
 
@@ -53,6 +53,8 @@ export function createPunchLocator({ platform, recordStore }: FieldContext): Pun
     punchIds: string[],
     storing: Promise<void>,
   ): Promise<void> {
+    // The confirmation is painted first.
+    await store.waitUntilResumed();
     const result = await raceTimeout(getPosition(), MAX_UPLOAD_DELAY_MS);
     if (!result) return;
     await Promise.allSettled([storing]);

@@ -7,6 +7,7 @@ import { Card } from '../../../components/layouts/Card';
 import { MutedText } from '../../../components/layouts/MutedText';
 import { StatusChip } from '../../../components/feedback/StatusChip';
 import { SPACING } from '../../../constants/theme';
+import { notifyIfSlow } from '../../../hooks/notifyIfSlow';
 import { useAppTheme } from '../../../hooks/useAppTheme';
 import { useFormat } from '../../../hooks/useFormat';
 import type { RankedSite } from '../../../hooks/worker/sites/useNearbySites';
@@ -22,8 +23,7 @@ export function SiteRow({ site, distanceM, isInside, onSelect }: SiteRowProps): 
   const [isLocating, setIsLocating] = useState(false);
 
   async function handlePress(): Promise<void> {
-    setIsLocating(true);
-    await onSelect(site);
+    await notifyIfSlow(onSelect(site), () => setIsLocating(true));
     setIsLocating(false);
   }
 

@@ -4,6 +4,7 @@ import type { PunchParams } from '../../../app/worker/routes';
 import { useFieldServices } from '../../../contexts/FieldServicesContext';
 import { usePunchFlow } from '../../../contexts/PunchFlowContext';
 import { recognizeSiteCode } from '../../../services/time/siteCodes';
+import { notifyIfSlow } from '../../notifyIfSlow';
 
 interface SiteCodePunch {
   phase: 'Reading' | 'Checking' | 'Unrecognized';
@@ -26,9 +27,9 @@ export function useSiteCodePunch(method: 'QR' | 'NFC', params: PunchParams): Sit
   async function handleRead(texts: string[]): Promise<void> {
     if (hasRead.current) return;
     hasRead.current = true;
-    setPhase('Checking');
     // It rejects when the session ends during the site refresh.
-    const code = await recognizeSiteCode(services, texts).catch(() => null);
+    const recognition = recognizeSiteCode(services, texts).catch(() => null);
+    const code = await notifyIfSlow(recognition, () => setPhase('Checking'));
     if (!code) return setPhase('Unrecognized');
     await punchAtSite({ ...params, proof: { ...code, method } });
     if (navigation.isFocused()) navigation.goBack();

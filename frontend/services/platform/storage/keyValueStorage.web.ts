@@ -1,4 +1,4 @@
-import { createStore, delMany, keys, promisifyRequest, set } from 'idb-keyval';
+import { createStore, delMany, keys, promisifyRequest } from 'idb-keyval';
 import { assertTabLockNotLost } from './tabLock.web';
 import type { KeyValueStorage } from '../types';
 
@@ -26,7 +26,12 @@ export const keyValueStorage: KeyValueStorage = {
   },
   async setItem(key, value) {
     assertTabLockNotLost();
-    await set(key, value, store);
+    await store('readwrite', (objectStore) => {
+      objectStore.put(value, key);
+      // An automatic commit starts only after the page has handled the result of `put`.
+      objectStore.transaction.commit();
+      return promisifyRequest(objectStore.transaction);
+    });
   },
   async multiRemove(removedKeys) {
     assertTabLockNotLost();
