@@ -1,7 +1,10 @@
-import { appendFileSync, readdirSync, rmSync } from 'node:fs';
+import { appendFileSync, existsSync, readdirSync, rmSync } from 'node:fs';
 import path from 'node:path';
+import { setImmediate as yieldToEventLoop } from 'node:timers/promises';
 import { createBackup, restoreBackup } from '@crewstamp/backend/services/backups/backups';
+import { verifyDataDirectory } from '@crewstamp/backend/services/verification/verifyData';
 import type { OfficeSite } from '@crewstamp/core/office';
+import Sqlite from 'better-sqlite3';
 import { afterAll, beforeAll, expect, onTestFinished, test } from 'vitest';
 import { createTestCompany, type TestCompany, type TestWorker } from '../../support/company';
 import { buildExpense, submitWithPhotos } from '../../support/steps/expenses';
@@ -36,6 +39,16 @@ async function restoreNewBackup(): Promise<string> {
   return (await restoreBackup(await takeBackup(), createTemporaryDirectory())).directory;
 }
 
+/** Has the effect of retention, but is synchronous, so that it lands at a known step of a command. */
+function erasePhotos(dataDirectory: string): void {
+  new Sqlite(path.join(dataDirectory, 'crewstamp.sqlite'))
+    .exec('DELETE FROM receipt_photos')
+    .close();
+  for (const name of readdirSync(dataDirectory, { recursive: true, encoding: 'utf8' })) {
+    if (name.endsWith('.jpg')) rmSync(path.join(dataDirectory, name));
+  }
+}
+
 test('a backup taken under load restores every write that was acknowledged before it', async () => {
   const [backupDirectory, dataDirectory] = [createTemporaryDirectory(), createTemporaryDirectory()];
   const load = startWriteLoad(site, [worker, await company.createWorker()]);
@@ -66,6 +79,35 @@ test('a restored server accepts the old token and serves the same photo', async 
     status: 200,
     bytes: (await worker.http.get(photoUrl)).bytes,
   });
+});
+
+test('a backup passes verify when a photo is erased after the database was copied', async () => {
+  const [dataDirectory, backupDirectory] = [await restoreNewBackup(), createTemporaryDirectory()];
+  const backup = createBackup(dataDirectory, backupDirectory);
+  while (!existsSync(path.join(backupDirectory, 'crewstamp.sqlite'))) await yieldToEventLoop();
+  erasePhotos(dataDirectory);
+  await backup;
+
+  expect(await verifyDataDirectory(backupDirectory)).toMatchObject({ findings: [] });
+});
+
+test('a lost photo does not stop a backup, and verify reports it', async () => {
+  const dataDirectory = await restoreNewBackup();
+  rmSync(path.join(dataDirectory, 'photos'), { recursive: true });
+  const { directory } = await createBackup(dataDirectory, createTemporaryDirectory());
+
+  expect((await verifyDataDirectory(directory)).findings[0]?.code).toBe('PhotoMissing');
+});
+
+test('verify accepts a photo that is erased while it runs', async () => {
+  const dataDirectory = await restoreNewBackup();
+  new Sqlite(path.join(dataDirectory, 'crewstamp.sqlite'))
+    .exec('PRAGMA journal_mode = WAL')
+    .close();
+  const report = verifyDataDirectory(dataDirectory);
+  erasePhotos(dataDirectory);
+
+  expect(await report).toMatchObject({ findings: [] });
 });
 
 test('verify succeeds beside the running server', async () => {

@@ -1,13 +1,19 @@
 import { createReadStream, createWriteStream, existsSync } from 'node:fs';
-import { mkdir, readdir, readFile, rename, writeFile } from 'node:fs/promises';
+import { mkdir, readdir, readFile, rename, rm, writeFile } from 'node:fs/promises';
 import path from 'node:path';
 import { pipeline } from 'node:stream/promises';
 import * as z from 'zod/mini';
+import { openSnapshot } from '../../data/database';
 import { copyDatabase, MIGRATION_BACKUPS_DIRECTORY_NAME } from '../../data/databaseCopies';
+import { getLatestSchemaVersion } from '../../data/migrate';
+import { getSchemaVersion, iterateReferencedPhotos } from '../../data/proof/integrity';
 import { DATABASE_FILE_NAME, requireDatabasePath } from '../dataDirectory';
+import { getPhotoPath } from '../external/photoFiles';
+import { wasPhotoErased } from '../privacy/erasedPhotos';
 import { hashFile } from './hashFile';
 
 const MANIFEST_FILE_NAME = 'backup.json';
+const MAX_COPY_ATTEMPTS = 5;
 /** The root of a mounted file system has this directory, which only root can read. */
 const FILE_SYSTEM_DIRECTORY_NAME = 'lost+found';
 /** Everything else in `DATA_DIR` is copied, so a new kind of stored file needs no change here. */
@@ -65,33 +71,73 @@ async function createEmptyDirectory(directory: string): Promise<void> {
     throw new Error(`${directory} is not empty. Nothing was changed.`);
 }
 
-/** Safe while the server runs. The backup holds every write that was acknowledged before the call. */
-export async function createBackup(
+/** Resolves to the relative paths of the copies. A stored file never changes, so it is copied once. */
+async function mirrorStoredFiles(
   dataDirectory: string,
   backupDirectory: string,
-): Promise<BackupSummary> {
-  const databasePath = requireDatabasePath(dataDirectory);
-  if (isWithin(dataDirectory, backupDirectory))
-    throw new Error(`${backupDirectory} is inside DATA_DIR. Choose a directory outside it.`);
-  await createEmptyDirectory(backupDirectory);
-  const manifest: Manifest = { createdAt: new Date().toISOString(), sha256ByPath: {} };
-
-  // First, because the server writes a file before it commits the row that refers to it.
-  copyDatabase(databasePath, path.join(backupDirectory, DATABASE_FILE_NAME));
-  const relativePaths = [DATABASE_FILE_NAME];
+): Promise<string[]> {
+  const relativePaths = new Set<string>();
   for await (const relativePath of iterateStoredFiles(dataDirectory)) {
     const sourcePath = path.join(dataDirectory, relativePath);
+    const targetPath = path.join(backupDirectory, relativePath);
     try {
-      await copyFileAtomically(sourcePath, path.join(backupDirectory, relativePath));
-      relativePaths.push(relativePath);
+      if (!existsSync(targetPath)) await copyFileAtomically(sourcePath, targetPath);
+      relativePaths.add(relativePath);
     } catch (error) {
       // The server can erase a file between its listing and its copy.
       if (existsSync(sourcePath)) throw error;
     }
   }
+  for await (const relativePath of iterateStoredFiles(backupDirectory)) {
+    if (!relativePaths.has(relativePath)) await rm(path.join(backupDirectory, relativePath));
+  }
+  return [...relativePaths];
+}
 
-  // Reversed, so that a restore writes the database last and an interrupted one leaves none.
-  for (const relativePath of relativePaths.reverse()) {
+/** True when the copied database refers to a photo that the server erased before it was copied. */
+function lacksErasedPhoto(dataDirectory: string, backupDirectory: string): boolean {
+  const database = openSnapshot(requireDatabasePath(backupDirectory));
+  try {
+    // Another release's schema can lack the photo tables.
+    if (getSchemaVersion(database) !== getLatestSchemaVersion()) return false;
+    return [...iterateReferencedPhotos(database)].some(
+      ({ sha256 }) =>
+        !existsSync(getPhotoPath(backupDirectory, sha256)) && wasPhotoErased(dataDirectory, sha256),
+    );
+  } finally {
+    database.close();
+  }
+}
+
+/** Resolves to the relative paths of a database and of stored files that agree with each other. */
+async function copyData(dataDirectory: string, backupDirectory: string): Promise<string[]> {
+  const targetPath = path.join(backupDirectory, DATABASE_FILE_NAME);
+  for (let attempt = 0; attempt < MAX_COPY_ATTEMPTS; attempt += 1) {
+    // First, because the server writes a file before it commits the row that refers to it.
+    copyDatabase(requireDatabasePath(dataDirectory), targetPath);
+    const relativePaths = await mirrorStoredFiles(dataDirectory, backupDirectory);
+    // The database is last, so that an interrupted restore leaves none.
+    if (!lacksErasedPhoto(dataDirectory, backupDirectory))
+      return [...relativePaths, DATABASE_FILE_NAME];
+    await rm(targetPath);
+  }
+  throw new Error(
+    `The server erased photos during each of ${MAX_COPY_ATTEMPTS} attempts. Repeat the backup in an empty directory.`,
+  );
+}
+
+/** Safe while the server runs. The backup holds every write that was acknowledged before the call. */
+export async function createBackup(
+  dataDirectory: string,
+  backupDirectory: string,
+): Promise<BackupSummary> {
+  requireDatabasePath(dataDirectory);
+  if (isWithin(dataDirectory, backupDirectory))
+    throw new Error(`${backupDirectory} is inside DATA_DIR. Choose a directory outside it.`);
+  await createEmptyDirectory(backupDirectory);
+  const manifest: Manifest = { createdAt: new Date().toISOString(), sha256ByPath: {} };
+
+  for (const relativePath of await copyData(dataDirectory, backupDirectory)) {
     const sha256 = await hashFile(path.join(backupDirectory, relativePath));
     if (!sha256) throw new Error(`${relativePath} was removed from ${backupDirectory}.`);
     manifest.sha256ByPath[relativePath] = sha256;

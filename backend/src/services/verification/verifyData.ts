@@ -11,6 +11,7 @@ import { findChainHead } from '../../data/proof/punchReceipts';
 import { readKey, requireDatabasePath } from '../dataDirectory';
 import { getPhotoPath } from '../external/photoFiles';
 import { hashFile } from '../backups/hashFile';
+import { wasPhotoErased } from '../privacy/erasedPhotos';
 import type { ReceiptContext } from '../proof/punchReceipts';
 import { checkEntries } from './checkEntries';
 import { checkReceiptChains } from './checkReceiptChains';
@@ -20,6 +21,8 @@ const MAX_LISTED_FINDINGS = 1000;
 
 interface VerificationContext extends ReceiptContext {
   dataDirectory: string;
+  /** Needed when `database` is a snapshot, beside which the server can erase photos. */
+  wasPhotoErased?(sha256: string): boolean;
 }
 
 export interface VerificationReport {
@@ -44,6 +47,7 @@ async function* checkPhotos(context: VerificationContext): AsyncIterable<Finding
   for (const { sha256 } of iterateReferencedPhotos(context.database)) {
     const filePath = getPhotoPath(context.dataDirectory, sha256);
     const actual = await hashFile(filePath);
+    if (actual === null && context.wasPhotoErased?.(sha256)) continue;
     if (actual === null)
       yield { code: 'PhotoMissing', recordId: sha256, message: `${filePath} does not exist.` };
     else if (actual !== sha256)
@@ -93,6 +97,7 @@ export async function verifyDataDirectory(dataDirectory: string): Promise<Verifi
       database,
       dataDirectory,
       receiptKey: readKey(dataDirectory, 'receipt'),
+      wasPhotoErased: (sha256) => wasPhotoErased(dataDirectory, sha256),
     });
   } finally {
     database.close();
