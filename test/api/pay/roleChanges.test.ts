@@ -4,6 +4,7 @@ import type { TestCompany, TestWorker } from '../../support/company';
 import { readBody } from '../../support/httpClient';
 import { test } from '../../support/serverTest';
 import { buildExpense, createApprovedExpense } from '../../support/steps/expenses';
+import { runImport } from '../../support/steps/imports';
 import {
   approveClean,
   closePeriod,
@@ -63,6 +64,18 @@ test.for([{ role: 'Worker', firm: null }, { firm: 'Crane Ltd' }] as const)(
     });
   },
 );
+
+test('an import that changes a role leaves the earlier hours in payroll', async ({
+  company,
+  worker,
+}) => {
+  const file = `name,email,role\nMaria Silva,${worker.email},Subcontractor`;
+  expect(await runImport(company, 'people', file)).toMatchObject({ updated: 1, unchanged: 0 });
+  expect(await previewPayroll(company, FIRST_WEEK)).toMatchObject({
+    totals: { regularMinutes: 300 },
+    firms: [],
+  });
+});
 
 test('roleSince applies a role from the start of that local date', async ({ company, worker }) => {
   await changePerson(company, worker, { ...SUBCONTRACTOR, roleSince: '2026-06-03' });

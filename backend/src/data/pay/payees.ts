@@ -1,7 +1,9 @@
 import type { TimeRange } from '@crewstamp/core';
 import type { Page, Person, TimesheetsQuery } from '@crewstamp/core/office';
+import { buildIndexClause, CANDIDATE_ROW_IDS } from '../candidates';
 import type { Database } from '../database';
 import { selectPage } from '../pagination';
+import { findSearchCandidates } from '../searchIndex';
 import { CURRENT_STATUS, IS_IN_ZONED_RANGE, TIME_ZONE } from '../time/officeEntries';
 
 export interface Payee extends Pick<Person, 'displayName' | 'payrollNumber' | 'role' | 'firm'> {
@@ -15,7 +17,8 @@ export type RangesByTimeZone = Record<string, TimeRange>;
 const PAYEE_COLUMNS = `
   users.id AS userId, display_name AS displayName, payroll_number AS payrollNumber,
   role, firm, ${TIME_ZONE} AS timeZone`;
-const PAYEE_TABLES = 'users JOIN companies ON companies.id = users.company_id';
+const COMPANY_JOIN = 'JOIN companies ON companies.id = users.company_id';
+const PAYEE_TABLES = `users ${COMPANY_JOIN}`;
 
 /** Lists everyone, since a deactivated person can still be owed pay. */
 export function listPayees(database: Database, companyId: string): Payee[] {
@@ -53,21 +56,23 @@ export function selectTimesheetPayeesPage(
 ): Page<Payee> {
   const entriesInRange = `SELECT 1 FROM time_entries
     WHERE user_id = users.id AND extent_to >= date(@from, '-1 day') AND ${IS_IN_ZONED_RANGE}`;
+  const candidates = findSearchCandidates(database, 'users', { ...query, companyId });
   return selectPage(
     database,
     query,
     {
       columns: PAYEE_COLUMNS,
-      from: PAYEE_TABLES,
+      from: `users ${buildIndexClause(candidates)} ${COMPANY_JOIN}`,
       where: [
         'company_id = @companyId',
+        candidates && `users.rowid IN ${CANDIDATE_ROW_IDS}`,
         query.userId && 'users.id = @userId',
         query.role && 'role = @role',
         query.status
           ? `EXISTS (${entriesInRange} AND ${CURRENT_STATUS} = @status)`
           : `(active AND role <> 'Admin') OR EXISTS (${entriesInRange})`,
       ],
-      parameters: { ...query, companyId, ranges: JSON.stringify(query.ranges) },
+      parameters: { ...query, companyId, candidates, ranges: JSON.stringify(query.ranges) },
       sortColumn: 'search_text',
       idColumn: 'users.id',
       searchColumn: 'search_text',

@@ -1,5 +1,6 @@
 import type { Page, PunchEvidence, ReviewItem, ReviewQuery } from '@crewstamp/core/office';
 import type { Database } from '../database';
+import { matchesNoName } from '../nameSearch';
 import { selectPage } from '../pagination';
 import type { PartialPunch } from './rejectedPunches';
 
@@ -39,6 +40,8 @@ export function selectReviewPage(
   overdueBefore: string,
   replacementEntryIds: readonly string[],
 ): Page<ReviewRow> {
+  if (matchesNoName(database, ['users', 'sites'], { ...query, companyId }))
+    return { items: [], nextCursor: null };
   return selectPage<ReviewRow>(
     database,
     query,
