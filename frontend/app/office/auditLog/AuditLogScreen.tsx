@@ -60,7 +60,7 @@ export function AuditLogScreen(): ReactElement {
             `${t(`subjects.${subjectType}`)} · ${t(`actions.${action}`)}`,
         }}
         columns={[
-          { title: t('details'), flex: 2.6, renderCell: renderChanges },
+          { title: t('details'), flex: 2.6, isFullWidth: true, renderCell: renderChanges },
           {
             title: t('who'),
             renderCell: ({ actorType, actorName }) =>

@@ -19,7 +19,6 @@ import { Screen } from '../../../components/layouts/Screen';
 import { ConfirmButton } from '../../../components/office/ConfirmButton';
 import { QueryView } from '../../../components/office/QueryView';
 import { TaskProgress } from '../../../components/office/TaskProgress';
-import { SPACING } from '../../../constants/theme';
 import { useCompanyToday } from '../../../hooks/office/dates';
 import { useClosePayPeriod, usePayrollPreview } from '../../../hooks/office/pay/payroll';
 import { useCreateProgressId } from '../../../hooks/office/api/progress';
@@ -69,7 +68,9 @@ export function ClosingSteps({ heading, request, firstOpenDate }: ClosingStepsPr
           )}
           <ButtonRow style={styles.actions}>
             {(lacksCodes || lacksNumbers) && (
-              <MutedText>{t(lacksCodes ? 'close.needsCodes' : 'close.needsNumbers')}</MutedText>
+              <MutedText style={styles.hint}>
+                {t(lacksCodes ? 'close.needsCodes' : 'close.needsNumbers')}
+              </MutedText>
             )}
             <ConfirmButton
               // When a colleague closes this period, an open dialog must not move on to the next one.
@@ -143,5 +144,6 @@ export function ClosingSteps({ heading, request, firstOpenDate }: ClosingStepsPr
 }
 
 const styles = StyleSheet.create({
-  actions: { justifyContent: 'flex-end', columnGap: SPACING.lg },
+  actions: { justifyContent: 'flex-end' },
+  hint: { flexGrow: 1 },
 });

@@ -74,19 +74,21 @@ function DaySlot({
   );
 }
 
-/** An HTML table, because the names and totals must stay in view while a month scrolls sideways. */
+/** An HTML table, because the dates, names and totals must stay in view while it scrolls. */
 export function TimesheetTable({ timesheets, dates, onOpenDay }: GridProps): ReactElement {
   const { t } = useTranslation('timesheets');
   const { colors } = useAppTheme();
   const border = `1px solid ${colors.outlineVariant}`;
+  const nameStyle = { ...NAME_CELL_STYLE, boxShadow: `inset -1px 0 ${colors.outlineVariant}` };
+  const totalStyle = { ...TOTAL_CELL_STYLE, boxShadow: `inset 1px 0 ${colors.outlineVariant}` };
   const minWidth = NAME_WIDTH + dates.length * (TOUCH_TARGET_SIZE + 2 * DAY_PADDING) + TOTAL_WIDTH;
 
   return (
-    <div tabIndex={0} style={{ overflowX: 'auto', border, borderRadius: RADIUS.md }}>
+    <div tabIndex={0} style={{ ...SCROLLER_STYLE, border }}>
       <table style={{ ...TABLE_STYLE, minWidth }}>
-        <thead>
+        <thead style={HEADER_STYLE}>
           <tr style={{ background: colors.elevation.level3 }}>
-            <th scope="col" style={NAME_CELL_STYLE}>
+            <th scope="col" style={nameStyle}>
               <MutedText variant="labelLarge">{t('person')}</MutedText>
             </th>
             {dates.map((date) => (
@@ -94,7 +96,7 @@ export function TimesheetTable({ timesheets, dates, onOpenDay }: GridProps): Rea
                 <DateLabel date={date} />
               </th>
             ))}
-            <th scope="col" style={TOTAL_CELL_STYLE}>
+            <th scope="col" style={totalStyle}>
               <MutedText variant="labelLarge">{t('total')}</MutedText>
             </th>
           </tr>
@@ -102,7 +104,7 @@ export function TimesheetTable({ timesheets, dates, onOpenDay }: GridProps): Rea
         <tbody>
           {timesheets.map((timesheet) => (
             <tr key={timesheet.userId} style={{ background: colors.surface, borderTop: border }}>
-              <th scope="row" style={NAME_CELL_STYLE}>
+              <th scope="row" style={nameStyle}>
                 <PersonName timesheet={timesheet} />
               </th>
               {dates.map((date) => (
@@ -110,7 +112,7 @@ export function TimesheetTable({ timesheets, dates, onOpenDay }: GridProps): Rea
                   <DaySlot timesheet={timesheet} date={date} onOpenDay={onOpenDay} />
                 </td>
               ))}
-              <td style={TOTAL_CELL_STYLE}>
+              <td style={totalStyle}>
                 <PersonTotal timesheet={timesheet} />
               </td>
             </tr>
@@ -144,6 +146,13 @@ export function TimesheetCards({ timesheets, dates, onOpenDay }: GridProps): Rea
   ));
 }
 
+/** The height limit keeps a month's horizontal scrollbar within reach. */
+const SCROLLER_STYLE: CSSProperties = {
+  maxHeight: '70vh',
+  overflow: 'auto',
+  borderRadius: RADIUS.md,
+};
+const HEADER_STYLE: CSSProperties = { position: 'sticky', top: 0, zIndex: 2 };
 const TABLE_STYLE: CSSProperties = {
   width: '100%',
   tableLayout: 'fixed',

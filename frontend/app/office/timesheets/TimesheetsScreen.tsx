@@ -96,6 +96,8 @@ export function TimesheetsScreen({
         {(timesheets) => (
           <>
             <Grid
+              // A new page starts at its first row.
+              key={list.pageNumber}
               timesheets={timesheets}
               dates={listPeriodDates(period)}
               onOpenDay={(userId, date) => setSelection({ userId, date })}
