@@ -24,7 +24,7 @@ async function prepareCommit(
     resource,
     caller,
     file: Buffer.from(csv),
-    options: { dryRun: false },
+    options: { dryRun: false, language: 'en' },
     now: clock.getInstant(),
   });
   return () => commitPlan(context, caller, resource, plan);

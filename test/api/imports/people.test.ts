@@ -169,3 +169,11 @@ test("a person's new name reaches the phones of their crew", async ({
     { crew: [{ name: 'Maria Silva' }, { name: 'Tom Vogel' }] },
   ]);
 });
+
+test("only a new person without a language gets the request's", async ({ company }) => {
+  const { email } = await company.createPerson({ language: 'pl' });
+  const csv = `name,email,language\nAna,ana@example.com,\nBo,bo@example.com,es\nCy,${email},`;
+  await company.http.post('/api/v1/imports/people', Buffer.from(csv), { 'Accept-Language': 'de' });
+
+  expect((await listCrew(company)).map(({ language }) => language)).toEqual(['de', 'es', 'pl']);
+});

@@ -207,3 +207,34 @@ test('one file can update an order and create another', async ({
     { title: 'Job 0' },
   ]);
 });
+
+const DETAILS_CSV = `${HEADER},Checklist,Contact phone\nMove,Harbour Depot,Maria Silva,2026-07-01,8:00,9:00`;
+
+test('a checklist and a contact phone reach the phone', async ({
+  company,
+  site: _site,
+  worker,
+}) => {
+  await runImport(
+    company,
+    'work-orders',
+    `${DETAILS_CSV},"Wrap; tape\r\nLock up",0049 30 1234-567`,
+  );
+
+  expect((await getDelta(worker)).items).toMatchObject([
+    { checklist: 'Wrap; tape\nLock up', contactPhone: '+49301234567' },
+  ]);
+});
+
+test('an empty cell keeps the checklist while the contact phone changes', async ({
+  company,
+  site: _site,
+  worker,
+}) => {
+  await runImport(company, 'work-orders', `${DETAILS_CSV},Lock up,+49301234567`);
+  await runImport(company, 'work-orders', `${DETAILS_CSV},,+49307654321`);
+
+  expect((await getDelta(worker)).items).toMatchObject([
+    { checklist: 'Lock up', contactPhone: '+49307654321' },
+  ]);
+});

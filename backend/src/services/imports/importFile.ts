@@ -1,14 +1,10 @@
-import type {
-  ImportErrorCode,
-  ImportQuery,
-  ImportReport,
-  ImportResource,
-} from '@crewstamp/core/office';
+import type { ImportErrorCode, ImportReport, ImportResource } from '@crewstamp/core/office';
 import type { OfficeCaller } from '../callers';
 import { getNow, type ServerContext } from '../context';
 import { ApiError } from '../errors';
 import { runTask } from '../tasks/runTask';
 import { commitPlan } from './commitPlan';
+import type { ImportOptions } from './planImport';
 
 const MAX_PLAN_ATTEMPTS = 4;
 const STALE_PLAN_RETRY_SECONDS = 10;
@@ -44,7 +40,7 @@ export async function importFile(
   caller: OfficeCaller,
   resource: ImportResource,
   file: Buffer,
-  options: ImportQuery,
+  options: ImportOptions,
 ): Promise<ImportOutcome> {
   const owner = { companyId: caller.companyId, progressId: options.progressId };
   for (let attempt = 0; attempt < MAX_PLAN_ATTEMPTS; attempt += 1) {

@@ -1,3 +1,4 @@
+import type { Language } from '@crewstamp/core';
 import type { ImportQuery, ImportReport, ImportResource } from '@crewstamp/core/office';
 import { getRecordsVersion, type RecordsVersion } from '../../data/imports';
 import type { OfficeCaller } from '../callers';
@@ -13,10 +14,15 @@ import { readTable } from './reading/readTable';
 import type { ImportRecord } from './recordIndex';
 import { addIssues, createReport } from './report';
 
+export interface ImportOptions extends ImportQuery {
+  /** The language of a new person whose row names none. */
+  language: Language;
+}
+
 export interface ImportRequest {
   resource: ImportResource;
   file: Uint8Array;
-  options: ImportQuery;
+  options: ImportOptions;
   caller: OfficeCaller;
   now: string;
 }
@@ -50,6 +56,7 @@ export async function planImport(
       now,
       table,
       dateOrder: options.dateOrder,
+      language: options.language,
     });
     const { report, encodeWrites } = planRows(importer, table, reportProgress);
     if (options.dryRun || !encodeWrites) return { report };

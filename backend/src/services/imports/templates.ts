@@ -25,7 +25,9 @@ const TEMPLATE_FIELDS: { [Resource in ImportResource]: ImportField<Resource>[] }
     'startAt',
     'endAt',
     'description',
+    'checklist',
     'contactNotes',
+    'contactPhone',
     'externalRef',
   ],
 };

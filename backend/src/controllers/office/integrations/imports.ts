@@ -25,8 +25,9 @@ export const importRoutes: Route[] = [
     body: z.custom<Buffer>(Buffer.isBuffer, 'Required'),
     bodyFormat: { contentTypes: ['text/csv', XLSX_CONTENT_TYPE], maxBytes: MAX_IMPORT_BYTES },
     reply: z.extend(importReportSchema, z.partial(errorReplySchema).shape),
-    async handle({ context, caller, params, query, body, response }) {
-      const { report, error } = await importFile(context, caller, params.resource, body, query);
+    async handle({ context, caller, params, query, body, request, response }) {
+      const options = { ...query, language: getRequestLanguage(request) };
+      const { report, error } = await importFile(context, caller, params.resource, body, options);
       // A refusal has the API's usual `error`, beside the report that details it.
       if (error) response.status(error.status);
       return { ...report, error };

@@ -1,4 +1,4 @@
-import type { Schema } from '@crewstamp/core';
+import type { Language, Schema } from '@crewstamp/core';
 import type { DateOrder, ImportField, ImportPreviewRow } from '@crewstamp/core/office';
 import type { EncodedChanges } from '../../../data/bulkWrites';
 import type { Database } from '../../../data/database';
@@ -15,6 +15,7 @@ export interface ImporterContext {
   now: string;
   table: Table;
   dateOrder?: DateOrder;
+  language: Language;
 }
 
 export interface ImportInput {

@@ -18,6 +18,7 @@ function isActiveAdministrator({ role, active }: Person): boolean {
 export function createPeopleImporter({
   database,
   caller,
+  language,
 }: ImporterContext): Importer<z.infer<typeof personRowSchema>, Person> {
   const { companyId } = caller;
   return {
@@ -45,6 +46,7 @@ export function createPeopleImporter({
       buildPerson(database, caller, before, {
         ...input,
         role: input.role ?? before?.role ?? 'Worker',
+        language: input.language ?? before?.language ?? language,
       }),
     describeRecord: ({ displayName, email, phone, firm }) => ({
       name: displayName,
