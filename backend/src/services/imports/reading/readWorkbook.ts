@@ -5,14 +5,15 @@ import { ImportError } from '../errors';
 import { findHeaderRow, HEADER_SEARCH_ROW_COUNT } from '../headers';
 import { listSheetNames } from '../headerSpellings';
 import { normalizeLabel } from '../values/text';
-import { convertErrorCellsToText } from './errorCells';
+import { normalizeWorkbook } from './normalizeWorkbook';
 import { appendRow, type SheetRow } from './sheetRows';
-import { inspectWorkbook } from './workbookLimits';
+import { assertWorkbookLimits } from './workbookLimits';
 
 /** Excel keeps 15 significant digits. The rest is floating-point noise. */
 const SIGNIFICANT_DIGIT_COUNT = 15;
 /** A time without a date is stored on the first day of the workbook's calendar, in 1899 or 1904. */
 const LAST_EPOCH_YEAR = 1904;
+const ENDS_OF_FIRST_DAY = ['1899-12-31T00:00:00', '1904-01-02T00:00:00'];
 
 export interface SheetContent extends Pick<ImportReport, 'sheet' | 'sheetNames'> {
   rows: SheetRow[];
@@ -24,6 +25,7 @@ function formatCell(value: unknown): string {
   if (!(value instanceof Date) || Number.isNaN(value.getTime())) return String(value ?? '');
   // The UTC fields hold the wall-clock time. As a fraction of a day, 08:00 can be 07:59:59.999.
   const text = toInstant(Math.round(value.getTime() / SECOND_MS) * SECOND_MS).replace('.000Z', '');
+  if (ENDS_OF_FIRST_DAY.includes(text)) return '24:00:00';
   return value.getUTCFullYear() > LAST_EPOCH_YEAR ? text.replace('T', ' ') : text.slice(-8);
 }
 
@@ -42,10 +44,14 @@ function chooseSheet(resource: ImportResource, sheets: Sheet[]): Sheet | undefin
   );
 }
 
-async function readSheets(file: Buffer): Promise<Sheet[]> {
+async function readSheets(file: Buffer): Promise<(Sheet & { isHidden: boolean })[]> {
   try {
-    const { hasErrors } = await inspectWorkbook(file);
-    return await readXlsxFile(hasErrors ? convertErrorCellsToText(file) : file);
+    await assertWorkbookLimits(file);
+    const workbook = normalizeWorkbook(file);
+    // A chart sheet has no `data`, although its type says so.
+    return (await readXlsxFile(workbook.file))
+      .filter(({ data }) => data !== undefined)
+      .map((sheet) => ({ ...sheet, isHidden: workbook.hiddenSheetNames.includes(sheet.sheet) }));
   } catch (error) {
     throw error instanceof ImportError ? error : new ImportError('UnreadableWorkbook');
   }
@@ -59,7 +65,10 @@ export async function readWorkbook(
   const sheets = await readSheets(file);
   const selectedSheet = sheetName
     ? sheets.find(({ sheet }) => sheet === sheetName)
-    : chooseSheet(resource, sheets);
+    : chooseSheet(
+        resource,
+        sheets.filter(({ isHidden }) => !isHidden),
+      );
   if (!selectedSheet) throw new ImportError(sheetName ? 'SheetNotFound' : 'NoRows');
 
   const rows: SheetRow[] = [];

@@ -1,7 +1,6 @@
 import { buffer } from 'node:stream/consumers';
 import yauzl from 'yauzl';
 import { ImportError } from '../errors';
-import { hasErrorCells } from './errorCells';
 
 const MAX_UNPACKED_MB = 64;
 const MAX_ENTRY_COUNT = 2000;
@@ -32,25 +31,25 @@ function countSpannedCells(xml: string): number {
   return rowCount * columnCount;
 }
 
+export function assertUnpackedSize(byteCount: number): void {
+  if (byteCount > MAX_UNPACKED_MB * 1e6)
+    throw new ImportError('WorkbookTooLarge', { limit: MAX_UNPACKED_MB });
+}
+
 /** Refuses a workbook that would take too much memory to read, without holding more than one entry. */
-export async function inspectWorkbook(file: Buffer): Promise<{ hasErrors: boolean }> {
+export async function assertWorkbookLimits(file: Buffer): Promise<void> {
   const archive = await yauzl.fromBufferPromise(file);
   if (archive.entryCount > MAX_ENTRY_COUNT) throw new ImportError('UnreadableWorkbook');
   let byteCount = 0;
   let cellCount = 0;
-  let hasErrors = false;
   for await (const entry of archive.eachEntry()) {
     byteCount += entry.uncompressedSize;
-    if (byteCount > MAX_UNPACKED_MB * 1e6)
-      throw new ImportError('WorkbookTooLarge', { limit: MAX_UNPACKED_MB });
+    assertUnpackedSize(byteCount);
     // The stream fails as soon as an entry yields more bytes than it declares.
     const content = await buffer(await archive.openReadStreamPromise(entry));
     if (!content.includes('sheetData')) continue;
-    const sheetXml = content.toString('latin1');
-    hasErrors ||= hasErrorCells(sheetXml);
-    cellCount += countSpannedCells(sheetXml);
+    cellCount += countSpannedCells(content.toString('latin1'));
     if (cellCount > MAX_CELL_COUNT)
       throw new ImportError('SheetTooLarge', { limit: MAX_CELL_COUNT });
   }
-  return { hasErrors };
 }

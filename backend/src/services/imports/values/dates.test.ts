@@ -34,6 +34,7 @@ test.for([
   'April 2026',
   'soon',
   '8',
+  '0.25',
 ])('%s is refused', (text) => {
   expect(() => parseDateTime(text, undefined)).toThrow('UnreadableDate');
 });

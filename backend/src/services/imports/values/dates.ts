@@ -30,6 +30,8 @@ const YEAR_LAST_PATTERN = /^(\d{1,2})([-/.]) ?(\d{1,2})\2 ?(\d{4}|\d\d)$/;
 /** A date cell that lost its format shows the days since `EXCEL_EPOCH`. This range is 2009 to 2064. */
 const EXCEL_SERIAL_PATTERN = /^([45]\d{4})(?:[.,](\d+))?$/;
 const EXCEL_EPOCH = '1899-12-30';
+/** Either 00:25, or 06:00 as the fraction of a day that a time cell shows without its format. */
+const AMBIGUOUS_TIME = '0.25';
 const FILLER_WORDS = [
   'de',
   'del',
@@ -150,7 +152,7 @@ export function parseDateTime(
   }
   const { dateText, timeGroups } = splitDateTime(cell);
   // Without a date, "08:00-12:00" is a range and not a time with an offset.
-  const isTimeOfDay = timeGroups && !timeGroups.sign;
+  const isTimeOfDay = timeGroups && !timeGroups.sign && cell !== AMBIGUOUS_TIME;
   if (cell.length > MAX_TEXT_LENGTH || (!dateText && !isTimeOfDay))
     throw new ImportError('UnreadableDate');
   return {
