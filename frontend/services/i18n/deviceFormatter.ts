@@ -1,7 +1,7 @@
 import type { Language } from '@crewstamp/core';
 import { getCalendars, getLocales } from 'expo-localization';
 import { i18n } from '.';
-import { createFormatter, type FormatSettings, type Formatter } from './format';
+import { createFormatter, is24HourLocale, type FormatSettings, type Formatter } from './format';
 
 // Browsers report no measurement system, so the region decides there.
 const REGIONS_WITH_MILES = ['US', 'GB'];
@@ -14,7 +14,8 @@ function getFormatSettings(language: Language): FormatSettings {
   const matchingLocale = locales.find((locale) => locale.languageCode === languageCode);
   return {
     locale: matchingLocale?.regionCode ? `${languageCode}-${matchingLocale.regionCode}` : language,
-    uses24HourClock: getCalendars()[0].uses24hourClock,
+    // Browsers report no clock setting. One with a 24-hour locale keeps that clock in English too.
+    uses24HourClock: getCalendars()[0].uses24hourClock ?? (is24HourLocale() ? true : null),
     usesMiles: measurementSystem
       ? measurementSystem !== 'metric'
       : REGIONS_WITH_MILES.includes(regionCode ?? ''),

@@ -58,10 +58,13 @@ export interface Formatter extends FormatSettings {
   formatMoney(amountMinor: number, currency: string): string;
 }
 
+/** Without `locale`, the runtime's default locale applies. */
+export function is24HourLocale(locale?: string): boolean {
+  return !new Intl.DateTimeFormat(locale, { hour: 'numeric' }).resolvedOptions().hour12;
+}
+
 function getTimeOptions({ locale, uses24HourClock }: FormatSettings): Intl.DateTimeFormatOptions {
-  const is24Hour =
-    uses24HourClock ??
-    !new Intl.DateTimeFormat(locale, { hour: 'numeric' }).resolvedOptions().hour12;
+  const is24Hour = uses24HourClock ?? is24HourLocale(locale);
   return is24Hour
     ? { hour: '2-digit', minute: '2-digit', hourCycle: 'h23' }
     : { hour: 'numeric', minute: '2-digit', hourCycle: 'h12' };

@@ -130,3 +130,21 @@ test('a record that does not exist offers no retry', async ({ page, company }) =
   await expect(page.getByText('There is nothing at this address')).toBeVisible();
   await expect(getButton(page, 'Try again')).toHaveCount(0);
 });
+
+test.describe('a Ukrainian browser', () => {
+  test.use({ locale: 'uk-UA' });
+
+  test('gets the office in English, with its own 24-hour clock', async ({
+    page,
+    company,
+    site,
+  }) => {
+    const worker = await company.createWorker();
+    const inPunch = buildInPunch(site, '2025-10-20T08:00:00+02:00');
+    await worker.sendPunches([inPunch, buildOutPunch(inPunch, '2025-10-20T16:00:00+02:00')]);
+    await openOffice(page, company, 'time-entries');
+    await expect(page.getByRole('row', { name: worker.displayName })).toContainText(
+      '08:00 – 16:00',
+    );
+  });
+});
