@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Text } from 'react-native-paper';
 import { Button } from '../../../components/buttons/Button';
+import { ButtonRow } from '../../../components/buttons/ButtonRow';
 import { Card } from '../../../components/layouts/Card';
 import { DetailRow } from '../../../components/layouts/DetailRow';
 import { Notice } from '../../../components/feedback/Notice';
@@ -130,7 +131,7 @@ export function JobReportCard({ jobId }: { jobId: string }): ReactElement | null
 
   return (
     <Card>
-      <Row style={styles.header}>
+      <ButtonRow style={styles.header}>
         <Text role="heading" aria-level={2} variant="titleMedium">
           {t('report.title')}
         </Text>
@@ -141,7 +142,7 @@ export function JobReportCard({ jobId }: { jobId: string }): ReactElement | null
           isLoading={download.isPending}
           onPress={() => download.mutate(report)}
         />
-      </Row>
+      </ButtonRow>
       <Row style={styles.columns}>
         <View style={styles.column}>
           {report.signOffs.map((signOff) => (
@@ -162,7 +163,7 @@ export function JobReportCard({ jobId }: { jobId: string }): ReactElement | null
 }
 
 const styles = StyleSheet.create({
-  header: { justifyContent: 'space-between' },
+  header: { justifyContent: 'space-between', columnGap: SPACING.lg },
   columns: { alignItems: 'flex-start', gap: SPACING.xl },
   column: { flexGrow: 1, flexShrink: 1, flexBasis: 260, gap: SPACING.md },
   group: { marginTop: SPACING.xs },

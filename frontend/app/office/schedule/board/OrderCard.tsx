@@ -33,8 +33,10 @@ export function OrderCard({ order, day, isDense, onOpen }: OrderCardProps): Reac
   const endsLater = order.endAt > day.to;
 
   function formatTimes(): string {
-    const start = formatTime(order.startAt, timeZone);
-    const end = formatTime(order.endAt, timeZone);
+    // With no-break spaces, a narrow card wraps between the times and not before "PM".
+    const [start, end] = [order.startAt, order.endAt].map((instant) =>
+      formatTime(instant, timeZone).replaceAll(' ', '\u00a0'),
+    );
     if (startsEarlier) return endsLater ? t('board.allDay') : t('board.until', { time: end });
     return endsLater ? t('board.from', { time: start }) : t('range', { start, end });
   }
