@@ -39,3 +39,10 @@ test('the arrival confirmation refuses a worker who has left', async ({
   await expect(page.getByText('You are 1.2 mi from the site.')).toBeVisible();
   await expect(getButton(page, 'Clock in')).toBeHidden();
 });
+
+test('the arrival prompt fits a long site name at 320 px', async ({ phonePage: page, company }) => {
+  await company.createSite({ name: 'Wohnungsbaugenossenschaft Friedrichshain' });
+  await page.setViewportSize({ width: 320, height: 568 });
+  await openSignedIn(page, await company.createWorker());
+  await expect(getButton(page, 'Not now')).toBeInViewport({ ratio: 1 });
+});
