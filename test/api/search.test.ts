@@ -1,3 +1,4 @@
+import { BATCH_SIZE } from '@crewstamp/backend/data/batches';
 import { updateSearchIndexes } from '@crewstamp/backend/data/searchIndex';
 import { HOUR_MS } from '@crewstamp/core';
 import type { OfficeWorkOrder, Page } from '@crewstamp/core/office';
@@ -149,4 +150,17 @@ test('an order is found behind more candidates than are sorted', async ({
   );
   await runImport(company, 'work-orders', csv);
   expect(await searchTitles(company, 'job 2099')).toEqual(['Job 2099']);
+});
+
+test('indexing merges the segments of its batches', async ({ server, company }) => {
+  const { database } = server.context;
+  const batchCount = 8;
+  await runImport(
+    company,
+    'clients',
+    generateCsv('name', batchCount * BATCH_SIZE, (index) => `Client ${index}`),
+  );
+  await updateSearchIndexes(database);
+  const segmentCount = database.getValue('SELECT count(DISTINCT segid) FROM clients_search_idx');
+  expect(segmentCount).toBeLessThan(batchCount);
 });

@@ -18,6 +18,8 @@ const MAX_CANDIDATE_COUNTS = {
 };
 type IndexedTable = keyof typeof MAX_CANDIDATE_COUNTS;
 
+const MERGE_PAGE_COUNT = 8;
+
 export interface SearchFilter {
   companyId: string;
   search?: string;
@@ -88,11 +90,24 @@ function indexBatch(database: Database, table: IndexedTable): void {
   database.run(`DELETE FROM ${table}_search_backlog WHERE row_id IN ${rowIds}`);
 }
 
+/** Merges a few pages of the index's segments. Returns false when nothing was left to merge. */
+function mergeSegments(database: Database, table: IndexedTable): boolean {
+  const changeCount = database.getValue<number>('SELECT total_changes()');
+  database.run(
+    `INSERT INTO ${table}_search (${table}_search, rank) VALUES ('merge', ${MERGE_PAGE_COUNT})`,
+  );
+  // The command itself counts as one change.
+  return database.getValue<number>('SELECT total_changes()') - changeCount > 1;
+}
+
 /** Indexes new and changed rows. A search finds them before that too, only more slowly. */
 export async function updateSearchIndexes(database: Database, signal?: AbortSignal): Promise<void> {
   for (const table of Object.keys(MAX_CANDIDATE_COUNTS) as IndexedTable[]) {
     while (!signal?.aborted && database.getRow(buildUnindexedRowsQuery(table))) {
       await database.commit(() => indexBatch(database, table));
+      let isMerging = true;
+      while (isMerging && !signal?.aborted)
+        isMerging = await database.commit(() => mergeSegments(database, table));
     }
   }
 }
