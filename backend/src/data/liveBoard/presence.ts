@@ -6,14 +6,14 @@ import {
   type Presence,
   type PresenceQuery,
 } from '@crewstamp/core/office';
-import { buildIndexClause, CANDIDATE_ROW_IDS, findCandidates } from '../candidates';
+import { CANDIDATE_ROW_IDS, findCandidates } from '../candidates';
 import type { Database, SqlParameters, WithIntegerBooleans } from '../database';
 import { ENDS_AFTER_FROM } from '../workOrders/officeWorkOrders';
 import { selectPage } from '../pagination';
 import { findSearchCandidates } from '../searchIndex';
 
 /** Lower than for other lists, because each candidate costs several lookups. */
-const MAX_CANDIDATE_COUNT = 300;
+const MAX_CANDIDATE_COUNT = 600;
 const IS_DUE = `status = 'Assigned' AND ${ENDS_AFTER_FROM} AND start_at < @lateBefore`;
 
 // These two subqueries select the same entry as getClockState does on the phone.
@@ -77,6 +77,12 @@ function findFilterCandidates(
   return findCandidates(database, queries, parameters, MAX_CANDIDATE_COUNT);
 }
 
+/** A sort would look up the status of every candidate. A scan by name stops when the page is full. */
+function chooseIndexClause(candidates: string | undefined, limit: number): string {
+  const fitsPage = candidates && (JSON.parse(candidates) as number[]).length <= limit;
+  return fitsPage ? 'NOT INDEXED' : 'INDEXED BY users_by_name';
+}
+
 function toPresence(row: WithIntegerBooleans<Presence>): Presence {
   return {
     ...row,
@@ -118,7 +124,7 @@ export function selectPresencePage(
         entry.end_at IS NULL AND entry.start_at < @overdueBefore AS isClockOutMissing,
         last_sync_at AS lastSyncAt, coalesce(last_sync_at < @staleBefore, TRUE) AS isSyncStale`,
       from: `
-        users ${buildIndexClause(candidates, 'users_by_name')}
+        users ${chooseIndexClause(candidates, query.limit)}
         LEFT JOIN time_entries AS entry
           ON entry.rowid = coalesce((${OPEN_ENTRY_ROW}), (${BREAK_ENTRY_ROW}))
         LEFT JOIN work_orders AS late_order ON late_order.rowid = (${LATE_ORDER_ROW})
