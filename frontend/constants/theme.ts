@@ -82,7 +82,7 @@ const lightColors = {
   },
 };
 
-export type AppColors = typeof lightColors;
+type AppColors = typeof lightColors;
 
 const darkColors: AppColors = {
   primary: '#8ECDFF',

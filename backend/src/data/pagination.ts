@@ -5,7 +5,7 @@ import type { Database, SqlParameters } from './database';
 
 export class InvalidCursorError extends Error {}
 
-export interface PageSource {
+interface PageSource {
   columns: string;
   from: string;
   /** SQL conditions. Items that are not strings are skipped, which suits optional filters. */
@@ -40,7 +40,7 @@ export function selectPage<Row, Item = Row>(
   database: Database,
   query: ListQuery,
   source: PageSource,
-  toItem: (row: Row) => Item,
+  toItem = (row: Row): Item => row as Row & Item,
 ): Page<Item> {
   const { sortColumn, idColumn, searchColumn } = source;
   const order = query.order ?? source.defaultOrder ?? 'asc';

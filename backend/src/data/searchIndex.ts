@@ -5,7 +5,7 @@ import type { Database } from './database';
 
 /**
  * The tables that have a trigram index of their `search_text`. In a smaller table, a scan in page
- * order beats a sort from fewer candidates on.
+ * order is faster than a sort at a lower candidate count.
  */
 const MAX_CANDIDATE_COUNTS = {
   users: 300,

@@ -5,13 +5,13 @@ import type { MapMarker, MapViewport } from './types';
 /** Up to this many markers in view are all drawn as pins. */
 export const MAX_UNCLUSTERED_COUNT = 60;
 
-export interface MarkerCluster extends Omit<MapMarker, 'title' | 'label'> {
+interface MarkerCluster extends Omit<MapMarker, 'title' | 'label'> {
   markerCount: number;
   /** The zoom level at which the cluster splits. */
   expansionZoom: number;
 }
 
-export interface MarkerIndex {
+interface MarkerIndex {
   findVisible(viewport: MapViewport): { pins: MapMarker[]; clusters: MarkerCluster[] };
 }
 

@@ -56,7 +56,7 @@ export interface MapViewport {
 }
 
 /** A renderer fits `bounds` each time that `revision` changes. */
-export interface MapCamera {
+interface MapCamera {
   revision: number;
   bounds: MapBounds;
 }

@@ -7,7 +7,7 @@ import { MutedText } from '../layouts/MutedText';
 
 const MAX_BAR_HEIGHT = 96;
 
-export interface Bar {
+interface Bar {
   /** Unique within the chart. */
   label: string;
   /** Not negative. */

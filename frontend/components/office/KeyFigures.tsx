@@ -4,7 +4,7 @@ import { Text } from 'react-native-paper';
 import { FONT_FAMILIES, RADIUS, SPACING } from '../../constants/theme';
 import { createThemedStyles } from '../../hooks/useAppTheme';
 
-export interface KeyFigure {
+interface KeyFigure {
   label: string;
   value: string;
 }

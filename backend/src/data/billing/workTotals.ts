@@ -2,7 +2,7 @@ import type { ReportGrouping } from '@crewstamp/core/office';
 import type { Database } from '../database';
 import { buildLocalDateCondition, type LocalDateBounds } from './localDates';
 
-export interface WorkTotalsFilter extends LocalDateBounds {
+interface WorkTotalsFilter extends LocalDateBounds {
   groupBy: ReportGrouping;
   companyCurrency: string;
 }

@@ -53,20 +53,15 @@ export function selectClientsPage(
   query: ListQuery,
 ): Page<OfficeClient> {
   const candidates = findSearchCandidates(database, 'clients', { ...query, companyId });
-  return selectPage<OfficeClient>(
-    database,
-    query,
-    {
-      columns: CLIENT_COLUMNS,
-      from: `clients ${buildIndexClause(candidates)}`,
-      where: ['company_id = @companyId', candidates && `rowid IN ${CANDIDATE_ROW_IDS}`],
-      parameters: { companyId, candidates },
-      sortColumn: 'search_text',
-      idColumn: 'id',
-      searchColumn: 'search_text',
-    },
-    (row) => row,
-  );
+  return selectPage<OfficeClient>(database, query, {
+    columns: CLIENT_COLUMNS,
+    from: `clients ${buildIndexClause(candidates)}`,
+    where: ['company_id = @companyId', candidates && `rowid IN ${CANDIDATE_ROW_IDS}`],
+    parameters: { companyId, candidates },
+    sortColumn: 'search_text',
+    idColumn: 'id',
+    searchColumn: 'search_text',
+  });
 }
 
 export function getClientSearchText(client: OfficeClient): string {

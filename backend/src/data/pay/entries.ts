@@ -5,12 +5,12 @@ import { selectPage } from '../pagination';
 import { CURRENT_STATUS, IS_IN_ZONED_RANGE } from '../time/officeEntries';
 import type { RangesByTimeZone } from './payees';
 
-export interface ApprovedEntry extends PayEntry {
+interface ApprovedEntry extends PayEntry {
   siteName: string | null;
   clientName: string | null;
 }
 
-export interface CurrentEntry extends Omit<PayEntry, 'endAt'> {
+interface CurrentEntry extends Omit<PayEntry, 'endAt'> {
   inPunchId: string | null;
   endAt: string | null;
   siteName: string | null;
@@ -84,29 +84,24 @@ export function selectCleanEntriesPage(
   filter: CompanyPeriod & { ranges: RangesByTimeZone; userId?: string },
   query: ListQuery,
 ): Page<{ id: string }> {
-  return selectPage(
-    database,
-    query,
-    {
-      columns: 'entry.id',
-      from: `${filter.userId ? 'time_entries AS entry INDEXED BY time_entries_by_user' : UNEXPORTED_ENTRIES}
+  return selectPage<{ id: string }>(database, query, {
+    columns: 'entry.id',
+    from: `${filter.userId ? 'time_entries AS entry INDEXED BY time_entries_by_user' : UNEXPORTED_ENTRIES}
         JOIN users ON users.id = entry.user_id JOIN companies ON companies.id = entry.company_id`,
-      where: [
-        IS_NEAR_PERIOD,
-        IS_IN_ZONED_RANGE,
-        filter.userId && 'user_id = @userId',
-        // Also by time, because a late crew break splits off a part that has none of the entry's ids.
-        `NOT EXISTS (SELECT 1 FROM correction_requests AS request
+    where: [
+      IS_NEAR_PERIOD,
+      IS_IN_ZONED_RANGE,
+      filter.userId && 'user_id = @userId',
+      // Also by time, because a late crew break splits off a part that has none of the entry's ids.
+      `NOT EXISTS (SELECT 1 FROM correction_requests AS request
            WHERE request.user_id = entry.user_id AND request.status = 'Open' AND request.entry_id IS NOT NULL
              AND (request.entry_id = entry.id
                OR (request.start_at < entry.end_at AND request.end_at > entry.start_at)))`,
-      ],
-      parameters: { ...filter, status: 'Closed', ranges: JSON.stringify(filter.ranges) },
-      sortColumn: 'entry.start_at',
-      idColumn: 'entry.id',
-    },
-    (entry: { id: string }) => entry,
-  );
+    ],
+    parameters: { ...filter, status: 'Closed', ranges: JSON.stringify(filter.ranges) },
+    sortColumn: 'entry.start_at',
+    idColumn: 'entry.id',
+  });
 }
 
 interface ApprovedRevision {
@@ -122,21 +117,16 @@ export function selectUnchangedEntriesPage(
   filter: CompanyPeriod & { changeSequence: number },
   query: ListQuery,
 ): Page<ApprovedRevision> {
-  return selectPage(
-    database,
-    query,
-    {
-      columns: 'entry.id AS entryId, entry.user_id AS userId, entry.start_at AS startAt, revision',
-      from: `${UNEXPORTED_ENTRIES} JOIN approved_time ON entry_id = entry.id`,
-      where: [
-        IS_NEAR_PERIOD,
-        `NOT EXISTS (SELECT 1 FROM payroll_changes
+  return selectPage<ApprovedRevision>(database, query, {
+    columns: 'entry.id AS entryId, entry.user_id AS userId, entry.start_at AS startAt, revision',
+    from: `${UNEXPORTED_ENTRIES} JOIN approved_time ON entry_id = entry.id`,
+    where: [
+      IS_NEAR_PERIOD,
+      `NOT EXISTS (SELECT 1 FROM payroll_changes
            WHERE user_id = entry.user_id AND sequence > @changeSequence AND start_at = entry.start_at)`,
-      ],
-      parameters: { ...filter, status: 'Approved' },
-      sortColumn: 'entry.start_at',
-      idColumn: 'entry.id',
-    },
-    (entry: ApprovedRevision) => entry,
-  );
+    ],
+    parameters: { ...filter, status: 'Approved' },
+    sortColumn: 'entry.start_at',
+    idColumn: 'entry.id',
+  });
 }

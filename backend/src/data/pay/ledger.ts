@@ -9,7 +9,7 @@ export interface LedgerLine extends PayrollLine {
   periodNumber: number;
 }
 
-export type RepayableExpense = Pick<
+type RepayableExpense = Pick<
   PayrollLine,
   'sourceId' | 'date' | 'clientName' | 'description' | 'amountMinor' | 'currency'
 >;
@@ -62,19 +62,14 @@ export function selectPaidLinesPage(
   userId: string,
   query: ListQuery,
 ): Page<PayrollLine> {
-  return selectPage(
-    database,
-    query,
-    {
-      columns: `batch.number AS batchNumber, ${LINE_COLUMNS}`,
-      from: PAID_LINES,
-      where: ['user_id = @userId'],
-      parameters: { userId },
-      sortColumn: 'date',
-      idColumn: 'sequence',
-    },
-    (line: PayrollLine) => line,
-  );
+  return selectPage<PayrollLine>(database, query, {
+    columns: `batch.number AS batchNumber, ${LINE_COLUMNS}`,
+    from: PAID_LINES,
+    where: ['user_id = @userId'],
+    parameters: { userId },
+    sortColumn: 'date',
+    idColumn: 'sequence',
+  });
 }
 
 /** Yields the lines of a batch person by person, in the order in which they were written. */

@@ -57,26 +57,21 @@ export function selectTimesheetPayeesPage(
   const entriesInRange = `SELECT 1 FROM time_entries
     WHERE user_id = users.id AND extent_to >= date(@from, '-1 day') AND ${IS_IN_ZONED_RANGE}`;
   const candidates = findSearchCandidates(database, 'users', { ...query, companyId });
-  return selectPage(
-    database,
-    query,
-    {
-      columns: PAYEE_COLUMNS,
-      from: `users ${buildIndexClause(candidates)} ${COMPANY_JOIN}`,
-      where: [
-        'company_id = @companyId',
-        candidates && `users.rowid IN ${CANDIDATE_ROW_IDS}`,
-        query.userId && 'users.id = @userId',
-        query.role && 'role = @role',
-        query.status
-          ? `EXISTS (${entriesInRange} AND ${CURRENT_STATUS} = @status)`
-          : `(active AND role <> 'Admin') OR EXISTS (${entriesInRange})`,
-      ],
-      parameters: { ...query, companyId, candidates, ranges: JSON.stringify(query.ranges) },
-      sortColumn: 'search_text',
-      idColumn: 'users.id',
-      searchColumn: 'search_text',
-    },
-    (payee: Payee) => payee,
-  );
+  return selectPage<Payee>(database, query, {
+    columns: PAYEE_COLUMNS,
+    from: `users ${buildIndexClause(candidates)} ${COMPANY_JOIN}`,
+    where: [
+      'company_id = @companyId',
+      candidates && `users.rowid IN ${CANDIDATE_ROW_IDS}`,
+      query.userId && 'users.id = @userId',
+      query.role && 'role = @role',
+      query.status
+        ? `EXISTS (${entriesInRange} AND ${CURRENT_STATUS} = @status)`
+        : `(active AND role <> 'Admin') OR EXISTS (${entriesInRange})`,
+    ],
+    parameters: { ...query, companyId, candidates, ranges: JSON.stringify(query.ranges) },
+    sortColumn: 'search_text',
+    idColumn: 'users.id',
+    searchColumn: 'search_text',
+  });
 }

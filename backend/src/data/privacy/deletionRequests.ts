@@ -74,25 +74,20 @@ export function selectDeletionRequestsPage(
   companyId: string,
   query: DeletionRequestsQuery,
 ): Page<OfficeDeletionRequest> {
-  return selectPage<OfficeDeletionRequest>(
-    database,
-    query,
-    {
-      columns: OFFICE_COLUMNS,
-      from: OFFICE_TABLES,
-      where: [
-        'request.company_id = @companyId',
-        query.status && 'status = @status',
-        query.userId && 'user_id = @userId',
-      ],
-      parameters: { ...query, companyId },
-      sortColumn: 'requested_at',
-      idColumn: 'request.id',
-      defaultOrder: 'desc',
-      searchColumn: 'users.search_text',
-    },
-    (row) => row,
-  );
+  return selectPage<OfficeDeletionRequest>(database, query, {
+    columns: OFFICE_COLUMNS,
+    from: OFFICE_TABLES,
+    where: [
+      'request.company_id = @companyId',
+      query.status && 'status = @status',
+      query.userId && 'user_id = @userId',
+    ],
+    parameters: { ...query, companyId },
+    sortColumn: 'requested_at',
+    idColumn: 'request.id',
+    defaultOrder: 'desc',
+    searchColumn: 'users.search_text',
+  });
 }
 
 export function markDeletionRequestDone(database: Database, id: string, now: string): void {

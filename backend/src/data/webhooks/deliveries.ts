@@ -56,20 +56,15 @@ export function selectDeliveriesPage(
   webhookId: string,
   query: DeliveriesQuery,
 ): Page<WebhookDelivery> {
-  return selectPage<WebhookDelivery>(
-    database,
-    query,
-    {
-      columns: DELIVERY_COLUMNS,
-      from: 'webhook_deliveries AS delivery',
-      where: ['webhook_id = @webhookId', query.status && 'status = @status'],
-      parameters: { webhookId, status: query.status },
-      sortColumn: 'created_at',
-      idColumn: 'id',
-      defaultOrder: 'desc',
-    },
-    (row) => row,
-  );
+  return selectPage<WebhookDelivery>(database, query, {
+    columns: DELIVERY_COLUMNS,
+    from: 'webhook_deliveries AS delivery',
+    where: ['webhook_id = @webhookId', query.status && 'status = @status'],
+    parameters: { webhookId, status: query.status },
+    sortColumn: 'created_at',
+    idColumn: 'id',
+    defaultOrder: 'desc',
+  });
 }
 
 export function listWebhookIdsWithDueDeliveries(database: Database, now: string): string[] {

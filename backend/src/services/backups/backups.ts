@@ -25,7 +25,7 @@ const manifestSchema = z.object({
 });
 type Manifest = z.infer<typeof manifestSchema>;
 
-export interface BackupSummary {
+interface BackupSummary {
   directory: string;
   createdAt: string;
   fileCount: number;

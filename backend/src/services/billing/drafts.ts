@@ -44,7 +44,7 @@ interface Draft {
   totals: CurrencyTotals;
 }
 
-export interface StatementPlan {
+interface StatementPlan {
   summary: Pick<StatementSummary, 'firstDate' | 'lastDate' | 'minutes' | 'totals'>;
   rows: EncodedStatementRows;
 }

@@ -13,7 +13,7 @@ type Spellings = { [Resource in ImportResource]: Record<ImportField<Resource>, s
 };
 
 export const IMPORT_LANGUAGES = ['en', 'es', 'pt-BR', 'de'] as const;
-export type ImportLanguage = (typeof IMPORT_LANGUAGES)[number];
+type ImportLanguage = (typeof IMPORT_LANGUAGES)[number];
 
 const SPELLINGS: Record<ImportLanguage, Spellings> = { en, es, 'pt-BR': ptBr, de };
 

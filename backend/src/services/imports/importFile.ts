@@ -15,7 +15,7 @@ const LIMIT_ERROR_CODES: ImportErrorCode[] = [
   'SheetTooLarge',
 ];
 
-export interface ImportOutcome {
+interface ImportOutcome {
   report: ImportReport;
   /** Present when the request is refused. A dry run that finds errors has succeeded. */
   error?: ApiError;

@@ -19,7 +19,7 @@ export interface ImportOptions extends ImportQuery {
   language: Language;
 }
 
-export interface ImportRequest {
+interface ImportRequest {
   resource: ImportResource;
   file: Uint8Array;
   options: ImportOptions;

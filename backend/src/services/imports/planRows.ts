@@ -13,7 +13,7 @@ import { addIssues, createReport } from './report';
 
 const PREVIEW_ROW_COUNT = 8;
 
-export interface PlannedRows {
+interface PlannedRows {
   report: ImportReport;
   /** Absent when the file has errors or changes nothing. */
   encodeWrites?(): ImportWrites;

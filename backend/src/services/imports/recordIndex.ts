@@ -7,7 +7,7 @@ export interface ImportRecord {
   active?: boolean;
 }
 
-export type RecordLookup<Item> = (key: string) => Item[];
+type RecordLookup<Item> = (key: string) => Item[];
 
 export function indexRecords<Item>(
   items: readonly Item[],

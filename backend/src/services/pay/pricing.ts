@@ -1,4 +1,4 @@
-import { addToInstant, DAY_MS, toInstant, type TimeRange } from '@crewstamp/core';
+import { addToInstant, DAY_MS, memoize, toInstant, type TimeRange } from '@crewstamp/core';
 import {
   CLOCKED_TIME_RULES,
   createDayCalendar,
@@ -28,13 +28,13 @@ export interface PricingPeriod {
   workdays: DayCalendar;
 }
 
-const calendarsByKey = new Map<string, DayCalendar>();
+const getCachedCalendar = memoize(
+  ([timeZone, startsAt]: [string, string]) => createDayCalendar(timeZone, startsAt),
+  (parts) => parts.join(' '),
+);
 
 export function getDayCalendar(timeZone: string, startsAt = '00:00'): DayCalendar {
-  const key = `${timeZone} ${startsAt}`;
-  const calendar = calendarsByKey.get(key) ?? createDayCalendar(timeZone, startsAt);
-  calendarsByKey.set(key, calendar);
-  return calendar;
+  return getCachedCalendar([timeZone, startsAt]);
 }
 
 export function getCurrentPaySettings(database: Database, company: Company): PaySettings {

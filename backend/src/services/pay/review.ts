@@ -17,7 +17,7 @@ import { acceptsPayrollNumber, partitionLines } from './formats';
 import { calculateLinesByPerson, listBatchPayees } from './ledger';
 import { addPersonLines, NO_TOTALS } from './totals';
 
-export type LinesReview = Omit<PayrollPreview, 'unresolved'>;
+type LinesReview = Omit<PayrollPreview, 'unresolved'>;
 
 function appendUpToLimit<Line>(target: Line[], lines: readonly Line[]): void {
   target.push(...lines.slice(0, MAX_PREVIEW_LINES - target.length));

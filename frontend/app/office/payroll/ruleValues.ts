@@ -20,7 +20,7 @@ export type LimitName = keyof typeof LIMIT_UNITS;
 export const LIMIT_NAMES = Object.keys(LIMIT_UNITS) as LimitName[];
 export const REQUIRED_BREAK_INDEXES = [0, 1] as const;
 
-export type LimitValues = Record<LimitName, string> & {
+type LimitValues = Record<LimitName, string> & {
   requiredBreaks: { afterMinutes: string; breakMinutes: string }[];
 };
 

@@ -14,7 +14,7 @@ export interface Column<Item> {
 }
 
 /** The first column names the item: it is the title of a card and the link of a row. */
-export interface NameColumn<Item> extends Omit<Column<Item>, 'renderCell'> {
+interface NameColumn<Item> extends Omit<Column<Item>, 'renderCell'> {
   getName: (item: Item) => string;
   getDescription?: (item: Item) => string | null;
 }

@@ -21,7 +21,7 @@ export interface ListSource {
 }
 
 export type Mutation<Reply, Input> = UseMutationResult<Reply, Error, Input>;
-export type QueryOptions<Reply> = Pick<
+type QueryOptions<Reply> = Pick<
   UseQueryOptions<Reply>,
   'enabled' | 'placeholderData' | 'refetchInterval' | 'gcTime'
 >;

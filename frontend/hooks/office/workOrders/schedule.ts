@@ -52,7 +52,7 @@ export const ASSIGNEE_OPTIONS: OptionSource<Assignee> = {
   }),
 };
 
-export interface ScopedChange {
+interface ScopedChange {
   order: OfficeWorkOrder;
   scope: ChangeScope;
   /** With the scope `Order`, `assigneeIds` holds the one new assignee. */

@@ -12,7 +12,7 @@ const INTEGER_CELL_PATTERN =
 const CODE_FORMAT_PATTERN = /^(?:"[^"]*"|\\\S|[-+0])+0$/;
 const MAX_CODE_FORMAT_LENGTH = 30;
 
-export interface NormalizedWorkbook {
+interface NormalizedWorkbook {
   file: Buffer;
   hiddenSheetNames: string[];
 }
