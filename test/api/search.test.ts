@@ -1,5 +1,5 @@
 import { BATCH_SIZE } from '@crewstamp/backend/data/batches';
-import { updateSearchIndexes } from '@crewstamp/backend/data/searchIndex';
+import { updateSearchIndexes } from '@crewstamp/backend/data/search/searchIndex';
 import { HOUR_MS } from '@crewstamp/core';
 import type { OfficeWorkOrder, Page } from '@crewstamp/core/office';
 import { describe, expect } from 'vitest';

@@ -1,4 +1,4 @@
-import { updateSearchIndexes } from '@crewstamp/backend/data/searchIndex';
+import { updateSearchIndexes } from '@crewstamp/backend/data/search/searchIndex';
 import { enforceRetention } from '@crewstamp/backend/services/privacy/retention';
 import { HOUR_MS, type ExpenseSubmission } from '@crewstamp/core';
 import { createBillingSteps, issueInterruptedStatement } from '../support/steps/billing';

@@ -1,8 +1,8 @@
 import type { AuditEvent, AuditEventsQuery, Page } from '@crewstamp/core/office';
-import { buildIndexClause, CANDIDATE_ROW_IDS } from './candidates';
+import { buildIndexClause, CANDIDATE_ROW_IDS } from './search/candidates';
 import type { Database } from './database';
 import { buildSearchText, selectPage } from './pagination';
-import { findSearchCandidates } from './searchIndex';
+import { findSearchCandidates } from './search/searchIndex';
 
 export interface StoredAuditEvent extends AuditEvent {
   companyId: string;

@@ -2,7 +2,7 @@ import { setTimeout as sleep } from 'node:timers/promises';
 import { HOUR_MS, MINUTE_MS, SECOND_MS } from '@crewstamp/core';
 import { deleteExpiredSecrets } from '../data/access/oneTimeSecrets';
 import { unpackEntryChunks } from '../data/billing/entryChunks';
-import { updateSearchIndexes } from '../data/searchIndex';
+import { updateSearchIndexes } from '../data/search/searchIndex';
 import { getNow, type ServerContext } from './context';
 import { pruneTileFiles } from './external/tileFiles';
 import { sendQueuedMail } from './mailOutbox';

@@ -1,10 +1,10 @@
 import type { Client } from '@crewstamp/core';
 import type { ListQuery, OfficeClient, Page } from '@crewstamp/core/office';
 import { incrementSitesVersion } from './companies';
-import { buildIndexClause, CANDIDATE_ROW_IDS } from '../candidates';
+import { buildIndexClause, CANDIDATE_ROW_IDS } from '../search/candidates';
 import type { Database } from '../database';
 import { buildSearchText, selectPage } from '../pagination';
-import { findSearchCandidates } from '../searchIndex';
+import { findSearchCandidates } from '../search/searchIndex';
 
 const CLIENT_COLUMNS = `
   id, company_id AS companyId, name, external_ref AS externalRef,

@@ -1,9 +1,9 @@
 import type { Device, DevicesQuery, JoinCode, Page } from '@crewstamp/core/office';
-import { buildIndexClause, CANDIDATE_ROW_IDS } from '../candidates';
+import { buildIndexClause, CANDIDATE_ROW_IDS } from '../search/candidates';
 import type { Database, WithIntegerBooleans } from '../database';
 import { buildSearchText, selectPage } from '../pagination';
-import { buildRelatedRowsQuery, prepareNameSearch } from '../nameSearch';
-import { findSearchCandidates } from '../searchIndex';
+import { buildRelatedRowsQuery, prepareNameSearch } from '../search/nameSearch';
+import { findSearchCandidates } from '../search/searchIndex';
 
 export interface StoredDevice extends Device {
   installIdHash: string | null;

@@ -1,9 +1,9 @@
 import type { Language } from '@crewstamp/core';
 import type { Page, PeopleQuery, Person } from '@crewstamp/core/office';
-import { buildIndexClause, CANDIDATE_ROW_IDS } from '../candidates';
+import { buildIndexClause, CANDIDATE_ROW_IDS } from '../search/candidates';
 import type { Database, WithIntegerBooleans } from '../database';
 import { buildSearchText, selectPage } from '../pagination';
-import { findSearchCandidates } from '../searchIndex';
+import { findSearchCandidates } from '../search/searchIndex';
 
 type PersonRow = WithIntegerBooleans<Person>;
 

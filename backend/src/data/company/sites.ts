@@ -1,11 +1,11 @@
 import type { PunchSite } from '@crewstamp/core';
 import type { OfficeSite, Page, SitesQuery } from '@crewstamp/core/office';
 import { incrementSitesVersion } from './companies';
-import { buildIndexClause, CANDIDATE_ROW_IDS } from '../candidates';
+import { buildIndexClause, CANDIDATE_ROW_IDS } from '../search/candidates';
 import type { Database, WithIntegerBooleans } from '../database';
 import { buildSearchText, selectPage } from '../pagination';
-import { buildRelatedRowsQuery, prepareNameSearch } from '../nameSearch';
-import { findSearchCandidates } from '../searchIndex';
+import { buildRelatedRowsQuery, prepareNameSearch } from '../search/nameSearch';
+import { findSearchCandidates } from '../search/searchIndex';
 
 type SiteRow = WithIntegerBooleans<OfficeSite>;
 

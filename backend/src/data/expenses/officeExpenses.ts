@@ -1,10 +1,10 @@
 import type { ExpensesQuery, OfficeExpense, Page } from '@crewstamp/core/office';
-import { buildIndexClause, CANDIDATE_ROW_IDS } from '../candidates';
+import { buildIndexClause, CANDIDATE_ROW_IDS } from '../search/candidates';
 import type { Database } from '../database';
 import { EXPENSE_COLUMNS, toExpense, type ExpenseRow } from './expenses';
 import { selectPage } from '../pagination';
-import { buildNameCondition, buildRelatedRowsQuery, prepareNameSearch } from '../nameSearch';
-import { findSearchCandidates } from '../searchIndex';
+import { buildNameCondition, buildRelatedRowsQuery, prepareNameSearch } from '../search/nameSearch';
+import { findSearchCandidates } from '../search/searchIndex';
 
 type OfficeExpenseRow = ExpenseRow &
   Pick<OfficeExpense, 'userName' | 'clientName' | 'workOrderTitle'> & {

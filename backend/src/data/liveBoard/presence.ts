@@ -6,11 +6,11 @@ import {
   type Presence,
   type PresenceQuery,
 } from '@crewstamp/core/office';
-import { CANDIDATE_ROW_IDS, findCandidates } from '../candidates';
+import { CANDIDATE_ROW_IDS, findCandidates } from '../search/candidates';
 import type { Database, SqlParameters, WithIntegerBooleans } from '../database';
 import { ENDS_AFTER_FROM } from '../workOrders/officeWorkOrders';
 import { selectPage } from '../pagination';
-import { findSearchCandidates } from '../searchIndex';
+import { findSearchCandidates } from '../search/searchIndex';
 
 /** Lower than for other lists, because each candidate costs several lookups. */
 const MAX_CANDIDATE_COUNT = 600;

@@ -1,9 +1,9 @@
 import type { TimeRange } from '@crewstamp/core';
 import type { Page, Person, TimesheetsQuery } from '@crewstamp/core/office';
-import { buildIndexClause, CANDIDATE_ROW_IDS } from '../candidates';
+import { buildIndexClause, CANDIDATE_ROW_IDS } from '../search/candidates';
 import type { Database } from '../database';
 import { selectPage } from '../pagination';
-import { findSearchCandidates } from '../searchIndex';
+import { findSearchCandidates } from '../search/searchIndex';
 import { CURRENT_STATUS, IS_IN_ZONED_RANGE, TIME_ZONE } from '../time/officeEntries';
 
 export interface Payee extends Pick<Person, 'displayName' | 'payrollNumber' | 'role' | 'firm'> {

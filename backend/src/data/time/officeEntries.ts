@@ -1,9 +1,9 @@
 import type { TimeRange } from '@crewstamp/core';
 import type { OfficeTimeEntry, Page, TimeEntriesQuery } from '@crewstamp/core/office';
-import { buildIndexClause, CANDIDATE_ROW_IDS, findCandidates } from '../candidates';
+import { buildIndexClause, CANDIDATE_ROW_IDS, findCandidates } from '../search/candidates';
 import type { Database } from '../database';
 import { selectPage } from '../pagination';
-import { buildNameCondition, buildRelatedRowsQuery, prepareNameSearch } from '../nameSearch';
+import { buildNameCondition, buildRelatedRowsQuery, prepareNameSearch } from '../search/nameSearch';
 import { ENTRY_COLUMNS, toStoredEntry, type EntryRow, type StoredEntry } from './entries';
 
 type EntryNames = Pick<OfficeTimeEntry, 'userName' | 'siteName' | 'timeZone'>;

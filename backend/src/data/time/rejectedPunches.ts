@@ -2,7 +2,7 @@ import type { PunchRejectReason, RejectedPunch } from '@crewstamp/core';
 import type { ListQuery, OfficeRejectedPunch, Page } from '@crewstamp/core/office';
 import type { Database } from '../database';
 import { selectPage } from '../pagination';
-import { matchesNoName } from '../nameSearch';
+import { matchesNoName } from '../search/nameSearch';
 import type { StoredPunch } from './punches';
 
 /** A malformed punch keeps only the fields that were valid. */

@@ -1,6 +1,6 @@
 import type { Page, PunchEvidence, ReviewItem, ReviewQuery } from '@crewstamp/core/office';
 import type { Database } from '../database';
-import { matchesNoName } from '../nameSearch';
+import { matchesNoName } from '../search/nameSearch';
 import { selectPage } from '../pagination';
 import type { PartialPunch } from './rejectedPunches';
 

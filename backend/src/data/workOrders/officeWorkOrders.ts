@@ -1,5 +1,5 @@
 import type { OfficeWorkOrder, Page, WorkOrdersQuery } from '@crewstamp/core/office';
-import { buildIndexClause, CANDIDATE_ROW_IDS } from '../candidates';
+import { buildIndexClause, CANDIDATE_ROW_IDS } from '../search/candidates';
 import type { Database } from '../database';
 import { selectPage } from '../pagination';
 import {
@@ -7,8 +7,8 @@ import {
   buildNameCondition,
   buildRelatedRowsQuery,
   prepareNameSearch,
-} from '../nameSearch';
-import { findSearchCandidates } from '../searchIndex';
+} from '../search/nameSearch';
+import { findSearchCandidates } from '../search/searchIndex';
 import { WORK_ORDER_COLUMNS, WORK_ORDER_TABLES, type StoredWorkOrder } from './workOrders';
 
 export type NamedWorkOrder = StoredWorkOrder & OfficeWorkOrder;

@@ -1,6 +1,6 @@
 import type { TimeRange } from '@crewstamp/core';
 import type { Assignee, ListQuery, Page } from '@crewstamp/core/office';
-import { buildIndexClause, CANDIDATE_ROW_IDS } from '../candidates';
+import { buildIndexClause, CANDIDATE_ROW_IDS } from '../search/candidates';
 import type { Database, WithIntegerBooleans } from '../database';
 import {
   ENDS_AFTER_FROM,
@@ -10,7 +10,7 @@ import {
   type NamedWorkOrder,
 } from './officeWorkOrders';
 import { selectPage } from '../pagination';
-import { findSearchCandidates } from '../searchIndex';
+import { findSearchCandidates } from '../search/searchIndex';
 
 const OVERLAPS_RANGE = `${ENDS_AFTER_FROM} AND start_at < @to`;
 const IS_ASSIGNABLE = "active AND role <> 'Admin'";

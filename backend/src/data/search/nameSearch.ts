@@ -1,7 +1,7 @@
 // A search also finds a row by the name of the person, client or site that it refers to. The SQL that
 // is built here needs the parameters of `prepareNameSearch`.
 import { normalizeForSearch } from '@crewstamp/core';
-import type { Database } from './database';
+import type { Database } from '../database';
 import { findSearchCandidates, type SearchFilter } from './searchIndex';
 
 type NameTable = 'users' | 'clients' | 'sites';

@@ -1,7 +1,7 @@
 import { normalizeForSearch } from '@crewstamp/core';
-import { BATCH_SIZE } from './batches';
+import { BATCH_SIZE } from '../batches';
 import { findCandidates } from './candidates';
-import type { Database } from './database';
+import type { Database } from '../database';
 
 /**
  * The tables that have a trigram index of their `search_text`. In a smaller table, a scan in page

@@ -1,4 +1,4 @@
-import type { Database, SqlParameters } from './database';
+import type { Database, SqlParameters } from '../database';
 
 const MAX_CANDIDATE_COUNT = 2000;
 
