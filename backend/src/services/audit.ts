@@ -20,7 +20,7 @@ function diffRecords(before: object = {}, after: object = {}): StoredAuditEvent[
   const changes = Object.entries(after)
     .map(
       ([field, value]) =>
-        [field, { before: previousValues.get(field) ?? null, after: value }] as const,
+        [field, { before: previousValues.get(field) ?? null, after: value ?? null }] as const,
     )
     .filter(
       ([field, change]) =>

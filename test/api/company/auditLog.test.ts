@@ -23,6 +23,13 @@ test('an event names the key, the record and the old and new value', async ({ co
   expect(event?.changes).toEqual({ radiusM: { before: 150, after: 300 } });
 });
 
+test('an update of a person that changes nothing is not logged', async ({ company, worker }) => {
+  const { id, displayName } = worker;
+  const events = await listEvents(company);
+  await readBody(company.http.patch(`/api/v1/people/${id}`, { displayName }));
+  expect(await listEvents(company)).toEqual(events);
+});
+
 test('the log is filtered by kind, text and date', async ({ company, site }) => {
   expect(await listEvents(company, 'subjectType=Site')).toMatchObject([{ subjectId: site.id }]);
   expect(await listEvents(company, 'search=harbour&to=2026-06-15')).toMatchObject([
