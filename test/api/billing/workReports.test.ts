@@ -1,7 +1,7 @@
 import type { WorkReport } from '@crewstamp/core/office';
 import { readSheet } from 'read-excel-file/node';
 import { expect } from 'vitest';
-import { WORK_DATE } from '../../support/steps/billing';
+import { issueInterruptedStatement, WORK_DATE } from '../../support/steps/billing';
 import type { TestCompany } from '../../support/company';
 import { readBody } from '../../support/httpClient';
 import { expectApiError } from '../../support/serverTest';
@@ -45,6 +45,18 @@ test('voided time and other dates are left out', async ({ billing, company }) =>
 test('billed time keeps its value when the rate changes', async ({ billing, company }) => {
   await billing.addTime(60);
   await billing.issueStatement();
+  await billing.setRate(20_000);
+  expect((await getReport(company)).total.billableValue).toEqual(toEuroTotals(10_000));
+});
+
+test('the time of an interrupted statement keeps its billed value', async ({
+  billing,
+  server,
+  company,
+  site,
+}) => {
+  await billing.addTime(60);
+  await issueInterruptedStatement(server, company, site.clientId);
   await billing.setRate(20_000);
   expect((await getReport(company)).total.billableValue).toEqual(toEuroTotals(10_000));
 });

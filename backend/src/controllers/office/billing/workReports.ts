@@ -3,8 +3,7 @@ import {
   workReportQuerySchema,
   workReportSchema,
 } from '@crewstamp/core/office';
-import { getCompany } from '../../../services/company/companies';
-import { runTask } from '../../../services/tasks/runTask';
+import { getWorkReport, renderWorkReportFile } from '../../../services/billing/workReports';
 import { sendDownload } from '../../files';
 import { getRequestLanguage } from '../../language';
 import { API_PREFIX, defineRoute, type Route } from '../../route';
@@ -19,13 +18,7 @@ export const workReportRoutes: Route[] = [
     access: 'office',
     query: workReportQuerySchema,
     reply: workReportSchema,
-    handle({ context, caller, query }) {
-      const owner = { companyId: caller.companyId, progressId: query.progressId };
-      return runTask(context, owner, 'buildWorkReport', {
-        company: getCompany(context, caller),
-        query,
-      });
-    },
+    handle: ({ context, caller, query }) => getWorkReport(context, caller, query),
   }),
   defineRoute({
     method: 'get',
@@ -35,18 +28,9 @@ export const workReportRoutes: Route[] = [
     query: workReportFileQuerySchema,
     produces: 'text/csv',
     async handle({ context, caller, query, request, response }) {
-      const { kind, groupBy, from, to, format, progressId } = query;
-      const content = await runTask(
-        context,
-        { companyId: caller.companyId, progressId },
-        'writeWorkReport',
-        {
-          company: getCompany(context, caller),
-          query,
-          language: getRequestLanguage(request),
-        },
-      );
-      sendDownload(response, `${kind}-by-${groupBy}-${from}-${to}.${format}`, Buffer.from(content));
+      const { kind, groupBy, from, to, format } = query;
+      const file = await renderWorkReportFile(context, caller, query, getRequestLanguage(request));
+      sendDownload(response, `${kind}-by-${groupBy}-${from}-${to}.${format}`, file);
     },
   }),
 ];
