@@ -1,4 +1,5 @@
 import { existsSync, utimesSync } from 'node:fs';
+import { updateSearchIndexes } from '@crewstamp/backend/data/search/searchIndex';
 import { getPhotoPath } from '@crewstamp/backend/services/external/photoFiles';
 import { hashSha256 } from '@crewstamp/backend/services/identifiers';
 import { sendQueuedMail } from '@crewstamp/backend/services/mailOutbox';
@@ -68,6 +69,34 @@ test('name, hours, expenses and photos are erased when the period ends', async (
   }
   expect(listTablesContaining(server, punch.id)).toEqual(['changes']);
   expect(existsSync(receipt.filePath)).toBe(false);
+});
+
+test('the search index keeps no trigram of an erased name', async ({
+  server,
+  company,
+  worker,
+  request,
+}) => {
+  const { database } = server.context;
+  // FTS5 omits the prefix that a trigram shares with the previous one. No other text has this character.
+  const character = '李';
+  const countIndexPages = (): number =>
+    database.getValue(
+      'SELECT count(*) FROM users_search_data WHERE instr(block, CAST(@character AS BLOB))',
+      { character },
+    );
+  await readBody(
+    company.http.patch(`/api/v1/people/${worker.id}`, { displayName: `${character} Wei` }),
+  );
+  // FTS5 merges a segment by itself once a tenth of its rows are deleted.
+  for (let index = 0; index < 20; index += 1) await company.createPerson();
+  await updateSearchIndexes(database);
+  expect(countIndexPages()).toBe(1);
+
+  await readBody(request.complete());
+  await enforceRetentionAt(server, RETENTION_END);
+  await updateSearchIndexes(database);
+  expect(countIndexPages()).toBe(0);
 });
 
 test('a sign-off and its photo are erased when the period ends', async ({

@@ -115,3 +115,13 @@ export function markPersonPurged(database: Database, userId: string, now: string
     now,
   });
 }
+
+/** True when a request of any company was completed or purged at or after `since`. */
+export function hasErasureSince(database: Database, since: string): boolean {
+  return Boolean(
+    database.getValue(
+      'SELECT EXISTS (SELECT 1 FROM deletion_requests WHERE coalesce(purged_at, completed_at) >= @since)',
+      { since },
+    ),
+  );
+}

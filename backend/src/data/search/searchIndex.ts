@@ -18,6 +18,8 @@ const MAX_CANDIDATE_COUNTS = {
 };
 type IndexedTable = keyof typeof MAX_CANDIDATE_COUNTS;
 
+const INDEXED_TABLES = Object.keys(MAX_CANDIDATE_COUNTS) as IndexedTable[];
+
 const MERGE_PAGE_COUNT = 8;
 
 export interface SearchFilter {
@@ -90,24 +92,47 @@ function indexBatch(database: Database, table: IndexedTable): void {
   database.run(`DELETE FROM ${table}_search_backlog WHERE row_id IN ${rowIds}`);
 }
 
-/** Merges a few pages of the index's segments. Returns false when nothing was left to merge. */
-function mergeSegments(database: Database, table: IndexedTable): boolean {
+/**
+ * Merges a few pages of the index's segments, and returns false when nothing was left to merge. With a
+ * negative `pageCount`, FTS5 starts a merge of all segments, which later calls continue.
+ */
+function mergeSegments(database: Database, table: IndexedTable, pageCount: number): boolean {
   const changeCount = database.getValue<number>('SELECT total_changes()');
   database.run(
-    `INSERT INTO ${table}_search (${table}_search, rank) VALUES ('merge', ${MERGE_PAGE_COUNT})`,
+    `INSERT INTO ${table}_search (${table}_search, rank) VALUES ('merge', ${pageCount})`,
   );
   // The command itself counts as one change.
   return database.getValue<number>('SELECT total_changes()') - changeCount > 1;
 }
 
+async function completeMerges(
+  database: Database,
+  table: IndexedTable,
+  signal?: AbortSignal,
+): Promise<void> {
+  let isMerging = true;
+  while (isMerging && !signal?.aborted)
+    isMerging = await database.commit(() => mergeSegments(database, table, MERGE_PAGE_COUNT));
+}
+
 /** Indexes new and changed rows. A search finds them before that too, only more slowly. */
 export async function updateSearchIndexes(database: Database, signal?: AbortSignal): Promise<void> {
-  for (const table of Object.keys(MAX_CANDIDATE_COUNTS) as IndexedTable[]) {
+  for (const table of INDEXED_TABLES) {
     while (!signal?.aborted && database.getRow(buildUnindexedRowsQuery(table))) {
       await database.commit(() => indexBatch(database, table));
-      let isMerging = true;
-      while (isMerging && !signal?.aborted)
-        isMerging = await database.commit(() => mergeSegments(database, table));
+      await completeMerges(database, table, signal);
     }
+  }
+}
+
+/** Removes the trigrams of deleted and replaced text, which FTS5 keeps until their segment is merged. */
+export async function compactSearchIndexes(
+  database: Database,
+  signal?: AbortSignal,
+): Promise<void> {
+  await updateSearchIndexes(database, signal);
+  for (const table of INDEXED_TABLES) {
+    await database.commit(() => mergeSegments(database, table, -MERGE_PAGE_COUNT));
+    await completeMerges(database, table, signal);
   }
 }

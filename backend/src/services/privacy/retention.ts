@@ -3,7 +3,11 @@ import { addToInstant, DAY_MS, HOUR_MS } from '@crewstamp/core';
 import type { Person } from '@crewstamp/core/office';
 import { commitInBatches } from '../../data/batches';
 import { unpackEntryChunks } from '../../data/billing/entryChunks';
-import { listPeopleToPurge, markPersonPurged } from '../../data/privacy/deletionRequests';
+import {
+  hasErasureSince,
+  listPeopleToPurge,
+  markPersonPurged,
+} from '../../data/privacy/deletionRequests';
 import { savePerson } from '../../data/company/people';
 import { deleteSessionsOfErasedPeople, PURGE_STEPS } from '../../data/privacy/erasure';
 import {
@@ -11,6 +15,7 @@ import {
   isPhotoReferenced,
   listReleasedPhotos,
 } from '../../data/privacy/releasedPhotos';
+import { compactSearchIndexes } from '../../data/search/searchIndex';
 import { getNow, type ServerContext } from '../context';
 import { getPhotoPath } from '../external/photoFiles';
 import { getTranslator } from '../i18n';
@@ -21,6 +26,8 @@ import { erasePunches } from '../proof/punchReceipts';
 const HANDOVER_PERIOD_MS = 90 * DAY_MS;
 /** An upload writes its file before it commits the reference, so a recent file is never deleted. */
 const MIN_PHOTO_FILE_AGE_MS = HOUR_MS;
+/** Every run for this long after an erasure compacts the search indexes, so an interrupted one is repeated. */
+const COMPACTION_PERIOD_MS = DAY_MS;
 
 /** The person's row stays, without a name, because work orders refer to it. */
 async function purgePerson(context: ServerContext, person: Person): Promise<void> {
@@ -74,4 +81,6 @@ export async function enforceRetention(
     if (signal?.aborted) return;
     await deletePhotoIfUnreferenced(context, sha256);
   }
+  if (hasErasureSince(database, addToInstant(now, -COMPACTION_PERIOD_MS)))
+    await compactSearchIndexes(database, signal);
 }
