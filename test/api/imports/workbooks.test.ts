@@ -88,3 +88,23 @@ test("LibreOffice's 1904 date system gives the same date", async ({
     { startAt: '2026-07-01T10:00:00.000Z', endAt: '2026-07-01T22:00:00.000Z' },
   ]);
 });
+
+test.for([
+  { D2: '2026-07-01', E2: '08:00:00', F2: '15:59:59.99999999999680450' },
+  { D2: '2026-07-01T00:00:00', E2: '2026-07-01T08:00:00', F2: '2026-07-01T16:00:00.000Z' },
+])(
+  'the ISO 8601 date cells %j are wall-clock times',
+  async (cells, { company, site: _site, worker: _worker }) => {
+    const file = await writeFile(createOrderWorkbook(0, 1), (xml) =>
+      xml.replace(
+        /<c r="([D-F]2)".*?<\/c>/g,
+        (_cell, address: keyof typeof cells) =>
+          `<c r="${address}" t="d"><v>${cells[address]}</v></c>`,
+      ),
+    );
+
+    expect((await previewImport(company, 'work-orders', file)).preview).toMatchObject([
+      { startAt: '2026-07-01T06:00:00.000Z', endAt: '2026-07-01T14:00:00.000Z' },
+    ]);
+  },
+);

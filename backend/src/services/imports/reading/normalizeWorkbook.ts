@@ -1,7 +1,8 @@
-// read-excel-file ignores error cells, number formats and the visibility of sheets.
+// read-excel-file ignores error cells, number formats and the visibility of sheets, and misreads ISO dates.
 import { strFromU8, unzipSync, zipSync } from 'fflate';
 import { format as formatNumber } from 'numfmt';
 import { SaxesParser } from 'saxes';
+import { EXCEL_EPOCH } from '../values/dates';
 import { assertUnpackedSize } from './workbookLimits';
 
 const ERROR_TYPE_PATTERN = /(<(?:\w{1,20}:)?c\s(?:[^<>]*?\s)?t=)["']e["']/g;
@@ -11,6 +12,9 @@ const INTEGER_CELL_PATTERN =
 /** A format that makes a code of a number, by padding or a prefix: `00000`, `00000\-000`, `"P-"0`. */
 const CODE_FORMAT_PATTERN = /^(?:"[^"]*"|\\\S|[-+0])+0$/;
 const MAX_CODE_FORMAT_LENGTH = 30;
+/** Captures an ISO 8601 date cell up to its value, and the date and the time of a value without a zone. */
+const ISO_TIME_CELL_PATTERN =
+  /(\st=["']d["'][^<>]{0,100}>(?:<f\b[^<>]*(?:\/>|>[^<]*<\/f>))?<(?:\w{1,20}:)?v>)(\d{4}-\d\d-\d\d)?T?(\d\d:[\d:.]+)(?=<)/g;
 
 interface NormalizedWorkbook {
   file: Buffer;
@@ -70,6 +74,14 @@ function createCodeConverter(
     });
 }
 
+/** The reader calls `new Date`, which refuses a time without a date and applies the server's time zone. */
+function convertIsoTimesToUtc(sheetXml: string): string {
+  return sheetXml.replace(
+    ISO_TIME_CELL_PATTERN,
+    (_match, cellStart, date = EXCEL_EPOCH, time) => `${cellStart}${date}T${time}Z`,
+  );
+}
+
 /** `file` must have passed `assertWorkbookLimits`. */
 export function normalizeWorkbook(file: Buffer): NormalizedWorkbook {
   const entries = unzipSync(file, { filter: ({ name }) => /\.(xml|rels)$/i.test(name) });
@@ -81,7 +93,7 @@ export function normalizeWorkbook(file: Buffer): NormalizedWorkbook {
   let isChanged = false;
   for (const [name, content] of Object.entries(entries)) {
     const xml = Buffer.from(content).toString('latin1');
-    const normalizedXml = convertCodes(xml)
+    const normalizedXml = convertIsoTimesToUtc(convertCodes(xml))
       .replace(ERROR_TYPE_PATTERN, '$1"str"')
       // LibreOffice's spelling, with which the reader would return every date four years early.
       .replace(' date1904="true"', ' date1904="1"');

@@ -29,7 +29,7 @@ const YEAR_FIRST_PATTERN = /^(\d{4})(?:[-/.](\d{1,2})[-/.](\d{1,2})|(\d\d)(\d\d)
 const YEAR_LAST_PATTERN = /^(\d{1,2})([-/.]) ?(\d{1,2})\2 ?(\d{4}|\d\d)$/;
 /** A date cell that lost its format shows the days since `EXCEL_EPOCH`. This range is 2009 to 2064. */
 const EXCEL_SERIAL_PATTERN = /^([45]\d{4})(?:[.,](\d+))?$/;
-const EXCEL_EPOCH = '1899-12-30';
+export const EXCEL_EPOCH = '1899-12-30';
 /** Either 00:25, or 06:00 as the fraction of a day that a time cell shows without its format. */
 const AMBIGUOUS_TIME = '0.25';
 const FILLER_WORDS = [
