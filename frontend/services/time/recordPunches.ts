@@ -74,6 +74,8 @@ export async function storePunches(services: FieldServices, punches: Punch[]): P
       );
     else await writeRecords();
     services.clockMonitor.resetJump();
+    // A sync observes the clock too, but a Retry-After or a running upload can delay it.
+    void services.store.waitUntilResumed().then(services.clockMonitor.observeClock);
   } finally {
     void services.sync.requestRun();
   }

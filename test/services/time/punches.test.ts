@@ -154,6 +154,18 @@ describe('evidence', () => {
     ]);
   });
 
+  test('a clock that is set back after a punch is detected without a sync', async ({
+    server,
+    phone,
+    site,
+  }) => {
+    phone.sync.stop();
+    phone.platform.clock.setTime(server.clock.getInstant(2 * HOUR_MS));
+    await scanSiteCode(phone, 'In', site);
+    phone.platform.clock.setTime(server.clock.getInstant(HOUR_MS));
+    expect(phone.clockMonitor.hasJumpedBack()).toBe(true);
+  });
+
   test('a clock that was set back for one punch is flagged', async ({
     server,
     company,
