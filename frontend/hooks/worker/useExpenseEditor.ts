@@ -13,7 +13,11 @@ import {
   type ExpenseDraft,
 } from '../../services/expenses/drafts';
 import { createExpenseDraft, createMileageDraft } from '../../services/expenses/expenseOptions';
-import { selectExpense, type ExpenseView } from '../../services/expenses/expenseViews';
+import {
+  localizeExpenseFields,
+  selectExpense,
+  type ExpenseView,
+} from '../../services/expenses/expenseViews';
 import { parseTripFields } from '../../services/expenses/mileage';
 import {
   addReceiptPhoto,
@@ -23,6 +27,7 @@ import {
 import { getSubmittedAt, submitExpense, validateExpense } from '../../services/expenses/submission';
 import { getActiveRecords } from '../../services/fieldContext';
 import type { ExpenseFields } from '../../services/store/records';
+import { useFormat } from '../useFormat';
 import { useMileageRates } from './expenses';
 import { usePhotoImport, type PhotoEditor } from './photos';
 import { useRecords } from './useFieldStore';
@@ -60,6 +65,7 @@ export function useExpenseEditor({
   isMileage,
 }: ExpenseTarget): ExpenseEditor {
   const services = useFieldServices();
+  const { locale } = useFormat();
   const nowMs = useCurrentTime(MINUTE_MS);
   const { runWrite, errorMessage } = useStorageWrite();
   const mileageRates = useMileageRates();
@@ -76,7 +82,7 @@ export function useExpenseEditor({
   const [hasTriedSubmit, setHasTriedSubmit] = useState(false);
 
   const isLocked = !isExpenseEditable(stored?.status ?? 'Draft');
-  const storedFields = stored?.fields ?? initialFields;
+  const storedFields = localizeExpenseFields(stored?.fields ?? initialFields, locale);
   const draft = { id, fields: isLocked ? storedFields : (editedFields ?? storedFields) };
   const photos = stored?.photos ?? [];
   const previous = stored?.submitted ?? null;

@@ -5,7 +5,8 @@ import {
   type ExpenseStatus,
   type ExpenseContent,
 } from '@crewstamp/core';
-import type { LocalExpense, Rejection, UserRecords } from '../store/records';
+import { localizeDecimal } from '../i18n/format';
+import type { ExpenseFields, LocalExpense, Rejection, UserRecords } from '../store/records';
 import { createRecordsSelector, selectServerState } from '../store/selectors';
 import { toTripFields } from './mileage';
 
@@ -105,4 +106,19 @@ export const selectExpenses = createRecordsSelector(
 
 export function selectExpense(records: UserRecords, id: string): ExpenseView | undefined {
   return selectExpenses(records).find((expense) => expense.id === id);
+}
+
+/** Applies the decimal separator of `locale`. The view of a submission has decimal points. */
+export function localizeExpenseFields(fields: ExpenseFields, locale: string): ExpenseFields {
+  const { amountText, trip } = fields;
+  return {
+    ...fields,
+    amountText: localizeDecimal(amountText, locale),
+    trip: trip && {
+      ...trip,
+      distanceText: localizeDecimal(trip.distanceText, locale),
+      odometerStartText: localizeDecimal(trip.odometerStartText, locale),
+      odometerEndText: localizeDecimal(trip.odometerEndText, locale),
+    },
+  };
 }

@@ -3,7 +3,7 @@ import { createInstance } from 'i18next';
 import { afterEach, expect, test, vi } from 'vitest';
 import common from '../../locales/en/common.json';
 import { fieldCatalog } from './fieldCatalog';
-import { createFormatter, type FormatSettings } from './format';
+import { createFormatter, localizeDecimal, type FormatSettings } from './format';
 
 const t = await createInstance().init({
   lng: 'en',
@@ -136,4 +136,12 @@ test.each([
 ])('an age of %i days takes its Ukrainian plural form', async (dayCount, expected) => {
   const formatter = await createLocalizedFormatter('uk');
   expect(formatter.formatTimeAgo(0, dayCount * DAY_MS)).toMatch(expected);
+});
+
+test.each([
+  ['12.50', '12,50'],
+  ['1.234,50', '1.234,50'],
+  ['12.', '12.'],
+])('the decimal text "%s" is "%s" in German', (text, expected) => {
+  expect(localizeDecimal(text, 'de-DE')).toBe(expected);
 });

@@ -58,6 +58,12 @@ export interface Formatter extends FormatSettings {
   formatMoney(amountMinor: number, currency: string): string;
 }
 
+/** Gives text such as `12.50` the decimal separator of `locale`. Any other text is returned unchanged. */
+export function localizeDecimal(text: string, locale: string): string {
+  if (!/^\d+\.\d+$/.test(text)) return text;
+  return text.replace('.', (0.5).toLocaleString(locale).charAt(1));
+}
+
 /** Without `locale`, the runtime's default locale applies. */
 export function is24HourLocale(locale?: string): boolean {
   return !new Intl.DateTimeFormat(locale, { hour: 'numeric' }).resolvedOptions().hour12;

@@ -10,6 +10,7 @@ import {
   createExpenseDraft,
   selectRecentSuppliers,
 } from '../../../frontend/services/expenses/expenseOptions';
+import { localizeExpenseFields } from '../../../frontend/services/expenses/expenseViews';
 import {
   addReceiptPhoto,
   removeReceiptPhoto,
@@ -184,6 +185,17 @@ describe('a second phone', () => {
     );
     const { uri, headers } = [source].flat()[0]!;
     expect((await server.http.get(uri!, headers)).headers['content-type']).toBe('image/jpeg');
+  });
+
+  test("shows the server's amount with the locale's decimal separator", async ({
+    phone,
+    secondPhone,
+    draft,
+  }) => {
+    await submitAndSync(phone, draft);
+    await secondPhone.sync.runNow();
+    const { fields } = listExpenses(secondPhone)[0]!;
+    expect(localizeExpenseFields(fields, 'de-DE').amountText).toBe('12,50');
   });
 
   test("supersedes the first phone's revision", async ({ company, phone, secondPhone, draft }) => {

@@ -1,4 +1,5 @@
 import { formatDecimalAmount, parseAmount } from '@crewstamp/core';
+import { localizeDecimal } from '../../../services/i18n/format';
 
 /** Converts the text of an optional field. Blank text clears the value. */
 export function parseOptionalText(text: string): string | null {
@@ -25,6 +26,5 @@ export function formatOptionalAmount(
   locale: string,
 ): string {
   if (amountMinor === null) return '';
-  const decimalSeparator = (0.5).toLocaleString(locale).charAt(1);
-  return formatDecimalAmount(amountMinor, currency).replace('.', decimalSeparator);
+  return localizeDecimal(formatDecimalAmount(amountMinor, currency), locale);
 }
