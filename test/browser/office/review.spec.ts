@@ -78,3 +78,17 @@ test('an added and voided entry shows its history', async ({ page, company, site
   await expect(page.getByText('Lost phone')).toBeVisible();
   await expectAccessible(page);
 });
+
+test('Add time shows a missing person together with the other errors', async ({
+  page,
+  company,
+}) => {
+  await openOffice(page, company, 'time-entries');
+  await getButton(page, 'Add time').click();
+  await getButton(page, 'Save and approve').click();
+
+  await expect(page.getByRole('textbox', { name: 'Reason' })).toHaveAttribute(
+    'aria-invalid',
+    'true',
+  );
+});

@@ -32,6 +32,7 @@ export function NewTimeEntryScreen({
   async function submitForm(): Promise<void> {
     setWasSubmitted(true);
     if (isLoaded) await form.submitForm();
+    else await form.validateForm();
   }
 
   return (

@@ -40,6 +40,8 @@ export interface FormStatus {
 }
 
 export interface OfficeForm<Values extends FieldValues> extends FormStatus {
+  /** Shows the field errors as `submitForm` does, and submits nothing. */
+  validateForm: () => Promise<void>;
   /** Returns `value`, `onChange` and `error`, to be spread on a field. */
   getFieldProps: <Name extends Path<Values>>(
     name: Name,
@@ -108,6 +110,7 @@ export function useOfficeForm<Values extends FieldValues, Input>({
     submitForm: async () => {
       if (!isSubmitting) await form.handleSubmit(submitInput)();
     },
+    validateForm: () => form.handleSubmit(() => undefined)(),
     getFieldProps: (name) => ({
       value: get(values, name),
       error: form.getFieldState(name, form.formState).error?.message,
