@@ -63,6 +63,10 @@ test('an administrator chooses pay rules, closes a week and downloads its ADP fi
   await getButton(page, 'Maria Silva').click();
   await fillFields(page, { 'Payroll number': '42' });
   await getButton(page, 'Save').click();
+  const conflictUrls: string[] = [];
+  page.on('response', (response) => {
+    if (response.status() === 409) conflictUrls.push(response.url());
+  });
   await confirmAction(page, 'Close period');
 
   const downloadEvent = page.waitForEvent('download');
@@ -70,5 +74,6 @@ test('an administrator chooses pay rules, closes a week and downloads its ADP fi
   const download = await downloadEvent;
   expect(download.suggestedFilename()).toBe('PRXYZEPI.csv');
   expect(await readFile(await download.path(), 'utf8')).toContain('XYZ,1,42,7.50,4.50,DT,1.00');
+  expect(conflictUrls).toEqual([]);
   await expectAccessible(page);
 });

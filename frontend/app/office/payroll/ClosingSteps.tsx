@@ -43,8 +43,10 @@ export function ClosingSteps({ heading, request, firstOpenDate }: ClosingStepsPr
   const createProgressId = useCreateProgressId();
   const [previewId] = useState(createProgressId);
   const [closingId] = useState(createProgressId);
-  const preview = usePayrollPreview(request, previewId);
   const closing = useClosePayPeriod(closingId);
+  // Closing refetches every enabled query, and the server refuses the preview of a closed period.
+  const isPeriodOpen = !closing.isPending && closing.data?.to !== request.to;
+  const preview = usePayrollPreview(request, previewId, isPeriodOpen);
 
   const { format } = request;
   const lacksCodes = areCodesMissing(format, useOfficeSession().company.payrollCodes);

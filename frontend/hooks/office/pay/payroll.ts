@@ -23,6 +23,7 @@ export const { useList: usePayrollBatches, useRecord: usePayrollBatch } = create
 export function usePayrollPreview(
   { format, from, to }: NewPayrollBatch,
   progressId: string,
+  isEnabled: boolean,
 ): UseQueryResult<PayrollPreview> {
   const api = useOfficeApi();
   const url = getRecordPath('payroll-previews', format);
@@ -36,7 +37,7 @@ export function usePayrollPreview(
         timeout: PAYROLL_TIMEOUT_MS,
       }),
     // A preview calculates the whole company, so it waits while another screen covers it.
-    enabled: useIsFocused(),
+    enabled: useIsFocused() && isEnabled,
     placeholderData: keepPreviousData,
     gcTime: 0,
   });
