@@ -1,7 +1,8 @@
 import { DAY_MS, formatSiteCode, HOUR_MS } from '@crewstamp/core';
 import type { OfficeSite } from '@crewstamp/core/office';
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { fireEvent, screen, waitFor, within } from '@testing-library/react-native';
 import { CameraView } from 'expo-camera';
+import { FlatList } from 'react-native';
 import type { QueuedChange } from '../../frontend/services/store/records';
 import { createTestCompany, type TestCompany, type TestWorker } from '../support/company';
 import { sendCorrectionRequest } from '../support/steps/corrections';
@@ -131,6 +132,17 @@ describe('Today', () => {
 });
 
 describe('Timesheet', () => {
+  test('the month picker is not nested in the list of days', async () => {
+    await worker.sendPunches([buildInPunch(site, server.clock.getInstant(-HOUR_MS))]);
+    await renderMenuScreen('Timesheet');
+    await pressButton('Monthly PDF');
+    const dayList = screen.UNSAFE_getByType(FlatList);
+    await pressButton(/^Month: /);
+
+    expect(screen.getByLabelText('Search')).toBeOnTheScreen();
+    expect(within(dayList).queryByLabelText('Search')).toBeNull();
+  });
+
   test('locks the note of an approved entry', async () => {
     const inPunch = buildInPunch(site, server.clock.getInstant(-1));
     await worker.sendPunches([inPunch, buildOutPunch(inPunch, server.clock.getInstant())]);

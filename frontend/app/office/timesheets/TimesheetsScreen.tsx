@@ -13,7 +13,6 @@ import { PageHeading } from '../../../components/layouts/PageHeading';
 import { Screen } from '../../../components/layouts/Screen';
 import { OptionFilter } from '../../../components/office/list/filters';
 import { PagedView } from '../../../components/office/list/PagedView';
-import { MonthlyPdfsButton } from '../../../components/office/MonthlyPdfsButton';
 import { useCompanyToday } from '../../../hooks/office/dates';
 import { useListState } from '../../../hooks/office/listState';
 import { useOfficeSession } from '../../../hooks/office/session';
@@ -24,6 +23,7 @@ import type { OfficeScreenProps } from '../shell/section';
 import { ApproveCleanButton } from './ApproveCleanButton';
 import { MarkerLegend } from './DayCell';
 import { DayDialog } from './DayDialog';
+import { MonthlyPdfsButton } from './MonthlyPdfsButton';
 import { PeriodStepper } from './PeriodStepper';
 import { TimesheetCards, TimesheetTable } from './TimesheetGrid';
 

@@ -1,7 +1,8 @@
 import { TIMESHEET_DAY_COUNT } from '@crewstamp/core';
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList, StyleSheet } from 'react-native';
+import { Button } from '../../../components/buttons/Button';
 import { EmptyState } from '../../../components/feedback/EmptyState';
 import { PageHeading } from '../../../components/layouts/PageHeading';
 import { Screen } from '../../../components/layouts/Screen';
@@ -12,9 +13,9 @@ import { useHasSynced } from '../../../hooks/worker/sync/syncStatus';
 import { useTimesheet } from '../../../hooks/worker/time/timesheet';
 import { CorrectionLinks } from './CorrectionLinks';
 import { DayRow } from './DayRow';
-import { MonthlyPdfButton } from './MonthlyPdfButton';
+import { MonthlyPdfDialog } from './MonthlyPdfDialog';
 
-export function TimesheetScreen(): ReactElement {
+function Timesheet({ pdfButton }: { pdfButton: ReactElement }): ReactElement {
   const { t } = useTranslation(['timesheet', 'sync']);
   const { formatDuration } = useFormat();
   const days = useTimesheet();
@@ -31,7 +32,7 @@ export function TimesheetScreen(): ReactElement {
           message={t(hasSynced ? 'emptyHint' : 'sync:firstSyncWaiting')}
         />
         <CorrectionLinks />
-        <MonthlyPdfButton />
+        {pdfButton}
       </Screen>
     );
   }
@@ -47,7 +48,7 @@ export function TimesheetScreen(): ReactElement {
             <PageHeading
               title={formatDuration(totalMinutes)}
               subtitle={t('subtitle', { count: TIMESHEET_DAY_COUNT })}
-              actions={<MonthlyPdfButton />}
+              actions={pdfButton}
             />
             <CorrectionLinks />
           </>
@@ -56,6 +57,27 @@ export function TimesheetScreen(): ReactElement {
         contentContainerStyle={styles.list}
       />
     </Screen>
+  );
+}
+
+export function TimesheetScreen(): ReactElement {
+  const { t } = useTranslation('proof');
+  const [isPdfDialogOpen, setIsPdfDialogOpen] = useState(false);
+  return (
+    <>
+      <Timesheet
+        pdfButton={
+          <Button
+            mode="tonal"
+            icon="file-document-outline"
+            label={t('monthly.open')}
+            onPress={() => setIsPdfDialogOpen(true)}
+          />
+        }
+      />
+      {/* Outside the FlatList, which would capture its picker's taps on phones and scrolling on web. */}
+      {isPdfDialogOpen && <MonthlyPdfDialog onDismiss={() => setIsPdfDialogOpen(false)} />}
+    </>
   );
 }
 

@@ -1,13 +1,12 @@
 import { formatISO } from 'date-fns/formatISO';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { PdfDialogButton } from '../../../components/buttons/PdfDialogButton';
 import { MonthField } from '../../../components/forms/MonthField';
 import { ConfirmDialog } from '../../../components/modals/ConfirmDialog';
 import { useStartOfToday } from '../../../hooks/worker/time/clock';
 import { useTimesheetSharing } from '../../../hooks/worker/time/proof';
 
-function MonthDialog({ onDismiss }: { onDismiss: () => void }): ReactElement {
+export function MonthlyPdfDialog({ onDismiss }: { onDismiss: () => void }): ReactElement {
   const { t } = useTranslation('proof');
   const currentMonth = formatISO(useStartOfToday()).slice(0, 7);
   const [month, setMonth] = useState(currentMonth);
@@ -26,9 +25,4 @@ function MonthDialog({ onDismiss }: { onDismiss: () => void }): ReactElement {
       <MonthField label={t('monthly.month')} value={month} max={currentMonth} onChange={setMonth} />
     </ConfirmDialog>
   );
-}
-
-export function MonthlyPdfButton(): ReactElement {
-  const { t } = useTranslation('proof');
-  return <PdfDialogButton label={t('monthly.open')} Dialog={MonthDialog} />;
 }

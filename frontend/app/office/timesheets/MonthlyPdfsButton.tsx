@@ -1,15 +1,15 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useCompanyToday } from '../../hooks/office/dates';
-import { useDownloadTimesheets } from '../../hooks/office/time/monthlyTimesheets';
-import { PERSON_OPTIONS } from '../../hooks/office/company/people';
-import { useCreateProgressId } from '../../hooks/office/api/progress';
-import { useDescribeError } from '../../hooks/office/api/useDescribeError';
-import { PdfDialogButton } from '../buttons/PdfDialogButton';
-import { MonthField } from '../forms/MonthField';
-import { ConfirmDialog } from '../modals/ConfirmDialog';
-import { RecordField } from './form/RecordField';
-import { TaskProgress } from './TaskProgress';
+import { useCompanyToday } from '../../../hooks/office/dates';
+import { useDownloadTimesheets } from '../../../hooks/office/time/monthlyTimesheets';
+import { PERSON_OPTIONS } from '../../../hooks/office/company/people';
+import { useCreateProgressId } from '../../../hooks/office/api/progress';
+import { useDescribeError } from '../../../hooks/office/api/useDescribeError';
+import { Button } from '../../../components/buttons/Button';
+import { MonthField } from '../../../components/forms/MonthField';
+import { ConfirmDialog } from '../../../components/modals/ConfirmDialog';
+import { RecordField } from '../../../components/office/form/RecordField';
+import { TaskProgress } from '../../../components/office/TaskProgress';
 
 function DownloadDialog({ onDismiss }: { onDismiss: () => void }): ReactElement {
   const { t } = useTranslation('proof');
@@ -56,5 +56,16 @@ function DownloadDialog({ onDismiss }: { onDismiss: () => void }): ReactElement 
 
 export function MonthlyPdfsButton(): ReactElement {
   const { t } = useTranslation('proof');
-  return <PdfDialogButton label={t('office.open')} Dialog={DownloadDialog} />;
+  const [isOpen, setIsOpen] = useState(false);
+  return (
+    <>
+      <Button
+        mode="tonal"
+        icon="file-document-outline"
+        label={t('office.open')}
+        onPress={() => setIsOpen(true)}
+      />
+      {isOpen && <DownloadDialog onDismiss={() => setIsOpen(false)} />}
+    </>
+  );
 }
