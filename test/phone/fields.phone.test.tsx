@@ -1,6 +1,7 @@
 import { fireEvent, render, screen } from '@testing-library/react-native';
 import type { ReactElement } from 'react';
 import { AppProviders } from '../../frontend/app/AppProviders';
+import { TextField } from '../../frontend/components/forms/TextField';
 import { ReasonDialog } from '../../frontend/components/modals/ReasonDialog';
 import { DateField, TimeField } from '../../frontend/components/forms/DateTimeFields';
 import { PickerField } from '../../frontend/components/forms/PickerField';
@@ -82,4 +83,9 @@ test("the date picker uses the app's labels", async () => {
   renderWithProviders(<DateField label="Date" value="2026-03-01" onChange={jest.fn()} />);
   await pressButton(/^Date: /);
   expect(await screen.findByLabelText('Type the date')).toBeOnTheScreen();
+});
+
+test('a multiline field leaves scrolling to the screen', async () => {
+  renderWithProviders(<TextField multiline label="Note" value="" onChange={jest.fn()} />);
+  expect(await screen.findByLabelText('Note')).toHaveProp('scrollEnabled', false);
 });

@@ -43,6 +43,8 @@ export function TextField({
         onChangeText={onChange}
         error={Boolean(error)}
         editable={!isDisabled}
+        // iOS moves a multiline input above the keyboard only if it grows instead of scrolling.
+        scrollEnabled={inputProps.multiline ? false : undefined}
         style={{ backgroundColor }}
         contentStyle={inputProps.multiline && styles.multiline}
         outlineStyle={styles.outline}
