@@ -8,6 +8,7 @@ import {
 import { StyleSheet } from 'react-native';
 import { Snackbar } from 'react-native-paper';
 import { RADIUS } from '../constants/theme';
+import { useVoiceOverAnnouncement } from '../hooks/useVoiceOverAnnouncement';
 import { useRequiredContext } from './useRequiredContext';
 
 const SNACKBAR_DURATION_MS = 5000;
@@ -23,6 +24,7 @@ export function SnackbarProvider({ children }: PropsWithChildren): ReactElement 
     (message) => setSnackbar(({ key }) => ({ key: key + 1, message, isVisible: true })),
     [],
   );
+  useVoiceOverAnnouncement(snackbar.isVisible ? snackbar.message : null);
 
   return (
     <SnackbarContext value={showSnackbar}>

@@ -1,5 +1,6 @@
 import { fireEvent, render, screen } from '@testing-library/react-native';
 import type { ReactElement } from 'react';
+import { AccessibilityInfo, Platform } from 'react-native';
 import { AppProviders } from '../../frontend/app/AppProviders';
 import { TextField } from '../../frontend/components/forms/TextField';
 import { ReasonDialog } from '../../frontend/components/modals/ReasonDialog';
@@ -88,4 +89,15 @@ test("the date picker uses the app's labels", async () => {
 test('a multiline field leaves scrolling to the screen', async () => {
   renderWithProviders(<TextField multiline label="Note" value="" onChange={jest.fn()} />);
   expect(await screen.findByLabelText('Note')).toHaveProp('scrollEnabled', false);
+});
+
+test("only iOS, which has no live regions, is told to announce a field's error", async () => {
+  const announce = jest.mocked(AccessibilityInfo.announceForAccessibilityWithOptions).mockClear();
+  renderWithProviders(
+    <TextField label="Note" value="" error={{ code: 'Required' }} onChange={jest.fn()} />,
+  );
+  await screen.findByText('This is required.');
+  expect(announce.mock.calls.map(([message]) => message)).toEqual(
+    Platform.OS === 'ios' ? ['This is required.'] : [],
+  );
 });

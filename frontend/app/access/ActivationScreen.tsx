@@ -76,9 +76,9 @@ export function ActivationScreen(): ReactElement {
         onPress={checkStatus}
       />
       {phase === 'Checked' && !hasFailed && (
-        <MutedText role="status" aria-live="polite" style={styles.centered}>
-          {t('activation.unchanged')}
-        </MutedText>
+        <View role="status" aria-live="polite">
+          <MutedText style={styles.centered}>{t('activation.unchanged')}</MutedText>
+        </View>
       )}
       {status === 'Unregistered' && (
         <Button mode="tonal" label={t('join.open')} onPress={() => setIsJoining(true)} />

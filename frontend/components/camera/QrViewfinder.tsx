@@ -24,8 +24,8 @@ export function QrViewfinder({ hint, ...cameraProps }: QrViewfinderProps): React
   return (
     <View style={styles.viewfinder}>
       {createElement(Camera, { ...cameraProps, mode: 'qr', isTorchOn })}
-      <View style={styles.hint}>
-        <Text aria-live="polite" variant="titleSmall" style={styles.hintText}>
+      <View aria-live="polite" style={styles.hint}>
+        <Text variant="titleSmall" style={styles.hintText}>
           {hint}
         </Text>
       </View>

@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { Text } from 'react-native-paper';
 import { RADIUS, SPACING } from '../../constants/theme';
 import { useAppTheme } from '../../hooks/useAppTheme';
+import { useVoiceOverAnnouncement } from '../../hooks/useVoiceOverAnnouncement';
 import { ButtonRow } from '../buttons/ButtonRow';
 import { Icon, type IconName } from '../icons/Icon';
 
@@ -23,7 +24,7 @@ interface NoticeProps {
   children?: ReactNode;
 }
 
-/** An inline banner. Screen readers announce it when it appears. */
+/** An inline banner. Screen readers announce an error when it appears. */
 export function Notice({
   message,
   title,
@@ -32,6 +33,7 @@ export function Notice({
   children,
 }: NoticeProps): ReactElement {
   const { container, onContainer: color } = useAppTheme().tones[tone];
+  useVoiceOverAnnouncement(tone === 'error' ? message : null);
   return (
     <View
       role={tone === 'error' ? 'alert' : 'status'}

@@ -1,7 +1,9 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 import { SPACING } from '../../constants/theme';
 import { createThemedStyles } from '../../hooks/useAppTheme';
+import { useVoiceOverAnnouncement } from '../../hooks/useVoiceOverAnnouncement';
 import { MutedText } from '../layouts/MutedText';
 import type { FieldProps } from './types';
 
@@ -13,7 +15,11 @@ interface FieldMessageProps extends Pick<FieldProps<unknown>, 'error' | 'hint'> 
 export function FieldMessage({ id, error, hint }: FieldMessageProps): ReactElement | null {
   const { t } = useTranslation('errors');
   const styles = useStyles();
-  if (!error)
+  const errorText =
+    error && typeof error === 'object' ? t(`field.${error.code}`, { count: error.limit }) : error;
+  useVoiceOverAnnouncement(errorText ?? null);
+
+  if (!errorText)
     return hint ? (
       <MutedText id={id} style={styles.message}>
         {hint}
@@ -21,9 +27,11 @@ export function FieldMessage({ id, error, hint }: FieldMessageProps): ReactEleme
     ) : null;
 
   return (
-    <MutedText id={id} role="alert" aria-live="polite" style={[styles.message, styles.error]}>
-      {typeof error === 'string' ? error : t(`field.${error.code}`, { count: error.limit })}
-    </MutedText>
+    <View role="alert" aria-live="polite">
+      <MutedText id={id} style={[styles.message, styles.error]}>
+        {errorText}
+      </MutedText>
+    </View>
   );
 }
 
