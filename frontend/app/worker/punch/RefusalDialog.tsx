@@ -11,14 +11,12 @@ import { usePlatform } from '../../../contexts/PlatformContext';
 import { usePunchFlow } from '../../../contexts/PunchFlowContext';
 import { useFormat } from '../../../hooks/useFormat';
 import { useSiteName } from '../../../hooks/worker/time/clock';
+import type { PunchRefusal } from '../../../hooks/worker/time/usePunchDialog';
 import { useTimeSelector } from '../../../hooks/worker/useTimeSelector';
 import type { SitePunchRequest } from '../../../services/time/punchActions';
-import type { PunchOutcome } from '../../../services/time/recordPunches';
 
 /** After this, the code or position of a refused punch no longer shows that the worker is there. */
 const PROOF_LIFETIME_MS = 2 * MINUTE_MS;
-
-export type PunchRefusal = Exclude<PunchOutcome, { result: 'Recorded' }> | { result: 'NotStored' };
 
 interface RefusalDialogProps {
   refusal: PunchRefusal;

@@ -1,4 +1,4 @@
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import { Text } from 'react-native-paper';
@@ -7,10 +7,10 @@ import { Card } from '../../../components/layouts/Card';
 import { MutedText } from '../../../components/layouts/MutedText';
 import { StatusChip } from '../../../components/feedback/StatusChip';
 import { SPACING } from '../../../constants/theme';
-import { notifyIfSlow } from '../../../hooks/notifyIfSlow';
 import { useAppTheme } from '../../../hooks/useAppTheme';
 import { useFormat } from '../../../hooks/useFormat';
 import type { RankedSite } from '../../../hooks/worker/sites/useNearbySites';
+import { useSlowIndicator } from '../../../hooks/worker/useSlowIndicator';
 
 interface SiteRowProps extends RankedSite {
   onSelect: (site: RankedSite['site']) => Promise<void>;
@@ -20,15 +20,13 @@ export function SiteRow({ site, distanceM, isInside, onSelect }: SiteRowProps): 
   const { t } = useTranslation('clock');
   const { colors } = useAppTheme();
   const { formatDistance } = useFormat();
-  const [isLocating, setIsLocating] = useState(false);
-
-  async function handlePress(): Promise<void> {
-    await notifyIfSlow(onSelect(site), () => setIsLocating(true));
-    setIsLocating(false);
-  }
+  const { isSlow, trackPromise } = useSlowIndicator();
 
   return (
-    <Card onPress={handlePress} style={[styles.row, isInside && { borderColor: colors.working }]}>
+    <Card
+      onPress={() => trackPromise(onSelect(site))}
+      style={[styles.row, isInside && { borderColor: colors.working }]}
+    >
       <View style={styles.details}>
         <View>
           <Text variant="titleMedium">{site.name}</Text>
@@ -43,7 +41,7 @@ export function SiteRow({ site, distanceM, isInside, onSelect }: SiteRowProps): 
           {formatDistance(distanceM, 'up')}
         </MutedText>
       )}
-      {isLocating ? (
+      {isSlow ? (
         <ActivityIndicator color={colors.primary} aria-label={t('location.locating')} />
       ) : (
         <Icon name="chevron-right" />

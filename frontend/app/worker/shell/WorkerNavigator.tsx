@@ -4,20 +4,20 @@ import { useTranslation } from 'react-i18next';
 import { ErrorBoundary } from '../../../components/feedback/ErrorBoundary';
 import { STACK_OPTIONS } from '../../../components/navigation/navigatorOptions';
 import { ThemedNavigationContainer } from '../../../components/navigation/ThemedNavigationContainer';
+import { useOfflinePreload } from '../../../hooks/worker/device/useOfflinePreload';
 import { useAccountLanguageSync } from '../../../hooks/worker/settings';
 import { ArrivalListener } from '../arrival/ArrivalListener';
 import { PunchFlowProvider } from '../punch/PunchFlowProvider';
 import type { WorkerStackParams } from '../routes';
-import { CLOCK_SCREENS, SECONDARY_SCREENS } from './lazyScreens';
+import { CLOCK_SCREENS, CODE_PRELOADER, SECONDARY_SCREENS } from './lazyScreens';
 import { workerLinking } from './linking';
-import { useOfflinePreload } from './useOfflinePreload';
 import { WorkerDrawer } from './WorkerDrawer';
 
 const Stack = createNativeStackNavigator<WorkerStackParams>();
 
 export function WorkerNavigator(): ReactElement {
   const { t } = useTranslation('clock');
-  useOfflinePreload();
+  useOfflinePreload(CODE_PRELOADER);
   useAccountLanguageSync();
   return (
     <ThemedNavigationContainer linking={workerLinking}>

@@ -1,4 +1,7 @@
+import { loadAnimationPlayer } from '../../../components/animations/Animation';
+import { SiteMap } from '../../../components/maps/SiteMap';
 import { createLazyScreen } from '../../../components/navigation/createLazyScreen';
+import type { CodePreloader } from '../../../hooks/worker/device/useOfflinePreload';
 
 export const CLOCK_SCREENS = {
   ScanQr: createLazyScreen(async () => (await import('../punch/ScanQrScreen')).ScanQrScreen),
@@ -50,4 +53,18 @@ export const SECONDARY_SCREENS = {
   ),
   Privacy: createLazyScreen(async () => (await import('../settings/PrivacyScreen')).PrivacyScreen),
   Map: createLazyScreen(async () => (await import('../map/MapScreen')).MapScreen),
+};
+
+function preloadScreens(
+  screens: Record<string, { preload(): Promise<boolean> }>,
+): Promise<unknown> {
+  return Promise.all(Object.values(screens).map((screen) => screen.preload()));
+}
+
+export const CODE_PRELOADER: CodePreloader = {
+  preloadClockCode: () => preloadScreens(CLOCK_SCREENS),
+  async preloadSecondaryCode() {
+    await Promise.all([preloadScreens(SECONDARY_SCREENS), loadAnimationPlayer()]);
+    await SiteMap.preload();
+  },
 };

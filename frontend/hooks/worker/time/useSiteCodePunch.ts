@@ -3,8 +3,8 @@ import { useEffect, useRef, useState } from 'react';
 import type { PunchParams } from '../../../app/worker/routes';
 import { useFieldServices } from '../../../contexts/FieldServicesContext';
 import { usePunchFlow } from '../../../contexts/PunchFlowContext';
+import { notifyIfSlow } from '../../../services/platform/notifyIfSlow';
 import { recognizeSiteCode } from '../../../services/time/siteCodes';
-import { notifyIfSlow } from '../../notifyIfSlow';
 
 interface SiteCodePunch {
   phase: 'Reading' | 'Checking' | 'Unrecognized';

@@ -1,4 +1,4 @@
-import { raceTimeout } from '../services/platform/timeout';
+import { raceTimeout } from './timeout';
 
 /** No frame comes while the app is in the background. */
 const FRAME_TIMEOUT_MS = 500;
