@@ -49,3 +49,18 @@ export function useDeleteMileageRate(): Mutation<Acknowledgement, string> {
 export function useOfficeReceiptPhoto(expenseId: string, photoId: string): ImageState {
   return useOfficePhoto(`${PATH}/${expenseId}/photos/${photoId}`);
 }
+
+type ExpenseWarning = 'MissingPhotos' | 'SamePhoto' | 'SameDetails' | 'HandedOver';
+
+export function isApprovable({ status, missingPhotoIds }: OfficeExpense): boolean {
+  return status === 'Submitted' && missingPhotoIds.length === 0;
+}
+
+export function listWarnings(expense: OfficeExpense): ExpenseWarning[] {
+  const warnings: ExpenseWarning[] = [];
+  if (expense.status === 'Submitted' && expense.missingPhotoIds.length > 0)
+    warnings.push('MissingPhotos');
+  if (expense.possibleDuplicate) warnings.push(expense.possibleDuplicate.reason);
+  if (expense.handedOver) warnings.push('HandedOver');
+  return warnings;
+}

@@ -12,6 +12,10 @@ export function useWorkOrders(): WorkOrder[] {
   return useTimeSelector((nowMs) => orders.filter((order) => isWorkOrderVisible(order, nowMs)));
 }
 
+export function useWorkOrder(workOrderId: string | null): WorkOrder | undefined {
+  return useWorkOrders().find(({ id }) => id === workOrderId);
+}
+
 export function useTodaysWorkOrders(): WorkOrder[] {
   const today = useTimeSelector(getLocalDay);
   return useWorkOrders().filter((order) => isScheduledWithin(order, today));

@@ -1,6 +1,8 @@
 import {
   compareStrings,
   getCurrentFlags,
+  isEntrySubmitted,
+  isReviewFlag,
   TIMESHEET_DAY_COUNT,
   type RejectedPunch,
   type SyncState,
@@ -16,6 +18,8 @@ import { getLocalDay, selectEntries } from './entries';
 
 export interface TimesheetEntry extends TimeEntry {
   syncState: Exclude<SyncState, 'Rejected'>;
+  /** True while the office has yet to decide on a flag of the entry. */
+  needsReview: boolean;
   /** The number of midnights between start and end. */
   endDayOffset: number;
   /** The change of the phone's UTC offset during the entry: -60 when the clocks went back an hour. */
@@ -54,9 +58,12 @@ function listTimesheetEntries(records: UserRecords, nowMs: number): TimesheetEnt
   return selectEntries(records).map((entry) => {
     const start = new Date(entry.startAt);
     const end = new Date(entry.endAt ?? entry.startAt);
+    const flags = getCurrentFlags(entry, nowMs);
     return {
       ...entry,
-      flags: getCurrentFlags(entry, nowMs),
+      flags,
+      needsReview:
+        entry.status !== 'Voided' && !isEntrySubmitted(entry.status) && flags.some(isReviewFlag),
       syncState:
         pendingIds.has(entry.id) || pendingIds.has(entry.outPunchId) ? 'Pending' : 'Synced',
       endDayOffset: differenceInCalendarDays(end, start),

@@ -11,14 +11,13 @@ import { DateRangeFilter } from '../../../components/office/list/DateRangeFilter
 import { OptionFilter, RecordFilter } from '../../../components/office/list/filters';
 import { ResourceList } from '../../../components/office/list/ResourceList';
 import { CLIENT_OPTIONS } from '../../../hooks/office/company/clients';
-import { useOfficeExpenses } from '../../../hooks/office/expenses';
+import { isApprovable, listWarnings, useOfficeExpenses } from '../../../hooks/office/expenses';
 import { useListState } from '../../../hooks/office/listState';
 import { PERSON_OPTIONS } from '../../../hooks/office/company/people';
 import { useFormat } from '../../../hooks/useFormat';
 import { useMileageFormat } from '../../../hooks/useMileageFormat';
 import type { OfficeScreenProps } from '../shell/section';
 import { ApproveManyButton } from './ApproveManyButton';
-import { isApprovable, listWarnings } from './expenseWarnings';
 
 function ExpenseFilters(): ReactElement {
   const { t } = useTranslation(['expenses', 'officeExpenses', 'office']);

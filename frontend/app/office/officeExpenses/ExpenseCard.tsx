@@ -4,11 +4,10 @@ import { useTranslation } from 'react-i18next';
 import { Card } from '../../../components/layouts/Card';
 import { DecisionCard } from '../../../components/office/DecisionCard';
 import { useSnackbar } from '../../../contexts/SnackbarContext';
-import { useDecideExpense } from '../../../hooks/office/expenses';
+import { isApprovable, useDecideExpense } from '../../../hooks/office/expenses';
 import { useFormat } from '../../../hooks/useFormat';
 import { useMileageFormat } from '../../../hooks/useMileageFormat';
 import { ExpenseEvidence } from './ExpenseEvidence';
-import { isApprovable } from './expenseWarnings';
 
 /** An expense with the decisions that its status allows. */
 export function ExpenseCard({ expense }: { expense: OfficeExpense }): ReactElement {

@@ -11,7 +11,7 @@ import { useOfficeSession } from '../../../hooks/office/session';
 import { useBreakpoint } from '../../../hooks/useBreakpoint';
 import { useFormat } from '../../../hooks/useFormat';
 import { useMileageFormat } from '../../../hooks/useMileageFormat';
-import { ExpenseWarnings } from './expenseWarnings';
+import { ExpenseWarningNotices } from './ExpenseWarningNotices';
 
 const RECEIPT_WIDTH = 208;
 
@@ -99,7 +99,7 @@ export function ExpenseEvidence({ expense }: { expense: OfficeExpense }): ReactE
         {longDetails.map(({ label, value }) =>
           value ? <DetailRow key={label} label={label} value={value} /> : null,
         )}
-        <ExpenseWarnings expense={expense} />
+        <ExpenseWarningNotices expense={expense} />
       </View>
     </Row>
   );

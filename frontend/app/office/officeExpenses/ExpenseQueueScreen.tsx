@@ -5,13 +5,12 @@ import { PageHeading } from '../../../components/layouts/PageHeading';
 import { Screen } from '../../../components/layouts/Screen';
 import { RecordFilter } from '../../../components/office/list/filters';
 import { PagedView } from '../../../components/office/list/PagedView';
-import { useOfficeExpenses } from '../../../hooks/office/expenses';
+import { listWarnings, useOfficeExpenses } from '../../../hooks/office/expenses';
 import { useListState } from '../../../hooks/office/listState';
 import { PERSON_OPTIONS } from '../../../hooks/office/company/people';
 import type { OfficeScreenProps } from '../shell/section';
 import { ApproveManyButton } from './ApproveManyButton';
 import { ExpenseCard } from './ExpenseCard';
-import { listWarnings } from './expenseWarnings';
 
 /** Smaller than a list's page, because each card downloads its photos. */
 const PAGE_SIZE = 10;

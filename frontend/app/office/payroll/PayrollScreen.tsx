@@ -1,10 +1,5 @@
 import { addCalendarDays } from '@crewstamp/core';
-import {
-  getPayPeriod,
-  PAYROLL_FORMATS,
-  type PayPeriod,
-  type PayRules,
-} from '@crewstamp/core/office';
+import { PAYROLL_FORMATS } from '@crewstamp/core/office';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../../components/buttons/Button';
@@ -13,23 +8,12 @@ import { PageHeading } from '../../../components/layouts/PageHeading';
 import { Screen } from '../../../components/layouts/Screen';
 import { QueryView } from '../../../components/office/QueryView';
 import { useCompanyToday } from '../../../hooks/office/dates';
-import { usePayrollBatches } from '../../../hooks/office/pay/payroll';
+import { parseDate } from '../../../hooks/office/forms/formValues';
+import { selectPayPeriod, usePayrollBatches } from '../../../hooks/office/pay/payroll';
 import { useOfficeSession } from '../../../hooks/office/session';
 import { useFormat } from '../../../hooks/useFormat';
-import { parseDateParam } from '../schedule/weekDays';
 import type { OfficeScreenProps } from '../shell/section';
 import { ClosingSteps } from './ClosingSteps';
-
-/** Without a chosen `date`, returns the period after the last batch, or else the last that has ended. */
-function selectPeriod(
-  rules: PayRules,
-  { date, firstOpenDate, today }: { date?: string; firstOpenDate?: string; today: string },
-): PayPeriod {
-  if (firstOpenDate === undefined)
-    return getPayPeriod(rules, date ?? addCalendarDays(getPayPeriod(rules, today).from, -1));
-  const firstOpenPeriod = { from: firstOpenDate, to: getPayPeriod(rules, firstOpenDate).to };
-  return date && date > firstOpenPeriod.to ? getPayPeriod(rules, date) : firstOpenPeriod;
-}
 
 export function PayrollScreen({ navigation, route }: OfficeScreenProps<'Payroll'>): ReactElement {
   const { t } = useTranslation('payroll');
@@ -71,8 +55,8 @@ export function PayrollScreen({ navigation, route }: OfficeScreenProps<'Payroll'
     <QueryView query={batches}>
       {({ items: [lastBatch] }) => {
         const firstOpenDate = lastBatch && addCalendarDays(lastBatch.to, 1);
-        const period = selectPeriod(payRules, {
-          date: parseDateParam(route.params?.date),
+        const period = selectPayPeriod(payRules, {
+          date: parseDate(route.params?.date),
           firstOpenDate,
           today,
         });

@@ -1,9 +1,4 @@
-import {
-  countEntryMinutes,
-  isReviewFlag,
-  type CorrectedTime,
-  type EntryTimes,
-} from '@crewstamp/core';
+import { countEntryMinutes, isReviewFlag, type CorrectedTime } from '@crewstamp/core';
 import type { ReviewDecision, ReviewItem } from '@crewstamp/core/office';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -16,7 +11,7 @@ import { DecisionCard } from '../../../components/office/DecisionCard';
 import { TimesRow } from '../../../components/time/TimesRow';
 import { SPACING } from '../../../constants/theme';
 import { useSnackbar } from '../../../contexts/SnackbarContext';
-import { useReviewActions } from '../../../hooks/office/time/review';
+import { canAccept, getProposedTimes, useReviewActions } from '../../../hooks/office/time/review';
 import { useFormat } from '../../../hooks/useFormat';
 import { AmendButton } from '../timeEntries/AmendButton';
 import { FlagExplanations } from '../timeEntries/entryChips';
@@ -32,16 +27,6 @@ interface ReviewCardProps {
   item: ReviewItem;
   isSelected: boolean;
   onSelect: (isSelected: boolean) => void;
-}
-
-function canAccept({ entry, request, rejectReason, overlappingEntries }: ReviewItem): boolean {
-  if (request) return request.wasAbsent || overlappingEntries.length === 0;
-  return entry ? entry.endAt !== null : rejectReason !== 'Malformed';
-}
-
-/** An Out without an In is proposed to start where the preceding entry ended. */
-function getProposedTimes({ request, entry, precedingEntry }: ReviewItem): EntryTimes | null {
-  return request ?? (entry && { ...entry, startAt: precedingEntry?.endAt ?? entry.startAt });
 }
 
 function UncountedTime({ item }: { item: ReviewItem }): ReactElement | null {

@@ -10,6 +10,7 @@ import { Row } from '../../../components/layouts/Row';
 import { Screen } from '../../../components/layouts/Screen';
 import { PagedView } from '../../../components/office/list/PagedView';
 import { useCompanyToday } from '../../../hooks/office/dates';
+import { parseDate } from '../../../hooks/office/forms/formValues';
 import { useListParams, useListState } from '../../../hooks/office/listState';
 import { useSchedule } from '../../../hooks/office/workOrders/schedule';
 import { useOfficeSession } from '../../../hooks/office/session';
@@ -19,7 +20,7 @@ import type { OfficeScreenProps } from '../shell/section';
 import { DayList } from './board/DayList';
 import type { BoardActions } from './board/types';
 import { WeekBoard } from './board/WeekBoard';
-import { listWeekDays, parseDateParam } from './weekDays';
+import { listWeekDays } from './weekDays';
 
 const PEOPLE_PER_PAGE = 75;
 
@@ -29,7 +30,7 @@ export function ScheduleScreen({ navigation }: OfficeScreenProps<'Schedule'>): R
   const isDesktop = useBreakpoint('desktop');
   const today = useCompanyToday();
   const [params, setParams] = useListParams();
-  const date = parseDateParam(params.date) ?? today;
+  const date = parseDate(params.date) ?? today;
   const weekStart = getIsoWeekStart(date);
   const days = listWeekDays(weekStart, today, useOfficeSession().company.timeZone);
   const list = useListState(['date']);

@@ -1,14 +1,9 @@
-import { addCalendarDays, dateSchema, validateInput, type TimeRange } from '@crewstamp/core';
+import { addCalendarDays, type TimeRange } from '@crewstamp/core';
 import { DAYS_PER_WEEK, getRangeOfDates } from '@crewstamp/core/office';
 
 export interface Day extends TimeRange {
   date: string;
   isToday: boolean;
-}
-
-/** Returns undefined unless `text`, which comes from the URL, is a valid date. */
-export function parseDateParam(text: string | undefined): string | undefined {
-  return validateInput(dateSchema, text).isValid ? text : undefined;
 }
 
 export function listWeekDays(weekStart: string, today: string, timeZone: string): Day[] {

@@ -1,4 +1,3 @@
-import { dateSchema, validateInput } from '@crewstamp/core';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
@@ -17,6 +16,7 @@ import {
   useStatementPreview,
 } from '../../../hooks/office/billing/statements';
 import { useFormatTotals } from '../../../hooks/office/billing/useFormatTotals';
+import { parseDate } from '../../../hooks/office/forms/formValues';
 import type { OfficeScreenProps } from '../shell/section';
 import { Charges } from './Charges';
 import { MissingItems } from './MissingItems';
@@ -30,7 +30,7 @@ export function NewStatementScreen({
   const { clientId } = route.params;
   const today = useCompanyToday();
   const [to, setTo] = useState(today);
-  const isDateValid = validateInput(dateSchema, to).isValid;
+  const isDateValid = parseDate(to) !== undefined;
   const query = useStatementPreview({ clientId, to: isDateValid ? to : today });
   const { data: settings } = useBillingSettings();
   const issueMutation = useIssueStatement();

@@ -14,11 +14,11 @@ import { Screen } from '../../../components/layouts/Screen';
 import { OptionFilter } from '../../../components/office/list/filters';
 import { PagedView } from '../../../components/office/list/PagedView';
 import { useCompanyToday } from '../../../hooks/office/dates';
+import { parseDate } from '../../../hooks/office/forms/formValues';
 import { useListState } from '../../../hooks/office/listState';
 import { useOfficeSession } from '../../../hooks/office/session';
 import { useTimesheets } from '../../../hooks/office/pay/timesheets';
 import { useBreakpoint } from '../../../hooks/useBreakpoint';
-import { parseDateParam } from '../schedule/weekDays';
 import type { OfficeScreenProps } from '../shell/section';
 import { ApproveCleanButton } from './ApproveCleanButton';
 import { MarkerLegend } from './DayCell';
@@ -40,7 +40,7 @@ export function TimesheetsScreen({
   const Grid = useBreakpoint('wide') ? TimesheetTable : TimesheetCards;
   const period = getPayPeriod(
     payRules ?? CLOCKED_TIME_RULES,
-    parseDateParam(route.params?.date) ?? today,
+    parseDate(route.params?.date) ?? today,
   );
   const list = useListState(['date']);
   const query = useTimesheets({ ...list.queryParams, ...period });

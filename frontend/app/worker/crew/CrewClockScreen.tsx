@@ -17,7 +17,7 @@ import { usePunchFlow } from '../../../contexts/PunchFlowContext';
 import { useFormat } from '../../../hooks/useFormat';
 import { useClockActions, useSiteName } from '../../../hooks/worker/time/clock';
 import { useCrewSelection } from '../../../hooks/worker/time/crew';
-import { useWorkOrders } from '../../../hooks/worker/workOrders';
+import { useWorkOrder } from '../../../hooks/worker/workOrders';
 import type { CrewPunchRequest } from '../../../services/time/crewActions';
 import { usePunchMethods, type PunchMethodOption } from '../punch/punchMethods';
 import type { WorkerNavigation, WorkerScreenProps } from '../routes';
@@ -125,7 +125,7 @@ function CrewClock({ order }: { order: WorkOrder }): ReactElement {
 
 export function CrewClockScreen({ route }: WorkerScreenProps<'CrewClock'>): ReactElement {
   const { t } = useTranslation('crew');
-  const order = useWorkOrders().find(({ id }) => id === route.params.workOrderId);
+  const order = useWorkOrder(route.params.workOrderId);
   if (order && isLedByAssignee(order)) return <CrewClock order={order} />;
   return (
     <Screen>

@@ -25,7 +25,7 @@ import {
   useSignOffPhotos,
   type SignOffEditor,
 } from '../../../hooks/worker/signOffs';
-import { useWorkOrders } from '../../../hooks/worker/workOrders';
+import { useWorkOrder } from '../../../hooks/worker/workOrders';
 import type { LocalSignOff } from '../../../services/store/records';
 import { PhotoField } from '../photos/PhotoField';
 import type { WorkerScreenProps } from '../routes';
@@ -202,7 +202,7 @@ function SignOffForm({
 export function SignOffScreen({ route, navigation }: WorkerScreenProps<'SignOff'>): ReactElement {
   const { t } = useTranslation('workOrders');
   const { workOrderId } = route.params;
-  const order = useWorkOrders().find(({ id }) => id === workOrderId);
+  const order = useWorkOrder(workOrderId);
   const initialDraft = useInitialSignOff(workOrderId, order);
 
   return initialDraft ? (

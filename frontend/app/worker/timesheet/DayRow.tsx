@@ -19,7 +19,7 @@ import type {
 } from '../../../services/time/timesheet';
 import type { WorkerNavigation } from '../routes';
 import { SyncStateChip } from '../sync/SyncStateChip';
-import { EntryChips, needsReview } from './EntryChips';
+import { EntryChips } from './EntryChips';
 import { UnpaidGapRow } from './UnpaidGapRow';
 import { useEntryText } from './useEntryText';
 
@@ -98,7 +98,7 @@ export function DayRow({ day, isToday }: { day: TimesheetDay; isToday: boolean }
   const styles = useStyles();
   const { formatDate, formatDuration } = useFormat();
   const { startAt, entries, rejectedPunches, totalMinutes } = day;
-  const hasProblem = rejectedPunches.length > 0 || entries.some(needsReview);
+  const hasProblem = rejectedPunches.length > 0 || entries.some((entry) => entry.needsReview);
   const hasFinishedEntry = entries.some(({ endAt }) => endAt !== null);
 
   return (

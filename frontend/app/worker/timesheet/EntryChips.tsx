@@ -6,10 +6,6 @@ import { CorrectionChip } from '../../../components/time/CorrectionChip';
 import type { TimesheetEntry } from '../../../services/time/timesheet';
 import { SyncStateChip } from '../sync/SyncStateChip';
 
-export function needsReview({ status, flags }: TimesheetEntry): boolean {
-  return status !== 'Voided' && !isEntrySubmitted(status) && flags.some(isReviewFlag);
-}
-
 /** The sync state, and the office's approval or the flags that it has yet to review. */
 export function EntryChips({ entry }: { entry: TimesheetEntry }): ReactElement {
   const { t } = useTranslation('time');

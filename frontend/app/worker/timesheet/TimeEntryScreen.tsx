@@ -16,7 +16,7 @@ import { useCorrectionHistory } from '../../../hooks/worker/time/corrections';
 import { useTimesheetEntry } from '../../../hooks/worker/time/timesheet';
 import type { TimesheetEntry } from '../../../services/time/timesheet';
 import type { WorkerNavigation, WorkerScreenProps } from '../routes';
-import { EntryChips, needsReview } from './EntryChips';
+import { EntryChips } from './EntryChips';
 import { HistoryCard } from './HistoryCard';
 import { NoteEditor } from './NoteEditor';
 import { PunchReceipts } from './PunchReceipts';
@@ -73,12 +73,12 @@ function EntryDetails({ entry }: { entry: TimesheetEntry }): ReactElement {
       {entry.flags.map((flag) => (
         <Notice
           key={flag}
-          tone={isReviewFlag(flag) && needsReview(entry) ? 'attention' : 'neutral'}
+          tone={isReviewFlag(flag) && entry.needsReview ? 'attention' : 'neutral'}
           title={t(`time:flags.${flag}.label`)}
           message={t(`time:flags.${flag}.explanation`)}
         />
       ))}
-      {needsReview(entry) && <MutedText>{t('reviewHint')}</MutedText>}
+      {entry.needsReview && <MutedText>{t('reviewHint')}</MutedText>}
       <EntryCorrections entry={entry} />
       <NoteEditor entry={entry} />
       <PunchReceipts entry={entry} />

@@ -15,7 +15,7 @@ import { Screen } from '../../../components/layouts/Screen';
 import { SPACING } from '../../../constants/theme';
 import { usePunchFlow } from '../../../contexts/PunchFlowContext';
 import { useClockState } from '../../../hooks/worker/time/clock';
-import { useClientName, useWorkOrders, useWorkOrderSite } from '../../../hooks/worker/workOrders';
+import { useClientName, useWorkOrder, useWorkOrderSite } from '../../../hooks/worker/workOrders';
 import { CallContactButton } from '../crew/CallContactButton';
 import { CrewCard } from '../crew/CrewCard';
 import type { WorkerNavigation, WorkerScreenProps } from '../routes';
@@ -71,7 +71,7 @@ export function WorkOrderScreen({
   const { workOrderId } = route.params;
   const { openClockInChoice } = usePunchFlow();
   const clockState = useClockState();
-  const order = useWorkOrders().find(({ id }) => id === workOrderId);
+  const order = useWorkOrder(workOrderId);
 
   if (!order) {
     return (

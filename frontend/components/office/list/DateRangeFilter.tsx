@@ -1,6 +1,7 @@
-import { addCalendarDays, dateSchema, validateInput, type FieldError } from '@crewstamp/core';
+import { addCalendarDays, type FieldError } from '@crewstamp/core';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { parseDate } from '../../../hooks/office/forms/formValues';
 import { useListParams } from '../../../hooks/office/listState';
 import { useCompanyToday } from '../../../hooks/office/dates';
 import { useFormat } from '../../../hooks/useFormat';
@@ -24,14 +25,7 @@ const PRESETS = [
 ] as const;
 
 function getDateError(date: string): FieldError | undefined {
-  return date === '' || validateInput(dateSchema, date).isValid
-    ? undefined
-    : { code: 'InvalidDate' };
-}
-
-/** A URL can hold any text. */
-function readDateParam(text = ''): string {
-  return getDateError(text) ? '' : text;
+  return date === '' || parseDate(date) ? undefined : { code: 'InvalidDate' };
 }
 
 interface DateRangeDialogProps {
@@ -102,7 +96,7 @@ export function DateRangeFilter(): ReactElement {
   const { t } = useTranslation('office');
   const { formatCalendarDate } = useFormat();
   const [params, setParams] = useListParams();
-  const range = { from: readDateParam(params.from), to: readDateParam(params.to) };
+  const range = { from: parseDate(params.from) ?? '', to: parseDate(params.to) ?? '' };
   const isActive = params.from !== undefined || params.to !== undefined;
 
   function formatRange(): string {

@@ -1,4 +1,4 @@
-import { formatDecimalAmount, parseAmount } from '@crewstamp/core';
+import { dateSchema, formatDecimalAmount, parseAmount, validateInput } from '@crewstamp/core';
 import { localizeDecimal } from '../../../services/i18n/format';
 
 /** Converts the text of an optional field. Blank text clears the value. */
@@ -27,4 +27,9 @@ export function formatOptionalAmount(
 ): string {
   if (amountMinor === null) return '';
   return localizeDecimal(formatDecimalAmount(amountMinor, currency), locale);
+}
+
+/** Returns undefined unless `text`, from a field or the URL, is a valid `YYYY-MM-DD` date. */
+export function parseDate(text: string | undefined): string | undefined {
+  return validateInput(dateSchema, text).isValid ? text : undefined;
 }

@@ -1,10 +1,13 @@
-import { MINUTE_MS } from '@crewstamp/core';
+import { addCalendarDays, MINUTE_MS } from '@crewstamp/core';
 import {
+  getPayPeriod,
   payrollBatchSchema,
   payrollPreviewSchema,
   type NewPayrollBatch,
+  type PayPeriod,
   type PayrollBatch,
   type PayrollPreview,
+  type PayRules,
 } from '@crewstamp/core/office';
 import { useIsFocused } from '@react-navigation/native';
 import { keepPreviousData, useQuery, type UseQueryResult } from '@tanstack/react-query';
@@ -62,4 +65,15 @@ export function usePayrollDownload(
     fileName: name,
     timeout: PAYROLL_TIMEOUT_MS,
   }));
+}
+
+/** Without a chosen `date`, returns the period after the last batch, or else the last that has ended. */
+export function selectPayPeriod(
+  rules: PayRules,
+  { date, firstOpenDate, today }: { date?: string; firstOpenDate?: string; today: string },
+): PayPeriod {
+  if (firstOpenDate === undefined)
+    return getPayPeriod(rules, date ?? addCalendarDays(getPayPeriod(rules, today).from, -1));
+  const firstOpenPeriod = { from: firstOpenDate, to: getPayPeriod(rules, firstOpenDate).to };
+  return date && date > firstOpenPeriod.to ? getPayPeriod(rules, date) : firstOpenPeriod;
 }

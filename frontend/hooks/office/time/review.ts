@@ -1,4 +1,4 @@
-import { acknowledgementSchema, type CorrectedTime } from '@crewstamp/core';
+import { acknowledgementSchema, type CorrectedTime, type EntryTimes } from '@crewstamp/core';
 import {
   decisionResultsSchema,
   reviewItemSchema,
@@ -54,4 +54,23 @@ export function useReviewActions(): ReviewActions {
       });
     },
   };
+}
+
+export function canAccept({
+  entry,
+  request,
+  rejectReason,
+  overlappingEntries,
+}: ReviewItem): boolean {
+  if (request) return request.wasAbsent || overlappingEntries.length === 0;
+  return entry ? entry.endAt !== null : rejectReason !== 'Malformed';
+}
+
+/** An Out without an In is proposed to start where the preceding entry ended. */
+export function getProposedTimes({
+  request,
+  entry,
+  precedingEntry,
+}: ReviewItem): EntryTimes | null {
+  return request ?? (entry && { ...entry, startAt: precedingEntry?.endAt ?? entry.startAt });
 }

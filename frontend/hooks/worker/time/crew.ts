@@ -1,4 +1,10 @@
-import { SECOND_MS, type WorkOrder } from '@crewstamp/core';
+import {
+  isLedByAssignee,
+  isWorkOrderOpen,
+  SECOND_MS,
+  type ClockState,
+  type WorkOrder,
+} from '@crewstamp/core';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { usePlatform } from '../../../contexts/PlatformContext';
@@ -10,6 +16,7 @@ import {
 } from '../../../services/time/crewStates';
 import { useAllRecords, useRecords } from '../useFieldStore';
 import { useCurrentTime, useTimeSelector } from '../useTimeSelector';
+import { useTodaysWorkOrders, useWorkOrder } from '../workOrders';
 
 interface CrewSelection {
   members: MemberState[];
@@ -63,6 +70,14 @@ export function useCrewSelection(order: WorkOrder): CrewSelection {
     selectMember: (userId, isSelected) =>
       setChoices({ ...choices, [getChoiceKey(userId)]: isSelected }),
   };
+}
+
+/** The order whose crew the worker leads: the current one, else today's first open or last one. */
+export function useLedWorkOrder(state: ClockState): WorkOrder | undefined {
+  const currentOrder = useWorkOrder(state.status === 'Off' ? null : state.entry.workOrderId);
+  const todaysOrders = useTodaysWorkOrders().filter(isLedByAssignee);
+  if (currentOrder && isLedByAssignee(currentOrder)) return currentOrder;
+  return todaysOrders.find(isWorkOrderOpen) ?? todaysOrders.at(-1);
 }
 
 /** The name of the lead who may have clocked the worker in without this phone knowing. */

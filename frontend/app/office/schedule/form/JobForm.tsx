@@ -15,6 +15,7 @@ import { HourlyRateField } from '../../../../components/office/form/HourlyRateFi
 import { RecordField } from '../../../../components/office/form/RecordField';
 import { QueryView } from '../../../../components/office/QueryView';
 import { useCompanyToday } from '../../../../hooks/office/dates';
+import { parseDate } from '../../../../hooks/office/forms/formValues';
 import {
   useJob,
   useSaveJob,
@@ -28,7 +29,6 @@ import { useFormat } from '../../../../hooks/useFormat';
 import type { OfficeScreenProps } from '../../shell/section';
 import { ScopeField, type ScopeContext } from '../changeScope';
 import { JobReportCard } from '../JobReportCard';
-import { parseDateParam } from '../weekDays';
 import { AssigneeField, CrewField } from './CrewField';
 import { DoubleBookingNotice, useFormDoubleBookings } from './doubleBookings';
 import {
@@ -153,7 +153,7 @@ function JobForm({ initialValues, existing, onClose }: JobFormProps): ReactEleme
 export function NewJobScreen({ navigation, route }: OfficeScreenProps<'NewJob'>): ReactElement {
   const today = useCompanyToday();
   const { date, assigneeId } = route.params ?? {};
-  const values = createJobValues(parseDateParam(date) ?? today, assigneeId ? [assigneeId] : []);
+  const values = createJobValues(parseDate(date) ?? today, assigneeId ? [assigneeId] : []);
   return <JobForm initialValues={values} onClose={navigation.goBack} />;
 }
 

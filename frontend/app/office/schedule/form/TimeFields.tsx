@@ -7,9 +7,9 @@ import { TextField } from '../../../../components/forms/TextField';
 import { FieldColumns } from '../../../../components/layouts/Fieldset';
 import { MutedText } from '../../../../components/layouts/MutedText';
 import { formatTimeZone } from '../../../../components/office/form/TimeZoneField';
+import { parseDate } from '../../../../hooks/office/forms/formValues';
 import { useOfficeSession } from '../../../../hooks/office/session';
 import type { OfficeForm } from '../../../../hooks/office/forms/useOfficeForm';
-import { parseDateParam } from '../weekDays';
 import { getEndDate, type JobValues, type TimeValues } from './jobValues';
 
 export type JobFields = Pick<OfficeForm<JobValues>, 'getFieldProps'>;
@@ -28,7 +28,7 @@ export function TimeFields({ getFieldProps }: JobFields): ReactElement {
   const { timeZone } = useOfficeSession().company;
   const values = getTimeValues({ getFieldProps });
   const startError = getFieldProps('startAt').error;
-  const hasStartDate = parseDateParam(values.startDate) !== undefined;
+  const hasStartDate = parseDate(values.startDate) !== undefined;
 
   return (
     <>

@@ -11,11 +11,11 @@ import {
 } from '@crewstamp/core/office';
 import {
   formatOptionalAmount,
+  parseDate,
   parseDecimal,
   parseOptionalAmount,
 } from '../../../../hooks/office/forms/formValues';
 import type { ChangeScope } from '../../../../hooks/office/workOrders/schedule';
-import { parseDateParam } from '../weekDays';
 
 /** `startAt` and `endAt` hold `HH:mm`. They have the API's names so that its errors reach them. */
 export interface TimeValues {
@@ -45,14 +45,14 @@ export interface JobValues extends TimeValues {
 }
 
 export function getEndDate({ startDate, startAt, endAt, endDate }: TimeValues): string {
-  if (endDate || !parseDateParam(startDate)) return endDate;
+  if (endDate || !parseDate(startDate)) return endDate;
   return endAt && endAt < startAt ? addCalendarDays(startDate, 1) : startDate;
 }
 
 /** An incomplete date or time yields an empty instant. */
 export function toTimeWindow(values: TimeValues, timeZone: string): TimeWindow {
   const toInstant = (date: string, time: string): string =>
-    parseDateParam(date) && time ? getInstantOfLocalTime(date, time, timeZone) : '';
+    parseDate(date) && time ? getInstantOfLocalTime(date, time, timeZone) : '';
   return {
     startAt: toInstant(values.startDate, values.startAt),
     endAt: toInstant(getEndDate(values), values.endAt),

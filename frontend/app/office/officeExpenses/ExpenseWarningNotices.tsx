@@ -4,24 +4,10 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../../components/buttons/Button';
 import { Notice } from '../../../components/feedback/Notice';
+import { listWarnings } from '../../../hooks/office/expenses';
 import type { OfficeScreenProps } from '../shell/section';
 
-type ExpenseWarning = 'MissingPhotos' | 'SamePhoto' | 'SameDetails' | 'HandedOver';
-
-export function isApprovable({ status, missingPhotoIds }: OfficeExpense): boolean {
-  return status === 'Submitted' && missingPhotoIds.length === 0;
-}
-
-export function listWarnings(expense: OfficeExpense): ExpenseWarning[] {
-  const warnings: ExpenseWarning[] = [];
-  if (expense.status === 'Submitted' && expense.missingPhotoIds.length > 0)
-    warnings.push('MissingPhotos');
-  if (expense.possibleDuplicate) warnings.push(expense.possibleDuplicate.reason);
-  if (expense.handedOver) warnings.push('HandedOver');
-  return warnings;
-}
-
-export function ExpenseWarnings({ expense }: { expense: OfficeExpense }): ReactElement[] {
+export function ExpenseWarningNotices({ expense }: { expense: OfficeExpense }): ReactElement[] {
   const { t } = useTranslation('officeExpenses');
   const navigation = useNavigation<OfficeScreenProps<'ExpenseQueue'>['navigation']>();
   const { possibleDuplicate } = expense;
