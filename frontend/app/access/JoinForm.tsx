@@ -5,9 +5,9 @@ import { StyleSheet, View } from 'react-native';
 import { Button } from '../../components/buttons/Button';
 import { CameraGate } from '../../components/camera/CameraGate';
 import { QrViewfinder } from '../../components/camera/QrViewfinder';
+import { ErrorNotice } from '../../components/feedback/ErrorNotice';
 import { SubmitContext, TextField } from '../../components/forms/TextField';
 import { MutedText } from '../../components/layouts/MutedText';
-import { Notice } from '../../components/feedback/Notice';
 import { BottomSheet } from '../../components/modals/BottomSheet';
 import { RADIUS } from '../../constants/theme';
 import { useJoinForm } from '../../hooks/worker/useJoinForm';
@@ -69,7 +69,7 @@ export function JoinForm(): ReactElement {
         autoCorrect={false}
       />
       <TextField {...nameField} label={t('join.name')} hint={t('join.nameHint')} />
-      {failureMessage ? <Notice tone="error" message={failureMessage} /> : null}
+      <ErrorNotice message={failureMessage} />
       <Button label={t('join.submit')} isLoading={isSubmitting} onPress={submit} />
       {isScanning && (
         <JoinScanner onRead={codeField.onChange} onDismiss={() => setIsScanning(false)} />

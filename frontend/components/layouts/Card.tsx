@@ -1,9 +1,9 @@
 import type { ReactElement, ReactNode } from 'react';
 import { Pressable, View, type StyleProp, type ViewStyle } from 'react-native';
-import { Text } from 'react-native-paper';
 import { RADIUS, SPACING } from '../../constants/theme';
 import { BackgroundContext } from '../../contexts/BackgroundContext';
 import { createThemedStyles } from '../../hooks/useAppTheme';
+import { SectionHeading } from './SectionHeading';
 
 interface CardProps {
   children: ReactNode;
@@ -27,11 +27,7 @@ export function Card({
   const styles = useStyles();
   const content = (
     <BackgroundContext value="surface">
-      {title ? (
-        <Text role="heading" aria-level={3} variant="titleMedium">
-          {title}
-        </Text>
-      ) : null}
+      {title ? <SectionHeading title={title} /> : null}
       {children}
     </BackgroundContext>
   );

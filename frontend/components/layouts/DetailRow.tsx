@@ -34,6 +34,17 @@ export function DetailRow({ label, value, icon, children }: DetailRowProps): Rea
   );
 }
 
+interface OptionalDetail extends Pick<DetailRowProps, 'label' | 'icon'> {
+  value: string | null | undefined;
+}
+
+/** Renders a DetailRow for each of `details` that has a value. */
+export function DetailRows({ details }: { details: readonly OptionalDetail[] }): ReactNode {
+  return details.map(({ value, ...rowProps }, index) =>
+    value ? <DetailRow key={index} {...rowProps} value={value} /> : null,
+  );
+}
+
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', gap: SPACING.md },
   icon: { paddingTop: SPACING.sm },

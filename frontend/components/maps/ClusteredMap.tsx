@@ -22,7 +22,6 @@ export function ClusteredMap({
   position,
   onMarkerPress,
   onMapPress,
-  children,
 }: SiteMapProps): ReactElement {
   const { t } = useTranslation('map');
   const styles = useStyles();
@@ -90,7 +89,6 @@ export function ClusteredMap({
       >
         {t('attribution')}
       </Text>
-      {children}
     </View>
   );
 }

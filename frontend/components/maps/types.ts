@@ -1,5 +1,4 @@
 import type { Coordinates, Geofence } from '@crewstamp/core';
-import type { ReactNode } from 'react';
 import type { Tone, ToneColors } from '../../constants/theme';
 import type { TileLayer } from '../../hooks/useTileLayer';
 
@@ -39,8 +38,6 @@ export interface SiteMapProps {
   position?: Coordinates | null;
   onMarkerPress?: (markerId: string) => void;
   onMapPress?: (coordinates: Coordinates) => void;
-  /** Absolutely positioned controls above the map. */
-  children?: ReactNode;
 }
 
 export interface MapBounds {

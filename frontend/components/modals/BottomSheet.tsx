@@ -8,7 +8,10 @@ import { IconButton } from '../buttons/IconButton';
 import type { DialogProps } from './Dialog';
 import { ModalFrame } from './ModalFrame';
 
-interface BottomSheetProps extends Omit<DialogProps, 'actions' | 'isTitleHidden'> {
+interface BottomSheetProps extends Omit<
+  DialogProps,
+  'actions' | 'isTitleHidden' | 'isBackdropEnabled'
+> {
   /** Pass false when a child scrolls, such as a FlatList. */
   isScrollable?: boolean;
 }
@@ -19,7 +22,6 @@ export function BottomSheet({
   title,
   onDismiss,
   children,
-  isBackdropEnabled,
   isScrollable = true,
 }: BottomSheetProps): ReactElement | null {
   const { t } = useTranslation();
@@ -32,7 +34,6 @@ export function BottomSheet({
       label={title}
       placement={isWide ? 'center' : 'bottom'}
       onDismiss={onDismiss}
-      isBackdropEnabled={isBackdropEnabled}
       style={isWide ? styles.centered : styles.docked}
     >
       <View style={styles.header}>

@@ -2,8 +2,8 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { Tone } from '../../constants/theme';
 import { Button } from '../buttons/Button';
+import { ErrorNotice } from '../feedback/ErrorNotice';
 import { MutedText } from '../layouts/MutedText';
-import { Notice } from '../feedback/Notice';
 import { Dialog, type DialogProps } from './Dialog';
 
 export interface ConfirmDialogProps extends Omit<DialogProps, 'actions' | 'isTitleHidden'> {
@@ -42,7 +42,7 @@ export function ConfirmDialog({
     >
       {message ? <MutedText variant="bodyLarge">{message}</MutedText> : null}
       {children}
-      {errorMessage ? <Notice tone="error" message={errorMessage} /> : null}
+      <ErrorNotice message={errorMessage} />
     </Dialog>
   );
 }

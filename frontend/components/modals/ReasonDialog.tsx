@@ -1,42 +1,26 @@
-import { reasonSchema, validateInput } from '@crewstamp/core';
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useReasonField } from '../../hooks/useReasonField';
 import { TextField } from '../forms/TextField';
 import { ConfirmDialog, type ConfirmDialogProps } from './ConfirmDialog';
 
-interface ReasonDialogProps extends Omit<ConfirmDialogProps, 'onConfirm' | 'isBackdropEnabled'> {
-  /** Defaults to "Reason". */
-  fieldLabel?: string;
+interface ReasonDialogProps extends Omit<
+  ConfirmDialogProps,
+  'onConfirm' | 'isBackdropEnabled' | 'children'
+> {
   onConfirm: (reason: string) => void;
 }
 
-function OpenReasonDialog({
-  fieldLabel,
-  onConfirm,
-  children,
-  ...dialogProps
-}: ReasonDialogProps): ReactElement {
+function OpenReasonDialog({ onConfirm, ...dialogProps }: ReasonDialogProps): ReactElement {
   const { t } = useTranslation();
-  const [text, setText] = useState('');
-  const [wasSubmitted, setWasSubmitted] = useState(false);
-  const result = validateInput(reasonSchema, text);
-
-  function submitReason(): void {
-    setWasSubmitted(true);
-    if (result.isValid) onConfirm(result.value);
-  }
-
+  const { fieldProps, submitReason } = useReasonField(onConfirm);
   return (
-    <ConfirmDialog {...dialogProps} isBackdropEnabled={text === ''} onConfirm={submitReason}>
-      {children}
-      <TextField
-        multiline
-        autoFocus
-        label={fieldLabel ?? t('reason')}
-        value={text}
-        onChange={setText}
-        error={wasSubmitted && !result.isValid ? result.fields.body : null}
-      />
+    <ConfirmDialog
+      {...dialogProps}
+      isBackdropEnabled={fieldProps.value === ''}
+      onConfirm={submitReason}
+    >
+      <TextField {...fieldProps} multiline autoFocus label={t('reason')} />
     </ConfirmDialog>
   );
 }

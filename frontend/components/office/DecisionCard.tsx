@@ -7,11 +7,11 @@ import { useAction } from '../../hooks/office/forms/useAction';
 import { useBreakpoint } from '../../hooks/useBreakpoint';
 import { Button } from '../buttons/Button';
 import { ButtonRow } from '../buttons/ButtonRow';
+import { ErrorNotice } from '../feedback/ErrorNotice';
 import type { IconName } from '../icons/Icon';
 import { IconDisc } from '../icons/IconDisc';
 import { Card } from '../layouts/Card';
 import { MutedText } from '../layouts/MutedText';
-import { Notice } from '../feedback/Notice';
 import { Row } from '../layouts/Row';
 import { RejectButton, type Rejection } from './RejectButton';
 
@@ -81,7 +81,7 @@ export function DecisionCard({
             />
           </ButtonRow>
         </Row>
-        {approval.errorMessage ? <Notice tone="error" message={approval.errorMessage} /> : null}
+        <ErrorNotice message={approval.errorMessage} />
       </Card>
     </View>
   );

@@ -6,9 +6,9 @@ import { StyleSheet } from 'react-native';
 import { Text } from 'react-native-paper';
 import { Button } from '../../../components/buttons/Button';
 import { ButtonRow } from '../../../components/buttons/ButtonRow';
+import { ErrorNotice } from '../../../components/feedback/ErrorNotice';
 import { Card } from '../../../components/layouts/Card';
 import { MutedText } from '../../../components/layouts/MutedText';
-import { Notice } from '../../../components/feedback/Notice';
 import { PageHeading } from '../../../components/layouts/PageHeading';
 import { Screen } from '../../../components/layouts/Screen';
 import { ConfirmButton } from '../../../components/office/ConfirmButton';
@@ -74,7 +74,7 @@ function MissingJoinCode(): ReactElement {
           onPress={creation.runAction}
         />
       </ButtonRow>
-      {creation.errorMessage ? <Notice tone="error" message={creation.errorMessage} /> : null}
+      <ErrorNotice message={creation.errorMessage} />
     </Card>
   );
 }

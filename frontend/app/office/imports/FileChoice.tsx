@@ -5,10 +5,10 @@ import { View } from 'react-native';
 import { Text } from 'react-native-paper';
 import { Button } from '../../../components/buttons/Button';
 import { ButtonRow } from '../../../components/buttons/ButtonRow';
+import { ErrorNotice } from '../../../components/feedback/ErrorNotice';
 import { PickerField } from '../../../components/forms/PickerField';
 import { IconDisc } from '../../../components/icons/IconDisc';
 import { MutedText } from '../../../components/layouts/MutedText';
-import { Notice } from '../../../components/feedback/Notice';
 import { RADIUS, SPACING } from '../../../constants/theme';
 import type { ImportFlow } from '../../../hooks/office/integrations/useImportFlow';
 import { createThemedStyles } from '../../../hooks/useAppTheme';
@@ -78,7 +78,7 @@ export function FileChoice({ flow }: { flow: ImportFlow }): ReactElement {
           }}
         />
       </div>
-      {errorMessage ? <Notice tone="error" message={errorMessage} /> : null}
+      <ErrorNotice message={errorMessage} />
       {report && report.sheetNames.length > 1 && (
         <PickerField
           label={t('file.sheet')}

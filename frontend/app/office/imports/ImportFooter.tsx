@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Button } from '../../../components/buttons/Button';
 import { ButtonRow } from '../../../components/buttons/ButtonRow';
-import { Notice } from '../../../components/feedback/Notice';
+import { ErrorNotice } from '../../../components/feedback/ErrorNotice';
 import { TaskProgress } from '../../../components/office/TaskProgress';
 import type { ImportFlow } from '../../../hooks/office/integrations/useImportFlow';
 import { useFormat } from '../../../hooks/useFormat';
@@ -34,7 +34,7 @@ export function ImportFooter({ flow, progressId, onShowPreview }: ImportFooterPr
     report?.errorCount === 0 ? report.created + report.updated - report.unchanged : 0;
   return (
     <>
-      {flow.importErrorMessage ? <Notice tone="error" message={flow.importErrorMessage} /> : null}
+      <ErrorNotice message={flow.importErrorMessage} />
       <ButtonRow aria-live="polite">
         {report?.errorCount === 0 && <ImportCounts report={report} />}
         {report && report.errorCount > 0 && report.columns.length > 0 && (

@@ -4,9 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { MutedText } from '../../../components/layouts/MutedText';
 import { Notice } from '../../../components/feedback/Notice';
 import { StatusChip } from '../../../components/feedback/StatusChip';
-import { ItemCards } from '../../../components/office/list/ItemCards';
-import { ItemTable } from '../../../components/office/list/ItemTable';
-import { useBreakpoint } from '../../../hooks/useBreakpoint';
+import { ItemList } from '../../../components/office/list/ItemList';
 import { useFormat } from '../../../hooks/useFormat';
 import { useFormatTimeWindow } from '../schedule/orderDisplay';
 import { ACTION_CHIPS } from './ImportCounts';
@@ -30,14 +28,13 @@ function TruncationNote({
 export function ErrorTable({ report }: { report: ImportReport }): ReactElement {
   const { t } = useTranslation('imports');
   const describeImportError = useDescribeImportError();
-  const Items = useBreakpoint('desktop') ? ItemTable : ItemCards;
   if (report.errors.every(({ row }) => row === undefined)) {
     return <Notice tone="error" message={report.errors.map(describeImportError).join('\n')} />;
   }
   return (
     <>
       <Notice tone="error" message={t('problems.hint')} />
-      <Items
+      <ItemList
         items={report.errors.map((error, index) => ({ ...error, id: String(index) }))}
         nameColumn={{
           title: t('problems.location'),
@@ -63,7 +60,6 @@ export function ErrorTable({ report }: { report: ImportReport }): ReactElement {
 export function RowTable({ report }: { report: ImportReport }): ReactElement {
   const { t } = useTranslation('imports');
   const formatTimeWindow = useFormatTimeWindow('medium');
-  const Items = useBreakpoint('desktop') ? ItemTable : ItemCards;
   const rowCount = report.created + report.updated;
 
   function describeRow({ details, startAt, endAt }: ImportPreviewRow): string {
@@ -77,7 +73,7 @@ export function RowTable({ report }: { report: ImportReport }): ReactElement {
         tone="working"
         message={t(report.unchanged === rowCount ? 'preview.noChanges' : 'preview.ready')}
       />
-      <Items
+      <ItemList
         items={report.preview.map((row) => ({ ...row, id: String(row.row) }))}
         nameColumn={{
           title: t('preview.record'),

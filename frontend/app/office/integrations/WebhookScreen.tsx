@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../../components/buttons/Button';
+import { ErrorNotice } from '../../../components/feedback/ErrorNotice';
 import { Notice } from '../../../components/feedback/Notice';
 import { StatusChip } from '../../../components/feedback/StatusChip';
 import { PageHeading } from '../../../components/layouts/PageHeading';
@@ -69,7 +70,7 @@ export function WebhookScreen({ navigation, route }: OfficeScreenProps<'Webhook'
               </>
             }
           />
-          {testEvent.errorMessage ? <Notice tone="error" message={testEvent.errorMessage} /> : null}
+          <ErrorNotice message={testEvent.errorMessage} />
           {!webhook.active && <Notice tone="attention" message={t('webhooks.pausedHint')} />}
           <DeliveryLog webhookId={id} />
         </Screen>

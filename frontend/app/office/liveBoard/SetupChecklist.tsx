@@ -2,7 +2,6 @@ import type { SetupProgress } from '@crewstamp/core/office';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { Text } from 'react-native-paper';
 import { Button } from '../../../components/buttons/Button';
 import { ButtonRow } from '../../../components/buttons/ButtonRow';
 import { IconDisc } from '../../../components/icons/IconDisc';
@@ -12,6 +11,7 @@ import { PageHeading } from '../../../components/layouts/PageHeading';
 import { Row } from '../../../components/layouts/Row';
 import { Screen } from '../../../components/layouts/Screen';
 import { StatusChip } from '../../../components/feedback/StatusChip';
+import { SectionHeading } from '../../../components/layouts/SectionHeading';
 import { SPACING } from '../../../constants/theme';
 import { useOfficeSession } from '../../../hooks/office/session';
 import { useOpenPath } from '../../../hooks/office/useOpenPath';
@@ -79,9 +79,9 @@ export function SetupChecklist({ progress }: { progress: SetupProgress }): React
           <Row style={styles.header}>
             <IconDisc icon={icon} tone={progress[name] ? 'working' : 'primary'} />
             <View style={styles.text}>
-              <Text role="heading" aria-level={3} variant="titleMedium">
-                {t('setup.step', { number: index + 1, title: t(`setup.${name}.title`) })}
-              </Text>
+              <SectionHeading
+                title={t('setup.step', { number: index + 1, title: t(`setup.${name}.title`) })}
+              />
               <MutedText>{t(`setup.${name}.message`)}</MutedText>
             </View>
             {progress[name] && <StatusChip tone="working" icon="check" label={t('setup.done')} />}

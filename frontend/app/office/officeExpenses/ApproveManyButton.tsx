@@ -3,8 +3,8 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ConfirmButton } from '../../../components/office/ConfirmButton';
 import { useSnackbar } from '../../../contexts/SnackbarContext';
+import { useFormatTotals } from '../../../hooks/office/billing/useFormatTotals';
 import { useApproveExpenses } from '../../../hooks/office/expenses';
-import { useFormat } from '../../../hooks/useFormat';
 
 interface ApproveManyButtonProps {
   label: string;
@@ -18,10 +18,9 @@ export function ApproveManyButton({
   onApproved,
 }: ApproveManyButtonProps): ReactElement {
   const { t } = useTranslation('officeExpenses');
-  const { formatMoney } = useFormat();
+  const formatTotals = useFormatTotals();
   const showSnackbar = useSnackbar();
   const { mutateAsync } = useApproveExpenses();
-  const totals = sumByCurrency(expenses).map((sum) => formatMoney(sum.amountMinor, sum.currency));
 
   async function approveExpenses(): Promise<void> {
     const { results } = await mutateAsync(expenses);
@@ -43,7 +42,7 @@ export function ApproveManyButton({
       label={label}
       isDisabled={expenses.length === 0}
       question={t('many.question', { count: expenses.length })}
-      message={t('many.total', { total: totals.join(' + ') })}
+      message={t('many.total', { total: formatTotals(sumByCurrency(expenses)) })}
       onConfirm={approveExpenses}
     />
   );

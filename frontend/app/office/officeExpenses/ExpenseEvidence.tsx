@@ -2,7 +2,7 @@ import type { OfficeExpense } from '@crewstamp/core/office';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { DetailRow } from '../../../components/layouts/DetailRow';
+import { DetailRow, DetailRows } from '../../../components/layouts/DetailRow';
 import { Row } from '../../../components/layouts/Row';
 import { PhotoButton } from '../../../components/photos/PhotoButton';
 import { SPACING } from '../../../constants/theme';
@@ -96,9 +96,7 @@ export function ExpenseEvidence({ expense }: { expense: OfficeExpense }): ReactE
             ) : null,
           )}
         </Row>
-        {longDetails.map(({ label, value }) =>
-          value ? <DetailRow key={label} label={label} value={value} /> : null,
-        )}
+        <DetailRows details={longDetails} />
         <ExpenseWarningNotices expense={expense} />
       </View>
     </Row>

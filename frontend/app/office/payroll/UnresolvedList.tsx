@@ -7,11 +7,10 @@ import { Icon, type IconName } from '../../../components/icons/Icon';
 import { MutedText } from '../../../components/layouts/MutedText';
 import { Notice } from '../../../components/feedback/Notice';
 import { ListRow } from '../../../components/lists/ListRow';
+import { useFormatNames } from '../../../hooks/office/useFormatNames';
 import { useOpenPath } from '../../../hooks/office/useOpenPath';
 import { useAppTheme } from '../../../hooks/useAppTheme';
 import { ApproveCleanButton } from '../timesheets/ApproveCleanButton';
-
-const MAX_NAMES = 8;
 
 function getLinks(lastDate: string): Record<UnresolvedType, { icon: IconName; path: string }> {
   return {
@@ -37,16 +36,10 @@ export function UnresolvedList({
 }): ReactElement {
   const { t } = useTranslation('payroll');
   const { colors } = useAppTheme();
+  const formatNames = useFormatNames();
   const openPath = useOpenPath();
   const links = getLinks(lastDate);
   if (groups.length === 0) return <Notice tone="working" message={t('unresolved.none')} />;
-
-  function formatNames(allNames: readonly string[]): string {
-    const names = allNames.slice(0, MAX_NAMES).join(', ');
-    return allNames.length > MAX_NAMES
-      ? t('unresolved.namesAndMore', { names, total: allNames.length - MAX_NAMES })
-      : names;
-  }
 
   return (
     <>

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { Button } from '../../../components/buttons/Button';
 import { ButtonRow } from '../../../components/buttons/ButtonRow';
 import { Card } from '../../../components/layouts/Card';
-import { DetailRow } from '../../../components/layouts/DetailRow';
+import { DetailRows } from '../../../components/layouts/DetailRow';
 import { Notice } from '../../../components/feedback/Notice';
 import { PageHeading } from '../../../components/layouts/PageHeading';
 import { Screen } from '../../../components/layouts/Screen';
@@ -45,9 +45,7 @@ function PersonDetails({ person }: { person: Person }): ReactElement {
 
   return (
     <Card>
-      {details.map(({ icon, label, value }) =>
-        value ? <DetailRow key={icon} icon={icon} label={label} value={value} /> : null,
-      )}
+      <DetailRows details={details} />
     </Card>
   );
 }

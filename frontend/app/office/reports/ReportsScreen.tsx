@@ -9,11 +9,11 @@ import {
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../../components/buttons/Button';
+import { ErrorNotice } from '../../../components/feedback/ErrorNotice';
 import { ChoiceChips } from '../../../components/forms/ChoiceChips';
 import { DateField } from '../../../components/forms/DateTimeFields';
 import { RadioCards } from '../../../components/forms/RadioCards';
 import { FieldColumns, Fieldset } from '../../../components/layouts/Fieldset';
-import { Notice } from '../../../components/feedback/Notice';
 import { PageHeading } from '../../../components/layouts/PageHeading';
 import { Screen } from '../../../components/layouts/Screen';
 import { TaskProgress } from '../../../components/office/TaskProgress';
@@ -119,7 +119,7 @@ export function ReportsScreen(): ReactElement {
           }))}
         />
       </Fieldset>
-      {form.errorMessage ? <Notice tone="error" message={form.errorMessage} /> : null}
+      <ErrorNotice message={form.errorMessage} />
       <Button
         icon={format === 'screen' ? 'chart-bar' : 'download'}
         label={t(format === 'screen' ? 'show' : 'download')}

@@ -1,8 +1,9 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ChoiceChips } from '../../../components/forms/ChoiceChips';
+import { ThemeField } from '../../../components/forms/ThemeField';
 import { AccountMenu } from '../../../components/navigation/AccountMenu';
-import { getLanguageOption, THEME_PREFERENCES } from '../../../constants/preferences';
+import { getLanguageOption } from '../../../constants/preferences';
 import { useOfficeSession, useOfficeSignOut } from '../../../hooks/office/session';
 import { useLanguage } from '../../../hooks/useLanguage';
 import { usePreferences } from '../../../hooks/usePreferences';
@@ -12,7 +13,7 @@ export function OfficeAccountMenu(): ReactElement {
   const { person, company } = useOfficeSession();
   const signOut = useOfficeSignOut();
   const { language, availableLanguages } = useLanguage();
-  const { theme, changePreferences } = usePreferences();
+  const { changePreferences } = usePreferences();
 
   return (
     <AccountMenu
@@ -26,12 +27,7 @@ export function OfficeAccountMenu(): ReactElement {
         value={language}
         onChange={(value) => changePreferences({ language: value })}
       />
-      <ChoiceChips
-        label={t('theme.label')}
-        options={THEME_PREFERENCES.map((value) => ({ value, label: t(`theme.${value}`) }))}
-        value={theme}
-        onChange={(value) => changePreferences({ theme: value })}
-      />
+      <ThemeField />
     </AccountMenu>
   );
 }

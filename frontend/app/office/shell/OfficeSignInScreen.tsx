@@ -3,11 +3,11 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { TextInput } from 'react-native-paper';
 import { Button } from '../../../components/buttons/Button';
+import { ErrorNotice } from '../../../components/feedback/ErrorNotice';
 import { RadioCards } from '../../../components/forms/RadioCards';
 import { SubmitContext, TextField } from '../../../components/forms/TextField';
 import type { Option } from '../../../components/forms/types';
 import { HeroLayout } from '../../../components/layouts/HeroLayout';
-import { Notice } from '../../../components/feedback/Notice';
 import { FONT_FAMILIES, TOUCH_TARGET_SIZE } from '../../../constants/theme';
 import { useOfficeSignIn } from '../../../hooks/office/session';
 import { useOfficeForm } from '../../../hooks/office/forms/useOfficeForm';
@@ -77,7 +77,7 @@ export function OfficeSignInScreen(): ReactElement {
       {companyOptions && (
         <RadioCards {...companyProps} label={t('signIn.company')} options={companyOptions} />
       )}
-      {form.errorMessage ? <Notice tone="error" message={form.errorMessage} /> : null}
+      <ErrorNotice message={form.errorMessage} />
       <Button label={t('signIn.submit')} isLoading={form.isSubmitting} onPress={form.submitForm} />
       <a
         href="/auth/forgot-password"

@@ -6,9 +6,9 @@ import {
 } from '@crewstamp/core/office';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { SectionHeading } from '../../../components/layouts/SectionHeading';
 import { KeyFigures } from '../../../components/office/KeyFigures';
 import { LoadedList } from '../../../components/office/list/LoadedList';
-import { SectionHeading } from '../../../components/office/SectionHeading';
 import { useFormatTotals } from '../../../hooks/office/billing/useFormatTotals';
 import { useFormat } from '../../../hooks/useFormat';
 

@@ -3,10 +3,9 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../../components/buttons/Button';
 import { Notice } from '../../../components/feedback/Notice';
+import { useFormatNames } from '../../../hooks/office/useFormatNames';
 import { useOpenPath } from '../../../hooks/office/useOpenPath';
 import { useFormat } from '../../../hooks/useFormat';
-
-const MAX_NAMED_COUNT = 8;
 
 interface MissingItemsProps {
   clientId: string;
@@ -17,14 +16,9 @@ interface MissingItemsProps {
 export function MissingItems({ clientId, preview }: MissingItemsProps): ReactElement {
   const { t } = useTranslation('statements');
   const { formatDuration } = useFormat();
+  const formatNames = useFormatNames();
   const openPath = useOpenPath();
   const { unratedTime, unapprovedTime, undecidedExpenseCount } = preview;
-
-  function joinNames(allNames: string[]): string {
-    const names = allNames.slice(0, MAX_NAMED_COUNT).join(', ');
-    const total = allNames.length - MAX_NAMED_COUNT;
-    return total > 0 ? t('missing.andMore', { names, total }) : names;
-  }
 
   return (
     <>
@@ -33,7 +27,7 @@ export function MissingItems({ clientId, preview }: MissingItemsProps): ReactEle
           tone="error"
           title={t('missing.rate')}
           message={t('missing.rateHint', {
-            work: joinNames(
+            work: formatNames(
               unratedTime.map(
                 ({ siteName, orderTitle, minutes }) =>
                   `${orderTitle ?? siteName} (${formatDuration(minutes)})`,
@@ -55,7 +49,7 @@ export function MissingItems({ clientId, preview }: MissingItemsProps): ReactEle
             count: unapprovedTime.reduce((sum, { entryCount }) => sum + entryCount, 0),
           })}
           message={t('missing.entriesHint', {
-            names: joinNames(unapprovedTime.map(({ userName }) => userName)),
+            names: formatNames(unapprovedTime.map(({ userName }) => userName)),
           })}
         >
           <Button

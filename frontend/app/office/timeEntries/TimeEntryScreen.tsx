@@ -3,10 +3,10 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../../components/buttons/Button';
 import { ButtonRow } from '../../../components/buttons/ButtonRow';
+import { ErrorNotice } from '../../../components/feedback/ErrorNotice';
 import { Card } from '../../../components/layouts/Card';
 import { DetailRow } from '../../../components/layouts/DetailRow';
 import { MutedText } from '../../../components/layouts/MutedText';
-import { Notice } from '../../../components/feedback/Notice';
 import { PageHeading } from '../../../components/layouts/PageHeading';
 import { Screen } from '../../../components/layouts/Screen';
 import { formatTimeZone } from '../../../components/office/form/TimeZoneField';
@@ -66,7 +66,7 @@ function EntryActions({ entry }: EntryProps): ReactElement {
           />
         )}
       </ButtonRow>
-      {approval.errorMessage ? <Notice tone="error" message={approval.errorMessage} /> : null}
+      <ErrorNotice message={approval.errorMessage} />
       {entry.exported && <MutedText>{t('exportedHint')}</MutedText>}
     </>
   );

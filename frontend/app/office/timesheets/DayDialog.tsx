@@ -2,6 +2,7 @@ import type { Timesheet, TimesheetDay, TimesheetEntry } from '@crewstamp/core/of
 import { Fragment, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../../components/buttons/Button';
+import { ErrorNotice } from '../../../components/feedback/ErrorNotice';
 import { MutedText } from '../../../components/layouts/MutedText';
 import { Notice } from '../../../components/feedback/Notice';
 import { ListRow } from '../../../components/lists/ListRow';
@@ -33,7 +34,7 @@ function GapRow({ entry: { id, gapBefore: gap } }: { entry: TimesheetEntry }): R
           onPress={() => marking.runAction(isUnpaid)}
         />
       </Notice>
-      {marking.errorMessage ? <Notice tone="error" message={marking.errorMessage} /> : null}
+      <ErrorNotice message={marking.errorMessage} />
     </>
   );
 }
@@ -98,7 +99,7 @@ export function DayDialog({
           />
         </Fragment>
       ))}
-      {approval.errorMessage ? <Notice tone="error" message={approval.errorMessage} /> : null}
+      <ErrorNotice message={approval.errorMessage} />
     </Dialog>
   );
 }

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Card } from '../../../components/layouts/Card';
-import { DetailRow } from '../../../components/layouts/DetailRow';
+import { DetailRow, DetailRows } from '../../../components/layouts/DetailRow';
 import { MutedText } from '../../../components/layouts/MutedText';
 import { useMileageFormat } from '../../../hooks/useMileageFormat';
 import { useWorkOrderTitle } from '../../../hooks/worker/time/clock';
@@ -18,7 +18,7 @@ export function ExpenseDetails({ expense }: { expense: ExpenseView }): ReactElem
   const workOrderTitle = useWorkOrderTitle(workOrderId);
   const mileage = expense.submitted?.mileage;
   const payerName = kind === 'Invoiceable' && !mileage && paidBy ? t(`payers.${paidBy}`) : null;
-  const optionalRows = [
+  const details = [
     {
       icon: 'counter',
       label: t('mileage.methods.Odometer'),
@@ -51,9 +51,7 @@ export function ExpenseDetails({ expense }: { expense: ExpenseView }): ReactElem
           </MutedText>
         )}
       </DetailRow>
-      {optionalRows.map(({ value, ...row }) =>
-        value ? <DetailRow key={row.icon} {...row} value={value} /> : null,
-      )}
+      <DetailRows details={details} />
     </Card>
   );
 }

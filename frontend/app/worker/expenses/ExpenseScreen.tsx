@@ -4,6 +4,7 @@ import { Keyboard, View, type ScrollView } from 'react-native';
 import { Button } from '../../../components/buttons/Button';
 import { ButtonRow } from '../../../components/buttons/ButtonRow';
 import { DeleteDraftButton } from '../../../components/buttons/DeleteDraftButton';
+import { ErrorNotice } from '../../../components/feedback/ErrorNotice';
 import { Notice } from '../../../components/feedback/Notice';
 import { Screen } from '../../../components/layouts/Screen';
 import { UnsavedChangesGuard } from '../../../components/navigation/UnsavedChangesGuard';
@@ -67,7 +68,7 @@ export function ExpenseScreen({
 
   const editorActions = (
     <>
-      {saveErrorMessage ? <Notice tone="error" message={saveErrorMessage} /> : null}
+      <ErrorNotice message={saveErrorMessage} />
       <ButtonRow isAlwaysFilled>
         <Button
           mode="outlined"

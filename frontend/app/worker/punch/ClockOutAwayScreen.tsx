@@ -1,5 +1,4 @@
-import { reasonSchema, validateInput } from '@crewstamp/core';
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../../components/buttons/Button';
 import { TextField } from '../../../components/forms/TextField';
@@ -7,6 +6,7 @@ import { PageHeading } from '../../../components/layouts/PageHeading';
 import { Screen } from '../../../components/layouts/Screen';
 import { UnsavedChangesGuard } from '../../../components/navigation/UnsavedChangesGuard';
 import { usePunchFlow } from '../../../contexts/PunchFlowContext';
+import { useReasonField } from '../../../hooks/useReasonField';
 import { useClockActions } from '../../../hooks/worker/time/clock';
 import { useOpenEntryOrGoBack } from './useOpenEntryOrGoBack';
 
@@ -15,27 +15,15 @@ export function ClockOutAwayScreen(): ReactElement {
   const { runPunch } = usePunchFlow();
   const { clockOutAway } = useClockActions();
   const openEntry = useOpenEntryOrGoBack();
-  const [noteText, setNoteText] = useState('');
-  const [wasSubmitted, setWasSubmitted] = useState(false);
-  const note = validateInput(reasonSchema, noteText);
-
-  function submitNote(): void {
-    setWasSubmitted(true);
-    if (note.isValid) void runPunch(() => clockOutAway(note.value));
-  }
+  const { fieldProps, submitReason } = useReasonField(
+    (note) => void runPunch(() => clockOutAway(note)),
+  );
 
   return (
-    <Screen footer={<Button isLarge label={t('directions.Out')} onPress={submitNote} />}>
+    <Screen footer={<Button isLarge label={t('directions.Out')} onPress={submitReason} />}>
       <PageHeading title={t('away.title')} subtitle={t('away.subtitle')} />
-      <TextField
-        multiline
-        label={t('away.note')}
-        hint={t('away.noteHint')}
-        value={noteText}
-        onChange={setNoteText}
-        error={wasSubmitted && !note.isValid ? note.fields.body : null}
-      />
-      <UnsavedChangesGuard isDirty={openEntry !== null && noteText !== ''} />
+      <TextField {...fieldProps} multiline label={t('away.note')} hint={t('away.noteHint')} />
+      <UnsavedChangesGuard isDirty={openEntry !== null && fieldProps.value !== ''} />
     </Screen>
   );
 }

@@ -2,15 +2,15 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../../components/buttons/Button';
-import { ChoiceChips } from '../../../components/forms/ChoiceChips';
 import { PickerField } from '../../../components/forms/PickerField';
+import { ThemeField } from '../../../components/forms/ThemeField';
 import { Icon } from '../../../components/icons/Icon';
 import { Card } from '../../../components/layouts/Card';
 import { DetailRow } from '../../../components/layouts/DetailRow';
 import { MutedText } from '../../../components/layouts/MutedText';
 import { Screen } from '../../../components/layouts/Screen';
 import { ListRow } from '../../../components/lists/ListRow';
-import { getLanguageOption, THEME_PREFERENCES } from '../../../constants/preferences';
+import { getLanguageOption } from '../../../constants/preferences';
 import { usePunchFlow } from '../../../contexts/PunchFlowContext';
 import { useLanguage } from '../../../hooks/useLanguage';
 import { usePreferences } from '../../../hooks/usePreferences';
@@ -22,7 +22,7 @@ import { DeletionRequestSetting } from './DeletionRequestSetting';
 function DisplaySettings(): ReactElement {
   const { t } = useTranslation(['common', 'settings']);
   const { availableLanguages } = useLanguage();
-  const { language, theme, changePreferences } = usePreferences();
+  const { language, changePreferences } = usePreferences();
 
   return (
     <Card title={t('settings:sections.display')}>
@@ -35,12 +35,7 @@ function DisplaySettings(): ReactElement {
         value={language ?? 'system'}
         onChange={(value) => changePreferences({ language: value === 'system' ? null : value })}
       />
-      <ChoiceChips
-        label={t('theme.label')}
-        options={THEME_PREFERENCES.map((value) => ({ value, label: t(`theme.${value}`) }))}
-        value={theme}
-        onChange={(value) => changePreferences({ theme: value })}
-      />
+      <ThemeField />
     </Card>
   );
 }

@@ -10,6 +10,7 @@ import { useTranslation } from 'react-i18next';
 import { Keyboard, View, type ScrollView } from 'react-native';
 import { Button } from '../../../components/buttons/Button';
 import { DeleteDraftButton } from '../../../components/buttons/DeleteDraftButton';
+import { ErrorNotice } from '../../../components/feedback/ErrorNotice';
 import { Checkbox } from '../../../components/forms/Checkbox';
 import { TextField } from '../../../components/forms/TextField';
 import { EmptyState } from '../../../components/feedback/EmptyState';
@@ -139,7 +140,7 @@ function SignOffForm({
 
   const footer = (
     <>
-      {errorMessage ? <Notice tone="error" message={errorMessage} /> : null}
+      <ErrorNotice message={errorMessage} />
       <Button
         icon="check"
         label={t('signOff.complete')}

@@ -2,10 +2,10 @@ import { useEffect, useEffectEvent, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
 import { Button } from '../../../components/buttons/Button';
+import { ErrorNotice } from '../../../components/feedback/ErrorNotice';
 import { PickerField } from '../../../components/forms/PickerField';
 import { SwitchRow } from '../../../components/forms/SwitchRow';
 import { TextField } from '../../../components/forms/TextField';
-import { Notice } from '../../../components/feedback/Notice';
 import { PageHeading } from '../../../components/layouts/PageHeading';
 import { Screen } from '../../../components/layouts/Screen';
 import { UnsavedChangesGuard } from '../../../components/navigation/UnsavedChangesGuard';
@@ -53,7 +53,7 @@ export function ReportTimeScreen({
     <Screen
       footer={
         <>
-          {storageErrorMessage ? <Notice tone="error" message={storageErrorMessage} /> : null}
+          <ErrorNotice message={storageErrorMessage} />
           <Button
             label={t('report.submit')}
             isLoading={status === 'Saving'}

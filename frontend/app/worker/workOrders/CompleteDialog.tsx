@@ -1,8 +1,8 @@
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../../components/buttons/Button';
+import { ErrorNotice } from '../../../components/feedback/ErrorNotice';
 import { MutedText } from '../../../components/layouts/MutedText';
-import { Notice } from '../../../components/feedback/Notice';
 import { Dialog } from '../../../components/modals/Dialog';
 import { usePunchFlow } from '../../../contexts/PunchFlowContext';
 import { useClockState } from '../../../hooks/worker/time/clock';
@@ -45,7 +45,7 @@ export function CompleteDialog({
       onDismiss={onDismiss}
     >
       <MutedText variant="bodyLarge">{t('complete.message')}</MutedText>
-      {errorMessage ? <Notice tone="error" message={errorMessage} /> : null}
+      <ErrorNotice message={errorMessage} />
       {isClockedIn && (
         <Button
           label={t('complete.andClockOut')}

@@ -6,7 +6,7 @@ import { StyleSheet } from 'react-native';
 import { Button } from '../../../components/buttons/Button';
 import { ButtonRow } from '../../../components/buttons/ButtonRow';
 import { Card } from '../../../components/layouts/Card';
-import { DetailRow } from '../../../components/layouts/DetailRow';
+import { DetailRow, DetailRows } from '../../../components/layouts/DetailRow';
 import { EmptyState } from '../../../components/feedback/EmptyState';
 import { MutedText } from '../../../components/layouts/MutedText';
 import { Notice } from '../../../components/feedback/Notice';
@@ -30,7 +30,7 @@ function WorkOrderDetails({ order }: { order: WorkOrder }): ReactElement {
   const site = useWorkOrderSite(order);
   const windowText = useWindowText(order);
   const clientName = useClientName(order.clientId);
-  const optionalRows = [
+  const details = [
     { icon: 'domain', label: t('client'), value: clientName },
     { icon: 'text', label: t('description'), value: order.description },
     { icon: 'account-outline', label: t('contactNotes'), value: order.contactNotes },
@@ -56,9 +56,7 @@ function WorkOrderDetails({ order }: { order: WorkOrder }): ReactElement {
           />
         </DetailRow>
       )}
-      {optionalRows.map(({ value, ...row }) =>
-        value ? <DetailRow key={row.icon} {...row} value={value} /> : null,
-      )}
+      <DetailRows details={details} />
     </Card>
   );
 }

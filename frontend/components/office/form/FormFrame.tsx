@@ -6,8 +6,8 @@ import type { FormStatus } from '../../../hooks/office/forms/useOfficeForm';
 import { useBreakpoint } from '../../../hooks/useBreakpoint';
 import { Button } from '../../buttons/Button';
 import { ButtonRow } from '../../buttons/ButtonRow';
+import { ErrorNotice } from '../../feedback/ErrorNotice';
 import { SubmitContext } from '../../forms/TextField';
-import { Notice } from '../../feedback/Notice';
 import { Screen } from '../../layouts/Screen';
 import { UnsavedChangesGuard } from '../../navigation/UnsavedChangesGuard';
 
@@ -43,7 +43,7 @@ export function FormFrame({ form, submitLabel, children }: FormFrameProps): Reac
       scrollRef={scrollRef}
       footer={
         <>
-          {errorMessage ? <Notice tone="error" message={errorMessage} /> : null}
+          <ErrorNotice message={errorMessage} />
           <ButtonRow style={styles.actions}>
             {hasCancelButton && (
               <Button mode="text" label={t('cancel')} onPress={navigation.goBack} />

@@ -1,10 +1,8 @@
 import { DEFAULT_PAGE_SIZE } from '@crewstamp/core/office';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useBreakpoint } from '../../../hooks/useBreakpoint';
 import { Button } from '../../buttons/Button';
-import { ItemCards } from './ItemCards';
-import { ItemTable } from './ItemTable';
+import { ItemList } from './ItemList';
 import type { ItemsProps } from './types';
 
 /** A table or cards for items that are all in memory. A long list grows on request. */
@@ -14,11 +12,10 @@ export function LoadedList<Item extends { id: string }>({
   ...layout
 }: ItemsProps<Item> & { initialCount?: number }): ReactElement {
   const { t } = useTranslation('office');
-  const Items = useBreakpoint('desktop') ? ItemTable : ItemCards;
   const [visibleCount, setVisibleCount] = useState(initialCount);
   return (
     <>
-      <Items {...layout} items={items.slice(0, visibleCount)} />
+      <ItemList {...layout} items={items.slice(0, visibleCount)} />
       {items.length > visibleCount && (
         <Button
           mode="text"

@@ -1,8 +1,6 @@
 import { useState, type ReactElement, type ReactNode } from 'react';
-import { useBreakpoint } from '../../../hooks/useBreakpoint';
 import { BulkActionBar } from './BulkActionBar';
-import { ItemCards } from './ItemCards';
-import { ItemTable } from './ItemTable';
+import { ItemList } from './ItemList';
 import { PagedView, type PagedViewProps } from './PagedView';
 import type { ItemLayout, Selection } from './types';
 
@@ -13,7 +11,7 @@ interface ResourceListProps<Item> extends Omit<PagedViewProps<Item>, 'children'>
   isSelectable?: (item: Item) => boolean;
 }
 
-/** The list of the back office: a table on a desktop, and cards on anything narrower. */
+/** A paged collection of the API, with optional selection and bulk actions. */
 export function ResourceList<Item extends { id: string }>({
   nameColumn,
   columns,
@@ -23,7 +21,6 @@ export function ResourceList<Item extends { id: string }>({
   isSelectable = () => true,
   ...viewProps
 }: ResourceListProps<Item>): ReactElement {
-  const Items = useBreakpoint('desktop') ? ItemTable : ItemCards;
   const [selectedIds, setSelectedIds] = useState<readonly string[]>([]);
   const pageItems = viewProps.query.data?.items ?? [];
   const selectableItems = renderBulkActions ? pageItems.filter(isSelectable) : [];
@@ -38,7 +35,7 @@ export function ResourceList<Item extends { id: string }>({
     <PagedView {...viewProps}>
       {(items) => (
         <>
-          <Items
+          <ItemList
             items={items}
             nameColumn={nameColumn}
             columns={columns}
