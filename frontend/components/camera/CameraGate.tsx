@@ -4,8 +4,8 @@ import { ScrollView, StyleSheet } from 'react-native';
 import { usePlatform } from '../../contexts/PlatformContext';
 import { usePermission } from '../../hooks/worker/device/usePermission';
 import { Button } from '../buttons/Button';
+import { ButtonStack } from '../buttons/ButtonStack';
 import { PermissionButton } from '../buttons/PermissionButton';
-import { ButtonStack } from '../layouts/ButtonStack';
 import { EmptyState } from '../feedback/EmptyState';
 import { LoadingState } from '../feedback/LoadingState';
 

@@ -1,10 +1,9 @@
-import { Children, type PropsWithChildren, type ReactElement, type ReactNode } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 import { Text } from 'react-native-paper';
 import { RADIUS, SPACING } from '../../constants/theme';
 import { useBackgroundColor } from '../../contexts/BackgroundContext';
 import { createThemedStyles } from '../../hooks/useAppTheme';
-import { useBreakpoint } from '../../hooks/useBreakpoint';
 
 interface FieldsetProps {
   legend: string;
@@ -29,19 +28,6 @@ export function Fieldset({ legend, children }: FieldsetProps): ReactElement {
   );
 }
 
-/** Puts fields in equal columns on a wide screen, and below each other on a narrow one. */
-export function FieldColumns({ children }: PropsWithChildren): ReactElement {
-  const styles = useStyles();
-  const isWide = useBreakpoint('wide');
-  return (
-    <View style={[styles.fields, isWide && styles.columns]}>
-      {Children.map(children, (child) =>
-        child ? <View style={isWide && styles.column}>{child}</View> : null,
-      )}
-    </View>
-  );
-}
-
 const useStyles = createThemedStyles(({ colors, fonts }) => ({
   fieldset: {
     gap: SPACING.md,
@@ -60,7 +46,4 @@ const useStyles = createThemedStyles(({ colors, fonts }) => ({
     paddingHorizontal: SPACING.xs,
     color: colors.primary,
   },
-  fields: { gap: SPACING.md },
-  columns: { flexDirection: 'row' },
-  column: { flex: 1 },
 }));

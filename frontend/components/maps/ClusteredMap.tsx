@@ -11,7 +11,7 @@ import { createMarkerIndex, MAX_UNCLUSTERED_COUNT } from './markerIndex';
 import type { MapBounds, MapViewport, RenderedMarker, SiteMapProps } from './types';
 
 const COPYRIGHT_URL = 'https://www.openstreetmap.org/copyright';
-/** Markers this far outside the view are drawn too, so that a short pan finds them in place. */
+/** Markers this far outside the view are drawn too, so that a short pan needs no new render. */
 const OVERSCAN_RATIO = 0.25;
 
 export function ClusteredMap({

@@ -6,7 +6,7 @@ const METERS_PER_DEGREE = 111_320;
 const MIN_AREA_RADIUS_M = 150;
 const FIT_PADDING_RATIO = 0.12;
 const MAX_MERCATOR_LATITUDE = 85;
-const WORLD_BOUNDS: MapBounds = { west: -130, south: -40, east: 50, north: 65 };
+const DEFAULT_BOUNDS: MapBounds = { west: -130, south: -40, east: 50, north: 65 };
 
 /** Extends each side by `ratio` of the span. */
 export function padBounds({ west, south, east, north }: MapBounds, ratio: number): MapBounds {
@@ -42,7 +42,7 @@ export function intersectsBounds(area: MapArea, bounds: MapBounds): boolean {
 }
 
 export function getEnclosingBounds(areas: readonly MapArea[]): MapBounds {
-  if (areas.length === 0) return WORLD_BOUNDS;
+  if (areas.length === 0) return DEFAULT_BOUNDS;
   const bounds = areas
     .map((area) =>
       getAreaBounds({ ...area, radiusM: Math.max(area.radiusM ?? 0, MIN_AREA_RADIUS_M) }),

@@ -9,7 +9,7 @@ interface KeyFigure {
   value: string;
 }
 
-/** The few totals that sum a screen up. */
+/** A panel of a screen's main totals. */
 export function KeyFigures({ figures }: { figures: readonly KeyFigure[] }): ReactElement {
   const styles = useStyles();
   return (

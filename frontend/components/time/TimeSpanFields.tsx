@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { DateField, TimeField } from '../forms/DateTimeFields';
 import type { FieldProps } from '../forms/types';
-import { FieldColumns } from '../layouts/Fieldset';
+import { FieldColumns } from '../layouts/FieldColumns';
 
 /** Each value is `YYYY-MM-DDTHH:mm`. The date or the time can be empty. */
 interface TimeSpan {

@@ -5,7 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { ButtonRow } from '../../../components/buttons/ButtonRow';
 import { Card } from '../../../components/layouts/Card';
 import { DetailRow } from '../../../components/layouts/DetailRow';
-import { FieldColumns } from '../../../components/layouts/Fieldset';
+import { FieldColumns } from '../../../components/layouts/FieldColumns';
 import { MutedText } from '../../../components/layouts/MutedText';
 import { Notice } from '../../../components/feedback/Notice';
 import { Row } from '../../../components/layouts/Row';

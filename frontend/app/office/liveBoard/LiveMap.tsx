@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import type { MapMarker } from '../../../components/maps/types';
 import { OfficeMap } from '../../../components/office/OfficeMap';
 import { useSites } from '../../../hooks/office/company/sites';
-import { STATUS_APPEARANCE } from './statusAppearance';
+import { STATUS_APPEARANCES } from './statusAppearances';
 
 /** A pin takes the tone of the first of these that applies to somebody at its site. */
 const STATUSES_BY_PRIORITY = ['Late', 'Working', 'OnBreak'] as const;
@@ -42,7 +42,7 @@ export function LiveMap({ sites, onSelect }: LiveMapProps): ReactElement {
         late: counts.Late,
       }),
       label: String(counts.Working + counts.OnBreak + counts.Late),
-      tone: STATUS_APPEARANCE[STATUSES_BY_PRIORITY.find((status) => counts[status] > 0) ?? 'Off']
+      tone: STATUS_APPEARANCES[STATUSES_BY_PRIORITY.find((status) => counts[status] > 0) ?? 'Off']
         .tone,
     }));
   }, [sites, activeSites, isIdle, t]);

@@ -13,7 +13,7 @@ import { SITE_OPTIONS } from '../../../hooks/office/company/sites';
 import { useAppTheme } from '../../../hooks/useAppTheme';
 import { useFormat } from '../../../hooks/useFormat';
 import type { OfficeNavigation } from '../shell/section';
-import { STATUS_APPEARANCE } from './statusAppearance';
+import { STATUS_APPEARANCES } from './statusAppearances';
 
 function WarningText({ text }: { text: string }): ReactElement {
   const { colors } = useAppTheme();
@@ -88,7 +88,7 @@ export function PresenceList(): ReactElement {
         {
           title: t('office:status'),
           renderCell: ({ status }) => (
-            <StatusChip {...STATUS_APPEARANCE[status]} label={t(`statuses.${status}`)} />
+            <StatusChip {...STATUS_APPEARANCES[status]} label={t(`statuses.${status}`)} />
           ),
         },
         {

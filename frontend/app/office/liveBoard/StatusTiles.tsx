@@ -16,7 +16,7 @@ import { useListParams } from '../../../hooks/office/listState';
 import { useAppTheme } from '../../../hooks/useAppTheme';
 import { useBreakpoint } from '../../../hooks/useBreakpoint';
 import { useFormat } from '../../../hooks/useFormat';
-import { STATUS_APPEARANCE } from './statusAppearance';
+import { STATUS_APPEARANCES } from './statusAppearances';
 
 interface StatusTilesProps {
   /** Undefined while loading. */
@@ -35,7 +35,7 @@ export function StatusTiles({ counts, onSelect }: StatusTilesProps): ReactElemen
   return (
     <Row style={styles.tiles}>
       {PRESENCE_STATUSES.map((status) => {
-        const appearance = STATUS_APPEARANCE[status];
+        const appearance = STATUS_APPEARANCES[status];
         const { color, container } = tones[appearance.tone];
         const label = t(`statuses.${status}`);
         const value = counts ? formatNumber(counts[status]) : '…';

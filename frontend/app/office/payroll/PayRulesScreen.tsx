@@ -14,7 +14,8 @@ import { PickerField } from '../../../components/forms/PickerField';
 import { RadioCards } from '../../../components/forms/RadioCards';
 import { TextField, type TextFieldProps } from '../../../components/forms/TextField';
 import type { Option } from '../../../components/forms/types';
-import { FieldColumns, Fieldset } from '../../../components/layouts/Fieldset';
+import { FieldColumns } from '../../../components/layouts/FieldColumns';
+import { Fieldset } from '../../../components/layouts/Fieldset';
 import { MutedText } from '../../../components/layouts/MutedText';
 import { PageHeading } from '../../../components/layouts/PageHeading';
 import { FormFrame } from '../../../components/office/form/FormFrame';
@@ -43,9 +44,13 @@ function listWeekdayOptions(locale: string): Option[] {
 }
 
 /** The schema's errors give their limits in minutes, so a field of hours has its own message. */
-function DurationField({ unit, error, ...props }: TextFieldProps & { unit: number }): ReactElement {
+function DurationField({
+  minutesPerUnit,
+  error,
+  ...props
+}: TextFieldProps & { minutesPerUnit: number }): ReactElement {
   const { t } = useTranslation('payroll');
-  return unit === MINUTES_PER_HOUR ? (
+  return minutesPerUnit === MINUTES_PER_HOUR ? (
     <TextField {...props} inputMode="decimal" error={error && t('rules.invalidHours')} />
   ) : (
     <TextField {...props} inputMode="numeric" error={error} />
@@ -95,7 +100,7 @@ export function PayRulesScreen({ navigation }: OfficeScreenProps<'PayRules'>): R
           <DurationField
             key={name}
             {...getFieldProps(name)}
-            unit={LIMIT_UNITS[name]}
+            minutesPerUnit={LIMIT_UNITS[name]}
             label={t(`rules.limits.${name}`)}
           />
         ))}
@@ -167,12 +172,12 @@ export function PayRulesScreen({ navigation }: OfficeScreenProps<'PayRules'>): R
               <FieldColumns key={index}>
                 <DurationField
                   {...getFieldProps(`requiredBreaks.${index}.afterMinutes`)}
-                  unit={MINUTES_PER_HOUR}
+                  minutesPerUnit={MINUTES_PER_HOUR}
                   label={t(`rules.requiredBreaks.${index}.after`)}
                 />
                 <DurationField
                   {...getFieldProps(`requiredBreaks.${index}.breakMinutes`)}
-                  unit={1}
+                  minutesPerUnit={1}
                   label={t(`rules.requiredBreaks.${index}.minutes`)}
                 />
               </FieldColumns>

@@ -25,7 +25,7 @@ import type { OfficeNavigation } from '../shell/section';
 import { TotalsCard } from './TotalsCard';
 
 const COLLAPSED_LINE_COUNT = 5;
-/** The others move up as these get their payroll numbers. */
+/** Limits the list of people without a payroll number. */
 const MAX_PERSON_COUNT = 20;
 const INITIAL_FIRM_COUNT = 10;
 

@@ -14,16 +14,16 @@ import { ApproveCleanButton } from '../timesheets/ApproveCleanButton';
 
 function getLinks(lastDate: string): Record<UnresolvedType, { icon: IconName; path: string }> {
   return {
-    OpenEntries: { icon: 'timer-outline', path: `timesheets?date=${lastDate}` },
-    EntriesToReview: { icon: 'flag-outline', path: 'review' },
-    CorrectionRequests: { icon: 'message-alert-outline', path: 'review' },
-    RejectedPunches: { icon: 'close-circle-outline', path: 'review' },
+    OpenEntries: { icon: 'timer-outline', path: `/office/timesheets?date=${lastDate}` },
+    EntriesToReview: { icon: 'flag-outline', path: '/office/review' },
+    CorrectionRequests: { icon: 'message-alert-outline', path: '/office/review' },
+    RejectedPunches: { icon: 'close-circle-outline', path: '/office/review' },
     UnapprovedEntries: {
       icon: 'circle-outline',
-      path: `time-entries?status=Closed&to=${lastDate}`,
+      path: `/office/time-entries?status=Closed&to=${lastDate}`,
     },
-    UndecidedExpenses: { icon: 'receipt-text-outline', path: 'expenses' },
-    UnsyncedPhones: { icon: 'cellphone-off', path: 'devices' },
+    UndecidedExpenses: { icon: 'receipt-text-outline', path: '/office/expenses' },
+    UnsyncedPhones: { icon: 'cellphone-off', path: '/office/devices' },
   };
 }
 

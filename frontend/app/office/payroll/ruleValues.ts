@@ -24,14 +24,14 @@ type LimitValues = Record<LimitName, string> & {
   requiredBreaks: { afterMinutes: string; breakMinutes: string }[];
 };
 
-function formatMinutes(minutes: number | null | undefined, unit: number): string {
-  return minutes ? String(Number((minutes / unit).toFixed(2))) : '';
+function formatMinutes(minutes: number | null | undefined, minutesPerUnit: number): string {
+  return minutes ? String(Number((minutes / minutesPerUnit).toFixed(2))) : '';
 }
 
 /** Blank text switches the rule off. Other text that is no number is left for the schema to reject. */
-function parseMinutes(text: string, unit: number): number | string | null {
+function parseMinutes(text: string, minutesPerUnit: number): number | string | null {
   const value = parseDecimal(text);
-  return typeof value === 'number' ? Math.round(value * unit) : value || null;
+  return typeof value === 'number' ? Math.round(value * minutesPerUnit) : value || null;
 }
 
 function mapLimits<Value>(getValue: (name: LimitName) => Value): Record<LimitName, Value> {

@@ -1,7 +1,7 @@
 import type { CurrencyTotals, ReportKind, WorkFigures } from '@crewstamp/core/office';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { FieldColumns } from '../../../components/layouts/Fieldset';
+import { FieldColumns } from '../../../components/layouts/FieldColumns';
 import { useOfficeSession } from '../../../hooks/office/session';
 import { useFormat } from '../../../hooks/useFormat';
 import { PairedBarChart } from './PairedBarChart';

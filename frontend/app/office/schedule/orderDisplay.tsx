@@ -9,7 +9,7 @@ import { useOfficeSession } from '../../../hooks/office/session';
 import { useFormat } from '../../../hooks/useFormat';
 import type { DateStyle } from '../../../services/i18n/format';
 
-export const STATUS_STYLES: Record<WorkOrderStatus, { tone: Tone; icon: IconName }> = {
+export const STATUS_APPEARANCES: Record<WorkOrderStatus, { tone: Tone; icon: IconName }> = {
   Assigned: { tone: 'primary', icon: 'calendar-check-outline' },
   InProgress: { tone: 'working', icon: 'play-circle-outline' },
   Completed: { tone: 'neutral', icon: 'check-circle-outline' },
@@ -18,13 +18,13 @@ export const STATUS_STYLES: Record<WorkOrderStatus, { tone: Tone; icon: IconName
 
 export function OrderStatusChip({ status }: { status: WorkOrderStatus }): ReactElement {
   const { t } = useTranslation(['schedule', 'workOrders']);
-  return <StatusChip {...STATUS_STYLES[status]} label={t(`workOrders:statuses.${status}`)} />;
+  return <StatusChip {...STATUS_APPEARANCES[status]} label={t(`workOrders:statuses.${status}`)} />;
 }
 
 /** Returns a function that formats a window in the company's time zone: "Mon, Jan 4, 08:00 – 16:00". */
 export function useFormatTimeWindow(
   dateStyle: DateStyle = 'shortWithWeekday',
-): (window: TimeWindow) => string {
+): (timeWindow: TimeWindow) => string {
   const { t } = useTranslation('schedule');
   const { formatDate, formatTime } = useFormat();
   const { timeZone } = useOfficeSession().company;

@@ -11,7 +11,7 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { TextField } from '../../../components/forms/TextField';
 import type { FieldProps } from '../../../components/forms/types';
-import { FieldColumns } from '../../../components/layouts/Fieldset';
+import { FieldColumns } from '../../../components/layouts/FieldColumns';
 import { MutedText } from '../../../components/layouts/MutedText';
 import { TOUCH_TARGET_SIZE } from '../../../constants/theme';
 import { parseDecimal } from '../../../hooks/office/forms/formValues';

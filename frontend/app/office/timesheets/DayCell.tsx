@@ -1,71 +1,13 @@
-import type { EntryStatus } from '@crewstamp/core';
-import {
-  formatHoursAndMinutes,
-  getPaidMinutes,
-  type PayMinutes,
-  type TimesheetDay,
-} from '@crewstamp/core/office';
+import { formatHoursAndMinutes, getPaidMinutes, type TimesheetDay } from '@crewstamp/core/office';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable, StyleSheet, View } from 'react-native';
 import { Text } from 'react-native-paper';
-import { Icon, type IconName } from '../../../components/icons/Icon';
-import { Row } from '../../../components/layouts/Row';
-import { StatusChip } from '../../../components/feedback/StatusChip';
-import {
-  DISABLED_OPACITY,
-  RADIUS,
-  SPACING,
-  TOUCH_TARGET_SIZE,
-  type Tone,
-} from '../../../constants/theme';
+import { Icon } from '../../../components/icons/Icon';
+import { DISABLED_OPACITY, RADIUS, TOUCH_TARGET_SIZE } from '../../../constants/theme';
 import { useAppTheme } from '../../../hooks/useAppTheme';
 import { useFormat } from '../../../hooks/useFormat';
-
-type MarkerName = EntryStatus | 'Warning' | 'Overtime';
-
-/** Most urgent first. A cell takes the colour of its first marker. */
-const MARKERS = [
-  { name: 'NeedsReview', tone: 'error', icon: 'flag' },
-  { name: 'Warning', tone: 'attention', icon: 'alert-outline' },
-  { name: 'Open', tone: 'working', icon: 'timer-outline' },
-  { name: 'Closed', tone: 'primary', icon: 'circle-outline' },
-  { name: 'Approved', tone: 'neutral', icon: 'check' },
-  { name: 'Exported', tone: 'neutral', icon: 'lock-outline' },
-  { name: 'Overtime', tone: 'neutral', icon: 'chevron-double-up' },
-] as const satisfies { name: MarkerName; tone: Tone; icon: IconName }[];
-
-export function getAllOvertimeMinutes({ overtimeMinutes, doubleMinutes }: PayMinutes): number {
-  return overtimeMinutes + doubleMinutes;
-}
-
-function listMarkers(day: TimesheetDay): (typeof MARKERS)[number][] {
-  const hasUnpaidGap = day.entries.some(({ gapBefore }) => gapBefore?.type === 'UnpaidGap');
-  return MARKERS.filter(({ name }) => {
-    if (name === 'Warning') return hasUnpaidGap || day.warnings.length > 0;
-    return name === 'Overtime' ? getAllOvertimeMinutes(day) > 0 : name === day.status;
-  });
-}
-
-export function MarkerChip({ name }: { name: MarkerName }): ReactElement | undefined {
-  const { t } = useTranslation('timesheets');
-  const marker = MARKERS.find((candidate) => candidate.name === name);
-  return (
-    marker && (
-      <StatusChip tone={marker.tone} icon={marker.icon} label={t(`markers.${marker.name}`)} />
-    )
-  );
-}
-
-export function MarkerLegend(): ReactElement {
-  return (
-    <Row style={styles.legend}>
-      {MARKERS.map(({ name }) => (
-        <MarkerChip key={name} name={name} />
-      ))}
-    </Row>
-  );
-}
+import { listMarkers } from './markers';
 
 interface DayCellProps {
   personName: string;
@@ -124,5 +66,4 @@ const styles = StyleSheet.create({
   },
   pressed: { opacity: DISABLED_OPACITY },
   markers: { flexDirection: 'row' },
-  legend: { gap: SPACING.xs },
 });

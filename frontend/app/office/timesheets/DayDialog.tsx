@@ -12,7 +12,7 @@ import { useAction } from '../../../hooks/office/forms/useAction';
 import { useBreakpoint } from '../../../hooks/useBreakpoint';
 import { useFormat } from '../../../hooks/useFormat';
 import { useEntryText } from '../timeEntries/useEntryText';
-import { MarkerChip } from './DayCell';
+import { MarkerChip } from './markers';
 import { MinuteFigures } from './MinuteFigures';
 
 function GapRow({ entry: { id, gapBefore: gap } }: { entry: TimesheetEntry }): ReactElement | null {

@@ -21,11 +21,12 @@ import { useTimesheets } from '../../../hooks/office/pay/timesheets';
 import { useBreakpoint } from '../../../hooks/useBreakpoint';
 import type { OfficeScreenProps } from '../shell/section';
 import { ApproveCleanButton } from './ApproveCleanButton';
-import { MarkerLegend } from './DayCell';
 import { DayDialog } from './DayDialog';
+import { MarkerLegend } from './markers';
 import { MonthlyPdfsButton } from './MonthlyPdfsButton';
 import { PeriodStepper } from './PeriodStepper';
-import { TimesheetCards, TimesheetTable } from './TimesheetGrid';
+import { TimesheetCards } from './TimesheetCards';
+import { TimesheetTable } from './TimesheetTable';
 
 const CREW_ROLES = ['Worker', 'Subcontractor'] as const;
 

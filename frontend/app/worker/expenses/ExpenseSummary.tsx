@@ -7,7 +7,7 @@ import { useFormat } from '../../../hooks/useFormat';
 import type { ExpenseView } from '../../../services/expenses/expenseViews';
 import { useAmountText, useExpenseName, useRejectReason } from './expenseText';
 
-/** Says where a submitted expense stands. */
+/** The amount and status of a submitted expense. */
 export function ExpenseSummary({ expense }: { expense: ExpenseView }): ReactElement | null {
   const { t } = useTranslation('expenses');
   const { formatCalendarDate } = useFormat();

@@ -8,7 +8,7 @@ import { Row } from '../../../components/layouts/Row';
 import { SPACING } from '../../../constants/theme';
 import { useAppTheme } from '../../../hooks/useAppTheme';
 import { SITE_ASSIGNMENTS } from '../../../hooks/worker/sites/useMapSites';
-import { ASSIGNMENT_STYLES } from './assignmentStyles';
+import { ASSIGNMENT_APPEARANCES } from './assignmentAppearances';
 
 export function MapLegend(): ReactElement {
   const { t } = useTranslation('map');
@@ -25,7 +25,7 @@ export function MapLegend(): ReactElement {
           <Icon
             name="map-marker"
             size={18}
-            color={tones[ASSIGNMENT_STYLES[assignment].tone].color}
+            color={tones[ASSIGNMENT_APPEARANCES[assignment].tone].color}
           />
           <Text variant="labelMedium">{t(`legend.${assignment}`)}</Text>
         </Row>

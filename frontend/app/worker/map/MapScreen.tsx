@@ -12,7 +12,7 @@ import { useIsOnline } from '../../../hooks/worker/sync/syncStatus';
 import { useLivePosition } from '../../../hooks/worker/device/useLivePosition';
 import { useMapSites } from '../../../hooks/worker/sites/useMapSites';
 import type { WorkerDrawerParams } from '../routes';
-import { ASSIGNMENT_STYLES } from './assignmentStyles';
+import { ASSIGNMENT_APPEARANCES } from './assignmentAppearances';
 import { LocationNotice } from './LocationNotice';
 import { MapLegend } from './MapLegend';
 import { SiteFinder } from './SiteFinder';
@@ -38,7 +38,7 @@ export function MapScreen({ route }: DrawerScreenProps<WorkerDrawerParams, 'Map'
         lat,
         lng,
         radiusM,
-        tone: ASSIGNMENT_STYLES[assignment].tone,
+        tone: ASSIGNMENT_APPEARANCES[assignment].tone,
         label: openOrderCount > 0 ? `${openOrderCount}` : undefined,
         title:
           assignment === 'Other'

@@ -3,7 +3,7 @@ import { useMemo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { PickerSheet } from '../../../components/forms/PickerSheet';
 import type { MapSite } from '../../../hooks/worker/sites/useMapSites';
-import { ASSIGNMENT_STYLES } from './assignmentStyles';
+import { ASSIGNMENT_APPEARANCES } from './assignmentAppearances';
 
 interface SiteFinderProps {
   sites: MapSite[];
@@ -12,7 +12,7 @@ interface SiteFinderProps {
   onDismiss: () => void;
 }
 
-/** The sites as a searchable list, nearest first. It is also the way to them without the map. */
+/** The sites as a searchable list, nearest first. It is also the accessible alternative to the map. */
 export function SiteFinder({
   sites,
   position,
@@ -30,7 +30,7 @@ export function SiteFinder({
       value: id,
       label: name,
       description: address,
-      icon: ASSIGNMENT_STYLES[assignment].icon,
+      icon: ASSIGNMENT_APPEARANCES[assignment].icon,
     }));
   }, [sites, initialPosition]);
 

@@ -7,7 +7,7 @@ import { BottomSheet } from '../../../components/modals/BottomSheet';
 import { SPACING } from '../../../constants/theme';
 import type { LivePosition } from '../../../hooks/worker/device/useLivePosition';
 import type { MapSite } from '../../../hooks/worker/sites/useMapSites';
-import { ASSIGNMENT_STYLES } from './assignmentStyles';
+import { ASSIGNMENT_APPEARANCES } from './assignmentAppearances';
 import { GpsClockIn } from './GpsClockIn';
 
 interface SiteSheetProps {
@@ -26,7 +26,7 @@ export function SiteSheet({ site, livePosition, onDismiss }: SiteSheetProps): Re
           {address}
         </MutedText>
         {assignment === 'Assigned' && (
-          <StatusChip {...ASSIGNMENT_STYLES.Assigned} label={t('legend.Assigned')} />
+          <StatusChip {...ASSIGNMENT_APPEARANCES.Assigned} label={t('legend.Assigned')} />
         )}
       </View>
       <GpsClockIn

@@ -7,7 +7,7 @@ import type { WorkerDrawerParams } from '../routes';
 const NEARBY_SITE_COUNT = 3;
 const NEARBY_DISTANCE_M = 25_000;
 
-/** The worker with the nearest and assigned sites around them, or the sites alone. */
+/** Fits `position` with the nearest and assigned sites, or only sites when `position` is null. */
 function getOverview(sites: MapSite[], position: Position | null): MapFocus {
   const key = `overview:${sites.length > 0}:${position !== null}`;
   if (!position) {

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../../components/buttons/Button';
-import { ButtonStack } from '../../../components/layouts/ButtonStack';
+import { ButtonStack } from '../../../components/buttons/ButtonStack';
 import { EmptyState, type EmptyStateProps } from '../../../components/feedback/EmptyState';
 import { Screen } from '../../../components/layouts/Screen';
 import { useIsOnline } from '../../../hooks/worker/sync/syncStatus';

@@ -1,17 +1,10 @@
-import {
-  MAX_NAME_LENGTH,
-  MAX_NOTE_LENGTH,
-  MAX_PHOTOS_PER_STAGE,
-  PHOTO_STAGES,
-  type Signature,
-} from '@crewstamp/core';
+import { MAX_NOTE_LENGTH, MAX_PHOTOS_PER_STAGE, PHOTO_STAGES } from '@crewstamp/core';
 import { useEffect, useRef, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Keyboard, View, type ScrollView } from 'react-native';
+import { Keyboard, type ScrollView } from 'react-native';
 import { Button } from '../../../components/buttons/Button';
 import { DeleteDraftButton } from '../../../components/buttons/DeleteDraftButton';
 import { ErrorNotice } from '../../../components/feedback/ErrorNotice';
-import { Checkbox } from '../../../components/forms/Checkbox';
 import { TextField } from '../../../components/forms/TextField';
 import { EmptyState } from '../../../components/feedback/EmptyState';
 import { Fieldset } from '../../../components/layouts/Fieldset';
@@ -19,87 +12,17 @@ import { Notice } from '../../../components/feedback/Notice';
 import { PageHeading } from '../../../components/layouts/PageHeading';
 import { Screen } from '../../../components/layouts/Screen';
 import { UnsavedChangesGuard } from '../../../components/navigation/UnsavedChangesGuard';
-import { SignatureField } from '../../../components/signature/SignatureField';
 import {
   useInitialSignOff,
   useSignOffEditor,
   useSignOffPhotos,
-  type SignOffEditor,
 } from '../../../hooks/worker/signOffs';
 import { useWorkOrder } from '../../../hooks/worker/workOrders';
 import type { LocalSignOff } from '../../../services/store/records';
 import { PhotoField } from '../photos/PhotoField';
 import type { WorkerScreenProps } from '../routes';
 import { CompleteDialog } from '../workOrders/CompleteDialog';
-
-interface SignOffFieldsProps {
-  editor: SignOffEditor;
-  isSigned: boolean;
-}
-
-function ChecklistFields({ editor, isSigned }: SignOffFieldsProps): ReactElement | null {
-  const { t } = useTranslation('workOrders');
-  const { checklist } = editor.draft.fields;
-  if (checklist.length === 0) return null;
-
-  function setItemDone(text: string, isDone: boolean): void {
-    editor.changeFields({
-      checklist: checklist.map((item) => (item.text === text ? { text, isDone } : item)),
-    });
-  }
-
-  return (
-    <Fieldset legend={t('signOff.checklist')}>
-      <View>
-        {checklist.map(({ text, isDone }) => (
-          <Checkbox
-            key={text}
-            label={text}
-            value={isDone}
-            isDisabled={isSigned}
-            onChange={(value) => setItemDone(text, value)}
-          />
-        ))}
-      </View>
-    </Fieldset>
-  );
-}
-
-function CustomerFields({ editor, isSigned }: SignOffFieldsProps): ReactElement {
-  const { t } = useTranslation('workOrders');
-  const { draft, errors, changeFields } = editor;
-  const isNamed = draft.fields.customerName.trim() !== '';
-  // A signature requires a name, so a missing one can still be entered.
-  const [wasNamedAtSigning, setWasNamedAtSigning] = useState(isNamed);
-
-  function changeSignature(signature: Signature): void {
-    setWasNamedAtSigning(isNamed);
-    changeFields({ signature });
-  }
-
-  return (
-    <Fieldset legend={t('signOff.customer')}>
-      <TextField
-        label={t('signOff.customerName')}
-        autoCapitalize="words"
-        autoComplete="off"
-        autoCorrect={false}
-        returnKeyType="done"
-        maxLength={MAX_NAME_LENGTH}
-        value={draft.fields.customerName}
-        error={errors.customerName}
-        isDisabled={isSigned && wasNamedAtSigning}
-        onChange={(customerName) => changeFields({ customerName })}
-      />
-      <SignatureField
-        label={t('signOff.signature')}
-        value={draft.fields.signature}
-        onChange={changeSignature}
-      />
-      {isSigned && <Notice icon="lock-outline" message={t('signOff.signedHint')} />}
-    </Fieldset>
-  );
-}
+import { ChecklistFields, CustomerFields } from './signOffFields';
 
 interface SignOffFormProps {
   initialDraft: LocalSignOff;

@@ -19,7 +19,8 @@ import { useClientName, useWorkOrder, useWorkOrderSite } from '../../../hooks/wo
 import { CallContactButton } from '../crew/CallContactButton';
 import { CrewCard } from '../crew/CrewCard';
 import type { WorkerNavigation, WorkerScreenProps } from '../routes';
-import { SignOffCard, UnsentSignOffNotices } from '../signOff/signOffLinks';
+import { SignOffCard } from '../signOff/SignOffCard';
+import { UnsentSignOffNotices } from '../signOff/UnsentSignOffNotices';
 import { CompleteButton } from './CompleteButton';
 import { useWindowText } from './useWindowText';
 import { WorkOrderStatusChip } from './WorkOrderStatusChip';

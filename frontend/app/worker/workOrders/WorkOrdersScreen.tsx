@@ -11,7 +11,7 @@ import { useFormat } from '../../../hooks/useFormat';
 import { useHasSynced } from '../../../hooks/worker/sync/syncStatus';
 import { useStartOfToday } from '../../../hooks/worker/time/clock';
 import { useWorkOrders } from '../../../hooks/worker/workOrders';
-import { UnsentSignOffNotices } from '../signOff/signOffLinks';
+import { UnsentSignOffNotices } from '../signOff/UnsentSignOffNotices';
 import { WorkOrderCard } from './WorkOrderCard';
 
 const FILTERS = ['All', ...WORK_ORDER_STATUSES] as const;

@@ -7,7 +7,7 @@ import { useCompanyToday } from '../../../hooks/office/dates';
 import { useFormat } from '../../../hooks/useFormat';
 import { ChoiceChips } from '../../forms/ChoiceChips';
 import { DateField } from '../../forms/DateTimeFields';
-import { FieldColumns } from '../../layouts/Fieldset';
+import { FieldColumns } from '../../layouts/FieldColumns';
 import { ConfirmDialog } from '../../modals/ConfirmDialog';
 import { FilterChip } from './FilterChip';
 

@@ -8,10 +8,10 @@ import { RADIUS, SPACING } from '../../../../constants/theme';
 import { useOfficeSession } from '../../../../hooks/office/session';
 import { useAppTheme } from '../../../../hooks/useAppTheme';
 import { useFormat } from '../../../../hooks/useFormat';
-import { STATUS_STYLES } from '../orderDisplay';
+import { STATUS_APPEARANCES } from '../orderDisplay';
 import type { Day } from '../weekDays';
 
-const DOUBLE_BOOKED_STYLE = { tone: 'attention', icon: 'alert' } as const;
+const DOUBLE_BOOKED_APPEARANCE = { tone: 'attention', icon: 'alert' } as const;
 const ICON_SIZE = 13;
 
 interface OrderCardProps {
@@ -27,7 +27,9 @@ export function OrderCard({ order, day, isDense, onOpen }: OrderCardProps): Reac
   const { t } = useTranslation(['schedule', 'workOrders']);
   const { formatTime } = useFormat();
   const { timeZone } = useOfficeSession().company;
-  const { tone, icon } = order.isDoubleBooked ? DOUBLE_BOOKED_STYLE : STATUS_STYLES[order.status];
+  const { tone, icon } = order.isDoubleBooked
+    ? DOUBLE_BOOKED_APPEARANCE
+    : STATUS_APPEARANCES[order.status];
   const { color: accentColor, container, onContainer: color } = useAppTheme().tones[tone];
   const startsEarlier = order.startAt < day.from;
   const endsLater = order.endAt > day.to;

@@ -17,7 +17,7 @@ import { useDescribeOrderError } from '../../../../hooks/office/workOrders/useDe
 interface Move {
   order: ScheduledOrder;
   assignee: Assignee;
-  window: TimeWindow;
+  timeWindow: TimeWindow;
 }
 
 interface OrderDrag {
@@ -40,9 +40,9 @@ export function useOrderDrag(): OrderDrag {
   function describeMove({
     order,
     assignee,
-    window,
+    timeWindow,
   }: Move): Record<'title' | 'name' | 'date', string> {
-    const date = formatDate(window.startAt, 'shortWithWeekday', timeZone);
+    const date = formatDate(timeWindow.startAt, 'shortWithWeekday', timeZone);
     return { title: order.title, name: assignee.displayName, date };
   }
 
@@ -51,7 +51,7 @@ export function useOrderDrag(): OrderDrag {
     await scopedChange.mutateAsync({
       order: move.order,
       scope,
-      change: { ...move.window, assigneeIds },
+      change: { ...move.timeWindow, assigneeIds },
     });
     showSnackbar(t('move.done', describeMove(move)));
   }
@@ -64,7 +64,7 @@ export function useOrderDrag(): OrderDrag {
     if (!isReassigned && date === sourceDate) return;
 
     const dayCount = getElapsedMs(sourceDate, date) / DAY_MS;
-    const move = { order, assignee, window: shiftTimeWindow(order, dayCount, timeZone) };
+    const move = { order, assignee, timeWindow: shiftTimeWindow(order, dayCount, timeZone) };
     if (!isReassigned && (order.crewSize > 1 || order.seriesId)) setPendingMove(move);
     else saveMove(move, 'Order').catch((error: unknown) => showSnackbar(describeError(error)));
   }

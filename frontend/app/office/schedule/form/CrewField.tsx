@@ -83,16 +83,6 @@ export function CrewField({
   );
 }
 
-/** Offers only people who can take an order, but also names a deactivated assignee. */
-export function AssigneeField(props: Omit<FieldProps<string>, 'label'>): ReactElement {
-  const { t } = useTranslation('schedule');
-  const optionProps = useRecordOptions(ASSIGNEE_OPTIONS);
-  const valueLabel = useRecordLabel(PERSON_OPTIONS, props.value);
-  return (
-    <PickerField {...props} {...optionProps} label={t('form.assignee')} valueLabel={valueLabel} />
-  );
-}
-
 const useStyles = createThemedStyles(({ colors }) => ({
   chip: {
     maxWidth: '100%',

@@ -9,7 +9,8 @@ import {
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { TextField } from '../../../../components/forms/TextField';
-import { FieldColumns, Fieldset } from '../../../../components/layouts/Fieldset';
+import { FieldColumns } from '../../../../components/layouts/FieldColumns';
+import { Fieldset } from '../../../../components/layouts/Fieldset';
 import { FormFrame } from '../../../../components/office/form/FormFrame';
 import { HourlyRateField } from '../../../../components/office/form/HourlyRateField';
 import { RecordField } from '../../../../components/office/form/RecordField';
@@ -29,7 +30,8 @@ import { useFormat } from '../../../../hooks/useFormat';
 import type { OfficeScreenProps } from '../../shell/section';
 import { ScopeField, type ScopeContext } from '../changeScope';
 import { JobReportCard } from '../JobReportCard';
-import { AssigneeField, CrewField } from './CrewField';
+import { AssigneeField } from './AssigneeField';
+import { CrewField } from './CrewField';
 import { DoubleBookingNotice, useFormDoubleBookings } from './doubleBookings';
 import {
   createJobValues,

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { ChoiceChips } from '../../../../components/forms/ChoiceChips';
 import { DateField, TimeField } from '../../../../components/forms/DateTimeFields';
 import { TextField } from '../../../../components/forms/TextField';
-import { FieldColumns } from '../../../../components/layouts/Fieldset';
+import { FieldColumns } from '../../../../components/layouts/FieldColumns';
 import { MutedText } from '../../../../components/layouts/MutedText';
 import { formatTimeZone } from '../../../../components/office/form/TimeZoneField';
 import { parseDate } from '../../../../hooks/office/forms/formValues';

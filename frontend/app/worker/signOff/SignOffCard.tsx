@@ -4,13 +4,11 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Text } from 'react-native-paper';
-import { Button } from '../../../components/buttons/Button';
 import { IconDisc } from '../../../components/icons/IconDisc';
 import { Card } from '../../../components/layouts/Card';
 import { MutedText } from '../../../components/layouts/MutedText';
 import { Notice } from '../../../components/feedback/Notice';
-import { useSignOffDrafts, useSignOffProgress } from '../../../hooks/worker/signOffs';
-import { useWorkOrders } from '../../../hooks/worker/workOrders';
+import { useSignOffProgress } from '../../../hooks/worker/signOffs';
 import type { WorkerNavigation } from '../routes';
 
 /** Opens the sign-off of `order`, or says that a submitted one is still on the phone. */
@@ -39,30 +37,6 @@ export function SignOffCard({ order }: { order: WorkOrder }): ReactElement | nul
         </MutedText>
       </View>
     </Card>
-  );
-}
-
-/** Keeps the drafts reachable whose orders were completed, cancelled or reassigned meanwhile. */
-export function UnsentSignOffNotices(): ReactElement {
-  const { t } = useTranslation('workOrders');
-  const navigation = useNavigation<WorkerNavigation>();
-  const openOrderIds = useWorkOrders()
-    .filter(isWorkOrderOpen)
-    .map(({ id }) => id);
-  const drafts = useSignOffDrafts().filter(
-    ({ workOrderId }) => !openOrderIds.includes(workOrderId),
-  );
-  return (
-    <>
-      {drafts.map(({ id, workOrderId, orderTitle }) => (
-        <Notice key={id} tone="attention" title={orderTitle} message={t('signOff.unsent')}>
-          <Button
-            label={t('signOff.continue')}
-            onPress={() => navigation.navigate('SignOff', { workOrderId })}
-          />
-        </Notice>
-      ))}
-    </>
   );
 }
 
