@@ -6,10 +6,10 @@ import { Button } from '../../../components/buttons/Button';
 import { ButtonRow } from '../../../components/buttons/ButtonRow';
 import { EmptyState } from '../../../components/feedback/EmptyState';
 import { Screen } from '../../../components/layouts/Screen';
-import { useOpenPath } from '../../../hooks/office/useOpenPath';
+import { useOpenPath, type OfficePath } from '../../../hooks/office/useOpenPath';
 import { ImportCounts } from './ImportCounts';
 
-const LIST_PATHS: Record<ImportResource, string> = {
+const LIST_PATHS: Record<ImportResource, OfficePath> = {
   people: '/office/people',
   clients: '/office/clients',
   sites: '/office/sites',

@@ -8,11 +8,11 @@ import { MutedText } from '../../../components/layouts/MutedText';
 import { Notice } from '../../../components/feedback/Notice';
 import { ListRow } from '../../../components/lists/ListRow';
 import { useFormatNames } from '../../../hooks/office/useFormatNames';
-import { useOpenPath } from '../../../hooks/office/useOpenPath';
+import { useOpenPath, type OfficePath } from '../../../hooks/office/useOpenPath';
 import { useAppTheme } from '../../../hooks/useAppTheme';
 import { ApproveCleanButton } from '../timesheets/ApproveCleanButton';
 
-function getLinks(lastDate: string): Record<UnresolvedType, { icon: IconName; path: string }> {
+function getLinks(lastDate: string): Record<UnresolvedType, { icon: IconName; path: OfficePath }> {
   return {
     OpenEntries: { icon: 'timer-outline', path: `/office/timesheets?date=${lastDate}` },
     EntriesToReview: { icon: 'flag-outline', path: '/office/review' },
