@@ -29,6 +29,16 @@ test('an administrator marks a long gap as travel and approves the week', async 
   await expectAccessible(page);
 });
 
+test('an unresolved item of a pay period opens its list', async ({ page, company, site }) => {
+  await setPayRules(company, { preset: 'US' });
+  await punchShift(await company.createWorker(), site, getJuneTimes(2, '08:00', '10:00'));
+  await openOffice(page, company, `payroll?date=${FIRST_WEEK.from}`);
+
+  await page.getByRole('button', { name: '1 entry is not approved yet' }).click();
+
+  await expect(page).toHaveURL(/\/office\/time-entries\?.*status=Closed/);
+});
+
 test('an administrator chooses pay rules, closes a week and downloads its ADP file', async ({
   page,
   company,
