@@ -1,8 +1,9 @@
+import { memoize } from '@crewstamp/core';
 import Sqlite from 'better-sqlite3';
 import { createGroupCommitter, type GroupCommitter } from './groupCommit';
 import { runMigrations } from './migrate';
 
-/** Values for a statement's `@name` parameters. Properties that it does not name are ignored. */
+/** An array for `?` parameters, or an object for `@name` ones, whose other properties are ignored. */
 export type SqlParameters = object;
 
 /** The path of a database file, or the content of an in-memory database. */
@@ -65,13 +66,10 @@ export function openSnapshot(source: DatabaseSource): Database {
 
 function wrapConnection(connection: Sqlite.Database): Database {
   const committer = createGroupCommitter(connection);
-  const statements = new Map<string, Sqlite.Statement<SqlParameters>>();
-
-  function prepareStatement(sql: string): Sqlite.Statement<SqlParameters> {
-    const statement = statements.get(sql) ?? connection.prepare<SqlParameters>(sql);
-    statements.set(sql, statement);
-    return statement;
-  }
+  const prepareStatement = memoize((sql: string) => connection.prepare<SqlParameters>(sql));
+  const prepareValueQuery = memoize((sql: string) =>
+    connection.prepare<SqlParameters>(sql).pluck(),
+  );
 
   return {
     getRow: <Row>(sql: string, parameters = {}) =>
@@ -80,7 +78,7 @@ function wrapConnection(connection: Sqlite.Database): Database {
     iterateRows: <Row>(sql: string, parameters = {}) =>
       prepareStatement(sql).iterate(parameters) as Iterable<Row>,
     getValue: <Value>(sql: string, parameters = {}) =>
-      prepareStatement(sql).pluck().get(parameters) as Value,
+      prepareValueQuery(sql).get(parameters) as Value,
     run(sql, parameters = {}) {
       if (!connection.inTransaction)
         throw new Error('database.run was called outside database.commit');

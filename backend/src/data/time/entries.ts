@@ -1,5 +1,6 @@
 import type { EntryStatus, EntryWithExtent, TimeRange } from '@crewstamp/core';
 import type { Database } from '../database';
+import { insertRows } from '../insertRows';
 
 export interface StoredEntry extends EntryWithExtent {
   userId: string;
@@ -64,20 +65,47 @@ export function listRecentAndOpenEntries(
     .map(toStoredEntry);
 }
 
-export function saveEntry(database: Database, companyId: string, entry: StoredEntry): void {
-  database.run(
-    `INSERT INTO time_entries (id, company_id, user_id, in_punch_id, out_punch_id, start_at, end_at,
-       minutes, site_id, out_site_id, work_order_id, in_method, out_method, in_reason, out_reason,
-       note, flags, correction, status, extent_from, extent_to, in_lead_name, out_lead_name)
-     VALUES (@id, @companyId, @userId, @inPunchId, @outPunchId, @startAt, @endAt,
-       @minutes, @siteId, @outSiteId, @workOrderId, @inMethod, @outMethod, @inReason, @outReason,
-       @note, @flags, @correction, @status, @from, @to, @inLeadName, @outLeadName)
-     ON CONFLICT (id) DO UPDATE SET
-       start_at = @startAt, site_id = @siteId, work_order_id = @workOrderId, correction = @correction,
-       out_punch_id = @outPunchId, end_at = @endAt, minutes = @minutes, out_site_id = @outSiteId,
-       out_method = @outMethod, out_reason = @outReason, note = @note, flags = @flags,
-       status = @status, extent_from = @from, extent_to = @to, out_lead_name = @outLeadName`,
-    { companyId, ...entry, ...entry.extent, flags: JSON.stringify(entry.flags) },
+export function saveEntries(
+  database: Database,
+  companyId: string,
+  entries: readonly StoredEntry[],
+): void {
+  const rows = entries.map((entry) => ({
+    id: entry.id,
+    company_id: companyId,
+    user_id: entry.userId,
+    in_punch_id: entry.inPunchId,
+    out_punch_id: entry.outPunchId,
+    start_at: entry.startAt,
+    end_at: entry.endAt,
+    minutes: entry.minutes,
+    site_id: entry.siteId,
+    out_site_id: entry.outSiteId,
+    work_order_id: entry.workOrderId,
+    in_method: entry.inMethod,
+    out_method: entry.outMethod,
+    in_reason: entry.inReason,
+    out_reason: entry.outReason,
+    note: entry.note,
+    flags: JSON.stringify(entry.flags),
+    correction: entry.correction,
+    status: entry.status,
+    extent_from: entry.extent.from,
+    extent_to: entry.extent.to,
+    in_lead_name: entry.inLeadName,
+    out_lead_name: entry.outLeadName,
+  }));
+  insertRows(
+    database,
+    'time_entries',
+    rows,
+    `ON CONFLICT (id) DO UPDATE SET start_at = excluded.start_at, site_id = excluded.site_id,
+       work_order_id = excluded.work_order_id, correction = excluded.correction,
+       out_punch_id = excluded.out_punch_id, end_at = excluded.end_at, minutes = excluded.minutes,
+       out_site_id = excluded.out_site_id, out_method = excluded.out_method,
+       out_reason = excluded.out_reason, note = excluded.note, flags = excluded.flags,
+       status = excluded.status, extent_from = excluded.extent_from, extent_to = excluded.extent_to,
+       out_lead_name = excluded.out_lead_name`,
   );
 }
 

@@ -6,6 +6,7 @@ import {
   type TimeRange,
 } from '@crewstamp/core';
 import type { Database } from '../database';
+import { insertRows } from '../insertRows';
 
 export interface StoredPunch
   extends
@@ -31,20 +32,37 @@ export function findPunchSummary(
   );
 }
 
-export function insertPunch(
+export function insertPunches(
   database: Database,
-  punch: StoredPunch,
-  { number, hash }: { number: number; hash: Buffer },
+  punches: readonly { punch: StoredPunch; receipt: { number: number; hash: Buffer } }[],
 ): void {
-  database.run(
-    `INSERT INTO punches (id, company_id, user_id, device_id, type, method, reason, at, claimed_at,
-       server_at, site_id, work_order_id, in_punch_id, lat, lng, accuracy_m, distance_m, radius_m,
-       note, lead_id, lead_name, flags, receipt_number, receipt_hash)
-     VALUES (@id, @companyId, @userId, @deviceId, @type, @method, @reason, @at, @claimedAt,
-       @serverAt, @siteId, @workOrderId, @inPunchId, @lat, @lng, @accuracyM, @distanceM, @radiusM,
-       @note, @leadId, @leadName, @flags, @number, @hash)`,
-    { leadId: null, leadName: null, ...punch, flags: JSON.stringify(punch.flags), number, hash },
-  );
+  const rows = punches.map(({ punch, receipt }) => ({
+    id: punch.id,
+    company_id: punch.companyId,
+    user_id: punch.userId,
+    device_id: punch.deviceId,
+    type: punch.type,
+    method: punch.method,
+    reason: punch.reason,
+    at: punch.at,
+    claimed_at: punch.claimedAt,
+    server_at: punch.serverAt,
+    site_id: punch.siteId,
+    work_order_id: punch.workOrderId,
+    in_punch_id: punch.inPunchId,
+    lat: punch.lat,
+    lng: punch.lng,
+    accuracy_m: punch.accuracyM,
+    distance_m: punch.distanceM,
+    radius_m: punch.radiusM,
+    note: punch.note,
+    lead_id: punch.leadId ?? null,
+    lead_name: punch.leadName ?? null,
+    flags: JSON.stringify(punch.flags),
+    receipt_number: receipt.number,
+    receipt_hash: receipt.hash,
+  }));
+  insertRows(database, 'punches', rows);
 }
 
 /** Lists the times of the In `inPunchId` and of every Out that names it. */

@@ -50,28 +50,34 @@ export function signReceipt(
     .digest();
 }
 
-/** Appends one company's `punches` to its chain. `storeReceipt` must store each in the same commit. */
+/** Appends one company's `punches` to its chain. The caller must store the receipts in the same commit. */
 export function issueReceipts<Punch extends HashedPunch>(
   { database, receiptKey }: ReceiptContext,
   punches: readonly Punch[],
-  storeReceipt: (punch: Punch, receipt: StoredReceipt) => void,
-): void {
+): { punch: Punch; receipt: StoredReceipt }[] {
   const companyId = punches[0]?.companyId;
-  if (companyId === undefined) return;
+  if (companyId === undefined) return [];
   let receipt: StoredReceipt = findChainHead(database, companyId) ?? getChainStart(companyId);
-  for (const punch of punches) {
+  const receipts = punches.map((punch) => {
     receipt = computeReceipt(receiptKey, receipt, punch);
-    storeReceipt(punch, receipt);
-  }
+    return { punch, receipt };
+  });
   saveChainHead(database, { signature: signReceipt(receiptKey, 'head', receipt), ...receipt });
+  return receipts;
 }
 
 /** Issues the receipts of a database that predates them. SQL cannot, because it lacks the key. */
 export function backfillReceipts(context: ReceiptContext, previousSchemaVersion: number): void {
   if (previousSchemaVersion >= FIRST_SCHEMA_VERSION_WITH_RECEIPTS) return;
   const { database } = context;
-  for (let punch = findNextPunch(database, 0); punch; punch = findNextPunch(database, punch.rowId))
-    issueReceipts(context, [punch], ({ id }, receipt) => savePunchReceipt(database, id, receipt));
+  for (
+    let punch = findNextPunch(database, 0);
+    punch;
+    punch = findNextPunch(database, punch.rowId)
+  ) {
+    for (const { receipt } of issueReceipts(context, [punch]))
+      savePunchReceipt(database, punch.id, receipt);
+  }
 }
 
 /** Deletes a person's punches, and keeps each one's number and hash so that the chain stays whole. */

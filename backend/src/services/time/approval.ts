@@ -5,7 +5,7 @@ import {
   saveApprovedTime,
   withdrawApprovedTime,
 } from '../../data/time/approvedTime';
-import { saveEntry, type StoredEntry } from '../../data/time/entries';
+import { saveEntries, type StoredEntry } from '../../data/time/entries';
 import { recordAuditEvent } from '../audit';
 import type { OfficeCaller } from '../callers';
 import { getNow, type ServerContext } from '../context';
@@ -34,11 +34,13 @@ export function storeApproval(context: ServerContext, companyId: string, entry: 
     aliasIds.filter((aliasId) => aliasId !== id),
   );
   saveApprovedTime(database, { ...entry, companyId }, getNow(context));
-  saveEntry(database, companyId, {
-    ...entry,
-    status: 'Approved',
-    flags: entry.flags.filter((flag) => flag !== 'ChangedAfterApproval'),
-  });
+  saveEntries(database, companyId, [
+    {
+      ...entry,
+      status: 'Approved',
+      flags: entry.flags.filter((flag) => flag !== 'ChangedAfterApproval'),
+    },
+  ]);
 }
 
 /** Approving an approved entry changes nothing. Must be called inside a commit. */

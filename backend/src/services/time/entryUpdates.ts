@@ -21,7 +21,7 @@ import {
   deleteEntry,
   findEntry,
   listEntriesByExtent,
-  saveEntry,
+  saveEntries,
   type StoredEntry,
 } from '../../data/time/entries';
 import { listLinkedPunchTimes, listPunchesInRange } from '../../data/time/punches';
@@ -121,6 +121,7 @@ export function updateEntriesInRange(
 ): void {
   const { storedEntries, traces } = traceAffectedEntries(database, userId, range, addedEntryIds);
   const obsoleteEntries = new Map(storedEntries.map((entry) => [entry.id, entry]));
+  const changedEntries: StoredEntry[] = [];
   for (const trace of traces) {
     const storedEntry = obsoleteEntries.get(trace.entry.id);
     const entry = {
@@ -128,9 +129,10 @@ export function updateEntriesInRange(
       ...trace.entry,
       ...resolveStatus(database, userId, trace, storedEntry),
     };
-    if (!isDeepStrictEqual(entry, storedEntry)) saveEntry(database, companyId, entry);
+    if (!isDeepStrictEqual(entry, storedEntry)) changedEntries.push(entry);
     obsoleteEntries.delete(entry.id);
   }
+  saveEntries(database, companyId, changedEntries);
   for (const id of obsoleteEntries.keys()) deleteEntry(database, id);
 }
 

@@ -22,7 +22,7 @@ import type { Database } from '../../data/database';
 import { findPersonBy } from '../../data/company/people';
 import { findPunchSiteById, findPunchSiteByToken } from '../../data/company/sites';
 import { listCorrectionsOfEntries } from '../../data/time/corrections';
-import { findPunchSummary, insertPunch, type StoredPunch } from '../../data/time/punches';
+import { findPunchSummary, insertPunches, type StoredPunch } from '../../data/time/punches';
 import { deleteRejectedPunch, saveRejectedPunch } from '../../data/time/rejectedPunches';
 import { wasEverAssigned } from '../../data/workOrders/workOrders';
 import type { PhoneCaller } from '../callers';
@@ -51,7 +51,7 @@ interface Intake {
 /** The only way by which a company's punches come to count. Must be called inside a commit. */
 export function acceptPunches(context: ServerContext, punches: readonly StoredPunch[]): void {
   const { database } = context;
-  issueReceipts(context, punches, (punch, receipt) => insertPunch(database, punch, receipt));
+  insertPunches(database, issueReceipts(context, punches));
   for (const punch of punches) {
     deleteRejectedPunch(database, punch.userId, punch.id);
     if (punch.type === 'In' && punch.workOrderId)
