@@ -60,9 +60,11 @@ export async function fillServer(server: FakeServer): Promise<Seed> {
   const seed = await seedCompany(server, 'Acme');
   const { company, site, worker, ids } = seed;
   const expense = await submitWithPhotos(worker, buildExpense(ids.client, START_INSTANT));
-  // Each later change or deletion of a searched text leaves a row in a search backlog.
-  await updateSearchIndexes(server.context.database);
   await enforceRetention(server.context);
+  // Each later change or deletion of a searched text leaves a row in a search backlog.
+  const { database } = server.context;
+  await updateSearchIndexes(database);
+  await database.commit(() => database.run('DELETE FROM audit_events ORDER BY rowid LIMIT 1'));
 
   const schedule = createScheduleClient(company, site, worker);
   await readBody(schedule.postJob({ weekCount: 2 }));

@@ -17,21 +17,12 @@ export function buildBatchClause(table: string, condition: string): string {
 }
 
 /** A punch waits for the commit in progress, so each commit takes a few milliseconds at most. */
-export const ROWS_PER_COMMIT = 50;
+export const ROWS_PER_COMMIT = 30;
 
 export function splitIntoChunks<Item>(items: readonly Item[], chunkSize: number): Item[][] {
   return Array.from({ length: Math.ceil(items.length / chunkSize) }, (_, index) =>
     items.slice(index * chunkSize, (index + 1) * chunkSize),
   );
-}
-
-export async function commitEach<Item>(
-  database: Database,
-  items: readonly Item[],
-  writeItem: (item: Item) => void,
-): Promise<void> {
-  for (const chunk of splitIntoChunks(items, ROWS_PER_COMMIT))
-    await database.commit(() => chunk.forEach(writeItem));
 }
 
 /** Reads and writes each page in one commit, so that no item changes in between. */

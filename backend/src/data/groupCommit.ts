@@ -6,10 +6,11 @@ const LOCK_TIMEOUT_MS = 2000;
 
 const PRAGMAS_BY_WRITE_SIZE = {
   // A savepoint's journal is fastest in memory, but its cost there is quadratic in the size of the write.
-  small: 'PRAGMA temp_store = MEMORY; PRAGMA cache_size = -16000',
-  medium: 'PRAGMA temp_store = FILE; PRAGMA cache_size = -16000',
+  small: 'PRAGMA temp_store = MEMORY; PRAGMA cache_size = -16000; PRAGMA wal_autocheckpoint = 1000',
+  // Punches wait for each checkpoint. These writes repeat fewer pages, so their frames take longer.
+  medium: 'PRAGMA temp_store = FILE; PRAGMA cache_size = -16000; PRAGMA wal_autocheckpoint = 300',
   // The cache holds the pages that the largest import changes, so that each is written once.
-  large: 'PRAGMA temp_store = FILE; PRAGMA cache_size = -96000',
+  large: 'PRAGMA temp_store = FILE; PRAGMA cache_size = -96000; PRAGMA wal_autocheckpoint = 300',
 };
 type WriteSize = keyof typeof PRAGMAS_BY_WRITE_SIZE;
 
@@ -44,7 +45,7 @@ function isBusyError(error: unknown): boolean {
 
 export function createGroupCommitter(connection: Sqlite.Database): GroupCommitter {
   let queue: QueuedWrite[] = [];
-  let lastCommitTime = 0;
+  let lastCommitStartTime = 0;
 
   // better-sqlite3 turns a nested transaction into a savepoint.
   const runInSavepoint = connection.transaction((write: () => unknown) => write());
@@ -66,6 +67,7 @@ export function createGroupCommitter(connection: Sqlite.Database): GroupCommitte
     const writes = queue;
     queue = [];
     if (writes.length === 0) return;
+    lastCommitStartTime = performance.now();
     try {
       connection.exec(PRAGMAS_BY_WRITE_SIZE[getLargestSize(writes)]);
       for (const settle of runInTransaction.immediate(writes)) settle();
@@ -75,12 +77,11 @@ export function createGroupCommitter(connection: Sqlite.Database): GroupCommitte
         else write.reject(error);
       }
     }
-    lastCommitTime = performance.now();
     if (queue.length > 0) scheduleFlush();
   }
 
   function scheduleFlush(): void {
-    const delayMs = lastCommitTime + MIN_COMMIT_INTERVAL_MS - performance.now();
+    const delayMs = lastCommitStartTime + MIN_COMMIT_INTERVAL_MS - performance.now();
     if (delayMs > 0) setTimeout(flushWrites, delayMs);
     else setImmediate(flushWrites);
   }

@@ -1,5 +1,6 @@
 import {
   decidePunch,
+  isBreakPunch,
   isTokenPunch,
   punchSchema,
   type DerivedEntry,
@@ -32,7 +33,7 @@ export type PunchOutcome =
   | { result: 'OutsideGeofence'; distanceM: number };
 
 function needsLatePosition(punch: Punch): boolean {
-  return isTokenPunch(punch) || punch.reason === 'Break' || punch.reason === 'Resume';
+  return isTokenPunch(punch) || isBreakPunch(punch);
 }
 
 /** True for a clock-out at a site while a lead may have clocked the user in. */

@@ -3,7 +3,6 @@ import type {
   NewPayrollBatch,
   Page,
   PayrollCodes,
-  PayrollFileType,
   PayrollSummary,
   PayRules,
 } from '@crewstamp/core/office';
@@ -117,28 +116,4 @@ export function publishBatch(database: Database, { id, summary }: ClosedBatch): 
 
 export function saveRecordsMarked(database: Database, id: string): void {
   database.run('UPDATE payroll_batches SET records_marked = 1 WHERE id = @id', { id });
-}
-
-export function findPayrollFile(
-  database: Database,
-  batchId: string,
-  type: PayrollFileType,
-): Uint8Array | undefined {
-  return database.getRow<{ gzip: Buffer }>(
-    'SELECT gzip FROM payroll_files WHERE batch_id = @batchId AND type = @type',
-    { batchId, type },
-  )?.gzip;
-}
-
-export function insertPayrollFile(
-  database: Database,
-  batchId: string,
-  type: PayrollFileType,
-  gzip: Uint8Array,
-): void {
-  database.run('INSERT INTO payroll_files (batch_id, type, gzip) VALUES (@batchId, @type, @gzip)', {
-    batchId,
-    type,
-    gzip,
-  });
 }

@@ -67,14 +67,10 @@ export function listCurrentEntries(
 }
 
 /** An upper bound, for progress bars. */
-export function estimateEntryCount(
-  database: Database,
-  period: CompanyPeriod,
-  status: 'Closed' | 'Approved',
-): number {
+export function estimateCleanEntryCount(database: Database, period: CompanyPeriod): number {
   return database.getValue(`SELECT count(*) FROM ${UNEXPORTED_ENTRIES} WHERE ${IS_NEAR_PERIOD}`, {
     ...period,
-    status,
+    status: 'Closed',
   });
 }
 

@@ -1,6 +1,7 @@
 import type { ListQuery, Page, PayrollLine } from '@crewstamp/core/office';
 import { buildBatchClause } from '../batches';
 import type { Database } from '../database';
+import { insertRows } from '../insertRows';
 import { selectPage } from '../pagination';
 
 export const EXPENSE_PERIOD_NUMBER = 0;
@@ -24,18 +25,34 @@ const LINE_COLUMNS = `
 const PAID_LINES =
   'payroll_lines CROSS JOIN closed_payroll_batches AS batch ON batch.id = batch_id';
 
-export function insertLedgerLine(database: Database, batchId: string, line: LedgerLine): void {
-  database.run(
-    `INSERT INTO payroll_lines (batch_id, user_id, period_number, type, source_id, display_name,
-       payroll_number, firm, date, local_start, local_end, client_name, description,
-       regular_minutes, overtime_minutes, double_minutes, travel_minutes, paid_break_minutes,
-       amount_minor, currency)
-     VALUES (@batchId, @userId, @periodNumber, @type, @sourceId, @displayName,
-       @payrollNumber, @firm, @date, @localStart, @localEnd, @clientName, @description,
-       @regularMinutes, @overtimeMinutes, @doubleMinutes, @travelMinutes, @paidBreakMinutes,
-       @amountMinor, @currency)`,
-    { batchId, ...line },
-  );
+export function insertLedgerLines(
+  database: Database,
+  batchId: string,
+  lines: readonly LedgerLine[],
+): void {
+  const rows = lines.map((line) => ({
+    batch_id: batchId,
+    user_id: line.userId,
+    period_number: line.periodNumber,
+    type: line.type,
+    source_id: line.sourceId,
+    display_name: line.displayName,
+    payroll_number: line.payrollNumber,
+    firm: line.firm,
+    date: line.date,
+    local_start: line.localStart,
+    local_end: line.localEnd,
+    client_name: line.clientName,
+    description: line.description,
+    regular_minutes: line.regularMinutes,
+    overtime_minutes: line.overtimeMinutes,
+    double_minutes: line.doubleMinutes,
+    travel_minutes: line.travelMinutes,
+    paid_break_minutes: line.paidBreakMinutes,
+    amount_minor: line.amountMinor,
+    currency: line.currency,
+  }));
+  insertRows(database, 'payroll_lines', rows);
 }
 
 /** Deletes up to `BATCH_SIZE` lines of a draft, and returns their count. */
@@ -121,16 +138,25 @@ export function listRepayableExpenses(
   );
 }
 
-export function listRepaidExpenses(database: Database, batchId: string): { id: string }[] {
-  return database.getRows(
-    `SELECT source_id AS id FROM payroll_lines INDEXED BY payroll_lines_of_expenses
-     WHERE batch_id = @batchId AND type = 'Expense'`,
-    { batchId },
-  );
+export function selectRepaidExpensesPage(
+  database: Database,
+  batchId: string,
+  query: ListQuery,
+): Page<{ id: string }> {
+  return selectPage(database, query, {
+    columns: 'source_id AS id',
+    from: 'payroll_lines INDEXED BY payroll_lines_of_expenses',
+    where: ["batch_id = @batchId AND type = 'Expense'"],
+    parameters: { batchId },
+    sortColumn: 'source_id',
+    idColumn: 'source_id',
+  });
 }
 
-export function markExpenseRepaid(database: Database, id: string): void {
-  database.run("UPDATE expenses SET status = 'Exported' WHERE id = @id AND status = 'Approved'", {
-    id,
-  });
+export function markExpensesRepaid(database: Database, expenses: readonly { id: string }[]): void {
+  database.run(
+    `UPDATE expenses SET status = 'Exported'
+     WHERE id IN (SELECT value ->> 'id' FROM json_each(@expenses)) AND status = 'Approved'`,
+    { expenses: JSON.stringify(expenses) },
+  );
 }

@@ -62,13 +62,12 @@ export function markEntriesExported(
   database: Database,
   entries: readonly { entryId: string; revision: number }[],
 ): void {
-  for (const entry of entries) {
-    database.run(
-      `UPDATE time_entries SET status = 'Exported'
-       WHERE id = @entryId AND status = 'Approved' AND EXISTS (
-         SELECT 1 FROM approved_time
-         WHERE entry_id = @entryId AND revision = @revision AND NOT withdrawn)`,
-      entry,
-    );
-  }
+  database.run(
+    `UPDATE time_entries SET status = 'Exported'
+     WHERE status = 'Approved' AND id IN (
+       SELECT entry_id FROM json_each(@entries)
+       CROSS JOIN approved_time ON entry_id = value ->> 'entryId'
+       WHERE revision = value ->> 'revision' AND NOT withdrawn)`,
+    { entries: JSON.stringify(entries) },
+  );
 }

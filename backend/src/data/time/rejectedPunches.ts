@@ -4,6 +4,7 @@ import type { Database } from '../database';
 import { selectPage } from '../pagination';
 import { matchesNoName } from '../search/nameSearch';
 import type { StoredPunch } from './punches';
+import { TIME_ZONE } from './officeEntries';
 
 /** A malformed punch keeps only the fields that were valid. */
 export type PartialPunch = Partial<StoredPunch> &
@@ -84,7 +85,7 @@ export function selectRejectedPunchesPage(
     query,
     {
       columns: `${REJECTED_PUNCH_COLUMNS}, user_id AS userId, display_name AS userName,
-        sites.name AS siteName, coalesce(users.time_zone, companies.time_zone) AS timeZone`,
+        sites.name AS siteName, ${TIME_ZONE} AS timeZone`,
       from: `rejected_punches AS rejected
         JOIN users ON users.id = user_id
         JOIN companies ON companies.id = rejected.company_id

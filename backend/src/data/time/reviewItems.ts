@@ -3,6 +3,7 @@ import type { Database } from '../database';
 import { matchesNoName } from '../search/nameSearch';
 import { selectPage } from '../pagination';
 import type { PartialPunch } from './rejectedPunches';
+import { TIME_ZONE } from './officeEntries';
 
 export type ReviewRow = Pick<
   ReviewItem,
@@ -47,7 +48,7 @@ export function selectReviewPage(
     query,
     {
       columns: `item.id, item.kind, item.at, item.user_id AS userId, display_name AS userName,
-        sites.name AS siteName, coalesce(users.time_zone, companies.time_zone) AS timeZone`,
+        sites.name AS siteName, ${TIME_ZONE} AS timeZone`,
       from: `(${UNDECIDED_ITEMS}) AS item
         CROSS JOIN users ON users.id = item.user_id
         JOIN companies ON companies.id = users.company_id

@@ -1,18 +1,16 @@
 import type { Readable } from 'node:stream';
 import { createGunzip } from 'node:zlib';
 import type { ListQuery, Page, PayrollBatch, PayrollFileType } from '@crewstamp/core/office';
-import {
-  findClosedBatch,
-  findPayrollFile,
-  insertPayrollFile,
-  selectBatchesPage,
-  type ClosedBatch,
-} from '../../data/pay/batches';
+import { findClosedBatch, selectBatchesPage, type ClosedBatch } from '../../data/pay/batches';
+import { findPayrollFile, storePayrollFile } from '../../data/pay/files';
 import type { OfficeCaller } from '../callers';
 import type { ServerContext } from '../context';
 import { requireRecord } from '../errors';
+import { createKeyedLock } from '../keyedLock';
 import { runTask } from '../tasks/runTask';
 import { listPayrollFiles } from './files';
+
+const fileLock = createKeyedLock();
 
 export function toPayrollBatch(batch: ClosedBatch): PayrollBatch {
   return { ...batch, ...batch.summary, files: listPayrollFiles(batch) };
@@ -35,19 +33,18 @@ export function listPayrollBatches(
   return { ...page, items: page.items.map(toPayrollBatch) };
 }
 
-async function createFile(
+/** A file is stored at its first download, so that not even a new release changes its bytes. */
+async function loadOrCreateFile(
   context: ServerContext,
   batch: ClosedBatch,
   type: PayrollFileType,
 ): Promise<Uint8Array> {
-  const { database } = context;
+  const key = { batchId: batch.id, type };
+  const storedGzip = findPayrollFile(context.database, key);
+  if (storedGzip) return storedGzip;
   const gzip = await runTask(context, batch, 'renderPayrollFile', { batch, type });
-  return database.commit(() => {
-    // Of two first downloads at once, both get the file that was stored first.
-    const storedGzip = findPayrollFile(database, batch.id, type);
-    if (!storedGzip) insertPayrollFile(database, batch.id, type, gzip);
-    return storedGzip ?? gzip;
-  });
+  await storePayrollFile(context.database, key, gzip);
+  return gzip;
 }
 
 export async function getPayrollFile(
@@ -57,7 +54,6 @@ export async function getPayrollFile(
 ): Promise<{ name: string; content: Readable }> {
   const batch = requireRecord(findClosedBatch(context.database, caller.companyId, id));
   const { name } = requireRecord(listPayrollFiles(batch).find((file) => file.type === type));
-  const gzip =
-    findPayrollFile(context.database, id, type) ?? (await createFile(context, batch, type));
+  const gzip = await fileLock.run(`${id}/${type}`, () => loadOrCreateFile(context, batch, type));
   return { name, content: createGunzip().end(gzip) };
 }

@@ -1,7 +1,7 @@
 import type { CleanApproval, CleanApprovalReply } from '@crewstamp/core/office';
 import { commitEachPage } from '../../data/batches';
 import type { Database } from '../../data/database';
-import { estimateEntryCount, selectCleanEntriesPage } from '../../data/pay/entries';
+import { estimateCleanEntryCount, selectCleanEntriesPage } from '../../data/pay/entries';
 import type { OfficeCaller } from '../callers';
 import type { ServerContext } from '../context';
 import { trackProgress } from '../tasks/progress';
@@ -33,7 +33,7 @@ export function approveCleanEntries(
   const filter = { companyId, from, to, userId, ranges };
 
   return trackProgress({ companyId, progressId }, async (reportProgress) => {
-    const totalCount = progressId ? estimateEntryCount(database, filter, 'Closed') : 0;
+    const totalCount = progressId ? estimateCleanEntryCount(database, filter) : 0;
     let approvedCount = 0;
     await commitEachPage(
       database,

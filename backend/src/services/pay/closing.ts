@@ -7,7 +7,7 @@ import {
   type PayrollBatch,
   type PayrollPreview,
 } from '@crewstamp/core/office';
-import { commitEach, commitInBatches, splitIntoChunks } from '../../data/batches';
+import { commitInBatches, ROWS_PER_COMMIT, splitIntoChunks } from '../../data/batches';
 import {
   deleteDraftBatch,
   findDraftBatchId,
@@ -18,13 +18,14 @@ import {
   type ClosedBatch,
   type DraftBatch,
 } from '../../data/pay/batches';
-import { deleteDraftLines, getLastChangeSequence, insertLedgerLine } from '../../data/pay/ledger';
+import { deleteDraftLines, getLastChangeSequence, insertLedgerLines } from '../../data/pay/ledger';
 import { recordAuditEvent } from '../audit';
 import type { OfficeCaller } from '../callers';
 import { getCompany } from '../company/companies';
 import { getNow, type ServerContext } from '../context';
 import { ApiError, createFieldError } from '../errors';
 import { createId } from '../identifiers';
+import { createKeyedLock } from '../keyedLock';
 import { trackProgress } from '../tasks/progress';
 import { runTask } from '../tasks/runTask';
 import { toPayrollBatch } from './batches';
@@ -35,18 +36,8 @@ import { getCurrentPaySettings } from './pricing';
 /** Bounds the lines that are in memory, and that the main thread receives at once. */
 const PEOPLE_PER_TASK = 10;
 
-const closesByCompany = new Map<string, Promise<unknown>>();
-
-/** Runs `close` once no other close of the company is running. */
-async function runExclusively<Result>(
-  companyId: string,
-  close: () => Promise<Result>,
-): Promise<Result> {
-  while (closesByCompany.has(companyId)) await Promise.allSettled([closesByCompany.get(companyId)]);
-  const result = close().finally(() => closesByCompany.delete(companyId));
-  closesByCompany.set(companyId, result);
-  return result;
-}
+/** A company has one close at a time. */
+const companyLock = createKeyedLock();
 
 function buildDraft(
   context: ServerContext,
@@ -95,7 +86,8 @@ async function writeLines(
   const chunks = splitIntoChunks(listBatchPayees(database, draft), PEOPLE_PER_TASK);
   for (const [index, payees] of chunks.entries()) {
     const lines = await runTask(context, draft, 'calculatePayrollLines', { draft, payees });
-    await commitEach(database, lines, (line) => insertLedgerLine(database, draft.id, line));
+    for (const chunk of splitIntoChunks(lines, ROWS_PER_COMMIT))
+      await database.commit(() => insertLedgerLines(database, draft.id, chunk));
     reportFraction((index + 1) / chunks.length);
   }
 }
@@ -143,7 +135,7 @@ export function closePayPeriod(
 ): Promise<PayrollBatch> {
   const { database } = context;
   const { companyId } = caller;
-  return runExclusively(companyId, async () => {
+  return companyLock.run(companyId, async () => {
     const existingBatch = listClosedBatches(database, companyId).find(
       ({ to, format }) => to === request.to && format === request.format,
     );
@@ -173,6 +165,6 @@ export function closePayPeriod(
 /** Completes the closes that stopped after their batch was published. */
 export async function resumeExportMarks(context: ServerContext): Promise<void> {
   for (const batch of listUnmarkedBatches(context.database)) {
-    if (!closesByCompany.has(batch.companyId)) await markRecordsExported(context, batch);
+    if (!companyLock.isLocked(batch.companyId)) await markRecordsExported(context, batch);
   }
 }

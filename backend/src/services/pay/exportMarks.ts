@@ -1,11 +1,19 @@
-import { commitEach, commitEachPage, ROWS_PER_COMMIT } from '../../data/batches';
+import { DAY_MS } from '@crewstamp/core';
+import { commitEachPage, ROWS_PER_COMMIT } from '../../data/batches';
 import { saveRecordsMarked, type ClosedBatch } from '../../data/pay/batches';
-import { estimateEntryCount, selectUnchangedEntriesPage } from '../../data/pay/entries';
-import { listRepaidExpenses, markExpenseRepaid } from '../../data/pay/ledger';
+import { selectUnchangedEntriesPage } from '../../data/pay/entries';
+import { markExpensesRepaid, selectRepaidExpensesPage } from '../../data/pay/ledger';
 import { markEntriesExported } from '../../data/time/approvedTime';
 import type { ServerContext } from '../context';
 import { EARLIEST_DATE } from '../time/entries';
 import { getPeriodEnd } from './pricing';
+
+/** The approximate share of the period that precedes `instant`, from 0 to 1. */
+function getPeriodFraction({ from, to }: ClosedBatch, instant: string): number {
+  const elapsedMs = Date.parse(instant) - Date.parse(from);
+  const periodMs = Date.parse(to) + DAY_MS - Date.parse(from);
+  return Math.min(Math.max(elapsedMs / periodMs, 0), 1);
+}
 
 /** Sets what `batch` covers to `Exported`. No pay depends on that status, so this can be repeated. */
 export async function markRecordsExported(
@@ -13,13 +21,14 @@ export async function markRecordsExported(
   batch: ClosedBatch,
   reportFraction?: (fraction: number) => void,
 ): Promise<void> {
-  await commitEach(database, listRepaidExpenses(database, batch.id), ({ id }) =>
-    markExpenseRepaid(database, id),
+  await commitEachPage(
+    database,
+    ROWS_PER_COMMIT,
+    (query) => selectRepaidExpensesPage(database, batch.id, query),
+    (expenses) => markExpensesRepaid(database, expenses),
   );
 
   const filter = { ...batch, from: EARLIEST_DATE };
-  const totalCount = Math.max(1, estimateEntryCount(database, filter, 'Approved'));
-  let completedCount = 0;
   await commitEachPage(
     database,
     ROWS_PER_COMMIT,
@@ -29,8 +38,7 @@ export async function markRecordsExported(
         ({ userId, startAt }) => startAt < getPeriodEnd(batch, userId),
       );
       markEntriesExported(database, paidEntries);
-      completedCount += entries.length;
-      reportFraction?.(completedCount / totalCount);
+      if (entries[0]) reportFraction?.(getPeriodFraction(batch, entries[0].startAt));
     },
   );
   await database.commit(() => saveRecordsMarked(database, batch.id));

@@ -28,7 +28,8 @@ import { getNow, type ServerContext } from '../context';
 import { getSite } from '../company/sites';
 import { listReplacementEntryIds } from './correctionRequests';
 
-const SUMMARY_BATCH_SIZE = 50;
+/** A punch waits for several batches, because it takes several turns of the event loop. */
+const SUMMARY_BATCH_SIZE = 20;
 
 export function listPresence(
   context: ServerContext,

@@ -36,7 +36,7 @@ function isSelfReported(punch: Punch): boolean {
   return punch.reason === 'Away' || punch.reason === 'Forgot';
 }
 
-function isBreakPunch(punch: Punch): boolean {
+export function isBreakPunch(punch: Punch): boolean {
   return punch.reason === 'Break' || punch.reason === 'Resume';
 }
 
