@@ -3,22 +3,17 @@ import { BATCH_SIZE } from '../batches';
 import { findCandidates } from './candidates';
 import type { Database } from '../database';
 
-/**
- * The tables that have a trigram index of their `search_text`. In a smaller table, a scan in page
- * order is faster than a sort at a lower candidate count.
- */
-const MAX_CANDIDATE_COUNTS = {
-  users: 300,
-  clients: 300,
-  sites: 300,
-  devices: 300,
-  work_orders: 2000,
-  expenses: 2000,
-  audit_events: 2000,
-};
-type IndexedTable = keyof typeof MAX_CANDIDATE_COUNTS;
-
-const INDEXED_TABLES = Object.keys(MAX_CANDIDATE_COUNTS) as IndexedTable[];
+/** The tables that have a trigram index of their `search_text`. */
+const INDEXED_TABLES = [
+  'users',
+  'clients',
+  'sites',
+  'devices',
+  'work_orders',
+  'expenses',
+  'audit_events',
+] as const;
+type IndexedTable = (typeof INDEXED_TABLES)[number];
 
 const MERGE_PAGE_COUNT = 8;
 
@@ -48,6 +43,15 @@ function buildUnindexedRowsQuery(table: IndexedTable): string {
 }
 
 /**
+ * For `m` matches among `n` rows, a sort reads `m` rows and a scan for a page of 50 reads `50 n / m`,
+ * at about half the cost each. The two are equal at `m = 5 √n`.
+ */
+function getMaxCandidateCount(database: Database, table: IndexedTable): number {
+  const rowCount = database.getValue<number | null>(`SELECT max(rowid) FROM ${table}`) ?? 0;
+  return Math.ceil(5 * Math.sqrt(rowCount));
+}
+
+/**
  * Calls `findCandidates` for the rows whose own text can contain `filter.search`, and for
  * `relatedQueries`, which take their parameters from `filter`.
  */
@@ -67,7 +71,7 @@ export function findSearchCandidates(
     database,
     [indexQuery, buildUnindexedRowsQuery(table), ...relatedQueries],
     { ...filter, search, trigrams },
-    MAX_CANDIDATE_COUNTS[table],
+    getMaxCandidateCount(database, table),
   );
 }
 
