@@ -16,7 +16,14 @@ import type { ExpenseEditor } from '../../../hooks/worker/useExpenseEditor';
 import { CATEGORY_ICONS } from './categoryIcons';
 
 const MAX_SUGGESTION_COUNT = 5;
-const CURRENCY_OPTIONS = CURRENCY_CODES.map((code) => ({ value: code, label: code }));
+
+/** Lists `selectedCode` first, because the alphabetical list is many screens long. */
+function listCurrencyOptions(selectedCode: string): { value: string; label: string }[] {
+  return [
+    ...CURRENCY_CODES.filter((code) => code === selectedCode),
+    ...CURRENCY_CODES.filter((code) => code !== selectedCode),
+  ].map((code) => ({ value: code, label: code }));
+}
 
 /** Recent suppliers that match the typed text. Choosing one also sets its last category. */
 function SupplierSuggestions({ editor }: { editor: ExpenseEditor }): ReactElement | null {
@@ -68,7 +75,7 @@ export function PurchaseFields({ editor }: { editor: ExpenseEditor }): ReactElem
         <View style={styles.currency}>
           <PickerField
             label={t('fields.currency')}
-            options={CURRENCY_OPTIONS}
+            options={listCurrencyOptions(fields.currency)}
             value={fields.currency}
             error={errors.currency}
             onChange={(currency) => changeFields({ currency })}
