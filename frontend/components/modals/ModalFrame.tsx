@@ -1,4 +1,11 @@
-import { useEffect, useState, type ReactElement, type ReactNode } from 'react';
+import {
+  useEffect,
+  useLayoutEffect,
+  useReducer,
+  useState,
+  type ReactElement,
+  type ReactNode,
+} from 'react';
 import {
   Animated,
   KeyboardAvoidingView,
@@ -42,6 +49,10 @@ export function ModalFrame({
   const [translateY] = useState(() => new Animated.Value(SPACING.lg));
   const bottomInsetStyle =
     placement === 'bottom' ? { paddingBottom: insets.bottom } : { marginBottom: insets.bottom };
+
+  // In a browser, Modal is invisible until its effects have run. A re-render runs them before the paint.
+  const [, rerender] = useReducer((renderCount: number) => renderCount + 1, 0);
+  useLayoutEffect(() => rerender(), []);
 
   // Modal's own animation is off, because iOS cannot present a modal while another animates out.
   useEffect(() => {

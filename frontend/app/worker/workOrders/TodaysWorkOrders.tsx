@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { useDeferredValue, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Text } from 'react-native-paper';
@@ -8,10 +8,14 @@ import { useHasSynced } from '../../../hooks/worker/sync/syncStatus';
 import { useTodaysWorkOrders } from '../../../hooks/worker/workOrders';
 import { WorkOrderCard } from './WorkOrderCard';
 
+/** No more fit under the clock controls. The others render after the first paint. */
+const INITIAL_ORDER_COUNT = 3;
+
 export function TodaysWorkOrders(): ReactElement | null {
   const { t } = useTranslation('workOrders');
   const orders = useTodaysWorkOrders();
   const hasSynced = useHasSynced();
+  const maxOrderCount = useDeferredValue(Infinity, INITIAL_ORDER_COUNT);
 
   if (orders.length === 0) {
     return hasSynced ? (
@@ -28,7 +32,7 @@ export function TodaysWorkOrders(): ReactElement | null {
       <Text role="heading" aria-level={2} variant="titleMedium">
         {t('today.heading')}
       </Text>
-      {orders.map((order) => (
+      {orders.slice(0, maxOrderCount).map((order) => (
         <WorkOrderCard key={order.id} order={order} isDateHidden />
       ))}
     </View>

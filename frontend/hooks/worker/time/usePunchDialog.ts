@@ -35,7 +35,7 @@ export function createPunchFlow(
       if (outcome.result === 'Recorded')
         showDialog({ kind: 'Confirmation', punch: outcome.punch, crewNames: outcome.crew?.names });
       else showDialog({ kind: 'Refusal', refusal: outcome, request });
-      // A modal mounts in one frame and shows its content in the next.
+      // A native modal mounts in one frame and shows its content in the next.
       await waitForPaint();
       await waitForPaint();
       return outcome.result === 'Recorded';
