@@ -44,11 +44,11 @@ function buildUnindexedRowsQuery(table: IndexedTable): string {
 
 /**
  * For `m` matches among `n` rows, a sort reads `m` rows and a scan for a page of 50 reads `50 n / m`,
- * at about half the cost each. The two are equal at `m = 5 √n`.
+ * at a fraction of the cost each. So the two are equal at a small multiple of `√n`.
  */
 function getMaxCandidateCount(database: Database, table: IndexedTable): number {
   const rowCount = database.getValue<number | null>(`SELECT max(rowid) FROM ${table}`) ?? 0;
-  return Math.ceil(5 * Math.sqrt(rowCount));
+  return Math.ceil(3 * Math.sqrt(rowCount));
 }
 
 /**
