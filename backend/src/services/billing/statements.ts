@@ -29,7 +29,7 @@ import { getCompany } from '../company/companies';
 import { getNow, type ServerContext } from '../context';
 import { ApiError, requireRecord } from '../errors';
 import { createId } from '../identifiers';
-import { runTask } from '../tasks/runTask';
+import { runBillingTask } from './runBillingTask';
 import { getBillingSettings } from './billingSettings';
 import type { DraftInput } from './drafts';
 
@@ -58,12 +58,11 @@ export function listStatements(
   return selectStatementsPage(context.database, caller.companyId, query);
 }
 
-export async function listUnbilledClients(
+export function listUnbilledClients(
   context: ServerContext,
   caller: OfficeCaller,
 ): Promise<UnbilledClient[]> {
-  await unpackEntryChunks(context.database);
-  return runTask(context, caller, 'sumUnbilledWork', resolveScope(context, caller));
+  return runBillingTask(context, caller, 'sumUnbilledWork', resolveScope(context, caller));
 }
 
 export async function previewStatement(
@@ -72,8 +71,7 @@ export async function previewStatement(
   { clientId, to }: StatementScope,
 ): Promise<StatementPreview> {
   const { name: clientName } = getClient(context, caller, clientId);
-  await unpackEntryChunks(context.database);
-  const draft = await runTask(context, caller, 'draftStatement', {
+  const draft = await runBillingTask(context, caller, 'draftStatement', {
     ...resolveScope(context, caller, to),
     clientId,
   });
@@ -92,8 +90,11 @@ export async function issueStatement(
   const scope = resolveScope(context, caller, to);
   const statementCount = countClientStatements(database, clientId);
   const sitesVersion = getSitesVersion(database, caller.companyId);
-  await unpackEntryChunks(database);
-  const plan = await runTask(context, caller, 'planStatement', { ...scope, clientId, previewHash });
+  const plan = await runBillingTask(context, caller, 'planStatement', {
+    ...scope,
+    clientId,
+    previewHash,
+  });
 
   const statement = await database.commit(() => {
     // Another statement could have billed the plan's time: this client's, or that of a site's new client.
@@ -135,14 +136,13 @@ export async function issueStatement(
   return statement;
 }
 
-export async function renderStatementFile(
+export function renderStatementFile(
   context: ServerContext,
   caller: OfficeCaller,
   statement: StoredStatement,
   includesJobReports: boolean,
 ): Promise<Uint8Array> {
-  await unpackEntryChunks(context.database);
-  return runTask(context, caller, 'buildStatementPdf', {
+  return runBillingTask(context, caller, 'buildStatementPdf', {
     statement,
     includesJobReports,
     dataDirectory: context.settings.dataDirectory,

@@ -1,20 +1,18 @@
 import type { Language } from '@crewstamp/core';
 import type { WorkReport, WorkReportFileQuery, WorkReportQuery } from '@crewstamp/core/office';
-import { unpackEntryChunks } from '../../data/billing/entryChunks';
 import type { OfficeCaller } from '../callers';
 import { getCompany } from '../company/companies';
 import type { ServerContext } from '../context';
-import { runTask } from '../tasks/runTask';
+import { runBillingTask } from './runBillingTask';
 
-export async function getWorkReport(
+export function getWorkReport(
   context: ServerContext,
   caller: OfficeCaller,
   query: WorkReportQuery,
 ): Promise<WorkReport> {
-  await unpackEntryChunks(context.database);
   const owner = { companyId: caller.companyId, progressId: query.progressId };
   const company = getCompany(context, caller);
-  return runTask(context, owner, 'buildWorkReport', { company, query });
+  return runBillingTask(context, owner, 'buildWorkReport', { company, query });
 }
 
 export async function renderWorkReportFile(
@@ -23,10 +21,9 @@ export async function renderWorkReportFile(
   query: WorkReportFileQuery,
   language: Language,
 ): Promise<Buffer> {
-  await unpackEntryChunks(context.database);
   const owner = { companyId: caller.companyId, progressId: query.progressId };
   const company = getCompany(context, caller);
   return Buffer.from(
-    await runTask(context, owner, 'writeWorkReport', { company, query, language }),
+    await runBillingTask(context, owner, 'writeWorkReport', { company, query, language }),
   );
 }
