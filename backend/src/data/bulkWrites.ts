@@ -67,7 +67,7 @@ export function buildEncodedTable(columns: readonly string[]): string {
   return `(SELECT key AS row_index, ${values.join()} FROM jsonb_each(@jsonb)) AS encoded`;
 }
 
-export function insertRows(
+export function insertEncodedRows(
   database: Database,
   table: string,
   companyId: string,
@@ -83,7 +83,7 @@ export function insertRows(
   );
 }
 
-export function updateRows(
+export function updateEncodedRows(
   database: Database,
   table: string,
   { columns, rowCount, jsonb }: EncodedRows,

@@ -2,8 +2,8 @@ import { addToInstant } from '@crewstamp/core';
 import {
   buildEncodedTable,
   encodeRows,
-  insertRows,
-  updateRows,
+  insertEncodedRows,
+  updateEncodedRows,
   type ColumnEncoders,
   type ComputedColumns,
   type EncodedChanges,
@@ -89,9 +89,15 @@ export function saveWorkOrderChanges(
   firstUpdatedAt: string,
 ): void {
   if (updated.columns.includes('assignee_id')) saveRemovals(database, updated, firstUpdatedAt);
-  updateRows(database, 'work_orders', updated, buildUpdatedAtColumn(firstUpdatedAt));
+  updateEncodedRows(database, 'work_orders', updated, buildUpdatedAtColumn(firstUpdatedAt));
   const nextUpdatedAt = addToInstant(firstUpdatedAt, updated.rowCount);
-  insertRows(database, 'work_orders', companyId, created, buildUpdatedAtColumn(nextUpdatedAt));
+  insertEncodedRows(
+    database,
+    'work_orders',
+    companyId,
+    created,
+    buildUpdatedAtColumn(nextUpdatedAt),
+  );
 }
 
 /** Changes nothing but `updatedAt`, as `saveWorkOrderChanges` does. */
@@ -104,5 +110,5 @@ export function touchWorkOrders(
     database,
     ids.map((id) => ({ id })),
   );
-  updateRows(database, 'work_orders', rows, buildUpdatedAtColumn(firstUpdatedAt));
+  updateEncodedRows(database, 'work_orders', rows, buildUpdatedAtColumn(firstUpdatedAt));
 }

@@ -1,5 +1,5 @@
 import type { ImportResource } from '@crewstamp/core/office';
-import { insertRows, updateRows } from '../../data/bulkWrites';
+import { insertEncodedRows, updateEncodedRows } from '../../data/bulkWrites';
 import { incrementSitesVersion } from '../../data/company/companies';
 import { getRecordsVersion, saveSitesDeactivatedAt } from '../../data/imports';
 import { hasConflictingWorkOrders, saveWorkOrderChanges } from '../../data/workOrders/bulkWrites';
@@ -24,22 +24,22 @@ const WRITERS: Record<ImportResource, Writer> = {
   people(context, companyId, writes) {
     const { created, updated, renamedUserIds = [], roleChanges = [], revocations = [] } = writes;
     const now = getNow(context);
-    updateRows(context.database, 'users', updated);
-    insertRows(context.database, 'users', companyId, created);
+    updateEncodedRows(context.database, 'users', updated);
+    insertEncodedRows(context.database, 'users', companyId, created);
     republishCrewOrders(context, companyId, renamedUserIds);
     for (const change of roleChanges) recordRoleChange(context.database, change, now);
     for (const { userId, revocation } of revocations) applyRevocation(context, userId, revocation);
   },
   clients({ database }, companyId, { created, updated }) {
-    updateRows(database, 'clients', updated);
-    insertRows(database, 'clients', companyId, created);
+    updateEncodedRows(database, 'clients', updated);
+    insertEncodedRows(database, 'clients', companyId, created);
     incrementSitesVersion(database, companyId);
   },
   sites(context, companyId, writes) {
     const { database } = context;
     const { deactivatedSiteIds = [], reactivatedSiteIds = [], movedSiteIds = [] } = writes;
-    updateRows(database, 'sites', writes.updated);
-    insertRows(database, 'sites', companyId, writes.created);
+    updateEncodedRows(database, 'sites', writes.updated);
+    insertEncodedRows(database, 'sites', companyId, writes.created);
     saveSitesDeactivatedAt(database, deactivatedSiteIds, getNow(context));
     saveSitesDeactivatedAt(database, reactivatedSiteIds, null);
     incrementSitesVersion(database, companyId);
