@@ -40,21 +40,16 @@ export function selectApiKeysPage(
   companyId: string,
   query: ListQuery,
 ): Page<ApiKey> {
-  return selectPage<ApiKey>(
-    database,
-    query,
-    {
-      columns: API_KEY_COLUMNS,
-      from: 'api_keys',
-      where: ['company_id = @companyId'],
-      parameters: { companyId },
-      sortColumn: 'created_at',
-      idColumn: 'id',
-      defaultOrder: 'desc',
-      searchColumn: 'search_text',
-    },
-    (row) => row,
-  );
+  return selectPage<ApiKey>(database, query, {
+    columns: API_KEY_COLUMNS,
+    from: 'api_keys',
+    where: ['company_id = @companyId'],
+    parameters: { companyId },
+    sortColumn: 'created_at',
+    idColumn: 'id',
+    defaultOrder: 'desc',
+    searchColumn: 'search_text',
+  });
 }
 
 export function saveApiKeyRevocation(database: Database, id: string, revokedAt: string): void {

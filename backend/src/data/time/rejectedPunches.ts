@@ -80,23 +80,18 @@ export function selectRejectedPunchesPage(
 ): Page<OfficeRejectedPunch> {
   if (matchesNoName(database, ['users', 'sites'], { ...query, companyId }))
     return { items: [], nextCursor: null };
-  return selectPage<OfficeRejectedPunch>(
-    database,
-    query,
-    {
-      columns: `${REJECTED_PUNCH_COLUMNS}, user_id AS userId, display_name AS userName,
+  return selectPage<OfficeRejectedPunch>(database, query, {
+    columns: `${REJECTED_PUNCH_COLUMNS}, user_id AS userId, display_name AS userName,
         sites.name AS siteName, ${TIME_ZONE} AS timeZone`,
-      from: `rejected_punches AS rejected
+    from: `rejected_punches AS rejected
         JOIN users ON users.id = user_id
         JOIN companies ON companies.id = rejected.company_id
         LEFT JOIN sites ON sites.id = punch ->> 'siteId'`,
-      where: ['rejected.company_id = @companyId'],
-      parameters: { companyId },
-      sortColumn: 'server_at',
-      idColumn: 'rejected.id',
-      defaultOrder: 'desc',
-      searchColumn: "concat_ws(' ', users.search_text, sites.search_text)",
-    },
-    (row) => row,
-  );
+    where: ['rejected.company_id = @companyId'],
+    parameters: { companyId },
+    sortColumn: 'server_at',
+    idColumn: 'rejected.id',
+    defaultOrder: 'desc',
+    searchColumn: "concat_ws(' ', users.search_text, sites.search_text)",
+  });
 }

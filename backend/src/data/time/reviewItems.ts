@@ -43,33 +43,28 @@ export function selectReviewPage(
 ): Page<ReviewRow> {
   if (matchesNoName(database, ['users', 'sites'], { ...query, companyId }))
     return { items: [], nextCursor: null };
-  return selectPage<ReviewRow>(
-    database,
-    query,
-    {
-      columns: `item.id, item.kind, item.at, item.user_id AS userId, display_name AS userName,
+  return selectPage<ReviewRow>(database, query, {
+    columns: `item.id, item.kind, item.at, item.user_id AS userId, display_name AS userName,
         sites.name AS siteName, ${TIME_ZONE} AS timeZone`,
-      from: `(${UNDECIDED_ITEMS}) AS item
+    from: `(${UNDECIDED_ITEMS}) AS item
         CROSS JOIN users ON users.id = item.user_id
         JOIN companies ON companies.id = users.company_id
         LEFT JOIN sites ON sites.id = item.site_id`,
-      where: [
-        'users.company_id = @companyId',
-        query.kind && 'item.kind = @kind',
-        query.userId && 'item.user_id = @userId',
-      ],
-      parameters: {
-        ...query,
-        companyId,
-        overdueBefore,
-        replacementEntryIds: JSON.stringify(replacementEntryIds),
-      },
-      sortColumn: 'item.at',
-      idColumn: 'item.id',
-      searchColumn: "concat_ws(' ', users.search_text, sites.search_text)",
+    where: [
+      'users.company_id = @companyId',
+      query.kind && 'item.kind = @kind',
+      query.userId && 'item.user_id = @userId',
+    ],
+    parameters: {
+      ...query,
+      companyId,
+      overdueBefore,
+      replacementEntryIds: JSON.stringify(replacementEntryIds),
     },
-    (row) => row,
-  );
+    sortColumn: 'item.at',
+    idColumn: 'item.id',
+    searchColumn: "concat_ws(' ', users.search_text, sites.search_text)",
+  });
 }
 
 export function listPunchesById(database: Database, ids: readonly string[]): PartialPunch[] {
