@@ -28,7 +28,7 @@ const SOURCES: TranslationSource[] = [
   },
   {
     name: 'back office',
-    languages: ['en', 'es', 'pt-BR', 'de'],
+    languages: ['en', 'es', 'pt-BR', 'de', 'uk'],
     loadNamespaces: (language) => loadCatalog(officeCatalog, language),
   },
   {

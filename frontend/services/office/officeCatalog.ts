@@ -7,5 +7,6 @@ export const officeCatalog: Catalog = {
     es: () => import('../../locales/es/officeNamespaces'),
     'pt-BR': () => import('../../locales/pt-BR/officeNamespaces'),
     de: () => import('../../locales/de/officeNamespaces'),
+    uk: () => import('../../locales/uk/officeNamespaces'),
   },
 };

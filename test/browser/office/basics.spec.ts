@@ -131,8 +131,8 @@ test('a record that does not exist offers no retry', async ({ page, company }) =
   await expect(getButton(page, 'Try again')).toHaveCount(0);
 });
 
-test.describe('a Ukrainian browser', () => {
-  test.use({ locale: 'uk-UA' });
+test.describe('a Polish browser', () => {
+  test.use({ locale: 'pl-PL' });
 
   test('gets the office in English, with its own 24-hour clock', async ({
     page,
