@@ -28,6 +28,7 @@ test.for([
   ['UnclosedQuote', 'an open quotation', 'name\n"Acme\nContoso'],
   ['ExtraCells', 'an unquoted delimiter', 'name,externalRef\nAcme, Inc.,1'],
   ['FormulaError', 'a failed formula', 'name;externalRef\nAcme;#BEZUG!'],
+  ['FormulaError', 'a failed lookup in Cyrillic', 'name;externalRef\nAcme;#Н/Д'],
   ['DuplicateColumn', 'a repeated header cell', 'name,name\nAcme,Contoso'],
 ] as const)('%s is the reported cause for %s', async ([code, , file], { company }) => {
   const reply = await sendImport(company, 'clients', file);
@@ -107,6 +108,7 @@ test.for([
   ['es', 'xlsx'],
   ['pt-BR', 'csv'],
   ['de', 'xlsx'],
+  ['uk', 'csv'],
 ])('every column of the %s %s templates is recognised', async ([language, format], { company }) => {
   for (const resource of IMPORT_RESOURCES) {
     const { bytes } = await company.http.get(

@@ -66,6 +66,7 @@ test.for([
   'Nombre;Apellidos;Correo electrónico;Rol;Idioma\nAna;Lima;ana@example.com;Subcontratista;alemán',
   'Nome;Sobrenome;E-mail;Perfil;Idioma\nAna;Lima;ana@example.com;Terceirizada;de-AT',
   'Name;Vorname;E-Mail;Rolle;Sprache\nLima;Ana;ANA@example.com;SUBUNTERNEHMER;Deutsch',
+  "Прізвище;Ім'я;Ел. пошта;Роль;Мова\nLima;Ana;ana@example.com;Субпідрядник;Німецька",
 ])('usual headers and values are recognised: %j', async (csv, { company }) => {
   await runImport(company, 'people', csv);
 

@@ -26,6 +26,11 @@ test.for([
     'one coordinates column',
     'Objekt;Kunde;Anschrift;Koordinaten\nDepot;Şükrü AŞ;Rua A, 1;-23,55, -46,633',
   ],
+  [
+    'Ukrainian headers and values',
+    'Об’єкт;Замовник;Адреса;Широта;Довгота;Радіус;Активний\nDepot;Şükrü AŞ;Rua A, 1;-23,55;-46,633;150 м;Так',
+  ],
+  ['a Ukrainian total row', `${HEADER}\n${ROW}\nРазом:,,,-23.55,-46.633`],
 ] as const)('the same site results from %s', async ([, csv], { company }) => {
   const client = await company.createClient({ name: 'Şükrü AŞ' });
   await runImport(company, 'sites', csv);

@@ -3,6 +3,7 @@ import de from './spellings/de.json';
 import en from './spellings/en.json';
 import es from './spellings/es.json';
 import ptBr from './spellings/pt-BR.json';
+import uk from './spellings/uk.json';
 
 /**
  * The headers that name each field, separated by `|`. The first is the template's. When two columns
@@ -12,10 +13,10 @@ type Spellings = { [Resource in ImportResource]: Record<ImportField<Resource>, s
   sheetNames: Record<ImportResource, string>;
 };
 
-export const IMPORT_LANGUAGES = ['en', 'es', 'pt-BR', 'de'] as const;
+export const IMPORT_LANGUAGES = ['en', 'es', 'pt-BR', 'de', 'uk'] as const;
 type ImportLanguage = (typeof IMPORT_LANGUAGES)[number];
 
-const SPELLINGS: Record<ImportLanguage, Spellings> = { en, es, 'pt-BR': ptBr, de };
+const SPELLINGS: Record<ImportLanguage, Spellings> = { en, es, 'pt-BR': ptBr, de, uk };
 
 export function listHeaderSpellings(
   language: ImportLanguage,

@@ -17,7 +17,8 @@ import { assertRowLimit } from './sheetRows';
 /** A zip archive, and the container of .xls files and of encrypted workbooks. */
 const WORKBOOK_SIGNATURES = ['504b0304', 'd0cf11e0'];
 
-const TOTAL_LABEL_PATTERN = /^((grand )?totals?|sum|suma|soma|summe|gesamt|gesamtergebnis):?$/i;
+const TOTAL_LABEL_PATTERN =
+  /^((grand )?totals?|sum|suma|soma|summe|gesamt|gesamtergebnis|разом|[ву]сього|сума|(загальний )?підсумок):?$/i;
 
 /** The text of a row's mapped cells. An empty cell is absent. */
 export type RowValues = Partial<Record<ImportField, string>>;

@@ -25,25 +25,29 @@ export const parseRole = createChoiceParser<Role>('UnknownRole', [
   ['Worker', 'worker|employee|staff|trabajador|trabajadora|empleado|empleada|operario'],
   ['Worker', 'trabalhador|trabalhadora|funcionário|funcionária|colaborador|colaboradora'],
   ['Worker', 'Mitarbeiter|Mitarbeiterin|Arbeiter|Arbeiterin|Angestellter|Angestellte'],
+  ['Worker', 'працівник|працівниця|співробітник|співробітниця|робітник|робітниця'],
   ['Subcontractor', 'subcontractor|contractor|subcontratista|autónomo|terceirizado|terceirizada'],
   ['Subcontractor', 'subcontratado|subcontratada|Subunternehmer|Subunternehmerin|Nachunternehmer'],
+  ['Subcontractor', 'субпідрядник|субпідрядниця|підрядник|підрядниця'],
   ['Admin', 'admin|administrator|administrador|administradora|Administratorin'],
+  ['Admin', 'адмін|адміністратор|адміністраторка'],
 ]);
 
 export const parseBoolean = createChoiceParser('UnknownBoolean', [
   [true, 'true|yes|y|1|x|active|sí|s|verdadero|activo|activa|sim|verdadeiro|ativo|ativa'],
-  [true, 'ja|j|wahr|aktiv'],
+  [true, 'ja|j|wahr|aktiv|так|істина|активний|активна'],
   [false, 'false|no|n|0|inactive|deactivated|falso|inactivo|inactiva|não|inativo|inativa'],
-  [false, 'nein|falsch|inaktiv|deaktiviert'],
+  [false, 'nein|falsch|inaktiv|deaktiviert|ні|хибність|неактивний|неактивна|деактивовано'],
 ]);
 
 export const parseWorkOrderStatus = createChoiceParser<WorkOrderStatus>('UnknownStatus', [
   ['Assigned', 'assigned|open|scheduled|planned|asignada|asignado|atribuída|atribuído|agendada'],
-  ['Assigned', 'zugewiesen|offen|geplant'],
+  ['Assigned', 'zugewiesen|offen|geplant|призначено|відкрито|заплановано'],
   ['InProgress', 'in progress|started|en curso|em andamento|in Arbeit|in Bearbeitung'],
+  ['InProgress', 'у роботі|в роботі|виконується|розпочато'],
   ['Completed', 'completed|complete|done|completada|completado|concluída|concluído'],
-  ['Completed', 'erledigt|abgeschlossen'],
-  ['Cancelled', 'cancelled|canceled|cancelada|cancelado|storniert|abgesagt'],
+  ['Completed', 'erledigt|abgeschlossen|виконано|завершено|закрито'],
+  ['Cancelled', 'cancelled|canceled|cancelada|cancelado|storniert|abgesagt|скасовано'],
 ]);
 
 function listLanguageNames(language: Language): string {

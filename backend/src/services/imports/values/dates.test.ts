@@ -12,6 +12,10 @@ test.for([
   'Friday, April 3rd, 2026 at 8:30 PM',
   '03-Apr-26 8:30 p.m.',
   '3 de abril de 2026 20h30',
+  '3 квітня 2026 року 20:30',
+  '3 квіт. 2026 р., 20:30',
+  'п’ятниця, 3 квітня 2026 р. о 20:30',
+  'пт, 03.04.2026 р. 20:30',
 ])('%s is 3 April at 20:30', (text) => {
   expect(parseDateTime(text, undefined)).toEqual({ date: '2026-04-03', secondOfDay: 20.5 * 3600 });
 });

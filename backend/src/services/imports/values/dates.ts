@@ -46,27 +46,42 @@ const FILLER_WORDS = [
   'nd',
   'rd',
   'th',
+  'року',
+  'р',
+  'об',
+  'о',
 ];
 
-function listWords(date: Date, unit: 'month' | 'weekday'): string[] {
-  return IMPORT_LANGUAGES.flatMap((language) =>
-    ['long', 'short'].flatMap(
-      (style) =>
-        normalizeForSearch(date.toLocaleDateString(language, { [unit]: style })).match(/[a-z]+/g) ??
-        [],
-    ),
+/** Also removes an apostrophe inside a word, which `п’ятниця` has in one of three forms. */
+function normalizeDateText(text: string): string {
+  return normalizeForSearch(text).replace(/(?<=\p{L})['’ʼ](?=\p{L})/gu, '');
+}
+
+/** Lists each date's names for `unit`: alone, and beside a day, where Ukrainian declines the month. */
+function listWordsByDate(unit: 'month' | 'weekday', dates: Date[]): string[][] {
+  const formats = IMPORT_LANGUAGES.flatMap((language) =>
+    ['long', 'short'].flatMap((style) => [
+      new Intl.DateTimeFormat(language, { [unit]: style }),
+      new Intl.DateTimeFormat(language, { [unit]: style, day: 'numeric' }),
+    ]),
+  );
+  return dates.map((date) =>
+    formats
+      .flatMap((format) => format.formatToParts(date))
+      .filter(({ type }) => type === unit)
+      .flatMap(({ value }) => normalizeDateText(value).match(/\p{L}+/gu) ?? []),
   );
 }
 
-const MONTH_WORDS = Array.from({ length: 12 }, (_, index) =>
-  listWords(new Date(2026, index, 15), 'month'),
+const MONTH_WORDS = listWordsByDate(
+  'month',
+  Array.from({ length: 12 }, (_, index) => new Date(2026, index, 15)),
 );
-const IGNORED_WORDS = new Set([
-  ...FILLER_WORDS,
-  ...Array.from({ length: 7 }, (_, index) =>
-    listWords(new Date(2026, 0, 10 + index), 'weekday'),
-  ).flat(),
-]);
+const WEEKDAY_WORDS = listWordsByDate(
+  'weekday',
+  Array.from({ length: 7 }, (_, index) => new Date(2026, 0, 10 + index)),
+);
+const IGNORED_WORDS = new Set([...FILLER_WORDS, ...WEEKDAY_WORDS.flat()]);
 
 function formatDate(yearText: string, month: number, day: number): string {
   const year = Number(yearText.padStart(4, '20'));
@@ -125,13 +140,15 @@ function parseTime(groups: Record<string, string | undefined>): DateTimeParts {
 }
 
 function splitDateTime(cell: string): { dateText: string; timeGroups?: Record<string, string> } {
-  const text = normalizeForSearch(cell.slice(0, MAX_TEXT_LENGTH)).replace(/\s+/g, ' ');
+  const text = normalizeDateText(cell.slice(0, MAX_TEXT_LENGTH)).replace(/\s+/g, ' ');
   const timeMatch = TIME_PATTERN.exec(text);
   const dateText = text
     .slice(0, timeMatch?.index)
     .replace(/[ ,]+$/, '')
+    // The Ukrainian word for "year" after a date, as in "03.04.2026 р.".
+    .replace(/(?<=\d) ?(?:року|р\.?)$/, '')
     // A weekday before a numeric date, as in "Fr., 03.04.2026".
-    .replace(/^([a-z]+)[., ]+(?=\d+[-/.]\d+[-/.])/, (prefix, word) =>
+    .replace(/^(\p{L}+)[., ]+(?=\d+[-/.]\d+[-/.])/u, (prefix, word) =>
       IGNORED_WORDS.has(word) ? '' : prefix,
     );
   return { dateText, timeGroups: timeMatch?.groups };

@@ -10,7 +10,7 @@ function parseNumber(text: string): number {
 }
 
 export function parseMeters(text: string): number {
-  return parseNumber(text.replace(/ ?m$/i, ''));
+  return parseNumber(text.replace(/ ?[mм]$/i, ''));
 }
 
 export function parseDegrees(text: string, axis: keyof Coordinates): number {
