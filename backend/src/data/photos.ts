@@ -1,4 +1,5 @@
 import type { Database } from './database';
+import { hasRows } from './hasRows';
 
 const TABLES = {
   Expense: { ownerTable: 'expenses', photoTable: 'receipt_photos', ownerColumn: 'expense_id' },
@@ -21,12 +22,11 @@ export interface PhotoContent {
 /** True when the owner names the photo and its content has not been uploaded. */
 export function isPhotoMissing(database: Database, key: PhotoKey): boolean {
   const { photoTable, ownerColumn } = TABLES[key.ownerType];
-  return Boolean(
-    database.getValue(
-      `SELECT EXISTS (SELECT 1 FROM ${photoTable}
-         WHERE ${ownerColumn} = @ownerId AND id = @photoId AND sha256 IS NULL)`,
-      key,
-    ),
+  return hasRows(
+    database,
+    `SELECT 1 FROM ${photoTable}
+     WHERE ${ownerColumn} = @ownerId AND id = @photoId AND sha256 IS NULL`,
+    key,
   );
 }
 

@@ -1,6 +1,7 @@
 // Indexing a statement's entries in one commit would hold up punches. So the commit that issues it
 // stores them as chunks of JSON, and short commits unpack those. A restart loses none of them.
 import type { Database } from '../database';
+import { hasRows } from '../hasRows';
 
 function unpackOldestChunk(database: Database): void {
   const chunk = database.getRow<object>(
@@ -31,6 +32,6 @@ function unpackOldestChunk(database: Database): void {
 
 /** Must complete before `billing_queue` or `statement_entries` is read. */
 export async function unpackEntryChunks(database: Database): Promise<void> {
-  while (database.getValue('SELECT EXISTS (SELECT 1 FROM statement_entry_chunks)'))
+  while (hasRows(database, 'SELECT 1 FROM statement_entry_chunks'))
     await database.commit(() => unpackOldestChunk(database));
 }

@@ -2,6 +2,7 @@
 import type { StatementLine } from '@crewstamp/core/office';
 import { ROWS_PER_COMMIT, splitIntoChunks } from '../batches';
 import type { Database } from '../database';
+import { hasRows } from '../hasRows';
 import type { UnbilledEntry, UnbilledExpense } from './unbilled';
 
 interface StatementRows {
@@ -52,14 +53,12 @@ export function encodeStatementRows({
 
 /** True when the approval of one of the expenses has been withdrawn since it was read. */
 export function hasWithdrawnExpense(database: Database, rows: EncodedStatementRows): boolean {
-  return Boolean(
-    database.getValue(
-      `SELECT EXISTS (
-         SELECT 1 FROM jsonb_each(@expenses) WHERE NOT EXISTS (
-           SELECT 1 FROM expenses WHERE expenses.id = value ->> 'id'
-             AND revision = value ->> 'revision' AND status IN ('Approved', 'Exported')))`,
-      rows,
-    ),
+  return hasRows(
+    database,
+    `SELECT 1 FROM jsonb_each(@expenses) WHERE NOT EXISTS (
+       SELECT 1 FROM expenses WHERE expenses.id = value ->> 'id'
+         AND revision = value ->> 'revision' AND status IN ('Approved', 'Exported'))`,
+    rows,
   );
 }
 

@@ -5,6 +5,7 @@ import {
   type SetupProgress,
 } from '@crewstamp/core/office';
 import type { Database } from '../database';
+import { hasRows } from '../hasRows';
 import { HAS_NO_OPEN_REQUEST } from '../time/reviewItems';
 
 export function selectDecisionCounts(
@@ -50,18 +51,17 @@ export function selectDecisionCounts(
 }
 
 export function selectSetupProgress(database: Database, companyId: string): SetupProgress {
-  const hasRows = (table: string, condition = 'TRUE'): boolean =>
-    database.getValue(
-      `SELECT EXISTS (SELECT 1 FROM ${table} WHERE company_id = @companyId AND ${condition})`,
-      { companyId },
-    ) === 1;
+  const hasCompanyRows = (table: string, condition = 'TRUE'): boolean =>
+    hasRows(database, `SELECT 1 FROM ${table} WHERE company_id = @companyId AND ${condition}`, {
+      companyId,
+    });
 
   return {
-    hasWorkers: hasRows('users', "role <> 'Admin'"),
-    hasSites: hasRows('sites'),
-    hasDevices: hasRows('devices', "status = 'Registered'"),
-    hasWorkOrders: hasRows('work_orders'),
-    hasTimeEntries: hasRows('time_entries'),
+    hasWorkers: hasCompanyRows('users', "role <> 'Admin'"),
+    hasSites: hasCompanyRows('sites'),
+    hasDevices: hasCompanyRows('devices', "status = 'Registered'"),
+    hasWorkOrders: hasCompanyRows('work_orders'),
+    hasTimeEntries: hasCompanyRows('time_entries'),
   };
 }
 

@@ -1,6 +1,7 @@
 import type { DeletionRequest } from '@crewstamp/core';
 import type { DeletionRequestsQuery, OfficeDeletionRequest, Page } from '@crewstamp/core/office';
 import type { Database } from '../database';
+import { hasRows } from '../hasRows';
 import { selectPage } from '../pagination';
 
 const DELETION_REQUEST_COLUMNS = 'id, user_id AS userId, requested_at AS requestedAt, status';
@@ -118,10 +119,9 @@ export function markPersonPurged(database: Database, userId: string, now: string
 
 /** True when a request of any company was completed or purged at or after `since`. */
 export function hasErasureSince(database: Database, since: string): boolean {
-  return Boolean(
-    database.getValue(
-      'SELECT EXISTS (SELECT 1 FROM deletion_requests WHERE coalesce(purged_at, completed_at) >= @since)',
-      { since },
-    ),
+  return hasRows(
+    database,
+    'SELECT 1 FROM deletion_requests WHERE coalesce(purged_at, completed_at) >= @since',
+    { since },
   );
 }

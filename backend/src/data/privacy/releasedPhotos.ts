@@ -1,4 +1,5 @@
 import type { Database } from '../database';
+import { hasRows } from '../hasRows';
 
 export function listReleasedPhotos(database: Database): string[] {
   return database
@@ -8,14 +9,11 @@ export function listReleasedPhotos(database: Database): string[] {
 
 /** Must cover every table that refers to a photo file. Companies share files of equal content. */
 export function isPhotoReferenced(database: Database, sha256: string): boolean {
-  return Boolean(
-    database.getValue(
-      `SELECT EXISTS (SELECT 1 FROM receipt_photos WHERE sha256 = @sha256)
-         OR EXISTS (SELECT 1 FROM sign_off_photos WHERE sha256 = @sha256)`,
-      {
-        sha256,
-      },
-    ),
+  return hasRows(
+    database,
+    `SELECT 1 FROM receipt_photos WHERE sha256 = @sha256
+     UNION ALL SELECT 1 FROM sign_off_photos WHERE sha256 = @sha256`,
+    { sha256 },
   );
 }
 

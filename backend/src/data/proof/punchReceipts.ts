@@ -1,6 +1,7 @@
 import type { DerivedEntry, PunchReceipt } from '@crewstamp/core';
 import { buildBatchClause } from '../batches';
 import type { Database } from '../database';
+import { hasRows } from '../hasRows';
 import type { StoredPunch } from '../time/punches';
 
 export interface StoredReceipt {
@@ -47,7 +48,7 @@ export function findChainHead(database: Database, companyId: string): SignedRece
 }
 
 export function hasReceipts(database: Database): boolean {
-  return database.getValue('SELECT EXISTS (SELECT 1 FROM receipt_chain_heads)') === 1;
+  return hasRows(database, 'SELECT 1 FROM receipt_chain_heads');
 }
 
 export function saveChainHead(database: Database, head: SignedReceipt): void {

@@ -1,5 +1,6 @@
 import type { TimeRange } from '@crewstamp/core';
 import type { Database } from '../database';
+import { hasRows } from '../hasRows';
 import type { StoredEntry } from './entries';
 
 const ENTRY_IDS = '(SELECT value FROM json_each(@entryIds))';
@@ -31,11 +32,10 @@ export function withdrawApprovedTime(database: Database, entryIds: readonly stri
 }
 
 export function hasApprovedTime(database: Database, entryIds: readonly string[]): boolean {
-  return (
-    database.getValue(
-      `SELECT EXISTS (SELECT 1 FROM approved_time WHERE entry_id IN ${ENTRY_IDS} AND NOT withdrawn)`,
-      { entryIds: JSON.stringify(entryIds) },
-    ) === 1
+  return hasRows(
+    database,
+    `SELECT 1 FROM approved_time WHERE entry_id IN ${ENTRY_IDS} AND NOT withdrawn`,
+    { entryIds: JSON.stringify(entryIds) },
   );
 }
 

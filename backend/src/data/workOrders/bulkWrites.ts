@@ -10,6 +10,7 @@ import {
   type EncodedRows,
 } from '../bulkWrites';
 import type { Database } from '../database';
+import { hasRows } from '../hasRows';
 import type { RecordsVersion } from '../imports';
 import { getWorkOrderSearchText, type StoredWorkOrder } from './workOrders';
 
@@ -55,14 +56,15 @@ export function hasConflictingWorkOrders(
   const changedOrders = `work_orders WHERE company_id = @companyId AND updated_at > @workOrdersUpdatedAt`;
   const parameters = { ...version, companyId };
   if (
-    database.getRow(`SELECT 1 FROM ${changedOrders} AND +rowid > @lastWorkOrderRowId`, parameters)
+    hasRows(database, `SELECT 1 FROM ${changedOrders} AND +rowid > @lastWorkOrderRowId`, parameters)
   )
     return true;
 
   return [changes.created, changes.updated].some(({ columns, jsonb }) => {
     const keyColumns = columns.includes('external_ref') ? ['id', 'external_ref'] : ['id'];
     const conditions = keyColumns.map((key) => `${key} IN (SELECT ${key} FROM ${changedOrders})`);
-    return database.getRow(
+    return hasRows(
+      database,
       `SELECT 1 FROM ${buildEncodedTable(columns)} WHERE ${conditions.join(' OR ')}`,
       { ...parameters, jsonb },
     );

@@ -1,5 +1,6 @@
 import type { CrewMember, MemberPunch, TimeRange } from '@crewstamp/core';
 import type { Database, WithIntegerBooleans } from '../database';
+import { hasRows } from '../hasRows';
 
 export function listCrewMembers(database: Database, jobId: string): CrewMember[] {
   return database
@@ -54,11 +55,10 @@ export function wasAssignedAt(
   database: Database,
   filter: { userId: string; workOrderId: string; at: string },
 ): boolean {
-  return Boolean(
-    database.getValue(
-      `SELECT EXISTS (SELECT 1 FROM work_orders WHERE id = @workOrderId AND ${WAS_ASSIGNED})`,
-      filter,
-    ),
+  return hasRows(
+    database,
+    `SELECT 1 FROM work_orders WHERE id = @workOrderId AND ${WAS_ASSIGNED}`,
+    filter,
   );
 }
 
@@ -66,14 +66,12 @@ export function wasLeadAt(
   database: Database,
   filter: { userId: string; jobId: string; at: string },
 ): boolean {
-  return Boolean(
-    database.getValue(
-      `SELECT EXISTS (
-         SELECT 1 FROM job_leads JOIN work_orders USING (job_id)
-         WHERE job_id = @jobId AND job_leads.user_id = @userId
-           AND (replaced_at IS NULL OR replaced_at >= @at) AND ${WAS_ASSIGNED})`,
-      filter,
-    ),
+  return hasRows(
+    database,
+    `SELECT 1 FROM job_leads JOIN work_orders USING (job_id)
+     WHERE job_id = @jobId AND job_leads.user_id = @userId
+       AND (replaced_at IS NULL OR replaced_at >= @at) AND ${WAS_ASSIGNED}`,
+    filter,
   );
 }
 

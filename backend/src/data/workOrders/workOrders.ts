@@ -1,5 +1,6 @@
 import type { TimeRange, WorkOrder } from '@crewstamp/core';
 import type { Database } from '../database';
+import { hasRows } from '../hasRows';
 import { buildSearchText } from '../pagination';
 
 export interface StoredWorkOrder extends WorkOrder {
@@ -61,13 +62,12 @@ export function listPlannedOrderIds(
 
 /** True when the order is assigned to the user, or was before it was given to someone else. */
 export function wasEverAssigned(database: Database, userId: string, workOrderId: string): boolean {
-  return Boolean(
-    database.getValue(
-      `SELECT EXISTS (SELECT 1 FROM work_orders WHERE id = @workOrderId AND assignee_id = @userId)
-         OR EXISTS (SELECT 1 FROM work_order_removals
-                    WHERE work_order_id = @workOrderId AND user_id = @userId)`,
-      { userId, workOrderId },
-    ),
+  return hasRows(
+    database,
+    `SELECT 1 FROM work_orders WHERE id = @workOrderId AND assignee_id = @userId
+     UNION ALL
+     SELECT 1 FROM work_order_removals WHERE work_order_id = @workOrderId AND user_id = @userId`,
+    { userId, workOrderId },
   );
 }
 
