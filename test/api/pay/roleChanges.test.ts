@@ -1,5 +1,5 @@
 import type { PersonChange } from '@crewstamp/core/office';
-import { expect } from 'vitest';
+import { describe, expect } from 'vitest';
 import type { TestCompany, TestWorker } from '../../support/company';
 import { readBody } from '../../support/httpClient';
 import { test } from '../../support/serverTest';
@@ -11,11 +11,13 @@ import {
   FIRST_WEEK,
   getJuneTimes,
   previewPayroll,
+  SECOND_WEEK,
   setPayRules,
 } from '../../support/steps/payroll';
 import { punchShift } from '../../support/steps/punches';
 
 const SUBCONTRACTOR = { role: 'Subcontractor', firm: 'Hoist Ltd' } as const;
+const HOURS_REPORT_PATH = `/api/v1/reports/hours?from=${FIRST_WEEK.from}&to=${FIRST_WEEK.to}`;
 
 function changePerson({ http }: TestCompany, { id }: TestWorker, change: PersonChange) {
   return readBody(http.patch(`/api/v1/people/${id}`, change));
@@ -104,6 +106,57 @@ test('a roleSince in the future is refused', async ({ company, worker }) => {
 
 test('the hours report names the firm of its period', async ({ company, worker }) => {
   await changePerson(company, worker, SUBCONTRACTOR);
-  const path = `/api/v1/reports/hours?from=${FIRST_WEEK.from}&to=${FIRST_WEEK.to}`;
-  expect(await readBody(company.http.get(path))).toMatchObject({ items: [{ firm: null }] });
+  expect(await readBody(company.http.get(HOURS_REPORT_PATH))).toMatchObject({
+    items: [{ firm: null }],
+  });
+});
+
+describe('overtime in the week of a role change', () => {
+  // With the 5 h of Monday and Wednesday, the week has 49 h, of which 44 h are from Thursday on.
+  test.beforeEach(async ({ company, worker, site }) => {
+    await setPayRules(company, { preset: 'US' });
+    for (const day of [4, 5, 6, 7])
+      await punchShift(worker, site, getJuneTimes(day, '07:00', '18:00'));
+    await approveClean(company);
+  });
+
+  async function employFromThursday(company: TestCompany, worker: TestWorker): Promise<void> {
+    await changePerson(company, worker, { ...SUBCONTRACTOR, roleSince: '2026-06-01' });
+    await changePerson(company, worker, { role: 'Worker', firm: null, roleSince: '2026-06-04' });
+  }
+
+  test("hours as a subcontractor add nothing to an employee's", async ({ company, worker }) => {
+    await employFromThursday(company, worker);
+    expect(await previewPayroll(company, FIRST_WEEK)).toMatchObject({
+      totals: { regularMinutes: 40 * 60, overtimeMinutes: 4 * 60 },
+      firms: [{ regularMinutes: 5 * 60, overtimeMinutes: 0 }],
+    });
+  });
+
+  test("hours as an employee add nothing to a subcontractor's", async ({ company, worker }) => {
+    await changePerson(company, worker, { ...SUBCONTRACTOR, roleSince: '2026-06-04' });
+    expect(await previewPayroll(company, FIRST_WEEK)).toMatchObject({
+      totals: { regularMinutes: 5 * 60, overtimeMinutes: 0 },
+      firms: [{ regularMinutes: 40 * 60, overtimeMinutes: 4 * 60 }],
+    });
+  });
+
+  test('the hours report agrees with payroll', async ({ company, worker }) => {
+    await employFromThursday(company, worker);
+    expect(await readBody(company.http.get(HOURS_REPORT_PATH))).toMatchObject({
+      items: [{ regularMinutes: 45 * 60, overtimeMinutes: 4 * 60 }],
+    });
+  });
+
+  test('a role backdated into a closed week takes back none', async ({ company, worker, site }) => {
+    await closePeriod(company, FIRST_WEEK);
+    await changePerson(company, worker, { ...SUBCONTRACTOR, roleSince: '2026-06-04' });
+    // A late entry makes the next batch calculate the closed week again.
+    await punchShift(worker, site, getJuneTimes(7, '20:00', '21:00'));
+    await approveClean(company);
+    expect(await previewPayroll(company, SECOND_WEEK)).toMatchObject({
+      totals: { regularMinutes: 0, overtimeMinutes: 0 },
+      firms: [{ regularMinutes: 60, overtimeMinutes: 0 }],
+    });
+  });
 });

@@ -74,6 +74,19 @@ export function listPaidLines(
   );
 }
 
+/** Maps the id of each entry that a closed batch has paid to its firm, which is null for payroll. */
+export function getPaidFirmsByEntryId(
+  database: Database,
+  userId: string,
+): Map<string, string | null> {
+  const lines = database.getRows<Pick<PayrollLine, 'sourceId' | 'firm'>>(
+    `SELECT source_id AS sourceId, firm FROM ${PAID_LINES}
+     WHERE user_id = @userId AND type = 'Time' ORDER BY sequence`,
+    { userId },
+  );
+  return new Map(lines.map(({ sourceId, firm }) => [sourceId, firm]));
+}
+
 export function selectPaidLinesPage(
   database: Database,
   userId: string,

@@ -29,14 +29,15 @@ import {
   startsInRange,
   type PricingPeriod,
 } from './pricing';
-import { getInvoicingFirm } from './roleHistory';
+import { createEntryFirmLookup, getInvoicingFirm } from './roleHistory';
 
 const FIGURE_FIELDS = [...MINUTE_FIELDS, 'amountMinor'] as const;
 
 function listDueTime(database: Database, payee: Payee, period: PricingPeriod): LedgerLine[] {
   const entries = listApprovedEntries(database, payee.userId, addCalculationMargin(period.range));
-  const pastRoles = listPastRoles(database, payee.userId);
-  return calculatePay({ ...period, entries, travelMarks: listTravelMarks(database, payee.userId) })
+  const travelMarks = listTravelMarks(database, payee.userId);
+  const getFirm = createEntryFirmLookup(database, payee);
+  return calculatePay({ ...period, entries, travelMarks }, (entry) => getFirm(entry) !== null)
     .filter(({ entry }) => startsInRange(entry, period.range))
     .map(({ entry, minutes }) => {
       const localStart = getLocalDateTime(entry.startAt, period.timeZone);
@@ -54,7 +55,7 @@ function listDueTime(database: Database, payee: Payee, period: PricingPeriod): L
         // Last, because V8 adds properties after a leading spread several times more slowly.
         ...payee,
         ...minutes,
-        firm: getInvoicingFirm(payee, pastRoles, entry.startAt),
+        firm: getFirm(entry),
       };
     });
 }

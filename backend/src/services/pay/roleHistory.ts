@@ -1,12 +1,14 @@
 import { addToInstant } from '@crewstamp/core';
-import type { Person } from '@crewstamp/core/office';
+import type { PayEntry, Person } from '@crewstamp/core/office';
 import type { Database } from '../../data/database';
+import { getPaidFirmsByEntryId } from '../../data/pay/ledger';
 import {
   listPastRoles,
   saveLatestPastRole,
   type PastRole,
   type RoleAndFirm,
 } from '../../data/pay/pastRoles';
+import type { Payee } from '../../data/pay/payees';
 
 export interface RoleChange {
   userId: string;
@@ -34,6 +36,23 @@ export function getInvoicingFirm(
 ): string | null {
   const { role, firm } = getRoleAt(person, pastRoles, instant);
   return role === 'Subcontractor' ? (firm ?? person.displayName) : null;
+}
+
+/**
+ * Returns a function that tells who invoices an entry of `payee`, or null for payroll. A paid entry
+ * stays with whoever was paid, so a backdated role takes back none of its overtime.
+ */
+export function createEntryFirmLookup(
+  database: Database,
+  payee: Payee,
+): (entry: Pick<PayEntry, 'id' | 'startAt'>) => string | null {
+  const pastRoles = listPastRoles(database, payee.userId);
+  const paidFirms =
+    pastRoles.length > 0 ? getPaidFirmsByEntryId(database, payee.userId) : undefined;
+  return ({ id, startAt }) => {
+    const paidFirm = paidFirms?.get(id);
+    return paidFirm === undefined ? getInvoicingFirm(payee, pastRoles, startAt) : paidFirm;
+  };
 }
 
 /** Makes the person's current role and firm apply from `since`. Must be called inside a commit. */

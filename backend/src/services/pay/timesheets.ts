@@ -35,7 +35,7 @@ import {
   startsInRange,
   type PeriodSettings,
 } from './pricing';
-import { getInvoicingFirm } from './roleHistory';
+import { createEntryFirmLookup, getInvoicingFirm } from './roleHistory';
 
 const STATUSES_BY_URGENCY: readonly EntryStatus[] = [...UNAPPROVED_STATUSES, 'Approved'];
 
@@ -48,10 +48,11 @@ interface PricedEntry extends TimesheetEntry {
 function priceEntries(
   context: ServerContext,
   history: readonly PeriodSettings[],
-  userId: string,
+  payee: Payee,
   range: TimeRange,
 ): PricedEntry[] {
   const { database } = context;
+  const { userId } = payee;
   const entries = listCurrentEntries(
     database,
     userId,
@@ -59,13 +60,15 @@ function priceEntries(
     getOverdueBefore(context),
   );
   const travelMarks = listTravelMarks(database, userId);
+  const getFirm = createEntryFirmLookup(database, payee);
   const listedEntries = entries.filter((entry) => startsInRange(entry, range));
 
   return listPricingPeriods(history, userId).flatMap((period) => {
     const periodEntries = listedEntries.filter((entry) => startsInRange(entry, period.range));
     if (periodEntries.length === 0) return [];
     const input = { ...period, entries: entries.filter(isClosedEntry), travelMarks };
-    const payById = new Map(calculatePay(input).map((pay) => [pay.entry.id, pay]));
+    const entryPays = calculatePay(input, (entry) => getFirm(entry) !== null);
+    const payById = new Map(entryPays.map((pay) => [pay.entry.id, pay]));
     const warnings = findPayWarnings(input);
     return periodEntries.map((entry) => ({
       ...entry,
@@ -116,7 +119,7 @@ async function pricePeoplePage<Item>(
   const items: Item[] = [];
   for (const payee of page.items) {
     const range = requireRecord(ranges[payee.timeZone]);
-    const entries = priceEntries(context, history, payee.userId, range);
+    const entries = priceEntries(context, history, payee, range);
     const pastRoles = listPastRoles(database, payee.userId);
     const firm = getInvoicingFirm(payee, pastRoles, entries.at(-1)?.startAt ?? range.to);
     items.push(toItem({ ...payee, firm }, entries));

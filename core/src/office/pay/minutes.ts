@@ -112,10 +112,20 @@ interface EntryPay<Entry> {
   minutes: PayMinutes;
 }
 
-/** An entry's result depends only on earlier entries: those of its workweek, and the one before it. */
-export function calculatePay<Entry extends PayEntry>(input: PayInput<Entry>): EntryPay<Entry>[] {
-  const allocateRates = createRateAllocator(input.rules);
+/**
+ * An entry's result depends only on earlier entries: those of its workweek, and the one before it.
+ * Time as an employee and time as a subcontractor count towards separate overtime limits.
+ */
+export function calculatePay<Entry extends PayEntry>(
+  input: PayInput<Entry>,
+  isSubcontracted: (entry: Entry) => boolean = () => false,
+): EntryPay<Entry>[] {
+  const allocateEmployeeRates = createRateAllocator(input.rules);
+  const allocateSubcontractorRates = createRateAllocator(input.rules);
   return findGaps(input).map(({ entry, gap }) => {
+    const allocateRates = isSubcontracted(entry)
+      ? allocateSubcontractorRates
+      : allocateEmployeeRates;
     const travelMinutes = gap && isTravel(gap) ? gap.minutes : 0;
     const paidBreakMinutes = gap?.type === 'PaidBreak' ? gap.minutes : 0;
     const paidSpans = gap && travelMinutes + paidBreakMinutes > 0 ? [gap, entry] : [entry];
