@@ -2,7 +2,9 @@ import { BATCH_SIZE } from '@crewstamp/backend/data/batches';
 import { updateSearchIndexes } from '@crewstamp/backend/data/search/searchIndex';
 import { HOUR_MS } from '@crewstamp/core';
 import type { OfficeWorkOrder, Page } from '@crewstamp/core/office';
+import fc from 'fast-check';
 import { describe, expect } from 'vitest';
+import { getFuzzOptions } from '../support/badValues';
 import type { TestCompany } from '../support/company';
 import { readBody } from '../support/httpClient';
 import { buildExpense, submitWithPhotos } from '../support/steps/expenses';
@@ -35,30 +37,28 @@ async function importNamesakes(company: TestCompany, name: string): Promise<void
     await runImport(company, resource, csv);
 }
 
+const PERSON_LISTS = [
+  'people',
+  'devices',
+  'schedule/people',
+  'live-board/people',
+  'timesheets',
+  'work-orders',
+  'expenses',
+  'time-entries',
+  'rejected-punches',
+  'review-items',
+];
+const PERSON_AND_SITE_LISTS = ['work-orders', 'time-entries', 'rejected-punches', 'review-items'];
 const NAME_SEARCHES = [
-  {
-    search: 'maria silva',
-    lists: [
-      'people',
-      'devices',
-      'schedule/people',
-      'live-board/people',
-      'timesheets',
-      'work-orders',
-      'expenses',
-      'time-entries',
-      'rejected-punches',
-      'review-items',
-    ],
-  },
-  {
-    search: 'harbour depot',
-    lists: ['sites', 'work-orders', 'time-entries', 'rejected-punches', 'review-items'],
-  },
+  { search: 'maria silva', lists: PERSON_LISTS },
+  { search: 'Silva Maria', lists: PERSON_LISTS },
+  { search: 'harbour depot', lists: ['sites', ...PERSON_AND_SITE_LISTS] },
   { search: 'northwind', lists: ['clients', 'sites', 'work-orders', 'expenses'] },
+  { search: 'maria silva harbour depot', lists: PERSON_AND_SITE_LISTS },
 ];
 
-describe.for(NAME_SEARCHES)('the name $search', ({ search, lists }) => {
+describe.for(NAME_SEARCHES)('the search $search', ({ search, lists }) => {
   test.beforeEach(async ({ server, site, worker }) => {
     const now = server.clock.getInstant();
     await createWorkOrder(server, site, worker);
@@ -87,6 +87,12 @@ describe.for(NAME_SEARCHES)('the name $search', ({ search, lists }) => {
     await expectMatchCount(company, 1);
   });
 
+  test('finds nothing with a further word that is in no field', async ({ server, company }) => {
+    await updateSearchIndexes(server.context.database);
+    for (const list of lists)
+      expect(await countMatches(company, list, `${search} zü!`), list).toBe(0);
+  });
+
   test('is not found by another company', async ({ server, otherCompany }) => {
     await updateSearchIndexes(server.context.database);
     await expectMatchCount(otherCompany, 0);
@@ -112,6 +118,39 @@ test.for(['FLUGEL', 'ügel 🎹', '"b-2', '" OR l', 't*', '*', '🎹'])(
     expect(await searchTitles(company, search)).toEqual([TITLE]);
   },
 );
+
+test('a search finds exactly the orders that have each word in some field', async ({
+  server,
+  company,
+}) => {
+  const names = ['Ana Berg', 'Ana Costa', 'Bo Berg', 'Emil Li'];
+  const textsByTitle = new Map<string, string>();
+  const people = await Promise.all(
+    names.map((displayName, index) =>
+      company.createPerson({ displayName, email: `${index}@example.com` }),
+    ),
+  );
+  for (const [index, name] of names.entries()) {
+    const client = await company.createClient({ name: names.at(index - 1) });
+    const site = await company.createSite({ name, address: 'x', clientId: client.id });
+    for (const person of people) {
+      const title = `${names[textsByTitle.size % 3]} ${textsByTitle.size}`;
+      await createWorkOrder(server, site, person, { title });
+      textsByTitle.set(title, [title, person.displayName, site.name, client.name].join());
+    }
+  }
+  await updateSearchIndexes(server.context.database);
+  const wordsArbitrary = fc.shuffledSubarray(['Ana', 'Berg', 'Bo', 'Costa', 'Emil', 'Li']);
+
+  const property = fc.asyncProperty(wordsArbitrary, async (words) => {
+    const expectedTitles = [...textsByTitle]
+      .filter(([, text]) => words.every((word) => text.includes(word)))
+      .map(([title]) => title);
+    const titles = await searchTitles(company, words.join(', '));
+    expect(titles.sort()).toEqual(expectedTitles.sort());
+  });
+  await fc.assert(property, getFuzzOptions(60));
+});
 
 test('a changed title is found before and after it is indexed', async ({
   server,

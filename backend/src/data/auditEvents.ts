@@ -33,7 +33,7 @@ export function selectAuditEventsPage(
   companyId: string,
   query: AuditEventsQuery,
 ): Page<AuditEvent> {
-  const candidates = findSearchCandidates(database, 'audit_events', { ...query, companyId });
+  const candidates = findSearchCandidates(database, 'audit_events', query.search);
   return selectPage<Omit<AuditEvent, 'changes'> & { changes: string }, AuditEvent>(
     database,
     query,

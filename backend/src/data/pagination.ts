@@ -2,6 +2,7 @@ import { setImmediate as yieldToEventLoop } from 'node:timers/promises';
 import { normalizeForSearch } from '@crewstamp/core';
 import type { ListQuery, Page } from '@crewstamp/core/office';
 import type { Database, SqlParameters } from './database';
+import { buildWordsCondition, getWordParameters, splitSearchWords } from './search/searchWords';
 
 export class InvalidCursorError extends Error {}
 
@@ -15,7 +16,7 @@ interface PageSource {
   sortColumn: string;
   idColumn: string;
   defaultOrder?: 'asc' | 'desc';
-  /** An expression over `search_text` columns, which `query.search` is looked up in. */
+  /** An expression over `search_text` columns, which must contain each word of `query.search`. */
   searchColumn?: string;
 }
 
@@ -44,9 +45,10 @@ export function selectPage<Row, Item = Row>(
 ): Page<Item> {
   const { sortColumn, idColumn, searchColumn } = source;
   const order = query.order ?? source.defaultOrder ?? 'asc';
+  const words = splitSearchWords(query.search);
   const conditions = [
     ...source.where,
-    query.search && searchColumn && `instr(${searchColumn}, @search)`,
+    searchColumn && buildWordsCondition(searchColumn, words),
     query.cursor &&
       `(${sortColumn}, ${idColumn}) ${order === 'asc' ? '>' : '<'} (@cursorValue, @cursorId)`,
   ].filter(Boolean);
@@ -60,7 +62,7 @@ export function selectPage<Row, Item = Row>(
     {
       ...source.parameters,
       ...(query.cursor ? decodeCursor(query.cursor) : {}),
-      search: normalizeForSearch(query.search ?? ''),
+      ...getWordParameters(words),
       limit: query.limit,
     },
   );

@@ -52,7 +52,7 @@ export function selectClientsPage(
   companyId: string,
   query: ListQuery,
 ): Page<OfficeClient> {
-  const candidates = findSearchCandidates(database, 'clients', { ...query, companyId });
+  const candidates = findSearchCandidates(database, 'clients', query.search);
   return selectPage<OfficeClient>(database, query, {
     columns: CLIENT_COLUMNS,
     from: `clients ${buildIndexClause(candidates)}`,

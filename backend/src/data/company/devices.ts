@@ -2,8 +2,8 @@ import type { Device, DevicesQuery, JoinCode, Page } from '@crewstamp/core/offic
 import { buildIndexClause, CANDIDATE_ROW_IDS } from '../search/candidates';
 import type { Database, WithIntegerBooleans } from '../database';
 import { buildSearchText, selectPage } from '../pagination';
-import { buildRelatedRowsQuery, prepareNameSearch } from '../search/nameSearch';
-import { findSearchCandidates } from '../search/searchIndex';
+import { defineNameField, defineOwnTextField } from '../search/searchFields';
+import { planSearch, type SearchedList } from '../search/searchPlan';
 
 export interface StoredDevice extends Device {
   installIdHash: string | null;
@@ -17,6 +17,10 @@ const DEVICE_COLUMNS = `
   users.display_name AS lastUserName, install_id_hash AS installIdHash,
   EXISTS (SELECT 1 FROM sessions WHERE device_id = devices.id AND can_hand_over) AS canHandOver`;
 const USER_JOIN = 'LEFT JOIN users ON users.id = last_user_id';
+const SEARCHED_LIST: SearchedList = {
+  table: 'devices',
+  fields: [defineOwnTextField('devices'), defineNameField('devices', 'last_user_id', 'users')],
+};
 
 function toDevice(row: DeviceRow): StoredDevice {
   return { ...row, canHandOver: Boolean(row.canHandOver) };
@@ -48,10 +52,10 @@ export function selectDevicesPage(
   companyId: string,
   query: DevicesQuery,
 ): Page<StoredDevice> {
-  const parameters = prepareNameSearch(database, ['users'], { ...query, companyId });
-  const candidates = findSearchCandidates(database, 'devices', parameters, [
-    buildRelatedRowsQuery('devices', 'last_user_id', 'users'),
-  ]);
+  const { condition, candidates, parameters } = planSearch(database, SEARCHED_LIST, {
+    ...query,
+    companyId,
+  });
   return selectPage(
     database,
     query,
@@ -62,9 +66,9 @@ export function selectDevicesPage(
         'devices.company_id = @companyId',
         candidates && `devices.rowid IN ${CANDIDATE_ROW_IDS}`,
         query.status && 'status = @status',
-        query.search && 'instr(devices.search_text, @search) OR instr(users.search_text, @search)',
+        condition,
       ],
-      parameters: { ...parameters, candidates },
+      parameters,
       sortColumn: 'created_at',
       idColumn: 'devices.id',
       defaultOrder: 'desc',

@@ -42,7 +42,7 @@ export function selectPeoplePage(
   companyId: string,
   query: PeopleQuery,
 ): Page<Person> {
-  const candidates = findSearchCandidates(database, 'users', { ...query, companyId });
+  const candidates = findSearchCandidates(database, 'users', query.search);
   return selectPage(
     database,
     query,

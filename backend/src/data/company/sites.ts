@@ -4,8 +4,8 @@ import { incrementSitesVersion } from './companies';
 import { buildIndexClause, CANDIDATE_ROW_IDS } from '../search/candidates';
 import type { Database, WithIntegerBooleans } from '../database';
 import { buildSearchText, selectPage } from '../pagination';
-import { buildRelatedRowsQuery, prepareNameSearch } from '../search/nameSearch';
-import { findSearchCandidates } from '../search/searchIndex';
+import { defineNameField, defineOwnTextField } from '../search/searchFields';
+import { planSearch, type SearchedList } from '../search/searchPlan';
 
 type SiteRow = WithIntegerBooleans<OfficeSite>;
 
@@ -15,6 +15,10 @@ const SITE_COLUMNS = `
   sites.external_ref AS externalRef, deactivated_at IS NULL AS active`;
 const CLIENT_JOIN = 'CROSS JOIN clients ON clients.id = client_id';
 const PUNCH_SITE_COLUMNS = 'id, lat, lng, radius_m AS radiusM, deactivated_at AS deactivatedAt';
+const SEARCHED_LIST: SearchedList = {
+  table: 'sites',
+  fields: [defineOwnTextField('sites'), defineNameField('sites', 'client_id', 'clients')],
+};
 
 function toSite(row: SiteRow): OfficeSite {
   return { ...row, active: Boolean(row.active) };
@@ -47,10 +51,10 @@ export function selectSitesPage(
   companyId: string,
   query: SitesQuery,
 ): Page<OfficeSite> {
-  const parameters = prepareNameSearch(database, ['clients'], { ...query, companyId });
-  const candidates = findSearchCandidates(database, 'sites', parameters, [
-    buildRelatedRowsQuery('sites', 'client_id', 'clients'),
-  ]);
+  const { condition, candidates, parameters } = planSearch(database, SEARCHED_LIST, {
+    ...query,
+    companyId,
+  });
   return selectPage(
     database,
     query,
@@ -60,11 +64,11 @@ export function selectSitesPage(
       where: [
         'sites.company_id = @companyId',
         candidates && `sites.rowid IN ${CANDIDATE_ROW_IDS}`,
-        query.search && 'instr(sites.search_text, @search) OR instr(clients.search_text, @search)',
+        condition,
         query.clientId && 'client_id = @clientId',
         query.active !== undefined && '(deactivated_at IS NULL) = @active',
       ],
-      parameters: { ...parameters, candidates, active: Number(query.active) },
+      parameters: { ...parameters, active: Number(query.active) },
       sortColumn: 'sites.search_text',
       idColumn: 'sites.id',
     },

@@ -3,8 +3,8 @@ import { buildIndexClause, CANDIDATE_ROW_IDS } from '../search/candidates';
 import type { Database } from '../database';
 import { EXPENSE_COLUMNS, toExpense, type ExpenseRow } from './expenses';
 import { selectPage } from '../pagination';
-import { buildNameCondition, buildRelatedRowsQuery, prepareNameSearch } from '../search/nameSearch';
-import { findSearchCandidates } from '../search/searchIndex';
+import { defineNameField, defineOwnTextField } from '../search/searchFields';
+import { planSearch, type SearchedList } from '../search/searchPlan';
 
 type OfficeExpenseRow = ExpenseRow &
   Pick<OfficeExpense, 'userName' | 'clientName' | 'workOrderTitle'> & {
@@ -31,10 +31,15 @@ const NAME_JOINS = `
   CROSS JOIN users ON users.id = expenses.user_id
   CROSS JOIN clients ON clients.id = expenses.client_id
   LEFT JOIN work_orders ON work_orders.id = expenses.work_order_id`;
-const USER_MATCHES = buildNameCondition('expenses.user_id', 'users');
-const CLIENT_MATCHES = buildNameCondition('expenses.client_id', 'clients');
 // Reads only indexed columns of an expense, so one that does not match costs no row lookup.
-const MATCHES_SEARCH = `instr(expenses.search_text, @search) OR ${USER_MATCHES} OR ${CLIENT_MATCHES}`;
+const SEARCHED_LIST: SearchedList = {
+  table: 'expenses',
+  fields: [
+    defineOwnTextField('expenses'),
+    defineNameField('expenses', 'expenses.user_id', 'users'),
+    defineNameField('expenses', 'expenses.client_id', 'clients'),
+  ],
+};
 
 function getPossibleDuplicate(row: OfficeExpenseRow): OfficeExpense['possibleDuplicate'] {
   if (row.samePhotoId) return { id: row.samePhotoId, reason: 'SamePhoto' };
@@ -77,11 +82,10 @@ export function selectExpensesPage(
   companyId: string,
   query: ExpensesQuery,
 ): Page<OfficeExpense> {
-  const parameters = prepareNameSearch(database, ['users', 'clients'], { ...query, companyId });
-  const candidates = findSearchCandidates(database, 'expenses', parameters, [
-    buildRelatedRowsQuery('expenses', 'user_id', 'users'),
-    buildRelatedRowsQuery('expenses', 'client_id', 'clients'),
-  ]);
+  const { condition, candidates, parameters } = planSearch(database, SEARCHED_LIST, {
+    ...query,
+    companyId,
+  });
   return selectPage(
     database,
     query,
@@ -96,9 +100,9 @@ export function selectExpensesPage(
         query.clientId && 'expenses.client_id = @clientId',
         query.from && 'expenses.date >= @from',
         query.to && 'expenses.date <= @to',
-        query.search && MATCHES_SEARCH,
+        condition,
       ],
-      parameters: { ...parameters, candidates },
+      parameters,
       sortColumn: 'expenses.date',
       idColumn: 'expenses.id',
       defaultOrder: 'desc',

@@ -6,7 +6,7 @@ import {
   type Presence,
   type PresenceQuery,
 } from '@crewstamp/core/office';
-import { CANDIDATE_ROW_IDS, findCandidates } from '../search/candidates';
+import { CANDIDATE_ROW_IDS, countCandidates, findCandidates } from '../search/candidates';
 import type { Database, SqlParameters, WithIntegerBooleans } from '../database';
 import { ENDS_AFTER_FROM } from '../workOrders/officeWorkOrders';
 import { selectPage } from '../pagination';
@@ -79,7 +79,7 @@ function findFilterCandidates(
 
 /** A sort would look up the status of every candidate. A scan by name stops when the page is full. */
 function chooseIndexClause(candidates: string | undefined, limit: number): string {
-  const fitsPage = candidates && (JSON.parse(candidates) as number[]).length <= limit;
+  const fitsPage = candidates && countCandidates(candidates) <= limit;
   return fitsPage ? 'NOT INDEXED' : 'INDEXED BY users_by_name';
 }
 
@@ -109,7 +109,7 @@ export function selectPresencePage(
     staleBefore: addToInstant(now, -STALE_SYNC_THRESHOLD_MS),
   };
   const candidates =
-    findSearchCandidates(database, 'users', { ...query, companyId }) ??
+    findSearchCandidates(database, 'users', query.search) ??
     findFilterCandidates(database, query, parameters);
 
   return selectPage(

@@ -56,7 +56,7 @@ export function selectTimesheetPayeesPage(
 ): Page<Payee> {
   const entriesInRange = `SELECT 1 FROM time_entries
     WHERE user_id = users.id AND extent_to >= date(@from, '-1 day') AND ${IS_IN_ZONED_RANGE}`;
-  const candidates = findSearchCandidates(database, 'users', { ...query, companyId });
+  const candidates = findSearchCandidates(database, 'users', query.search);
   return selectPage<Payee>(database, query, {
     columns: PAYEE_COLUMNS,
     from: `users ${buildIndexClause(candidates)} ${COMPANY_JOIN}`,

@@ -1,6 +1,7 @@
 import type { Database, SqlParameters } from '../database';
 
-const MAX_CANDIDATE_COUNT = 2000;
+export const MAX_CANDIDATE_COUNT = 2000;
+export const NO_CANDIDATES = '[]';
 
 /** The right side of `rowid IN`. The table needs the clause of `buildIndexClause`. */
 export const CANDIDATE_ROW_IDS = '(SELECT value FROM json_each(@candidates))';
@@ -9,6 +10,10 @@ export const CANDIDATE_ROW_IDS = '(SELECT value FROM json_each(@candidates))';
 export function buildIndexClause(candidates: string | undefined, scanIndex?: string): string {
   if (candidates) return 'NOT INDEXED';
   return scanIndex ? `INDEXED BY ${scanIndex}` : '';
+}
+
+export function countCandidates(candidates: string): number {
+  return (JSON.parse(candidates) as number[]).length;
 }
 
 /**

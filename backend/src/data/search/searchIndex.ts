@@ -1,7 +1,8 @@
-import { normalizeForSearch } from '@crewstamp/core';
 import { BATCH_SIZE } from '../batches';
-import { findCandidates } from './candidates';
 import type { Database } from '../database';
+import { hasRows } from '../hasRows';
+import { findCandidates } from './candidates';
+import { splitSearchWords, type SearchWord } from './searchWords';
 
 /** The tables that have a trigram index of their `search_text`. */
 const INDEXED_TABLES = [
@@ -13,18 +14,13 @@ const INDEXED_TABLES = [
   'expenses',
   'audit_events',
 ] as const;
-type IndexedTable = (typeof INDEXED_TABLES)[number];
+export type IndexedTable = (typeof INDEXED_TABLES)[number];
 
 const MERGE_PAGE_COUNT = 8;
 
-export interface SearchFilter {
-  companyId: string;
-  search?: string;
-}
-
 /** Returns an FTS5 query, which must hold no NUL. It is empty for fewer than three characters. */
-function buildTrigramQuery(search: string): string {
-  const characters = [...search];
+function buildTrigramQuery({ text }: SearchWord): string {
+  const characters = [...text];
   return characters
     .slice(2)
     .map((_, index) => characters.slice(index, index + 3).join(''))
@@ -42,37 +38,49 @@ function buildUnindexedRowsQuery(table: IndexedTable): string {
   return `SELECT row_id FROM ${table}_search_backlog UNION ALL ${buildNewRowsQuery(table)}`;
 }
 
+export function estimateRowCount(database: Database, table: IndexedTable): number {
+  return database.getValue<number | null>(`SELECT max(rowid) FROM ${table}`) ?? 0;
+}
+
 /**
  * For `m` matches among `n` rows, a sort reads `m` rows and a scan for a page of 50 reads `50 n / m`,
  * at a fraction of the cost each. So the two are equal at a small multiple of `√n`.
  */
-function getMaxCandidateCount(database: Database, table: IndexedTable): number {
-  const rowCount = database.getValue<number | null>(`SELECT max(rowid) FROM ${table}`) ?? 0;
-  return Math.ceil(3 * Math.sqrt(rowCount));
+export function getMaxCandidateCount(database: Database, table: IndexedTable): number {
+  return Math.ceil(3 * Math.sqrt(estimateRowCount(database, table)));
 }
 
-/**
- * Calls `findCandidates` for the rows whose own text can contain `filter.search`, and for
- * `relatedQueries`, which take their parameters from `filter`.
- */
+/** Calls `findCandidates` for the rows whose own text can contain all of `words`. */
+export function findWordCandidates(
+  database: Database,
+  table: IndexedTable,
+  words: readonly SearchWord[],
+): string | undefined {
+  const trigrams = words.map(buildTrigramQuery).join(' ').trim();
+  const shortWords = words.filter((word) => !buildTrigramQuery(word));
+  const findInIndex = (indexQuery: string, text: string): string | undefined =>
+    findCandidates(
+      database,
+      [indexQuery, buildUnindexedRowsQuery(table)],
+      { text },
+      getMaxCandidateCount(database, table),
+    );
+  const prefixQuery = `SELECT doc FROM ${table}_trigrams WHERE term >= @text AND term <= @text || char(0x10FFFF)`;
+
+  let candidates = trigrams
+    ? findInIndex(`SELECT rowid FROM ${table}_search(@text)`, trigrams)
+    : undefined;
+  for (const { text } of shortWords) candidates ??= findInIndex(prefixQuery, text);
+  return candidates;
+}
+
+/** For a list that is searched by its own text only. Others use `planSearch`. */
 export function findSearchCandidates(
   database: Database,
   table: IndexedTable,
-  filter: SearchFilter,
-  relatedQueries: readonly string[] = [],
+  search: string | undefined,
 ): string | undefined {
-  const search = normalizeForSearch(filter.search ?? '');
-  if (!search) return undefined;
-  const trigrams = buildTrigramQuery(search);
-  const indexQuery = trigrams
-    ? `SELECT rowid FROM ${table}_search(@trigrams)`
-    : `SELECT doc FROM ${table}_trigrams WHERE term >= @search AND term <= @search || char(0x10FFFF)`;
-  return findCandidates(
-    database,
-    [indexQuery, buildUnindexedRowsQuery(table), ...relatedQueries],
-    { ...filter, search, trigrams },
-    getMaxCandidateCount(database, table),
-  );
+  return findWordCandidates(database, table, splitSearchWords(search));
 }
 
 function addNewRowsToBacklog(database: Database, table: IndexedTable): void {
@@ -122,7 +130,7 @@ async function completeMerges(
 /** Indexes new and changed rows. A search finds them before that too, only more slowly. */
 export async function updateSearchIndexes(database: Database, signal?: AbortSignal): Promise<void> {
   for (const table of INDEXED_TABLES) {
-    while (!signal?.aborted && database.getRow(buildUnindexedRowsQuery(table))) {
+    while (!signal?.aborted && hasRows(database, buildUnindexedRowsQuery(table))) {
       await database.commit(() => indexBatch(database, table));
       await completeMerges(database, table, signal);
     }

@@ -1,9 +1,10 @@
 import type { TimeRange } from '@crewstamp/core';
 import type { OfficeTimeEntry, Page, TimeEntriesQuery } from '@crewstamp/core/office';
-import { buildIndexClause, CANDIDATE_ROW_IDS, findCandidates } from '../search/candidates';
+import { buildIndexClause, CANDIDATE_ROW_IDS } from '../search/candidates';
 import type { Database } from '../database';
 import { selectPage } from '../pagination';
-import { buildNameCondition, buildRelatedRowsQuery, prepareNameSearch } from '../search/nameSearch';
+import { defineNameField } from '../search/searchFields';
+import { planSearch, type SearchedList } from '../search/searchPlan';
 import { ENTRY_COLUMNS, toStoredEntry, type EntryRow, type StoredEntry } from './entries';
 
 type EntryNames = Pick<OfficeTimeEntry, 'userName' | 'siteName' | 'timeZone'>;
@@ -27,11 +28,12 @@ export const IS_IN_ZONED_RANGE = `start_at >= @ranges -> ${TIME_ZONE} ->> 'from'
 export const CURRENT_STATUS =
   "iif(end_at IS NULL AND start_at < @overdueBefore, 'NeedsReview', status)";
 const STARTS_IN_RANGE = 'start_at >= @earliestStart AND start_at < @latestStart';
-const MATCHES_SEARCH = `${buildNameCondition('user_id', 'users')} OR ${buildNameCondition('site_id', 'sites')}`;
-const SEARCH_QUERIES = [
-  `${buildRelatedRowsQuery('time_entries', 'user_id', 'users')} WHERE extent_to >= @earliestStart`,
-  `${buildRelatedRowsQuery('time_entries', 'site_id', 'sites')} WHERE ${STARTS_IN_RANGE}`,
-];
+const SEARCHED_LIST: SearchedList = {
+  fields: [
+    defineNameField('time_entries', 'user_id', 'users', 'extent_to >= @earliestStart'),
+    defineNameField('time_entries', 'site_id', 'sites', STARTS_IN_RANGE),
+  ],
+};
 
 function toNamedEntry(row: EntryRow & EntryNames): NamedEntry {
   return {
@@ -77,8 +79,9 @@ export function selectEntriesPage(
   filter: EntryFilter,
 ): Page<NamedEntry> {
   const ranges = Object.values(filter.rangesByTimeZone);
-  const parameters = {
-    ...prepareNameSearch(database, ['users', 'sites'], { ...filter, companyId }),
+  const { condition, candidates, parameters } = planSearch(database, SEARCHED_LIST, {
+    ...filter,
+    companyId,
     ranges: JSON.stringify(filter.rangesByTimeZone),
     earliestStart: ranges
       .map(({ from }) => from)
@@ -88,8 +91,7 @@ export function selectEntriesPage(
       .map(({ to }) => to)
       .sort()
       .at(-1),
-  };
-  const candidates = filter.search && findCandidates(database, SEARCH_QUERIES, parameters);
+  });
   const indexClause = buildIndexClause(candidates, chooseIndex(filter));
 
   return selectPage(
@@ -101,7 +103,7 @@ export function selectEntriesPage(
       where: [
         `entry.company_id = @companyId AND ${STARTS_IN_RANGE}`,
         candidates && `entry.rowid IN ${CANDIDATE_ROW_IDS}`,
-        filter.search && MATCHES_SEARCH,
+        condition,
         IS_IN_ZONED_RANGE,
         filter.userId && 'user_id = @userId AND extent_to >= @earliestStart',
         filter.siteId && 'site_id = @siteId',
@@ -109,7 +111,7 @@ export function selectEntriesPage(
         isUnexported(filter) && "status IN ('Closed', 'Approved') AND status = @status",
         isUnresolved(filter) && "status IN ('Open', 'NeedsReview')",
       ],
-      parameters: { ...parameters, candidates },
+      parameters,
       sortColumn: 'start_at',
       idColumn: 'entry.id',
       defaultOrder: 'desc',

@@ -2,7 +2,7 @@ import type { PunchRejectReason, RejectedPunch } from '@crewstamp/core';
 import type { ListQuery, OfficeRejectedPunch, Page } from '@crewstamp/core/office';
 import type { Database } from '../database';
 import { selectPage } from '../pagination';
-import { matchesNoName } from '../search/nameSearch';
+import { matchesNoName } from '../search/searchPlan';
 import type { StoredPunch } from './punches';
 import { TIME_ZONE } from './officeEntries';
 
@@ -78,7 +78,7 @@ export function selectRejectedPunchesPage(
   companyId: string,
   query: ListQuery,
 ): Page<OfficeRejectedPunch> {
-  if (matchesNoName(database, ['users', 'sites'], { ...query, companyId }))
+  if (matchesNoName(database, ['users', 'sites'], query.search))
     return { items: [], nextCursor: null };
   return selectPage<OfficeRejectedPunch>(database, query, {
     columns: `${REJECTED_PUNCH_COLUMNS}, user_id AS userId, display_name AS userName,

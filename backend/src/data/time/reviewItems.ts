@@ -1,6 +1,6 @@
 import type { Page, PunchEvidence, ReviewItem, ReviewQuery } from '@crewstamp/core/office';
 import type { Database } from '../database';
-import { matchesNoName } from '../search/nameSearch';
+import { matchesNoName } from '../search/searchPlan';
 import { selectPage } from '../pagination';
 import type { PartialPunch } from './rejectedPunches';
 import { TIME_ZONE } from './officeEntries';
@@ -41,7 +41,7 @@ export function selectReviewPage(
   overdueBefore: string,
   replacementEntryIds: readonly string[],
 ): Page<ReviewRow> {
-  if (matchesNoName(database, ['users', 'sites'], { ...query, companyId }))
+  if (matchesNoName(database, ['users', 'sites'], query.search))
     return { items: [], nextCursor: null };
   return selectPage<ReviewRow>(database, query, {
     columns: `item.id, item.kind, item.at, item.user_id AS userId, display_name AS userName,

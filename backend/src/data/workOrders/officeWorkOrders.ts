@@ -4,11 +4,12 @@ import type { Database } from '../database';
 import { selectPage } from '../pagination';
 import {
   buildMatchingIdsQuery,
-  buildNameCondition,
-  buildRelatedRowsQuery,
-  prepareNameSearch,
-} from '../search/nameSearch';
-import { findSearchCandidates } from '../search/searchIndex';
+  defineNameField,
+  defineOwnTextField,
+  getCandidatesParameter,
+  type SearchField,
+} from '../search/searchFields';
+import { planSearch, type SearchedList } from '../search/searchPlan';
 import { WORK_ORDER_COLUMNS, WORK_ORDER_TABLES, type StoredWorkOrder } from './workOrders';
 
 export type NamedWorkOrder = StoredWorkOrder & OfficeWorkOrder;
@@ -37,10 +38,29 @@ export const ENDS_AFTER_FROM = `end_at > @from AND start_at >= (
     unixepoch(@from) - coalesce(max(${DURATION_SECONDS}), ${LONG_ORDER_SECONDS}), 'unixepoch')
   FROM work_orders WHERE company_id = @companyId AND ${DURATION_SECONDS} > ${LONG_ORDER_SECONDS})`;
 
-const CLIENT_MATCHES = `site_id IN (
-  SELECT id FROM sites WHERE client_id IN ${buildMatchingIdsQuery('clients')})`;
-const MATCHES_SEARCH = `instr(search_text, @search) OR ${buildNameCondition('assignee_id', 'users')}
-  OR ${buildNameCondition('site_id', 'sites')} OR ${CLIENT_MATCHES}`;
+function buildClientCondition(clientIdsQuery: string): string {
+  return `site_id IN (SELECT id FROM sites WHERE client_id IN ${clientIdsQuery})`;
+}
+
+/** An order refers to its client through its site. */
+const CLIENT_FIELD: SearchField = {
+  table: 'clients',
+  buildCondition: (word) =>
+    buildClientCondition(
+      buildMatchingIdsQuery('clients', [word], getCandidatesParameter('clients', word)),
+    ),
+  buildRowsQuery: (words) =>
+    `SELECT rowid FROM work_orders WHERE ${buildClientCondition(buildMatchingIdsQuery('clients', words))}`,
+};
+const SEARCHED_LIST: SearchedList = {
+  table: 'work_orders',
+  fields: [
+    defineOwnTextField('work_orders'),
+    defineNameField('work_orders', 'assignee_id', 'users'),
+    defineNameField('work_orders', 'site_id', 'sites'),
+    CLIENT_FIELD,
+  ],
+};
 
 export function findNamedWorkOrderBy(
   database: Database,
@@ -67,15 +87,10 @@ export function selectWorkOrdersPage(
   companyId: string,
   query: WorkOrdersQuery,
 ): Page<NamedWorkOrder> {
-  const parameters = prepareNameSearch(database, ['users', 'sites', 'clients'], {
+  const { condition, candidates, parameters } = planSearch(database, SEARCHED_LIST, {
     ...query,
     companyId,
   });
-  const candidates = findSearchCandidates(database, 'work_orders', parameters, [
-    buildRelatedRowsQuery('work_orders', 'assignee_id', 'users'),
-    buildRelatedRowsQuery('work_orders', 'site_id', 'sites'),
-    `SELECT rowid FROM work_orders WHERE ${CLIENT_MATCHES}`,
-  ]);
   // Without joins, SQLite reads at most one page for each status of an IN list.
   const { items: rowIds, nextCursor } = selectPage<{ rowId: number }, number>(
     database,
@@ -92,9 +107,9 @@ export function selectWorkOrdersPage(
         query.open !== undefined && (query.open ? IS_OPEN : IS_CLOSED),
         query.from && ENDS_AFTER_FROM,
         query.to && 'start_at < @to',
-        query.search && MATCHES_SEARCH,
+        condition,
       ],
-      parameters: { ...parameters, candidates },
+      parameters,
       sortColumn: 'start_at',
       idColumn: 'id',
     },

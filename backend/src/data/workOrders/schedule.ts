@@ -24,7 +24,7 @@ export function selectAssigneesPage(
   query: ListQuery,
   range?: TimeRange,
 ): Page<Assignee> {
-  const candidates = findSearchCandidates(database, 'users', { ...query, companyId });
+  const candidates = findSearchCandidates(database, 'users', query.search);
   return selectPage(
     database,
     query,
