@@ -10,6 +10,7 @@ export const TOUCH_TARGET_SIZE = 48;
 export const APP_BAR_HEIGHT = 60;
 export const DRAWER_WIDTH = 264;
 export const DISABLED_OPACITY = 0.45;
+export const SLIDE_IN = { distance: 16, durationMs: 140 } as const;
 /** Large type follows the system's text size only this far, so that long words stay whole. */
 export const MAX_HEADING_FONT_SCALE = 1.4;
 

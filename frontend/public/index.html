@@ -27,6 +27,10 @@
       #root :focus-visible {
         outline-offset: -2px;
       }
+      /* A dialog draws its own backdrop. */
+      dialog::backdrop {
+        display: none;
+      }
       /* The splash screen, shown until the script renders. */
       #root:empty {
         align-items: center;

@@ -1,11 +1,12 @@
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Modal, View } from 'react-native';
+import { View } from 'react-native';
 import { Text } from 'react-native-paper';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { APP_BAR_HEIGHT, SPACING } from '../../constants/theme';
 import { createThemedStyles } from '../../hooks/useAppTheme';
 import { IconButton } from '../buttons/IconButton';
+import { ModalLayer } from './ModalLayer';
 
 interface FullScreenModalProps {
   title: string;
@@ -26,12 +27,7 @@ export function FullScreenModal({
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   return (
-    <Modal
-      statusBarTranslucent
-      navigationBarTranslucent
-      aria-label={title}
-      onRequestClose={onDismiss}
-    >
+    <ModalLayer label={title} onDismiss={onDismiss}>
       <View style={[styles.shell, { paddingTop: insets.top }]}>
         <View style={styles.bar}>
           <IconButton icon="close" tone="onShell" label={t('close')} onPress={onDismiss} />
@@ -42,7 +38,7 @@ export function FullScreenModal({
         </View>
         <View style={[styles.body, { paddingBottom: insets.bottom }]}>{children}</View>
       </View>
-    </Modal>
+    </ModalLayer>
   );
 }
 

@@ -1,16 +1,6 @@
+import type { ReactElement } from 'react';
 import {
-  useEffect,
-  useLayoutEffect,
-  useReducer,
-  useState,
-  type ReactElement,
-  type ReactNode,
-} from 'react';
-import {
-  Animated,
   KeyboardAvoidingView,
-  Modal,
-  Platform,
   StyleSheet,
   View,
   type StyleProp,
@@ -19,23 +9,19 @@ import {
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { APP_BAR_HEIGHT, RADIUS, SPACING } from '../../constants/theme';
 import { BackgroundContext } from '../../contexts/BackgroundContext';
-import { createThemedStyles } from '../../hooks/useAppTheme';
+import { useAppTheme } from '../../hooks/useAppTheme';
+import { ModalLayer } from './ModalLayer';
+import { SlideInView } from './SlideInView';
+import type { ModalLayerProps } from './types';
 
-const ENTER_DURATION_MS = 140;
-
-interface ModalFrameProps {
-  /** The name that screen readers announce. */
-  label: string;
+interface ModalFrameProps extends ModalLayerProps {
   placement: 'center' | 'bottom' | 'topRight';
-  /** Called for the Escape key, Android's back button and a press on the backdrop. */
-  onDismiss: () => void;
   /** Pass false while a press on the backdrop would discard typed text. */
   isBackdropEnabled?: boolean;
   style?: StyleProp<ViewStyle>;
-  children: ReactNode;
 }
 
-/** The base of dialogs, sheets and menus. It traps the focus and is visible while mounted. */
+/** The base of dialogs, sheets and menus: a surface on a backdrop that dismisses it. */
 export function ModalFrame({
   label,
   placement,
@@ -44,36 +30,16 @@ export function ModalFrame({
   style,
   children,
 }: ModalFrameProps): ReactElement {
-  const styles = useStyles();
+  const { colors } = useAppTheme();
   const insets = useSafeAreaInsets();
-  const [translateY] = useState(() => new Animated.Value(SPACING.lg));
   const bottomInsetStyle =
     placement === 'bottom' ? { paddingBottom: insets.bottom } : { marginBottom: insets.bottom };
 
-  // In a browser, Modal is invisible until its effects have run. A re-render runs them before the paint.
-  const [, rerender] = useReducer((renderCount: number) => renderCount + 1, 0);
-  useLayoutEffect(() => rerender(), []);
-
-  // Modal's own animation is off, because iOS cannot present a modal while another animates out.
-  useEffect(() => {
-    Animated.timing(translateY, {
-      toValue: 0,
-      duration: ENTER_DURATION_MS,
-      useNativeDriver: Platform.OS !== 'web',
-    }).start();
-  }, [translateY]);
-
   return (
-    <Modal
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-      aria-label={label}
-      onRequestClose={onDismiss}
-    >
+    <ModalLayer label={label} onDismiss={onDismiss}>
       {/* A Pressable would take the initial focus. */}
       <View
-        style={[StyleSheet.absoluteFill, styles.backdrop]}
+        style={[StyleSheet.absoluteFill, { backgroundColor: colors.backdrop }]}
         onStartShouldSetResponder={() => isBackdropEnabled}
         onResponderRelease={(event) => {
           // Stops a touch from also clicking the element that the backdrop covered.
@@ -83,20 +49,19 @@ export function ModalFrame({
       />
       <KeyboardAvoidingView behavior="padding" style={[styles.layer, { paddingTop: insets.top }]}>
         <View style={[styles.layer, styles[placement]]}>
-          <Animated.View
+          <SlideInView
             onAccessibilityEscape={onDismiss}
-            style={[styles.surface, bottomInsetStyle, style, { transform: [{ translateY }] }]}
+            style={[styles.surface, { backgroundColor: colors.surface }, bottomInsetStyle, style]}
           >
             <BackgroundContext value="surface">{children}</BackgroundContext>
-          </Animated.View>
+          </SlideInView>
         </View>
       </KeyboardAvoidingView>
-    </Modal>
+    </ModalLayer>
   );
 }
 
-const useStyles = createThemedStyles(({ colors }) => ({
-  backdrop: { backgroundColor: colors.backdrop },
+const styles = StyleSheet.create({
   layer: { flex: 1, pointerEvents: 'box-none' },
   center: { alignItems: 'center', justifyContent: 'center', padding: SPACING.lg },
   bottom: { alignItems: 'center', justifyContent: 'flex-end', paddingTop: SPACING.xl },
@@ -110,6 +75,5 @@ const useStyles = createThemedStyles(({ colors }) => ({
     flexShrink: 1,
     overflow: 'hidden',
     borderRadius: RADIUS.lg,
-    backgroundColor: colors.surface,
   },
-}));
+});

@@ -20,7 +20,7 @@ function OpenReasonDialog({ onConfirm, ...dialogProps }: ReasonDialogProps): Rea
       isBackdropEnabled={fieldProps.value === ''}
       onConfirm={submitReason}
     >
-      <TextField {...fieldProps} multiline autoFocus label={t('reason')} />
+      <TextField {...fieldProps} multiline label={t('reason')} />
     </ConfirmDialog>
   );
 }

@@ -1,0 +1,59 @@
+import {
+  useEffect,
+  useLayoutEffect,
+  useRef,
+  type CSSProperties,
+  type ReactElement,
+  type SyntheticEvent,
+} from 'react';
+import { createPortal } from 'react-dom';
+import type { ModalLayerProps } from './types';
+
+const DIALOG_STYLE: CSSProperties = {
+  position: 'fixed',
+  inset: 0,
+  display: 'flex',
+  flexDirection: 'column',
+  width: 'auto',
+  height: 'auto',
+  maxWidth: 'none',
+  maxHeight: 'none',
+  padding: 0,
+  border: 0,
+  overflow: 'clip',
+  background: 'none',
+};
+
+/** Uses `dialog`, because react-native-web's Modal renders twice and probes each node for focus. */
+export function ModalLayer({ label, onDismiss, children }: ModalLayerProps): ReactElement {
+  const dialogRef = useRef<HTMLDialogElement>(null);
+
+  // `showModal` restyles the whole page to make it inert, so the dialog is painted first.
+  useEffect(() => dialogRef.current?.showModal(), []);
+
+  // `close` returns the focus only while the dialog is still in the document.
+  useLayoutEffect(() => {
+    const dialog = dialogRef.current;
+    return () => dialog?.close();
+  }, []);
+
+  function handleCancel(event: SyntheticEvent): void {
+    event.preventDefault();
+    // React would pass the event on to an enclosing dialog.
+    event.stopPropagation();
+    onDismiss();
+  }
+
+  return createPortal(
+    <dialog
+      ref={dialogRef}
+      role="dialog"
+      aria-label={label}
+      onCancel={handleCancel}
+      style={DIALOG_STYLE}
+    >
+      {children}
+    </dialog>,
+    document.body,
+  );
+}
