@@ -3,7 +3,6 @@ import { createStore } from 'zustand/vanilla';
 import { THEME_PREFERENCES, type ThemePreference } from '../constants/preferences';
 import { applyLanguage } from './i18n';
 import type { KeyValueStorage } from './platform/types';
-import { readItem } from './store/readItem';
 
 const STORAGE_KEY = 'preferences';
 
@@ -19,7 +18,7 @@ const DEFAULT_PREFERENCES: Preferences = { language: null, theme: 'system' };
 export const preferencesStore = createStore<Preferences>(() => DEFAULT_PREFERENCES);
 
 async function readPreferences(storage: KeyValueStorage): Promise<Preferences> {
-  const json = await readItem(storage, STORAGE_KEY);
+  const json = await storage.getItem(STORAGE_KEY);
   const stored: Record<string, unknown> = JSON.parse(json ?? '{}');
   return {
     language: LANGUAGES.find((language) => language === stored.language) ?? null,

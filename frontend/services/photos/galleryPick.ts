@@ -1,5 +1,4 @@
 import type { FieldContext } from '../fieldContext';
-import { readItem } from '../store/readItem';
 import type { PhotoImportResult } from './localPhotos';
 
 export type PhotoPickResult = PhotoImportResult | 'Cancelled';
@@ -27,7 +26,7 @@ export async function pickGalleryPhoto(
   ]);
   const failure = uri === null ? 'Cancelled' : 'NotAnImage';
   const result = uri ? await addPhoto(uri) : failure;
-  await keyValueStorage.multiRemove([targetKey]);
+  await keyValueStorage.removeItems([targetKey]);
   return result;
 }
 
@@ -36,9 +35,9 @@ export async function takeInterruptedPick(
   { platform }: FieldContext,
   targetKey: string,
 ): Promise<{ target: string; uri: string } | null> {
-  const target = await readItem(platform.keyValueStorage, targetKey);
+  const target = await platform.keyValueStorage.getItem(targetKey);
   if (!target) return null;
   const uri = await platform.photoSource.getPendingPick();
-  await platform.keyValueStorage.multiRemove([targetKey]);
+  await platform.keyValueStorage.removeItems([targetKey]);
   return uri === null ? null : { target, uri };
 }

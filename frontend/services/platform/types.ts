@@ -12,12 +12,13 @@ export interface Permission {
   request(): Promise<PermissionStatus>;
 }
 
-/** The subset of AsyncStorage that the store uses. Only a single `setItem` is atomic. */
+/** Only a single `setItem` is atomic. */
 export interface KeyValueStorage {
-  getAllKeys(): Promise<readonly string[]>;
-  multiGet(keys: readonly string[]): Promise<readonly (readonly [string, string | null])[]>;
+  /** Resolves to null when `key` is absent. */
+  getItem(key: string): Promise<string | null>;
+  getEntries(keyPrefix: string): Promise<readonly (readonly [key: string, value: string | null])[]>;
   setItem(key: string, value: string): Promise<void>;
-  multiRemove(keys: readonly string[]): Promise<void>;
+  removeItems(keys: readonly string[]): Promise<void>;
 }
 
 export interface SecretStorage {

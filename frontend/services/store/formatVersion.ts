@@ -1,5 +1,4 @@
 import type { KeyValueStorage } from '../platform/types';
-import { readItem } from './readItem';
 
 const FORMAT_VERSION_KEY = 'formatVersion';
 
@@ -9,7 +8,7 @@ export const STORE_FORMAT_VERSION = MIGRATIONS.length + 1;
 
 /** Brings `storage` to the current format. A store without a version key has version 1. */
 export async function migrateStorage(storage: KeyValueStorage): Promise<void> {
-  const storedVersion = await readItem(storage, FORMAT_VERSION_KEY);
+  const storedVersion = await storage.getItem(FORMAT_VERSION_KEY);
   let version = Number(storedVersion ?? 1);
   if (version > STORE_FORMAT_VERSION) {
     throw new Error(

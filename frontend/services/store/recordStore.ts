@@ -52,17 +52,15 @@ export function createRecordStore(storage: KeyValueStorage, store: FieldStore): 
   const getRecords = (userId: string): UserRecords =>
     store.getState().users[userId] ?? createEmptyRecords(userId);
 
-  async function listKeys(...scopes: string[]): Promise<string[]> {
-    return (await storage.getAllKeys()).filter((key) =>
-      scopes.some((scope) => key.startsWith(`${scope}/`)),
-    );
-  }
-
   async function loadRecords(): Promise<void> {
     await migrateStorage(storage);
+    const [deviceEntries, userEntries] = await Promise.all([
+      storage.getEntries(`${DEVICE_SCOPE}/`),
+      storage.getEntries(`${USER_SCOPE}/`),
+    ]);
     const device: DeviceRecords = {};
     const users: Record<string, UserRecords> = {};
-    for (const [key, json] of await storage.multiGet(await listKeys(DEVICE_SCOPE, USER_SCOPE))) {
+    for (const [key, json] of [...deviceEntries, ...userEntries]) {
       const [scope, name = '', collection, id = ''] = key.split('/');
       try {
         const value = JSON.parse(json ?? '');
@@ -98,7 +96,7 @@ export function createRecordStore(storage: KeyValueStorage, store: FieldStore): 
     changes: [string, unknown][],
   ): Promise<PromiseSettledResult<void>[]> {
     const deletedKeys = changes.filter(([, value]) => value === null).map(([id]) => keyPrefix + id);
-    const deletion = deletedKeys.length > 0 ? storage.multiRemove(deletedKeys) : Promise.resolve();
+    const deletion = deletedKeys.length > 0 ? storage.removeItems(deletedKeys) : Promise.resolve();
     return Promise.allSettled(
       changes.map(([id, value]) =>
         value === null ? deletion : storage.setItem(keyPrefix + id, JSON.stringify(value)),
@@ -138,7 +136,8 @@ export function createRecordStore(storage: KeyValueStorage, store: FieldStore): 
     waitForWrites: () => runExclusively(() => undefined),
     deleteUserRecords: () =>
       runExclusively(async () => {
-        await storage.multiRemove(await listKeys(USER_SCOPE));
+        const entries = await storage.getEntries(`${USER_SCOPE}/`);
+        await storage.removeItems(entries.map(([key]) => key));
         store.setState({ users: {} });
       }),
   };

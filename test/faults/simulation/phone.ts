@@ -52,13 +52,13 @@ export function killApp(app: App): void {
 }
 
 function makeWritesStallable({ keyValueStorage }: MemoryPlatform, hardware: Hardware): void {
-  const { setItem, multiRemove } = keyValueStorage;
+  const { setItem, removeItems } = keyValueStorage;
   const waitForStorage = (): Promise<void> =>
     new Promise((resolve) =>
       hardware.stalledWrites ? hardware.stalledWrites.push(resolve) : resolve(),
     );
   keyValueStorage.setItem = (key, value) => waitForStorage().then(() => setItem(key, value));
-  keyValueStorage.multiRemove = (keys) => waitForStorage().then(() => multiRemove(keys));
+  keyValueStorage.removeItems = (keys) => waitForStorage().then(() => removeItems(keys));
 }
 
 export function startApp(hardware: Hardware, environment: PhoneEnvironment): App {

@@ -71,11 +71,13 @@ export function createStorageServices(
 
   return {
     keyValueStorage: {
-      getAllKeys: items.getAllKeys,
+      getItem: items.getItem,
       setItem: items.setItem,
-      multiGet: (keys) =>
-        Promise.all(keys.map(async (key) => [key, await items.getItem(key)] as const)),
-      async multiRemove(keys) {
+      async getEntries(keyPrefix) {
+        const keys = (await items.getAllKeys()).filter((key) => key.startsWith(keyPrefix));
+        return Promise.all(keys.map(async (key) => [key, await items.getItem(key)] as const));
+      },
+      async removeItems(keys) {
         for (const key of keys) await items.removeItem(key);
       },
     },

@@ -98,14 +98,15 @@ function createAddedDraft(correction: RecordedCorrection): EntryDraft {
   return { entry, aliasIds: [entry.id], punches: [], punchTimes: [], spans: [], corrections: [] };
 }
 
-function toTrace({ spans, ...draft }: EntryDraft): EntryTrace {
-  const entry = applyCorrections(draft.entry, draft.punchTimes, draft.corrections);
+function toTrace(draft: EntryDraft): EntryTrace {
+  const { aliasIds, punches, punchTimes, corrections, spans } = draft;
+  const entry = applyCorrections(draft.entry, punchTimes, corrections);
   const extent = getCoveringRange(entry.startAt, [
     getOccupiedEnd(entry),
-    ...draft.punches.map(({ at }) => at),
+    ...punches.map(({ at }) => at),
     ...spans.flatMap(({ from, to }) => [from, to]),
   ]);
-  return { ...draft, entry: { extent, ...entry } };
+  return { aliasIds, punches, punchTimes, corrections, entry: { extent, ...entry } };
 }
 
 function includesPunchTime(punchTimes: readonly PunchTime[], { type, at }: PunchTime): boolean {

@@ -1,29 +1,22 @@
-import { createStore, delMany, keys, promisifyRequest } from 'idb-keyval';
+import { createStore, delMany, get, promisifyRequest } from 'idb-keyval';
 import { assertTabLockNotLost } from './tabLock.web';
 import type { KeyValueStorage } from '../types';
 
 // IndexedDB, because localStorage holds only about 5 MB.
 const store = createStore('crewstamp', 'records');
 
-/** Takes two requests for any number of records, which is much faster than one request per key. */
-function readRange(range: IDBKeyRange): Promise<Map<IDBValidKey, string | undefined>> {
-  return store('readonly', async (objectStore) => {
-    const [storedKeys, values] = await Promise.all([
-      promisifyRequest(objectStore.getAllKeys(range)),
-      promisifyRequest<string[]>(objectStore.getAll(range)),
-    ]);
-    return new Map(storedKeys.map((key, index) => [key, values[index]]));
-  });
-}
-
 export const keyValueStorage: KeyValueStorage = {
-  getAllKeys: () => keys<string>(store),
-  async multiGet(requestedKeys) {
-    if (requestedKeys.length === 0) return [];
-    const sortedKeys = [...requestedKeys].sort();
-    const valuesByKey = await readRange(IDBKeyRange.bound(sortedKeys[0], sortedKeys.at(-1)));
-    return requestedKeys.map((key) => [key, valuesByKey.get(key) ?? null]);
-  },
+  getItem: async (key) => (await get<string>(key, store)) ?? null,
+  // Two requests for any number of records are much faster than one request per key.
+  getEntries: (keyPrefix) =>
+    store('readonly', async (objectStore) => {
+      const range = IDBKeyRange.bound(keyPrefix, `${keyPrefix}\uffff`);
+      const [keys, values] = await Promise.all([
+        promisifyRequest(objectStore.getAllKeys(range)),
+        promisifyRequest<string[]>(objectStore.getAll(range)),
+      ]);
+      return values.map((value, index) => [keys[index] as string, value] as const);
+    }),
   async setItem(key, value) {
     assertTabLockNotLost();
     await store('readwrite', (objectStore) => {
@@ -33,8 +26,8 @@ export const keyValueStorage: KeyValueStorage = {
       return promisifyRequest(objectStore.transaction);
     });
   },
-  async multiRemove(removedKeys) {
+  async removeItems(keys) {
     assertTabLockNotLost();
-    await delMany([...removedKeys], store);
+    await delMany([...keys], store);
   },
 };
