@@ -72,13 +72,17 @@ export function Button({
         style,
       ]}
     >
-      <View style={styles.content}>
-        {isLoading && <ActivityIndicator aria-hidden color={color} />}
-        {icon && !isLoading && <Icon name={icon} size={isLarge ? 28 : 20} color={color} />}
-        <Text variant={isLarge ? 'titleLarge' : 'titleMedium'} style={[styles.label, { color }]}>
-          {label}
-        </Text>
-      </View>
+      <>
+        <View style={[styles.content, isLoading && styles.invisible]}>
+          {icon && <Icon name={icon} size={isLarge ? 28 : 20} color={color} />}
+          <Text variant={isLarge ? 'titleLarge' : 'titleMedium'} style={[styles.label, { color }]}>
+            {label}
+          </Text>
+        </View>
+        {isLoading && (
+          <ActivityIndicator aria-hidden color={color} style={StyleSheet.absoluteFill} />
+        )}
+      </>
     </TouchableRipple>
   );
 }
@@ -94,6 +98,8 @@ const styles = StyleSheet.create({
   large: { minHeight: 64, borderRadius: RADIUS.lg },
   filling: { flexGrow: 1, minWidth: '45%' },
   disabled: { opacity: DISABLED_OPACITY },
+  // The label keeps its space, so that a row of buttons does not reflow while one is loading.
+  invisible: { opacity: 0 },
   content: {
     flexDirection: 'row',
     alignItems: 'center',
