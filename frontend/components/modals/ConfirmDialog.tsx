@@ -14,7 +14,7 @@ export interface ConfirmDialogProps extends Omit<DialogProps, 'actions' | 'isTit
   /** The tone of the confirm button: `error` for a destructive action. */
   tone?: Tone;
   isLoading?: boolean;
-  /** Why the last attempt failed. */
+  /** Why the last attempt failed. It stays in view above the buttons. */
   errorMessage?: string | null;
 }
 
@@ -35,6 +35,7 @@ export function ConfirmDialog({
       {...dialogProps}
       actions={
         <>
+          <ErrorNotice message={errorMessage} />
           <Button mode="text" label={cancelLabel ?? t('cancel')} onPress={dialogProps.onDismiss} />
           <Button label={confirmLabel} tone={tone} isLoading={isLoading} onPress={onConfirm} />
         </>
@@ -42,7 +43,6 @@ export function ConfirmDialog({
     >
       {message ? <MutedText variant="bodyLarge">{message}</MutedText> : null}
       {children}
-      <ErrorNotice message={errorMessage} />
     </Dialog>
   );
 }

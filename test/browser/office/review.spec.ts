@@ -54,6 +54,22 @@ test("the office closes a forgotten entry in the person's time zone", async ({
   expect(await getOfficeEntry(company, inPunch.id)).toMatchObject({ minutes: 480 });
 });
 
+test('a dialog that scrolls keeps the reason for a failed save in view', async ({
+  page,
+  company,
+  site,
+}) => {
+  const worker = await company.createWorker();
+  await worker.sendPunches([buildInPunch(site, getPastInstant('06:00'))]);
+  await openOffice(page, company, 'review');
+  await page.setViewportSize({ width: 320, height: 480 });
+  await getButton(page, 'Set end time').click();
+
+  await getButton(page, 'Save and approve').click();
+
+  await expect(page.getByText('Check the marked fields.')).toBeInViewport({ ratio: 1 });
+});
+
 test('an added and voided entry shows its history', async ({ page, company, site }) => {
   const person = await company.createPerson();
   await openOffice(page, company, `time-entries?userId=${person.id}`);

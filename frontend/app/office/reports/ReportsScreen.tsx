@@ -9,6 +9,7 @@ import {
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../../components/buttons/Button';
+import { ButtonRow } from '../../../components/buttons/ButtonRow';
 import { ErrorNotice } from '../../../components/feedback/ErrorNotice';
 import { ChoiceChips } from '../../../components/forms/ChoiceChips';
 import { DateField } from '../../../components/forms/DateTimeFields';
@@ -120,13 +121,15 @@ export function ReportsScreen(): ReactElement {
           }))}
         />
       </Fieldset>
-      <ErrorNotice message={form.errorMessage} />
-      <Button
-        icon={format === 'screen' ? 'chart-bar' : 'download'}
-        label={t(format === 'screen' ? 'show' : 'download')}
-        isLoading={form.isSubmitting}
-        onPress={form.submitForm}
-      />
+      <ErrorNotice message={form.errorSummary} />
+      <ButtonRow>
+        <Button
+          icon={format === 'screen' ? 'chart-bar' : 'download'}
+          label={t(format === 'screen' ? 'show' : 'download')}
+          isLoading={form.isSubmitting}
+          onPress={form.submitForm}
+        />
+      </ButtonRow>
       {form.isSubmitting && progressId ? (
         <TaskProgress label={t('running')} progressId={progressId} />
       ) : null}

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { Button } from '../../../components/buttons/Button';
 import { ConfirmDialog } from '../../../components/modals/ConfirmDialog';
 import { useCorrectionForm } from '../../../hooks/office/time/useCorrectionForm';
+import { useBreakpoint } from '../../../hooks/useBreakpoint';
 import { CorrectionFields } from './CorrectionFields';
 
 interface Amendment {
@@ -40,7 +41,7 @@ function AmendDialog({
       confirmLabel={t('saveAndApprove')}
       isBackdropEnabled={!form.isDirty}
       isLoading={form.isSubmitting}
-      errorMessage={form.errorMessage}
+      errorMessage={form.errorSummary}
       onConfirm={form.submitForm}
       onDismiss={onClose}
     >
@@ -51,13 +52,14 @@ function AmendDialog({
 
 export function AmendButton(amendment: Amendment): ReactElement {
   const { t } = useTranslation('timeEntries');
+  const isNarrow = !useBreakpoint('regular');
   // Captured on opening, so that a refresh cannot attach the form to a version that it did not show.
   const [openAmendment, setOpenAmendment] = useState<Amendment | null>(null);
   return (
     <>
       <Button
         mode="tonal"
-        icon="pencil-outline"
+        icon={isNarrow ? undefined : 'pencil-outline'}
         label={t(amendment.initial.endAt === null ? 'amend.close' : 'amend.action')}
         onPress={() => setOpenAmendment(amendment)}
       />

@@ -23,12 +23,14 @@ function GapRow({ entry: { id, gapBefore: gap } }: { entry: TimesheetEntry }): R
 
   const text = t(`gaps.${gap.type}`, { duration: formatDuration(gap.minutes) });
   const isUnpaid = gap.type === 'UnpaidGap';
+  const tone = isUnpaid ? 'attention' : 'primary';
   if (!isUnpaid && gap.type !== 'MarkedTravel')
     return <MutedText variant="bodySmall">{text}</MutedText>;
   return (
     <>
-      <Notice tone={isUnpaid ? 'attention' : 'primary'} icon="van-utility" message={text}>
+      <Notice tone={tone} icon="van-utility" message={text}>
         <Button
+          tone={tone}
           label={t(isUnpaid ? 'markTravel' : 'unmarkTravel')}
           isLoading={marking.isRunning}
           onPress={() => marking.runAction(isUnpaid)}
@@ -64,8 +66,10 @@ export function DayDialog({
       isVisible
       title={formatCalendarDate(day.date, 'long')}
       onDismiss={onDismiss}
+
       actions={
         <>
+          <ErrorNotice message={approval.errorMessage} />
           <Button mode="text" label={t('common:close')} onPress={onDismiss} />
           {day.entries.some(({ status }) => status === 'Closed') && (
             <Button
@@ -99,7 +103,6 @@ export function DayDialog({
           />
         </Fragment>
       ))}
-      <ErrorNotice message={approval.errorMessage} />
     </Dialog>
   );
 }

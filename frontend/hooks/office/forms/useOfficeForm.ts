@@ -37,6 +37,8 @@ export interface FormStatus {
   /** Why the last submission failed. */
   errorMessage: string | undefined;
   hasFieldErrors: boolean;
+  /** `errorMessage`, or a request to check the invalid fields, which can be out of view. */
+  errorSummary: string | undefined;
 }
 
 export interface OfficeForm<Values extends FieldValues> extends FormStatus {
@@ -56,7 +58,7 @@ export function useOfficeForm<Values extends FieldValues, Input>({
   successMessage,
   invalidMessages = {},
 }: OfficeFormOptions<Values, Input>): OfficeForm<Values> {
-  const { t } = useTranslation('errors');
+  const { t } = useTranslation(['errors', 'office']);
   const showSnackbar = useSnackbar();
   const describeError = useDescribeError();
 
@@ -81,6 +83,7 @@ export function useOfficeForm<Values extends FieldValues, Input>({
   });
   const values = useWatch({ control: form.control });
   const { errors, isDirty, isSubmitting, isSubmitted } = form.formState;
+  const hasFieldErrors = Object.keys(errors).some((name) => name !== 'root');
 
   function showServerError(error: unknown): void {
     const fields = error instanceof OfficeApiError ? error.details?.fields : undefined;
@@ -106,7 +109,8 @@ export function useOfficeForm<Values extends FieldValues, Input>({
     isDirty,
     isSubmitting,
     errorMessage: errors.root?.message,
-    hasFieldErrors: Object.keys(errors).some((name) => name !== 'root'),
+    hasFieldErrors,
+    errorSummary: hasFieldErrors ? t('office:checkFields') : errors.root?.message,
     submitForm: async () => {
       if (!isSubmitting) await form.handleSubmit(submitInput)();
     },
