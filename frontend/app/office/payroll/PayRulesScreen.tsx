@@ -66,7 +66,7 @@ export function PayRulesScreen({ navigation }: OfficeScreenProps<'PayRules'>): R
   const { getFieldProps, ...form } = useOfficeForm({
     schema: payRulesSchema,
     defaultValues: {
-      ...toLimitValues(payRules ?? PRESET_LIMITS.Plain),
+      ...toLimitValues(payRules ?? PRESET_LIMITS.Plain, locale),
       preset: payRules?.preset ?? null,
       payPeriod: payRules?.payPeriod ?? null,
       weekStartsOn: payRules && String(payRules.weekStartsOn),
@@ -87,7 +87,7 @@ export function PayRulesScreen({ navigation }: OfficeScreenProps<'PayRules'>): R
   const presetField = getFieldProps('preset');
 
   function applyPreset(preset: PayPreset): void {
-    const values = toLimitValues(PRESET_LIMITS[preset]);
+    const values = toLimitValues(PRESET_LIMITS[preset], locale);
     presetField.onChange(preset);
     getFieldProps('requiredBreaks').onChange(values.requiredBreaks);
     for (const name of LIMIT_NAMES) getFieldProps(name).onChange(values[name]);

@@ -24,10 +24,6 @@ type LimitValues = Record<LimitName, string> & {
   requiredBreaks: { afterMinutes: string; breakMinutes: string }[];
 };
 
-function formatMinutes(minutes: number | null | undefined, minutesPerUnit: number): string {
-  return minutes ? String(Number((minutes / minutesPerUnit).toFixed(2))) : '';
-}
-
 /** Blank text switches the rule off. Other text that is no number is left for the schema to reject. */
 function parseMinutes(text: string, minutesPerUnit: number): number | string | null {
   const value = parseDecimal(text);
@@ -41,7 +37,15 @@ function mapLimits<Value>(getValue: (name: LimitName) => Value): Record<LimitNam
   >;
 }
 
-export function toLimitValues(limits: PayLimits): LimitValues {
+export function toLimitValues(limits: PayLimits, locale: string): LimitValues {
+  function formatMinutes(minutes: number | null | undefined, minutesPerUnit: number): string {
+    if (!minutes) return '';
+    return (minutes / minutesPerUnit).toLocaleString(locale, {
+      maximumFractionDigits: 2,
+      useGrouping: false,
+    });
+  }
+
   return {
     ...mapLimits((name) => formatMinutes(limits[name], LIMIT_UNITS[name])),
     requiredBreaks: REQUIRED_BREAK_INDEXES.map((index) => ({
