@@ -1,4 +1,9 @@
-import { auditEventSchema, type AuditEvent } from '@crewstamp/core/office';
+import {
+  auditEventSchema,
+  PAY_PRESETS,
+  PAYROLL_FORMATS,
+  type AuditEvent,
+} from '@crewstamp/core/office';
 import { useTranslation } from 'react-i18next';
 import { LANGUAGE_NAMES } from '../../constants/preferences';
 import {
@@ -13,13 +18,22 @@ import { useOfficeSession } from './session';
 export const { useList: useAuditEvents } = createResourceHooks('audit-events', auditEventSchema);
 
 export function useDescribeChanges(): (changes: AuditEvent['changes']) => FieldChangeText[] {
-  const { t } = useTranslation(['auditLog', 'common']);
+  const { t } = useTranslation(['auditLog', 'common', 'payroll']);
   const formatter = useFormat();
   const { timeZone, currency } = useOfficeSession().company;
   const vocabulary: AuditVocabulary = {
-    fieldLabels: t('fields', { returnObjects: true }),
+    fieldLabels: {
+      ...Object.fromEntries(
+        PAYROLL_FORMATS.map((format) => [format, t(`payroll:files.${format}.name`)]),
+      ),
+      ...t('payroll:codes.fields', { returnObjects: true }),
+      ...t('fields', { returnObjects: true }),
+    },
     valueLabels: {
       ...LANGUAGE_NAMES,
+      ...Object.fromEntries(
+        PAY_PRESETS.map((preset) => [preset, t(`payroll:rules.presets.${preset}.name`)]),
+      ),
       ...t('common:roles', { returnObjects: true }),
       ...t('values', { returnObjects: true }),
     },

@@ -12,9 +12,11 @@ import { useOfficeSession } from '../../../hooks/office/session';
 import { useFormat } from '../../../hooks/useFormat';
 import { ChangeList } from './ChangeList';
 
+const RATE_FRACTION_DIGITS = 4;
+
 export function AuditLogScreen(): ReactElement {
   const { t } = useTranslation('auditLog');
-  const { formatDateTime } = useFormat();
+  const { formatDateTime, formatNumber } = useFormat();
   const { timeZone } = useOfficeSession().company;
   const list = useListState();
   const query = useAuditEvents(list.queryParams);
@@ -23,6 +25,10 @@ export function AuditLogScreen(): ReactElement {
 
   function getSubjectName({ subjectType, subjectName }: AuditEvent): string {
     if (subjectType === 'PayrollBatch') return `${t('subjects.PayrollBatch')} ${subjectName}`;
+    if (subjectType === 'MileageRate')
+      return subjectName.replace(/^[\d.]+/, (rate) =>
+        formatNumber(Number(rate), RATE_FRACTION_DIGITS),
+      );
     const name = subjectType === 'Import' ? importLabels[subjectName] : subjectName;
     return name || t(`subjects.${subjectType}`);
   }
@@ -73,7 +79,7 @@ export function AuditLogScreen(): ReactElement {
             renderCell: ({ at }) => formatDateTime(at, timeZone),
           },
         ]}
-        emptyState={{ icon: 'history', title: t('empty'), message: t('subtitle') }}
+        emptyState={{ icon: 'history', title: t('empty') }}
       />
     </Screen>
   );
