@@ -49,6 +49,7 @@ export function ApiKeysScreen({ navigation }: OfficeScreenProps<'ApiKeys'>): Rea
           {
             title: t('keys.access'),
             flex: 1.2,
+            isFullWidth: true,
             renderCell: ({ access, revokedAt }) =>
               revokedAt ? (
                 <StatusChip icon="cancel" label={t('keys.revoked')} />

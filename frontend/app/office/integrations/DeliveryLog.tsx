@@ -94,6 +94,7 @@ export function DeliveryLog({ webhookId }: { webhookId: string }): ReactElement 
         columns={[
           {
             title: t('office:status'),
+            isFullWidth: true,
             renderCell: ({ status }) => (
               <StatusChip tone={STATUS_TONES[status]} label={t(`deliveries.statuses.${status}`)} />
             ),

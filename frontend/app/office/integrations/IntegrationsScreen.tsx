@@ -10,6 +10,7 @@ import { PageHeading } from '../../../components/layouts/PageHeading';
 import { Screen } from '../../../components/layouts/Screen';
 import { CopyableText } from '../../../components/office/CopyableText';
 import { usePlatform } from '../../../contexts/PlatformContext';
+import { useBreakpoint } from '../../../hooks/useBreakpoint';
 import type { OfficeScreenProps } from '../shell/section';
 
 const DESTINATIONS = [
@@ -22,6 +23,7 @@ export function IntegrationsScreen({
 }: OfficeScreenProps<'Integrations'>): ReactElement {
   const { t } = useTranslation('integrations');
   const { serverUrl } = usePlatform();
+  const isNarrow = !useBreakpoint('regular');
 
   return (
     <Screen>
@@ -33,7 +35,7 @@ export function IntegrationsScreen({
           onPress={() => navigation.navigate(screen)}
           style={styles.destination}
         >
-          <IconDisc icon={icon} />
+          {!isNarrow && <IconDisc icon={icon} />}
           <View style={styles.text}>
             <Text variant="titleMedium">{t(`${textKey}.title`)}</Text>
             <MutedText>{t(`${textKey}.description`)}</MutedText>

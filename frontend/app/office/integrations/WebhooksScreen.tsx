@@ -10,6 +10,12 @@ import { useWebhooks } from '../../../hooks/office/integrations/webhooks';
 import type { OfficeScreenProps } from '../shell/section';
 import { WebhookStatusChip } from './WebhookStatusChip';
 
+/** Returns the part of `url` after its origin, or null when that is only a slash. */
+function getVisiblePath(url: string): string | null {
+  const path = url.replace(new URL(url).origin, '');
+  return path === '/' ? null : path;
+}
+
 export function WebhooksScreen({ navigation }: OfficeScreenProps<'Webhooks'>): ReactElement {
   const { t } = useTranslation(['integrations', 'office']);
   const list = useListState();
@@ -38,16 +44,18 @@ export function WebhooksScreen({ navigation }: OfficeScreenProps<'Webhooks'>): R
           title: t('webhooks.url'),
           flex: 3,
           getName: ({ url }) => new URL(url).host,
-          getDescription: ({ url }) => url.replace(new URL(url).origin, ''),
+          getDescription: ({ url }) => getVisiblePath(url),
         }}
         columns={[
           {
             title: t('webhooks.sends'),
             flex: 2.5,
+            isFullWidth: true,
             renderCell: ({ types }) => types.map((type) => t(`webhooks.types.${type}`)).join(', '),
           },
           {
             title: t('office:status'),
+            isFullWidth: true,
             renderCell: (webhook) => <WebhookStatusChip webhook={webhook} />,
           },
         ]}

@@ -72,7 +72,7 @@ export function AllExpensesScreen({ navigation }: OfficeScreenProps<'AllExpenses
           getDescription: (expense) => expense.clientName,
         }}
         columns={[
-          { title: t('person'), flex: 1.3, renderCell: (expense) => expense.userName },
+          { title: t('person'), flex: 1.8, renderCell: (expense) => expense.userName },
           {
             title: t('expenses:fields.date'),
             defaultOrder: 'desc',
@@ -86,6 +86,7 @@ export function AllExpensesScreen({ navigation }: OfficeScreenProps<'AllExpenses
           {
             title: t('office:status'),
             flex: 2.4,
+            isFullWidth: true,
             renderCell: (expense) => <StatusCell expense={expense} />,
           },
         ]}

@@ -111,5 +111,6 @@ const styles = StyleSheet.create({
   otherReceipt: { width: (RECEIPT_WIDTH - SPACING.sm) / 2, aspectRatio: 1 },
   fields: { flexGrow: 1, flexShrink: 1, flexBasis: 220, gap: SPACING.md },
   wideDetail: { width: 176 },
-  narrowDetail: { width: '46%' },
+  // A long value takes a line of its own instead of wrapping.
+  narrowDetail: { minWidth: '46%', maxWidth: '100%' },
 });

@@ -41,10 +41,8 @@ function RateRow({ rate, isCurrent }: { rate: MileageRate; isCurrent: boolean })
   return (
     <Row>
       <View style={styles.rate}>
-        <Row>
-          <Text variant="titleMedium">{rateText}</Text>
-          {isCurrent && <StatusChip tone="working" label={t('rates.current')} />}
-        </Row>
+        {isCurrent && <StatusChip tone="working" label={t('rates.current')} />}
+        <Text variant="titleMedium">{rateText}</Text>
         <MutedText>{t('rates.since', { date: formatCalendarDate(rate.validFrom) })}</MutedText>
       </View>
       <ConfirmButton
@@ -118,4 +116,4 @@ export function MileageRatesScreen(): ReactElement {
   );
 }
 
-const styles = StyleSheet.create({ rate: { flex: 1 } });
+const styles = StyleSheet.create({ rate: { flex: 1, gap: 2 } });

@@ -72,7 +72,12 @@ function LinesCard({ kind, lines, count }: LinesCardProps): ReactElement | null 
       ))}
       {visibleLines.length < lines.length && (
         <Row>
-          <Button mode="text" label={t('summary.showMore')} onPress={() => setIsExpanded(true)} />
+          <Button
+            mode="text"
+            icon="chevron-down"
+            label={t('summary.showMore')}
+            onPress={() => setIsExpanded(true)}
+          />
         </Row>
       )}
       {isExpanded && lines.length < count && (

@@ -36,7 +36,6 @@ export function MissingItems({ clientId, preview }: MissingItemsProps): ReactEle
           })}
         >
           <Button
-            tone="error"
             label={t('missing.setRate')}
             onPress={() => openPath(`/office/clients/${clientId}`)}
           />

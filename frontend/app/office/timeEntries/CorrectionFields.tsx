@@ -71,6 +71,7 @@ export function CorrectionFields({
           {...order}
           label={t('workOrder')}
           hint={t('workOrderHint')}
+          emptyMessage={t('noWorkOrders')}
           source={orderOptions}
           onClear={() => order.onChange(null)}
         />

@@ -101,6 +101,7 @@ export function TimeEntriesScreen({
           {
             title: t('office:status'),
             flex: 2.4,
+            isFullWidth: true,
             renderCell: (entry) => (
               <Row style={styles.chips}>
                 <EntryStatusChip status={entry.status} />

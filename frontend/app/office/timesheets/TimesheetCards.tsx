@@ -1,3 +1,4 @@
+import type { Timesheet } from '@crewstamp/core/office';
 import type { ReactElement } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Card } from '../../../components/layouts/Card';
@@ -6,6 +7,12 @@ import { DateLabel, DaySlot, PersonName, PersonTotal, type GridProps } from './g
 
 /** The window width from which a card holds seven touch targets in one row. */
 const WEEK_ROW_BREAKPOINT = 390;
+
+function omitEmptyWeeks(dates: readonly string[], { days }: Timesheet): string[] {
+  const getWeekIndex = (date: string): number => Math.floor(dates.indexOf(date) / 7);
+  const workedWeekIndexes = new Set(days.map(({ date }) => getWeekIndex(date)));
+  return dates.filter((date) => workedWeekIndexes.has(getWeekIndex(date)));
+}
 
 /** A small calendar for each person. Where a week does not fit, it has only the days worked. */
 export function TimesheetCards({ timesheets, dates, onOpenDay }: GridProps): ReactElement[] {
@@ -18,7 +25,10 @@ export function TimesheetCards({ timesheets, dates, onOpenDay }: GridProps): Rea
       </View>
       {timesheet.days.length > 0 && (
         <View style={[styles.calendar, fitsWeek && styles.weekCalendar]}>
-          {(fitsWeek ? dates : timesheet.days.map(({ date }) => date)).map((date) => (
+          {(fitsWeek
+            ? omitEmptyWeeks(dates, timesheet)
+            : timesheet.days.map(({ date }) => date)
+          ).map((date) => (
             <View key={date} style={[styles.calendarDay, !fitsWeek && styles.workedDay]}>
               <DateLabel date={date} />
               <DaySlot timesheet={timesheet} date={date} onOpenDay={onOpenDay} />
@@ -32,7 +42,7 @@ export function TimesheetCards({ timesheets, dates, onOpenDay }: GridProps): Rea
 
 const styles = StyleSheet.create({
   cardHeading: { flexDirection: 'row', justifyContent: 'space-between', gap: SPACING.md },
-  calendar: { flexDirection: 'row', flexWrap: 'wrap' },
+  calendar: { flexDirection: 'row', flexWrap: 'wrap', rowGap: SPACING.sm },
   weekCalendar: { marginHorizontal: -SPACING.md },
   calendarDay: { width: '14.28%', paddingHorizontal: 0.5 },
   workedDay: { width: '20%', paddingHorizontal: 1 },
