@@ -31,6 +31,10 @@
       dialog::backdrop {
         display: none;
       }
+      /* A multiline field grows with its text, as it does on phones. */
+      textarea {
+        field-sizing: content;
+      }
       /* The splash screen, shown until the script renders. */
       #root:empty {
         align-items: center;
