@@ -2,7 +2,7 @@ import { normalizeForSearch } from '@crewstamp/core';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList, StyleSheet } from 'react-native';
-import { SPACING } from '../../constants/theme';
+import { SPACING, TOUCH_TARGET_SIZE } from '../../constants/theme';
 import { useAppTheme } from '../../hooks/useAppTheme';
 import { Icon } from '../icons/Icon';
 import { EmptyState } from '../feedback/EmptyState';
@@ -14,6 +14,8 @@ import { SearchField } from './SearchField';
 import type { Option } from './types';
 
 const MIN_OPTION_COUNT_FOR_SEARCH = 10;
+/** The half row shows that the list scrolls. */
+const VISIBLE_ROW_COUNT = 7.5;
 
 export interface ServerSearch {
   text: string;
@@ -48,6 +50,17 @@ function filterOptions<Value extends string>(
   );
 }
 
+/** Moves the option of `value` to the top when it is below the visible rows. */
+function promoteSelectedOption<Value extends string>(
+  options: readonly Option<Value>[],
+  value: Value | null,
+): readonly Option<Value>[] {
+  const selected = options
+    .slice(Math.floor(VISIBLE_ROW_COUNT))
+    .find((option) => option.value === value);
+  return selected ? [selected, ...options.filter((option) => option !== selected)] : options;
+}
+
 /** A searchable, virtualised list of options. It is visible while mounted. */
 export function PickerSheet<Value extends string>({
   title,
@@ -64,6 +77,8 @@ export function PickerSheet<Value extends string>({
   const [localSearchText, setLocalSearchText] = useState('');
   const searchText = serverSearch?.text ?? localSearchText;
   const isSearchable = serverSearch !== undefined || options.length >= MIN_OPTION_COUNT_FOR_SEARCH;
+  const orderedOptions =
+    isSearchable && !serverSearch ? promoteSelectedOption(options, value) : options;
 
   function renderEmptyList(): ReactElement {
     if (serverSearch?.isLoading) return <LoadingState />;
@@ -84,7 +99,7 @@ export function PickerSheet<Value extends string>({
       )}
       <FlatList
         role="radiogroup"
-        data={filterOptions(options, localSearchText)}
+        data={filterOptions(orderedOptions, localSearchText)}
         keyExtractor={(option) => option.value}
         keyboardShouldPersistTaps="handled"
         onEndReached={serverSearch?.onEndReached}
@@ -115,6 +130,6 @@ export function PickerSheet<Value extends string>({
 const styles = StyleSheet.create({
   list: { flexGrow: 0, marginHorizontal: -SPACING.sm },
   // A fixed height keeps the search field still while the results change.
-  searchableList: { height: 380 },
+  searchableList: { height: VISIBLE_ROW_COUNT * TOUCH_TARGET_SIZE },
   listContent: { paddingHorizontal: SPACING.sm },
 });
