@@ -29,6 +29,10 @@ const DATE_STYLES = {
   long: { weekday: 'long', month: 'long', day: 'numeric' },
   /** Sat */
   weekday: { weekday: 'short' },
+  /** Saturday */
+  longWeekday: { weekday: 'long' },
+  /** Jan */
+  month: { month: 'short' },
 } as const satisfies Record<string, Intl.DateTimeFormatOptions>;
 
 export type DateStyle = keyof typeof DATE_STYLES;
@@ -56,6 +60,12 @@ export interface Formatter extends FormatSettings {
   formatDistance(distanceM: number, rounding?: keyof typeof FOOT_ROUNDINGS): string;
   formatNumber(value: number, maximumFractionDigits?: number): string;
   formatMoney(amountMinor: number, currency: string): string;
+  /** For a date that starts a line: most languages write weekdays and months in lower case. */
+  capitalizeText(text: string): string;
+}
+
+export function capitalizeText(text: string): string {
+  return text.charAt(0).toUpperCase() + text.slice(1);
 }
 
 /** Gives text such as `12.50` the decimal separator of `locale`. Any other text is returned unchanged. */
@@ -94,6 +104,7 @@ export function createFormatter(settings: FormatSettings, t: TFunction): Formatt
 
   return {
     ...settings,
+    capitalizeText,
     formatNumber,
     formatTime: (instant, timeZone) => formatInstant(instant, { ...timeOptions, timeZone }),
     formatDate: (instant, style = 'medium', timeZone) =>

@@ -1,6 +1,6 @@
 import { dateSchema, idSchema, localInstantSchema } from '@crewstamp/core';
 import { formatWeekdayName, type AuditEvent } from '@crewstamp/core/office';
-import type { Formatter } from '../i18n/format';
+import { capitalizeText, type Formatter } from '../i18n/format';
 
 /** People type these, so a value is shown as it is even when it resembles an enum, id or date. */
 const FREE_TEXT_FIELD = /(name|title|description|notes?|reason|address|firm|ref|number)$/i;
@@ -46,7 +46,7 @@ function isEmpty(value: unknown): boolean {
 /** Converts `weekStartsOn` to "Week starts on". */
 function splitIdentifier(identifier: string): string {
   const words = identifier.replace(/([a-z\d])([A-Z])/g, '$1 $2').toLowerCase();
-  return words.charAt(0).toUpperCase() + words.slice(1);
+  return capitalizeText(words);
 }
 
 function getFieldLabel(field: string, { fieldLabels }: AuditVocabulary): string {
