@@ -24,7 +24,12 @@ function ItemCard<Item extends { id: string }>({
   const styles = useStyles();
   const actions = renderActions?.(item);
   return (
-    <ItemSurface role="listitem" onPress={onOpen && (() => onOpen(item))} style={styles.card}>
+    <ItemSurface
+      role="listitem"
+      isSelected={selection?.selectedIds.includes(item.id)}
+      onPress={onOpen && (() => onOpen(item))}
+      style={styles.card}
+    >
       <View style={styles.header}>
         <View style={styles.name}>
           <NameCell item={item} nameColumn={nameColumn} onOpen={onOpen} />

@@ -5,15 +5,22 @@ import { useAppTheme } from '../../../hooks/useAppTheme';
 interface ItemSurfaceProps {
   role: Role;
   style: StyleProp<ViewStyle>;
+  isSelected?: boolean;
   onPress?: () => void;
   children: ReactNode;
 }
 
 /** Lets a pointer open an item anywhere on its row or card. NameCell serves the keyboard. */
-export function ItemSurface({ onPress, style, ...viewProps }: ItemSurfaceProps): ReactElement {
+export function ItemSurface({
+  isSelected,
+  onPress,
+  style,
+  ...viewProps
+}: ItemSurfaceProps): ReactElement {
   const { colors } = useAppTheme();
   const [isHovered, setIsHovered] = useState(false);
-  if (!onPress) return <View {...viewProps} style={style} />;
+  const highlightStyle = { backgroundColor: colors.elevation.level2 };
+  if (!onPress) return <View {...viewProps} style={[style, isSelected && highlightStyle]} />;
 
   return (
     <Pressable
@@ -22,10 +29,7 @@ export function ItemSurface({ onPress, style, ...viewProps }: ItemSurfaceProps):
       onPress={onPress}
       onPointerEnter={() => setIsHovered(true)}
       onPointerLeave={() => setIsHovered(false)}
-      style={({ pressed }) => [
-        style,
-        (pressed || isHovered) && { backgroundColor: colors.elevation.level2 },
-      ]}
+      style={({ pressed }) => [style, (pressed || isHovered || isSelected) && highlightStyle]}
     />
   );
 }

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable, View, type ViewStyle } from 'react-native';
-import { RADIUS, SPACING, TOUCH_TARGET_SIZE } from '../../../constants/theme';
+import { SPACING, TOUCH_TARGET_SIZE } from '../../../constants/theme';
 import { useListParams } from '../../../hooks/office/listState';
 import { createThemedStyles } from '../../../hooks/useAppTheme';
 import { Icon } from '../../icons/Icon';
@@ -9,6 +9,7 @@ import { MutedText } from '../../layouts/MutedText';
 import { Row } from '../../layouts/Row';
 import { CellContent, NameCell, SelectionCheckbox } from './cells';
 import { ItemSurface } from './ItemSurface';
+import { TableFrame } from './TableFrame';
 import type { Column, ItemsProps } from './types';
 
 type ColumnHeading = Omit<Column<unknown>, 'renderCell'>;
@@ -68,21 +69,25 @@ export function ItemTable<Item extends { id: string }>({
   }
 
   return (
-    <View role="table" style={styles.table}>
-      <View role="row" style={[styles.row, styles.headerRow]}>
-        {selection && (
-          <View role="cell" style={styles.selectionCell}>
-            <SelectionCheckbox selection={selection} />
-          </View>
-        )}
-        {[nameColumn, ...allColumns].map((column) => (
-          <HeaderCell key={column.title} column={column} />
-        ))}
-      </View>
+    <TableFrame
+      headerRow={
+        <View role="row" style={[styles.row, styles.headerRow]}>
+          {selection && (
+            <View role="cell" style={styles.selectionCell}>
+              <SelectionCheckbox selection={selection} />
+            </View>
+          )}
+          {[nameColumn, ...allColumns].map((column) => (
+            <HeaderCell key={column.title} column={column} />
+          ))}
+        </View>
+      }
+    >
       {items.map((item) => (
         <ItemSurface
           key={item.id}
           role="row"
+          isSelected={selection?.selectedIds.includes(item.id)}
           onPress={onOpen && (() => onOpen(item))}
           style={[styles.row, styles.itemRow]}
         >
@@ -98,24 +103,17 @@ export function ItemTable<Item extends { id: string }>({
             <NameCell item={item} nameColumn={nameColumn} onOpen={onOpen} />
           </View>
           {allColumns.map((column) => (
-            <View key={column.title} role="cell" style={getCellStyle(column)}>
+            <View key={column.title} role="cell" style={[getCellStyle(column), styles.valueCell]}>
               <CellContent content={column.renderCell(item)} />
             </View>
           ))}
         </ItemSurface>
       ))}
-    </View>
+    </TableFrame>
   );
 }
 
 const useStyles = createThemedStyles(({ colors }) => ({
-  table: {
-    overflow: 'hidden',
-    borderRadius: RADIUS.md,
-    borderWidth: 1,
-    borderColor: colors.outlineVariant,
-    backgroundColor: colors.surface,
-  },
   row: {
     minHeight: TOUCH_TARGET_SIZE,
     flexDirection: 'row',
@@ -125,11 +123,12 @@ const useStyles = createThemedStyles(({ colors }) => ({
   headerRow: { backgroundColor: colors.elevation.level3 },
   itemRow: { paddingVertical: SPACING.xs, borderTopWidth: 1, borderColor: colors.outlineVariant },
   selectionCell: { width: TOUCH_TARGET_SIZE },
+  valueCell: { paddingVertical: SPACING.xs },
   sortButton: {
     minHeight: TOUCH_TARGET_SIZE,
     flexDirection: 'row',
     alignItems: 'center',
     gap: SPACING.xs,
   },
-  actions: { justifyContent: 'flex-end', marginRight: -SPACING.md },
+  actions: { justifyContent: 'flex-end', marginRight: -SPACING.md, marginVertical: -SPACING.xs },
 }));

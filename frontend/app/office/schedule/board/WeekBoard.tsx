@@ -2,7 +2,8 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { MutedText } from '../../../../components/layouts/MutedText';
-import { RADIUS, SPACING } from '../../../../constants/theme';
+import { TableFrame } from '../../../../components/office/list/TableFrame';
+import { SPACING } from '../../../../constants/theme';
 import { createThemedStyles } from '../../../../hooks/useAppTheme';
 import { useHasTouchScreen } from '../../../../hooks/office/useHasTouchScreen';
 import { BoardCell } from './BoardCell';
@@ -17,14 +18,10 @@ export function WeekBoard({ rows, days, ...actions }: BoardProps): ReactElement 
   const isTouchScreen = useHasTouchScreen();
 
   return (
-    <View style={styles.frame}>
-      {/* Unlike `hidden`, `clip` rounds the corners without disabling the sticky header. */}
-      <div
-        role="table"
-        aria-label={t('title')}
-        style={{ overflow: 'clip', borderRadius: 'inherit' }}
-      >
-        <div role="rowgroup" style={{ position: 'sticky', top: 0, zIndex: 1 }}>
+    <>
+      <TableFrame
+        label={t('title')}
+        headerRow={
           <View role="row" style={styles.header}>
             <View role="columnheader" style={[styles.personColumn, styles.personHeader]}>
               <MutedText variant="labelLarge">{t('board.person')}</MutedText>
@@ -40,7 +37,8 @@ export function WeekBoard({ rows, days, ...actions }: BoardProps): ReactElement 
               </View>
             ))}
           </View>
-        </div>
+        }
+      >
         {rows.map((row) => (
           <View key={row.id} role="row" style={styles.row}>
             <View role="rowheader" style={styles.personColumn}>
@@ -59,19 +57,13 @@ export function WeekBoard({ rows, days, ...actions }: BoardProps): ReactElement 
             ))}
           </View>
         ))}
-      </div>
+      </TableFrame>
       {scopeDialog}
-    </View>
+    </>
   );
 }
 
 const useStyles = createThemedStyles(({ colors }) => ({
-  frame: {
-    borderWidth: 1,
-    borderColor: colors.outlineVariant,
-    borderRadius: RADIUS.md,
-    backgroundColor: colors.surface,
-  },
   header: {
     flexDirection: 'row',
     backgroundColor: colors.surface,
