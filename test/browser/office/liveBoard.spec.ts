@@ -70,3 +70,35 @@ test('a count of open decisions leads to its queue', async ({ page, company, sit
   await getButton(page, 'Approve').click();
   await expect(getButton(page, 'Devices')).toBeVisible();
 });
+
+test('a board that failed to load shows one error, whose retry loads every part', async ({
+  page,
+  company,
+  site,
+  server,
+}) => {
+  const worker = await company.createWorker();
+  await worker.sendPunches([buildInPunch(site, server.clock.getInstant())]);
+  await page.route('**/live-board/**', (route) => route.abort());
+  await openOffice(page, company);
+  await expect(page.getByRole('button', { name: 'Try again' })).toHaveCount(1);
+  await expect(page.getByRole('searchbox')).toBeHidden();
+
+  await page.unrouteAll();
+  await getButton(page, 'Try again').click();
+  await expect(getButton(page, 'Working: 1')).toBeVisible();
+  await expect(page.getByRole('row', { name: worker.displayName })).toBeVisible();
+  await expect(getButton(page, 'Try again')).toBeHidden();
+});
+
+test("a time outside the company's time zone names its zone", async ({
+  page,
+  company,
+  site,
+  server,
+}) => {
+  const worker = await company.createWorker({ timeZone: 'Europe/Kiev' });
+  await worker.sendPunches([buildInPunch(site, server.clock.getInstant())]);
+  await openOffice(page, company);
+  await expect(page.getByRole('row', { name: worker.displayName })).toContainText('(Europe/Kyiv)');
+});

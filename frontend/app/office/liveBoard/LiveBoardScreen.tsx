@@ -1,11 +1,13 @@
 import { useRef, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { ErrorState } from '../../../components/feedback/ErrorState';
 import { StatusChip } from '../../../components/feedback/StatusChip';
 import { PageHeading } from '../../../components/layouts/PageHeading';
 import { Screen } from '../../../components/layouts/Screen';
 import { QueryView } from '../../../components/office/QueryView';
 import { SPACING } from '../../../constants/theme';
+import { useDescribeError } from '../../../hooks/office/api/useDescribeError';
 import { useCompanyToday } from '../../../hooks/office/dates';
 import { useListParams, type ListParams } from '../../../hooks/office/listState';
 import { usePresenceSummary, useSetupProgress } from '../../../hooks/office/time/liveBoard';
@@ -25,6 +27,7 @@ function LiveBoard(): ReactElement {
   const { t } = useTranslation('liveBoard');
   const { formatCalendarDate, formatTime } = useFormat();
   const { company } = useOfficeSession();
+  const describeError = useDescribeError();
   const today = useCompanyToday();
   const hasSidebar = useWindowDimensions().width >= SIDEBAR_BREAKPOINT;
   const summaryQuery = usePresenceSummary();
@@ -35,6 +38,13 @@ function LiveBoard(): ReactElement {
   function filterList(change: ListParams): void {
     setParams(change);
     if (!hasSidebar) listRef.current?.scrollIntoView();
+  }
+
+  // One error replaces the board, whose four parts would each show their own.
+  if (summaryQuery.isLoadingError) {
+    return (
+      <ErrorState message={describeError(summaryQuery.error)} onRetry={summaryQuery.refetch} />
+    );
   }
 
   return (

@@ -5,9 +5,11 @@ import { useTranslation } from 'react-i18next';
 import { Text } from 'react-native-paper';
 import { MutedText } from '../../../components/layouts/MutedText';
 import { StatusChip } from '../../../components/feedback/StatusChip';
+import { formatTimeZone } from '../../../components/office/form/TimeZoneField';
 import { OptionFilter, RecordFilter } from '../../../components/office/list/filters';
 import { ResourceList } from '../../../components/office/list/ResourceList';
 import { useListState } from '../../../hooks/office/listState';
+import { useOfficeSession } from '../../../hooks/office/session';
 import { usePresenceList } from '../../../hooks/office/time/liveBoard';
 import { SITE_OPTIONS } from '../../../hooks/office/company/sites';
 import { useAppTheme } from '../../../hooks/useAppTheme';
@@ -27,6 +29,7 @@ function WarningText({ text }: { text: string }): ReactElement {
 function SiteCell({ presence, since }: { presence: Presence; since: string }): ReactElement {
   const { t } = useTranslation('liveBoard');
   const { formatTime, formatDateTime } = useFormat();
+  const { company } = useOfficeSession();
   const { status, siteName, timeZone, lateOrderTitle, isClockOutMissing } = presence;
   const time = isClockOutMissing ? formatDateTime(since, timeZone) : formatTime(since, timeZone);
 
@@ -35,6 +38,7 @@ function SiteCell({ presence, since }: { presence: Presence; since: string }): R
       <Text variant="bodyMedium">{siteName}</Text>
       <MutedText variant="bodySmall">
         {status === 'Late' ? t('expectedAt', { time }) : t('since', { time })}
+        {timeZone !== company.timeZone && ` (${formatTimeZone(timeZone)})`}
       </MutedText>
       {isClockOutMissing && <WarningText text={t('missingClockOut')} />}
       {lateOrderTitle !== null && <WarningText text={t('lateFor', { title: lateOrderTitle })} />}

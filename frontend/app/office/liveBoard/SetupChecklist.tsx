@@ -79,12 +79,16 @@ export function SetupChecklist({ progress }: { progress: SetupProgress }): React
           <Row style={styles.header}>
             <IconDisc icon={icon} tone={progress[name] ? 'working' : 'primary'} />
             <View style={styles.text}>
-              <SectionHeading
-                title={t('setup.step', { number: index + 1, title: t(`setup.${name}.title`) })}
-              />
+              <Row style={styles.title}>
+                <SectionHeading
+                  title={t('setup.step', { number: index + 1, title: t(`setup.${name}.title`) })}
+                />
+                {progress[name] && (
+                  <StatusChip tone="working" icon="check" label={t('setup.done')} />
+                )}
+              </Row>
               <MutedText>{t(`setup.${name}.message`)}</MutedText>
             </View>
-            {progress[name] && <StatusChip tone="working" icon="check" label={t('setup.done')} />}
           </Row>
           <ButtonRow>
             {actions.map((action) => (
@@ -104,6 +108,7 @@ export function SetupChecklist({ progress }: { progress: SetupProgress }): React
 }
 
 const styles = StyleSheet.create({
-  header: { gap: SPACING.md },
-  text: { flexGrow: 1, flexShrink: 1, flexBasis: 180 },
+  header: { alignItems: 'flex-start', gap: SPACING.md },
+  title: { rowGap: SPACING.xs },
+  text: { flexGrow: 1, flexShrink: 1, flexBasis: 180, gap: SPACING.xs },
 });

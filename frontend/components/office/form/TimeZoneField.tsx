@@ -1,8 +1,18 @@
 import type { ReactElement } from 'react';
 import { PickerField, type PickerFieldProps } from '../../forms/PickerField';
 
+/** Chromium lists these zones under their cities' former names. */
+const CURRENT_ZONE_NAMES: Record<string, string> = {
+  'America/Godthab': 'America/Nuuk',
+  'Asia/Calcutta': 'Asia/Kolkata',
+  'Asia/Katmandu': 'Asia/Kathmandu',
+  'Asia/Rangoon': 'Asia/Yangon',
+  'Asia/Saigon': 'Asia/Ho_Chi_Minh',
+  'Europe/Kiev': 'Europe/Kyiv',
+};
+
 export function formatTimeZone(timeZone: string): string {
-  return timeZone.replaceAll('_', ' ');
+  return (CURRENT_ZONE_NAMES[timeZone] ?? timeZone).replaceAll('_', ' ');
 }
 
 const TIME_ZONE_OPTIONS = Intl.supportedValuesOf('timeZone').map((timeZone) => ({
