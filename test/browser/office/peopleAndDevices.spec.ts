@@ -106,3 +106,10 @@ test('a change of role can be backdated', async ({ page, company }) => {
   expect(response.request().postDataJSON()).toMatchObject({ roleSince: '2026-06-01' });
   expect(response.status()).toBe(200);
 });
+
+test("the confirmation of a revocation names the device's last user", async ({ page, company }) => {
+  const worker = await company.createWorker();
+  await openOffice(page, company, 'devices');
+  await getButton(page, 'Revoke').click();
+  await expect(page.getByRole('dialog')).toContainText(worker.displayName);
+});

@@ -1,6 +1,7 @@
 import type { Device } from '@crewstamp/core/office';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { DetailRow } from '../../../components/layouts/DetailRow';
 import { ConfirmButton } from '../../../components/office/ConfirmButton';
 import {
   useApproveDevices,
@@ -13,6 +14,9 @@ export function DeviceActions({ device }: { device: Device }): ReactElement | nu
   const saveDevice = useSaveDevice();
   const stopHandover = useStopHandover();
   const name = device.name ?? device.code;
+  const lastUserRow = device.lastUserName !== null && (
+    <DetailRow label={t('lastUser')} value={device.lastUserName} />
+  );
 
   if (device.status === 'Registered') {
     return (
@@ -23,7 +27,9 @@ export function DeviceActions({ device }: { device: Device }): ReactElement | nu
         question={t('revoke.question', { name })}
         message={t('revoke.message')}
         onConfirm={() => saveDevice.mutateAsync({ id: device.id, data: { status: 'Revoked' } })}
-      />
+      >
+        {lastUserRow}
+      </ConfirmButton>
     );
   }
   if (device.status === 'Revoked' && device.canHandOver) {
@@ -35,7 +41,9 @@ export function DeviceActions({ device }: { device: Device }): ReactElement | nu
         question={t('handover.question', { name })}
         message={t('handover.message')}
         onConfirm={() => stopHandover.mutateAsync(device.id)}
-      />
+      >
+        {lastUserRow}
+      </ConfirmButton>
     );
   }
   return null;
