@@ -32,6 +32,7 @@ export function RadioCards<Value extends string>(props: ChoiceProps<Value>): Rea
 }
 
 const styles = StyleSheet.create({
-  card: { flexGrow: 1, flexBasis: 200, gap: SPACING.md, padding: SPACING.md },
+  // Three cards fit side by side in a desktop form, and only one in a dialog.
+  card: { flexGrow: 1, flexBasis: 216, gap: SPACING.md, padding: SPACING.md },
   text: { flex: 1 },
 });

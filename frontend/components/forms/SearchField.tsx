@@ -54,6 +54,7 @@ const useStyles = createThemedStyles(({ colors, fonts }) => ({
     borderRadius: RADIUS.md,
     borderWidth: 1,
     borderColor: colors.outline,
+    outlineColor: colors.primary,
     backgroundColor: colors.surface,
     color: colors.onSurface,
     fontFamily: FONT_FAMILIES.regular,

@@ -122,3 +122,13 @@ test('saving a job without a crew scrolls to that field', async ({ page, company
   await getButton(page, 'Save').click();
   await expect(getButton(page, 'Add to the crew')).toBeInViewport();
 });
+
+test('a failed validation focuses an invalid picker above an invalid input', async ({
+  page,
+  company,
+}) => {
+  await openOffice(page, company, 'schedule/new');
+  await fillFields(page, { Title: 'Clean the lobby', 'End time': '' });
+  await getButton(page, 'Save').click();
+  await expect(getButton(page, 'Site')).toBeFocused();
+});

@@ -37,7 +37,7 @@ export function ImportFooter({ flow, progressId, onShowPreview }: ImportFooterPr
       <ErrorNotice message={flow.importErrorMessage} />
       <ButtonRow aria-live="polite">
         {report?.errorCount === 0 && <ImportCounts report={report} />}
-        {report && report.errorCount > 0 && report.columns.length > 0 && (
+        {report && report.errorCount > 0 && report.columns.length > 0 ? (
           <Button
             mode="tonal"
             tone={findAmbiguousDate(report) ? 'attention' : 'error'}
@@ -52,17 +52,18 @@ export function ImportFooter({ flow, progressId, onShowPreview }: ImportFooterPr
             }
             onPress={onShowPreview}
           />
+        ) : (
+          <Button
+            label={
+              changeCount
+                ? t('submitRows', { count: changeCount, total: formatNumber(changeCount) })
+                : t('submit')
+            }
+            isDisabled={changeCount === 0}
+            onPress={flow.runImport}
+            style={styles.submitButton}
+          />
         )}
-        <Button
-          label={
-            changeCount
-              ? t('submitRows', { count: changeCount, total: formatNumber(changeCount) })
-              : t('submit')
-          }
-          isDisabled={changeCount === 0}
-          onPress={flow.runImport}
-          style={styles.submitButton}
-        />
       </ButtonRow>
     </>
   );

@@ -3,6 +3,7 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Button } from '../../../components/buttons/Button';
+import { ButtonRow } from '../../../components/buttons/ButtonRow';
 import { Checkbox } from '../../../components/forms/Checkbox';
 import { MutedText } from '../../../components/layouts/MutedText';
 import { Notice } from '../../../components/feedback/Notice';
@@ -64,13 +65,15 @@ export function OpenOrders({ person }: { person: Person }): ReactElement {
               value={assigneeId}
               onChange={setAssigneeId}
             />
-            <Button
-              mode="tonal"
-              label={t('orders.reassign', { count: selectedIds.length })}
-              isDisabled={!assigneeId || selectedIds.length === 0}
-              isLoading={reassignment.isPending}
-              onPress={() => reassignOrders(selectedIds)}
-            />
+            <ButtonRow>
+              <Button
+                mode="tonal"
+                label={t('orders.reassign', { count: selectedIds.length })}
+                isDisabled={!assigneeId || selectedIds.length === 0}
+                isLoading={reassignment.isPending}
+                onPress={() => reassignOrders(selectedIds)}
+              />
+            </ButtonRow>
             {reassignment.error && (
               <Notice tone="error" message={describeError(reassignment.error)} />
             )}

@@ -9,6 +9,7 @@ import { ButtonRow } from '../../../components/buttons/ButtonRow';
 import { Card } from '../../../components/layouts/Card';
 import { DetailRow } from '../../../components/layouts/DetailRow';
 import { Notice } from '../../../components/feedback/Notice';
+import { MutedText } from '../../../components/layouts/MutedText';
 import { Row } from '../../../components/layouts/Row';
 import { StatusChip } from '../../../components/feedback/StatusChip';
 import { PhotoButton } from '../../../components/photos/PhotoButton';
@@ -84,10 +85,9 @@ function SignOffDetails({ signOff }: { signOff: OfficeSignOff }): ReactElement {
   const { userName, at, notes, customerName, signature } = signOff;
   return (
     <>
-      <DetailRow
-        label={t('report.completedBy')}
-        value={`${userName} · ${formatDateTime(at, timeZone)}`}
-      />
+      <DetailRow label={t('report.completedBy')} value={userName}>
+        <MutedText>{formatDateTime(at, timeZone)}</MutedText>
+      </DetailRow>
       {notes ? <DetailRow label={t('workOrders:signOff.notes')} value={notes} /> : null}
       {customerName ? (
         <DetailRow
@@ -123,7 +123,7 @@ export function JobReportCard({ jobId }: { jobId: string }): ReactElement | null
   if (!report && isError) {
     return (
       <Notice tone="error" message={t('report.loadFailed')}>
-        <Button label={t('common:retry')} onPress={() => void refetch()} />
+        <Button tone="error" label={t('common:retry')} onPress={() => void refetch()} />
       </Notice>
     );
   }

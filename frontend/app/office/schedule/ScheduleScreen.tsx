@@ -9,13 +9,12 @@ import { PageHeading } from '../../../components/layouts/PageHeading';
 import { Row } from '../../../components/layouts/Row';
 import { Screen } from '../../../components/layouts/Screen';
 import { PagedView } from '../../../components/office/list/PagedView';
-import { useCompanyToday } from '../../../hooks/office/dates';
+import { useCompanyToday, useFormatDateRange } from '../../../hooks/office/dates';
 import { parseDate } from '../../../hooks/office/forms/formValues';
 import { useListParams, useListState } from '../../../hooks/office/listState';
 import { useSchedule } from '../../../hooks/office/workOrders/schedule';
 import { useOfficeSession } from '../../../hooks/office/session';
 import { useBreakpoint } from '../../../hooks/useBreakpoint';
-import { useFormat } from '../../../hooks/useFormat';
 import type { OfficeScreenProps } from '../shell/section';
 import { DayList } from './board/DayList';
 import type { BoardActions } from './board/types';
@@ -26,7 +25,7 @@ const PEOPLE_PER_PAGE = 75;
 
 export function ScheduleScreen({ navigation }: OfficeScreenProps<'Schedule'>): ReactElement {
   const { t } = useTranslation('schedule');
-  const { formatCalendarDate } = useFormat();
+  const formatDateRange = useFormatDateRange();
   const isDesktop = useBreakpoint('desktop');
   const today = useCompanyToday();
   const [params, setParams] = useListParams();
@@ -47,9 +46,9 @@ export function ScheduleScreen({ navigation }: OfficeScreenProps<'Schedule'>): R
   return (
     <Screen width="wide">
       <PageHeading
-        title={t('range', {
-          start: formatCalendarDate(weekStart, 'short'),
-          end: formatCalendarDate(addCalendarDays(weekStart, DAYS_PER_WEEK - 1)),
+        title={formatDateRange({
+          from: weekStart,
+          to: addCalendarDays(weekStart, DAYS_PER_WEEK - 1),
         })}
         subtitle={isDesktop ? t('board.dragHint') : undefined}
         actions={

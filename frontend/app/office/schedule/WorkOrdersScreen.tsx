@@ -53,7 +53,13 @@ export function WorkOrdersScreen({ navigation }: OfficeScreenProps<'WorkOrders'>
           getDescription: (order) => `${order.siteName} · ${order.clientName}`,
         }}
         columns={[
-          { title: t('list.time'), flex: 2, defaultOrder: 'asc', renderCell: formatTimeWindow },
+          {
+            title: t('list.time'),
+            flex: 2,
+            isFullWidth: true,
+            defaultOrder: 'asc',
+            renderCell: formatTimeWindow,
+          },
           { title: t('board.person'), flex: 1.2, renderCell: (order) => order.assigneeName },
           {
             title: t('office:status'),

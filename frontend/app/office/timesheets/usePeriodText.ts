@@ -1,6 +1,6 @@
 import { getIsoWeek, type PayPeriod } from '@crewstamp/core/office';
 import { useTranslation } from 'react-i18next';
-import { useFormat } from '../../../hooks/useFormat';
+import { useFormatDateRange } from '../../../hooks/office/dates';
 
 const SUNDAY = 0;
 const MONDAY = 1;
@@ -13,13 +13,9 @@ interface PeriodText {
 
 export function usePeriodText(): PeriodText {
   const { t } = useTranslation('timesheets');
-  const { locale } = useFormat();
+  const formatDates = useFormatDateRange();
   return {
-    formatDates: ({ from, to }) =>
-      new Intl.DateTimeFormat(locale, { dateStyle: 'medium', timeZone: 'UTC' }).formatRange(
-        new Date(from),
-        new Date(to),
-      ),
+    formatDates,
     formatWeeks({ from, to }) {
       if (new Date(from).getUTCDay() !== MONDAY || new Date(to).getUTCDay() !== SUNDAY) return null;
       const first = getIsoWeek(from);

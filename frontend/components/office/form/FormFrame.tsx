@@ -23,16 +23,19 @@ export function FormFrame({ form, submitLabel, children }: FormFrameProps): Reac
   const { t } = useTranslation(['common', 'office']);
   const navigation = useNavigation();
   const scrollRef = useRef<ScrollView & HTMLElement>(null);
-  // On the narrowest screens, two buttons would stack. The app bar's Back does the same as Cancel.
-  const hasCancelButton = useBreakpoint('regular') && navigation.canGoBack();
+  // On a phone, two buttons with long labels stack. The app bar's Back does the same as Cancel.
+  const hasCancelButton = useBreakpoint('wide') && navigation.canGoBack();
   const errorMessage = form.hasFieldErrors ? t('office:checkFields') : form.errorMessage;
 
   const showFirstError = useEffectEvent(() => {
-    const content = scrollRef.current;
-    if (!content || !form.hasFieldErrors) return;
-    content.querySelector<HTMLElement>('[aria-invalid="true"]')?.focus({ preventScroll: true });
-    // Pickers have no `aria-invalid`, but every field's error is an alert.
-    content.querySelector('[role="alert"]')?.scrollIntoView({ block: 'center' });
+    if (!form.hasFieldErrors) return;
+    const firstError = scrollRef.current?.querySelector('[role="alert"]');
+    const field = firstError?.parentElement;
+    // A picker is a button, which has no `aria-invalid`.
+    const control =
+      field?.querySelector<HTMLElement>('[aria-invalid="true"]') ?? field?.querySelector('button');
+    control?.focus({ preventScroll: true });
+    firstError?.scrollIntoView({ block: 'center' });
   });
   useEffect(() => {
     if (!form.isSubmitting) showFirstError();

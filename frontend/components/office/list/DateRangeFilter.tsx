@@ -3,7 +3,7 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { parseDate } from '../../../hooks/office/forms/formValues';
 import { useListParams } from '../../../hooks/office/listState';
-import { useCompanyToday } from '../../../hooks/office/dates';
+import { useCompanyToday, useFormatDateRange } from '../../../hooks/office/dates';
 import { useFormat } from '../../../hooks/useFormat';
 import { ChoiceChips } from '../../forms/ChoiceChips';
 import { DateField } from '../../forms/DateTimeFields';
@@ -95,15 +95,15 @@ function DateRangeDialog({ initialRange, onApply, onDismiss }: DateRangeDialogPr
 export function DateRangeFilter(): ReactElement {
   const { t } = useTranslation('office');
   const { formatCalendarDate } = useFormat();
+  const formatDateRange = useFormatDateRange();
   const [params, setParams] = useListParams();
   const range = { from: parseDate(params.from) ?? '', to: parseDate(params.to) ?? '' };
   const isActive = params.from !== undefined || params.to !== undefined;
 
   function formatRange(): string {
-    const [from, to] = [range.from, range.to].map((date) => date && formatCalendarDate(date));
-    if (!from) return to ? t('dates.until', { date: to }) : '…';
-    if (!to) return t('dates.since', { date: from });
-    return from === to ? from : `${from} – ${to}`;
+    const { from, to } = range;
+    if (!from) return to ? t('dates.until', { date: formatCalendarDate(to) }) : '…';
+    return to ? formatDateRange(range) : t('dates.since', { date: formatCalendarDate(from) });
   }
 
   return (

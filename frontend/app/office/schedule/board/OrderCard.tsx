@@ -77,11 +77,15 @@ export function OrderCard({ order, day, isDense, onOpen }: OrderCardProps): Reac
     >
       <View>
         <Text {...detailProps}>{formatTimes()}</Text>
-        <Text variant={isDense ? 'labelMedium' : 'titleMedium'} numberOfLines={2} style={{ color }}>
+        <Text
+          variant={isDense ? 'labelMedium' : 'titleMedium'}
+          numberOfLines={isDense ? 2 : undefined}
+          style={{ color }}
+        >
           {order.title}
         </Text>
         <View style={styles.line}>
-          <Text {...detailProps} numberOfLines={1}>
+          <Text {...detailProps} numberOfLines={isDense ? 1 : undefined}>
             {order.siteName}
           </Text>
           {hasCrew && <Icon name="account-multiple" size={ICON_SIZE} color={color} />}

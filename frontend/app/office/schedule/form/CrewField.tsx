@@ -11,6 +11,7 @@ import { PERSON_OPTIONS } from '../../../../hooks/office/company/people';
 import { useRecordLabel, useRecordOptions } from '../../../../hooks/office/api/recordOptions';
 import { ASSIGNEE_OPTIONS } from '../../../../hooks/office/workOrders/schedule';
 import { createThemedStyles } from '../../../../hooks/useAppTheme';
+import { useBreakpoint } from '../../../../hooks/useBreakpoint';
 
 interface MemberChipProps {
   id: string;
@@ -27,9 +28,10 @@ interface CrewFieldProps extends Omit<FieldProps<string[]>, 'label'> {
 function MemberChip({ id, isLead, onToggleLead, onRemove }: MemberChipProps): ReactElement {
   const { t } = useTranslation('schedule');
   const styles = useStyles();
+  const isWide = useBreakpoint('wide');
   const name = useRecordLabel(PERSON_OPTIONS, id) ?? '…';
   return (
-    <View style={styles.chip}>
+    <View style={[styles.chip, !isWide && styles.fullWidthChip]}>
       <Text variant="labelLarge" style={styles.name}>
         {isLead ? t('form.leadName', { name }) : name}
       </Text>
@@ -77,6 +79,7 @@ export function CrewField({
         value={null}
         options={options.filter(({ value }) => !memberIds.includes(value))}
         serverSearch={serverSearch}
+        emptyMessage={t('form.noPeople')}
         onChange={(id) => onChange([...memberIds, id])}
       />
     </>
@@ -92,7 +95,9 @@ const useStyles = createThemedStyles(({ colors }) => ({
     borderRadius: RADIUS.xl,
     backgroundColor: colors.primaryContainer,
   },
+  fullWidthChip: { width: '100%' },
   name: {
+    flexGrow: 1,
     flexShrink: 1,
     minWidth: 0,
     paddingVertical: SPACING.sm,

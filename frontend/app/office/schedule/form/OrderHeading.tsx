@@ -55,7 +55,7 @@ export function OrderHeading({
     <>
       <PageHeading
         title={order.title}
-        subtitle={`${order.assigneeName} · ${formatTimeWindow(order)}`}
+        subtitle={`${order.assigneeName}\n${formatTimeWindow(order)}`}
         status={
           <>
             <OrderStatusChip status={order.status} />
