@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
+import { SPACING } from '../../constants/theme';
 import { usePlatform } from '../../contexts/PlatformContext';
 import type { PermissionStatus } from '../../services/platform/types';
 import { MutedText } from '../layouts/MutedText';
@@ -28,10 +29,15 @@ export function PermissionButton({
     return <Button icon="cog-outline" label={t('openSettings')} onPress={openSettings} />;
   return (
     <>
-      <MutedText style={isCentered && styles.centered}>{t('browserSettingsHint')}</MutedText>
+      <MutedText style={[styles.hint, isCentered && styles.centeredHint]}>
+        {t('browserSettingsHint')}
+      </MutedText>
       <Button icon="refresh" label={t('common:retry')} onPress={onRequest} />
     </>
   );
 }
 
-const styles = StyleSheet.create({ centered: { textAlign: 'center' } });
+const styles = StyleSheet.create({
+  hint: { width: '100%' },
+  centeredHint: { marginBottom: SPACING.sm, textAlign: 'center' },
+});

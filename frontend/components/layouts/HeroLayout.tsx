@@ -9,6 +9,7 @@ import type { IconName } from '../icons/Icon';
 import { IconDisc } from '../icons/IconDisc';
 import { Brand } from './Brand';
 import { Card } from './Card';
+import { Heading } from './Heading';
 
 const CARD_OVERLAP = 60;
 
@@ -57,7 +58,7 @@ export function HeroLayout({
           >
             {headline}
           </Text>
-          <Text variant="bodyLarge" style={styles.tagline}>
+          <Text variant="bodyLarge" style={[styles.tagline, !isWide && styles.narrowTagline]}>
             {tagline}
           </Text>
         </View>
@@ -71,14 +72,9 @@ export function HeroLayout({
           <Card style={[styles.card, { padding: cardPadding }]}>
             <View style={styles.cardHeader}>
               <IconDisc icon={icon} tone={iconTone} size={64} />
-              <Text
-                role="heading"
-                variant="headlineSmall"
-                maxFontSizeMultiplier={MAX_HEADING_FONT_SCALE}
-                style={styles.title}
-              >
+              <Heading level={1} variant="headlineSmall" style={styles.title}>
                 {title}
-              </Text>
+              </Heading>
             </View>
             {children}
           </Card>
@@ -110,6 +106,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
   wideHero: { flex: 1, gap: SPACING.lg, borderTopRightRadius: RADIUS.hero },
   headline: { maxWidth: 560, marginTop: SPACING.sm, color: colors.onShell, textAlign: 'center' },
   tagline: { maxWidth: 480, color: colors.onShellVariant, textAlign: 'center' },
+  narrowTagline: { maxWidth: 280 },
   body: { alignItems: 'center', gap: SPACING.lg, paddingHorizontal: SPACING.lg },
   narrowBody: { marginTop: -CARD_OVERLAP },
   wideBody: { flex: 1, justifyContent: 'center', paddingTop: SPACING.xl },

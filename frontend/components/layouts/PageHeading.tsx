@@ -1,10 +1,10 @@
 import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
-import { Text } from 'react-native-paper';
-import { MAX_HEADING_FONT_SCALE, SPACING } from '../../constants/theme';
+import { SPACING } from '../../constants/theme';
 import { createThemedStyles } from '../../hooks/useAppTheme';
 import { useBreakpoint } from '../../hooks/useBreakpoint';
 import { ButtonRow } from '../buttons/ButtonRow';
+import { Heading } from './Heading';
 import { MutedText } from './MutedText';
 import { Row } from './Row';
 
@@ -24,15 +24,9 @@ export function PageHeading({ title, subtitle, status, actions }: PageHeadingPro
   return (
     <View style={[styles.heading, isWide && styles.wideHeading]}>
       <View style={[styles.text, isWide && styles.wideText]}>
-        <Text
-          role="heading"
-          aria-level={2}
-          variant="headlineSmall"
-          maxFontSizeMultiplier={MAX_HEADING_FONT_SCALE}
-          style={styles.title}
-        >
+        <Heading variant="headlineSmall" style={styles.title}>
           {title}
-        </Text>
+        </Heading>
         {subtitle ? <MutedText>{subtitle}</MutedText> : null}
         {status ? <Row style={styles.status}>{status}</Row> : null}
       </View>

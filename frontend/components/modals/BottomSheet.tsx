@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
-import { Text } from 'react-native-paper';
 import { RADIUS, SPACING } from '../../constants/theme';
 import { useBreakpoint } from '../../hooks/useBreakpoint';
 import { IconButton } from '../buttons/IconButton';
+import { Heading } from '../layouts/Heading';
 import type { DialogProps } from './Dialog';
 import { ModalFrame } from './ModalFrame';
 
@@ -37,9 +37,7 @@ export function BottomSheet({
       style={isWide ? styles.centered : styles.docked}
     >
       <View style={styles.header}>
-        <Text role="heading" aria-level={2} variant="titleLarge" style={styles.title}>
-          {title}
-        </Text>
+        <Heading style={styles.title}>{title}</Heading>
         <IconButton icon="close" label={t('close')} onPress={onDismiss} />
       </View>
       {isScrollable ? (
@@ -58,11 +56,12 @@ const styles = StyleSheet.create({
   docked: { borderRadius: RADIUS.xl, borderBottomLeftRadius: 0, borderBottomRightRadius: 0 },
   header: {
     flexDirection: 'row',
-    alignItems: 'center',
+    alignItems: 'flex-start',
     paddingTop: SPACING.md,
     paddingLeft: SPACING.xl,
     paddingRight: SPACING.md,
   },
-  title: { flex: 1 },
+  // The padding centres the first line on the close button.
+  title: { flex: 1, paddingVertical: 10 },
   content: { flexShrink: 1, gap: SPACING.lg, padding: SPACING.xl, paddingTop: SPACING.md },
 });

@@ -1,8 +1,8 @@
 import type { ReactElement, ReactNode } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
-import { Text } from 'react-native-paper';
 import { SPACING } from '../../constants/theme';
 import { ButtonRow } from '../buttons/ButtonRow';
+import { Heading } from '../layouts/Heading';
 import { ModalFrame } from './ModalFrame';
 
 export interface DialogProps {
@@ -41,11 +41,7 @@ export function Dialog({
         alwaysBounceVertical={false}
         contentContainerStyle={styles.content}
       >
-        {!isTitleHidden && (
-          <Text role="heading" aria-level={2} variant="titleLarge">
-            {title}
-          </Text>
-        )}
+        {!isTitleHidden && <Heading>{title}</Heading>}
         {children}
       </ScrollView>
       {actions ? <ButtonRow style={styles.actions}>{actions}</ButtonRow> : null}

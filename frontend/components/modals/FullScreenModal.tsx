@@ -1,11 +1,11 @@
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { Text } from 'react-native-paper';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { APP_BAR_HEIGHT, SPACING } from '../../constants/theme';
 import { createThemedStyles } from '../../hooks/useAppTheme';
 import { IconButton } from '../buttons/IconButton';
+import { Heading } from '../layouts/Heading';
 import { ModalLayer } from './ModalLayer';
 
 interface FullScreenModalProps {
@@ -31,9 +31,7 @@ export function FullScreenModal({
       <View style={[styles.shell, { paddingTop: insets.top }]}>
         <View style={styles.bar}>
           <IconButton icon="close" tone="onShell" label={t('close')} onPress={onDismiss} />
-          <Text role="heading" aria-level={2} variant="titleLarge" style={styles.title}>
-            {title}
-          </Text>
+          <Heading style={styles.title}>{title}</Heading>
           {actions}
         </View>
         <View style={[styles.body, { paddingBottom: insets.bottom }]}>{children}</View>

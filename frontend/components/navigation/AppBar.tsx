@@ -1,12 +1,12 @@
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { Text } from 'react-native-paper';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { APP_BAR_HEIGHT, MAX_HEADING_FONT_SCALE, SPACING } from '../../constants/theme';
+import { APP_BAR_HEIGHT, SPACING } from '../../constants/theme';
 import { createThemedStyles } from '../../hooks/useAppTheme';
 import { useBreakpoint } from '../../hooks/useBreakpoint';
 import { IconButton } from '../buttons/IconButton';
+import { Heading } from '../layouts/Heading';
 
 interface AppBarProps {
   title: string;
@@ -36,11 +36,9 @@ export function AppBar({ title, onBack, onOpenMenu, right }: AppBarProps): React
         {onOpenMenu && (
           <IconButton icon="menu" tone="onShell" label={t('openMenu')} onPress={onOpenMenu} />
         )}
-        <Text
-          role="heading"
-          variant="titleLarge"
+        <Heading
+          level={1}
           numberOfLines={isNarrow ? 2 : 1}
-          maxFontSizeMultiplier={MAX_HEADING_FONT_SCALE}
           style={[
             styles.title,
             isNarrow && styles.narrowTitle,
@@ -48,7 +46,7 @@ export function AppBar({ title, onBack, onOpenMenu, right }: AppBarProps): React
           ]}
         >
           {title}
-        </Text>
+        </Heading>
         {right}
       </View>
     </View>

@@ -22,7 +22,7 @@ export function PunchProblem({ children, ...props }: EmptyStateProps): ReactElem
 }
 
 export function UnrecognizedCode({ onRetry }: { onRetry: () => void }): ReactElement {
-  const { t } = useTranslation('clock');
+  const { t } = useTranslation(['clock', 'common']);
   const isOnline = useIsOnline();
   return (
     <PunchProblem
@@ -31,7 +31,7 @@ export function UnrecognizedCode({ onRetry }: { onRetry: () => void }): ReactEle
       title={t('code.unknown')}
       message={t(isOnline ? 'code.unknownHint' : 'code.unknownOfflineHint')}
     >
-      <Button icon="refresh" label={t('code.scanAgain')} onPress={onRetry} />
+      <Button icon="refresh" label={t('common:retry')} onPress={onRetry} />
     </PunchProblem>
   );
 }
