@@ -1,5 +1,5 @@
 import type { OfficeClient, OfficeSite, Person } from '@crewstamp/core/office';
-import type { ColumnEncoders } from './bulkWrites';
+import type { ColumnEncoders } from './encodedRows';
 import { getClientSearchText } from './company/clients';
 import type { Database } from './database';
 import { getPersonSearchText } from './company/people';

@@ -1,7 +1,7 @@
 import type { ListQuery, Page, PayrollLine } from '@crewstamp/core/office';
 import { buildBatchClause } from '../batches';
 import type { Database } from '../database';
-import { insertRows } from '../insertRows';
+import { insertBoundRows } from '../boundRows';
 import { selectPage } from '../pagination';
 
 export const EXPENSE_PERIOD_NUMBER = 0;
@@ -52,7 +52,7 @@ export function insertLedgerLines(
     amount_minor: line.amountMinor,
     currency: line.currency,
   }));
-  insertRows(database, 'payroll_lines', rows);
+  insertBoundRows(database, 'payroll_lines', rows);
 }
 
 /** Deletes up to `BATCH_SIZE` lines of a draft, and returns their count. */

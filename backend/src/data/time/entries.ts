@@ -1,6 +1,6 @@
 import type { EntryStatus, EntryWithExtent, TimeRange } from '@crewstamp/core';
 import type { Database } from '../database';
-import { insertRows } from '../insertRows';
+import { insertBoundRows } from '../boundRows';
 
 export interface StoredEntry extends EntryWithExtent {
   userId: string;
@@ -95,7 +95,7 @@ export function saveEntries(
     in_lead_name: entry.inLeadName,
     out_lead_name: entry.outLeadName,
   }));
-  insertRows(
+  insertBoundRows(
     database,
     'time_entries',
     rows,

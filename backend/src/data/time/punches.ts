@@ -6,7 +6,7 @@ import {
   type TimeRange,
 } from '@crewstamp/core';
 import type { Database } from '../database';
-import { insertRows } from '../insertRows';
+import { insertBoundRows } from '../boundRows';
 
 export interface StoredPunch
   extends
@@ -62,7 +62,7 @@ export function insertPunches(
     receipt_number: receipt.number,
     receipt_hash: receipt.hash,
   }));
-  insertRows(database, 'punches', rows);
+  insertBoundRows(database, 'punches', rows);
 }
 
 /** Lists the times of the In `inPunchId` and of every Out that names it. */

@@ -8,7 +8,7 @@ import {
   type ComputedColumns,
   type EncodedChanges,
   type EncodedRows,
-} from '../bulkWrites';
+} from '../encodedRows';
 import type { Database } from '../database';
 import { hasRows } from '../hasRows';
 import type { RecordsVersion } from '../imports';

@@ -1,5 +1,5 @@
 import type { ImportResource } from '@crewstamp/core/office';
-import { insertEncodedRows, updateEncodedRows } from '../../data/bulkWrites';
+import { insertEncodedRows, updateEncodedRows } from '../../data/encodedRows';
 import { incrementSitesVersion } from '../../data/company/companies';
 import { getRecordsVersion, saveSitesDeactivatedAt } from '../../data/imports';
 import { hasConflictingWorkOrders, saveWorkOrderChanges } from '../../data/workOrders/bulkWrites';

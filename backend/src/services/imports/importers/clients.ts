@@ -1,6 +1,6 @@
 import { newClientSchema, type NewClient, type OfficeClient } from '@crewstamp/core/office';
 import { findClientBy, selectAllOfficeClients } from '../../../data/company/clients';
-import { encodeChangedRows } from '../../../data/bulkWrites';
+import { encodeChangedRows } from '../../../data/encodedRows';
 import { CLIENT_ENCODERS } from '../../../data/imports';
 import { buildClient } from '../../company/clients';
 import type { RowValues } from '../reading/readTable';

@@ -1,6 +1,6 @@
 import type { Language, Schema } from '@crewstamp/core';
 import type { DateOrder, ImportField, ImportPreviewRow } from '@crewstamp/core/office';
-import type { EncodedChanges } from '../../../data/bulkWrites';
+import type { EncodedChanges } from '../../../data/encodedRows';
 import type { Database } from '../../../data/database';
 import type { OfficeCaller } from '../../callers';
 import type { Revocation } from '../../company/people';

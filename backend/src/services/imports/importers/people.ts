@@ -1,6 +1,6 @@
 import { newPersonSchema, type Person } from '@crewstamp/core/office';
 import * as z from 'zod/mini';
-import { encodeChangedRows } from '../../../data/bulkWrites';
+import { encodeChangedRows } from '../../../data/encodedRows';
 import { PERSON_ENCODERS } from '../../../data/imports';
 import { findPersonBy, listActiveAdministrators } from '../../../data/company/people';
 import { buildPerson, getRevocation } from '../../company/people';

@@ -1,6 +1,6 @@
 import type { Coordinates } from '@crewstamp/core';
 import { newSiteSchema, type NewSite, type OfficeSite } from '@crewstamp/core/office';
-import { encodeChangedRows } from '../../../data/bulkWrites';
+import { encodeChangedRows } from '../../../data/encodedRows';
 import { SITE_ENCODERS } from '../../../data/imports';
 import { selectAllSites } from '../../../data/company/sites';
 import { buildSite } from '../../company/sites';

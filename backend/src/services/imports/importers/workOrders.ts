@@ -1,6 +1,6 @@
 import { compareStrings, memoize } from '@crewstamp/core';
 import { newWorkOrderSchema, type NewWorkOrder } from '@crewstamp/core/office';
-import { encodeChangedRows } from '../../../data/bulkWrites';
+import { encodeChangedRows } from '../../../data/encodedRows';
 import { selectAllPeople } from '../../../data/company/people';
 import { selectAllSites } from '../../../data/company/sites';
 import { WORK_ORDER_ENCODERS } from '../../../data/workOrders/bulkWrites';

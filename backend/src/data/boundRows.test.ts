@@ -1,6 +1,6 @@
 import { expect, test } from 'vitest';
 import { openDatabase } from './database';
-import { insertRows } from './insertRows';
+import { insertBoundRows } from './boundRows';
 
 test.each([0, 1, 25, 26, 60])('stores %i rows in order', async (rowCount) => {
   const database = openDatabase(':memory:');
@@ -13,7 +13,7 @@ test.each([0, 1, 25, 26, 60])('stores %i rows in order', async (rowCount) => {
 
   await database.commit(() => {
     database.run('CREATE TABLE samples (name TEXT, lat REAL, hash BLOB, note TEXT) STRICT');
-    insertRows(database, 'samples', rows);
+    insertBoundRows(database, 'samples', rows);
   });
 
   expect(database.getRows('SELECT * FROM samples ORDER BY rowid')).toEqual(rows);

@@ -11,7 +11,7 @@ type Row = Record<string, string | number | Buffer | null>;
  * Inserts `rows` in order. They must have the same keys in the same order. SQLite journals each page
  * that a statement changes, so several rows are cheaper in one statement than in one each.
  */
-export function insertRows(
+export function insertBoundRows(
   database: Database,
   table: string,
   rows: readonly Row[],

@@ -1,5 +1,6 @@
 // An import commits on the main thread, where every millisecond delays punches. So a worker thread
-// encodes the rows as one JSONB array of arrays, and one statement writes them all.
+// encodes the rows as one JSONB array of arrays, and one statement writes them all. Rows that start on
+// the main thread use `insertBoundRows` instead: encoding a single punch doubles the cost of its insert.
 import { compareStrings } from '@crewstamp/core';
 import type { Database, SqlParameters } from './database';
 
