@@ -1,6 +1,3 @@
-import { mkdtemp, rm } from 'node:fs/promises';
-import { tmpdir } from 'node:os';
-import path from 'node:path';
 import { createContext } from '@crewstamp/backend/services/context';
 import { createExternalServices } from '@crewstamp/backend/services/external/index';
 import { getWorkerState } from '@crewstamp/backend/services/workerState';
@@ -10,21 +7,18 @@ import { DAY_MS, HOUR_MS, SUBMITTED_EXPENSE_STATUSES } from '@crewstamp/core';
 import { isSameDay } from 'date-fns';
 import { expect, onTestFinished, test } from 'vitest';
 import { createFrozenClock } from '../../test/support/clock';
+import { createTemporaryDirectory } from '../../test/support/temporaryDirectory';
 import { advanceDemo } from '.';
 
 async function seedDemo() {
-  const dataDirectory = await mkdtemp(path.join(tmpdir(), 'crewstamp-test-'));
-  const settings = readSettings({ DATA_DIR: dataDirectory });
+  const settings = readSettings({ DATA_DIR: createTemporaryDirectory() });
   const clock = createFrozenClock('2027-03-21T12:00:00Z');
   const context = createContext(
     settings,
     { ...createExternalServices(settings), getTime: clock.getTime },
     ':memory:',
   );
-  onTestFinished(async () => {
-    context.database.close();
-    await rm(dataDirectory, { recursive: true });
-  });
+  onTestFinished(context.database.close);
   const { phones } = await advanceDemo(context);
   return { context, clock, testWorker: phones.marta };
 }

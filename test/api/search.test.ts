@@ -1,12 +1,12 @@
 import { BATCH_SIZE } from '@crewstamp/backend/data/batches';
 import { updateSearchIndexes } from '@crewstamp/backend/data/search/searchIndex';
 import { HOUR_MS } from '@crewstamp/core';
-import type { OfficeWorkOrder, Page } from '@crewstamp/core/office';
+import type { OfficeWorkOrder } from '@crewstamp/core/office';
 import fc from 'fast-check';
 import { describe, expect } from 'vitest';
 import { getFuzzOptions } from '../support/badValues';
 import type { TestCompany } from '../support/company';
-import { readBody } from '../support/httpClient';
+import { listItems } from '../support/httpClient';
 import { buildExpense, submitWithPhotos } from '../support/steps/expenses';
 import { generateCsv, runImport } from '../support/steps/imports';
 import { buildInPunch, punchShift } from '../support/steps/punches';
@@ -17,13 +17,13 @@ const TITLE = 'Flügel 🎹 "B-211" OR lift*';
 
 async function searchTitles({ http }: TestCompany, search: string): Promise<string[]> {
   const path = `/api/v1/work-orders?${new URLSearchParams({ search })}`;
-  const { items } = await readBody(http.get<Page<OfficeWorkOrder>>(path));
+  const items = await listItems<OfficeWorkOrder>(http, path);
   return items.map(({ title }) => title);
 }
 
 async function countMatches({ http }: TestCompany, list: string, search: string): Promise<number> {
   const query = new URLSearchParams({ search, from: '2026-06-15', to: '2026-06-21' });
-  return (await readBody(http.get<Page<unknown>>(`/api/v1/${list}?${query}`))).items.length;
+  return (await listItems(http, `/api/v1/${list}?${query}`)).length;
 }
 
 /** Imports enough people, clients and sites with `name` that a search for it has no candidates. */

@@ -11,3 +11,7 @@ export interface FaultSuite {
   /** Prints its figures, and resolves to one message per failure. */
   run(options: SuiteOptions): Promise<string[]>;
 }
+
+export function printCount(count: number, label: string): void {
+  console.log(`${count.toLocaleString('en').padStart(11)}  ${label}`);
+}

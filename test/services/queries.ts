@@ -1,9 +1,8 @@
 import type { ClockState, TimeEntry } from '@crewstamp/core';
-import type { Page } from '@crewstamp/core/office';
 import { selectQueueItems, type QueueItem } from '../../frontend/services/sync/queue';
 import { selectClockState } from '../../frontend/services/time/entries';
 import type { TestCompany } from '../support/company';
-import { readBody } from '../support/httpClient';
+import { listItems } from '../support/httpClient';
 import { getRecords, type TestPhone } from '../support/phoneTest';
 
 export function getClockState(phone: TestPhone): ClockState {
@@ -16,6 +15,6 @@ export function listQueueItems(phone: TestPhone): QueueItem[] {
 
 /** Oldest first. */
 export async function listOfficeEntries(company: TestCompany): Promise<TimeEntry[]> {
-  const { items } = await readBody(company.http.get<Page<TimeEntry>>('/api/v1/time-entries'));
+  const items = await listItems<TimeEntry>(company.http, '/api/v1/time-entries');
   return items.sort((left, right) => left.startAt.localeCompare(right.startAt));
 }

@@ -6,6 +6,7 @@ import { createTestCompany } from '../support/company';
 import { buildExpense, submitWithPhotos } from '../support/steps/expenses';
 import { START_INSTANT, type FakeServer } from '../support/servers/fakeServer';
 import { readBody } from '../support/httpClient';
+import { eraseWorker } from '../support/steps/privacy';
 import { createId, punchShift } from '../support/steps/punches';
 import { seedCompany, type Seed } from '../support/routes/seedCompany';
 import { createScheduleClient } from '../support/steps/schedule';
@@ -23,9 +24,7 @@ async function addErasedPerson(server: FakeServer): Promise<void> {
     startAt: clock.getInstant(-HOUR_MS),
     endAt: clock.getInstant(),
   });
-  const id = createId();
-  await readBody(worker.http.post('/deletion-requests', { id }));
-  await readBody(company.http.patch(`/api/v1/deletion-requests/${id}`, { status: 'Done' }));
+  await eraseWorker(company, worker);
   clock.setTime(START_INSTANT);
 }
 

@@ -74,3 +74,8 @@ export async function readBody<Body>(request: Promise<HttpReply<Body>>): Promise
     throw new Error(`Expected a 2xx status; got ${status}: ${JSON.stringify(body)}`);
   return body;
 }
+
+/** Resolves to the items of the first page of the list at `path`. */
+export async function listItems<Item>(http: HttpClient, path: string): Promise<Item[]> {
+  return (await readBody(http.get<{ items: Item[] }>(path))).items;
+}

@@ -1,8 +1,8 @@
 import type { AdministratorCaller, PhoneCaller } from '@crewstamp/backend/services/callers';
 import type { ServerContext } from '@crewstamp/backend/services/context';
 import type { OfficeSite } from '@crewstamp/core/office';
+import type { Job } from '../jobs';
 import type { CrewKey } from '../people';
-import type { Job } from '../roster';
 
 /** A job on a given day. `startMs` and `endMs` are its scheduled times. */
 export interface Visit {

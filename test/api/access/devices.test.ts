@@ -1,16 +1,11 @@
 import { DAY_MS } from '@crewstamp/core';
-import type { Device, JoinCode, Page } from '@crewstamp/core/office';
+import type { Device } from '@crewstamp/core/office';
 import { expect } from 'vitest';
-import type { TestCompany } from '../../support/company';
-import { readBody } from '../../support/httpClient';
-import { createPendingDevice } from '../../support/steps/pendingDevices';
+import { listItems, readBody } from '../../support/httpClient';
+import { createJoinCode, createPendingDevice } from '../../support/steps/pendingDevices';
 import { expectApiError, test } from '../../support/serverTest';
 import { createDeviceIdentity } from '../../support/signIn';
 import type { TestServer } from '../../support/servers/testServer';
-
-async function createJoinCode(company: TestCompany): Promise<string> {
-  return (await readBody(company.http.post<JoinCode>('/api/v1/join-code'))).joinCode;
-}
 
 function joinCompany(server: TestServer, joinCode: string, { installId } = createDeviceIdentity()) {
   return server.http.post('/device/join', { installId, joinCode, name: 'Pixel 8' });
@@ -37,9 +32,7 @@ test('a device that joins is Pending until it is approved', async ({ server, com
   expect((await joinCompany(server, await createJoinCode(company), identity)).body).toEqual({
     status: 'Pending',
   });
-  const { items } = await readBody(
-    company.http.get<Page<Device>>('/api/v1/devices?status=Pending'),
-  );
+  const items = await listItems<Device>(company.http, '/api/v1/devices?status=Pending');
   await company.http.patch(`/api/v1/devices/${items[0]!.id}`, { status: 'Registered' });
   expect((await getStatus(server, identity.code)).body).toEqual({ status: 'Registered' });
 });

@@ -1,7 +1,5 @@
 import type { CurrencyTotals } from '@crewstamp/core/office';
-import Papa from 'papaparse';
 import { createBillingSteps, type BillingSteps } from '../../support/steps/billing';
-import type { HttpReply } from '../../support/httpClient';
 import { test as serverTest } from '../../support/serverTest';
 
 /** The client of `site` has a rate of 100.00 EUR. */
@@ -15,11 +13,4 @@ export const test = serverTest.extend<{ billing: BillingSteps }>({
 
 export function toEuroTotals(amountMinor: number): CurrencyTotals {
   return [{ amountMinor, currency: 'EUR' }];
-}
-
-export function readCsvRecords({ bytes }: HttpReply): Record<string, string>[] {
-  return Papa.parse<Record<string, string>>(bytes.toString(), {
-    header: true,
-    skipEmptyLines: true,
-  }).data;
 }

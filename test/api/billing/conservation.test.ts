@@ -6,21 +6,21 @@ import { WORK_DATE } from '../../support/steps/billing';
 import { expectApiError } from '../../support/serverTest';
 import { test } from './billingTest';
 
-const entryIndex = fc.nat(3);
-const siteIndex = fc.constantFrom(0, 1);
-const rate = fc.integer({ min: 1, max: 20_000 });
-const operation = fc.oneof(
+const entryIndexArbitrary = fc.nat(3);
+const siteIndexArbitrary = fc.constantFrom(0, 1);
+const rateArbitrary = fc.integer({ min: 1, max: 20_000 });
+const operationArbitrary = fc.oneof(
   {
     weight: 3,
     arbitrary: fc.record({
       type: fc.constant('Write'),
-      entryIndex,
-      siteIndex,
+      entryIndex: entryIndexArbitrary,
+      siteIndex: siteIndexArbitrary,
       minutes: fc.integer({ min: 1, max: 600 }),
     }),
   },
-  fc.record({ type: fc.constant('Void'), entryIndex }),
-  { weight: 2, arbitrary: fc.record({ type: fc.constant('Bill'), siteIndex }) },
+  fc.record({ type: fc.constant('Void'), entryIndex: entryIndexArbitrary }),
+  { weight: 2, arbitrary: fc.record({ type: fc.constant('Bill'), siteIndex: siteIndexArbitrary }) },
 );
 
 function sumValues(values: number[]): number {
@@ -46,9 +46,9 @@ test(
     }
 
     const property = fc.asyncProperty(
-      rate,
-      rate,
-      fc.array(operation, { minLength: 10, maxLength: 24 }),
+      rateArbitrary,
+      rateArbitrary,
+      fc.array(operationArbitrary, { minLength: 10, maxLength: 24 }),
       async (firstRate, secondRate, operations) => {
         const sites = [
           await createRatedSite(firstRate),

@@ -1,9 +1,17 @@
 import { DAY_MS } from '@crewstamp/core';
 import { expect } from 'vitest';
+import type { TestCompany } from '../../support/company';
+import { parseCsvRecords } from '../../support/csv';
 import { readPdfPages } from '../../support/pdf';
-import { readCsvRecords, test } from './billingTest';
+import type { BillingSteps } from '../../support/steps/billing';
+import { test } from './billingTest';
 
 const PATH = '/api/v1/statements';
+
+async function issueXeroRecords({ http }: TestCompany, billing: BillingSteps): Promise<object[]> {
+  const { id } = await billing.issueStatement();
+  return parseCsvRecords((await http.get(`${PATH}/${id}/xero`)).bytes);
+}
 
 test('the PDF holds the charges, the hours in local time and the receipt', async ({
   billing,
@@ -53,8 +61,7 @@ test.for([
   'Xero gets $minutes minutes as $quantity times $unitAmount',
   async ({ minutes, quantity, unitAmount }, { billing, company }) => {
     await billing.addTime(minutes);
-    const { id } = await billing.issueStatement();
-    expect(readCsvRecords(await company.http.get(`${PATH}/${id}/xero`))).toMatchObject([
+    expect(await issueXeroRecords(company, billing)).toMatchObject([
       { '*InvoiceNumber': 'ST-0001', '*Quantity': quantity, '*UnitAmount': unitAmount },
     ]);
   },
@@ -68,8 +75,7 @@ test("the Xero file follows the company's settings", async ({ billing, company }
     dateOrder: 'MonthFirst',
   });
   await billing.addExpense();
-  const { id } = await billing.issueStatement();
-  expect(readCsvRecords(await company.http.get(`${PATH}/${id}/xero`))).toMatchObject([
+  expect(await issueXeroRecords(company, billing)).toMatchObject([
     {
       '*AccountCode': '400',
       '*TaxType': 'Tax Exempt',
@@ -82,8 +88,7 @@ test("the Xero file follows the company's settings", async ({ billing, company }
 test('each currency is a Xero invoice of its own', async ({ billing, company }) => {
   await billing.addExpense({ currency: 'JPY', amountMinor: 900 });
   await billing.addExpense();
-  const { id } = await billing.issueStatement();
-  expect(readCsvRecords(await company.http.get(`${PATH}/${id}/xero`))).toMatchObject([
+  expect(await issueXeroRecords(company, billing)).toMatchObject([
     { '*InvoiceNumber': 'ST-0001-EUR', '*UnitAmount': '12.50', Currency: 'EUR' },
     { '*InvoiceNumber': 'ST-0001-JPY', '*UnitAmount': '900', Currency: 'JPY' },
   ]);
@@ -92,8 +97,5 @@ test('each currency is a Xero invoice of its own', async ({ billing, company }) 
 test('a formula in a name stays text in the Xero file', async ({ billing, company, site }) => {
   await company.http.patch(`/api/v1/clients/${site.clientId}`, { name: '=1+1' });
   await billing.addExpense();
-  const { id } = await billing.issueStatement();
-  expect(readCsvRecords(await company.http.get(`${PATH}/${id}/xero`))).toMatchObject([
-    { '*ContactName': "'=1+1" },
-  ]);
+  expect(await issueXeroRecords(company, billing)).toMatchObject([{ '*ContactName': "'=1+1" }]);
 });

@@ -1,5 +1,6 @@
 import { expect } from 'vitest';
 import { WORK_DATE } from '../../support/steps/billing';
+import { getOfficeEntry } from '../../support/steps/corrections';
 import { buildExpense, submitWithPhotos } from '../../support/steps/expenses';
 import { START_INSTANT } from '../../support/servers/fakeServer';
 import { readBody } from '../../support/httpClient';
@@ -47,7 +48,7 @@ test("billing exports an expense and leaves an entry's status to payroll", async
   expect(await readBody(company.http.get(`/api/v1/expenses/${expenseId}`))).toMatchObject({
     status: 'Exported',
   });
-  expect(await readBody(company.http.get(`/api/v1/time-entries/${entryId}`))).toMatchObject({
+  expect(await getOfficeEntry(company, entryId)).toMatchObject({
     status: 'Approved',
   });
 });

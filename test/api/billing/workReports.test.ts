@@ -1,12 +1,13 @@
 import type { WorkReport } from '@crewstamp/core/office';
 import { readSheet } from 'read-excel-file/node';
 import { expect } from 'vitest';
+import { parseCsvRecords } from '../../support/csv';
 import { issueInterruptedStatement, WORK_DATE } from '../../support/steps/billing';
 import type { TestCompany } from '../../support/company';
 import { readBody } from '../../support/httpClient';
 import { expectApiError } from '../../support/serverTest';
 import { createWorkOrder } from '../../support/steps/workOrders';
-import { readCsvRecords, test, toEuroTotals } from './billingTest';
+import { test, toEuroTotals } from './billingTest';
 
 const PATH = '/api/v1/reports/work';
 const DATES = `from=${WORK_DATE}&to=${WORK_DATE}`;
@@ -70,7 +71,8 @@ test('a report holds nothing of another company', async ({ billing, otherCompany
 test('the CSV has a column for each currency', async ({ billing, company }) => {
   await billing.addExpense();
   await billing.addExpense({ currency: 'JPY', amountMinor: 900 });
-  expect(readCsvRecords(await company.http.get(`${PATH}/file?${DATES}`))).toMatchObject([
+  const { bytes } = await company.http.get(`${PATH}/file?${DATES}`);
+  expect(parseCsvRecords(bytes)).toMatchObject([
     { 'Expenses (EUR)': '12.50', 'Expenses (JPY)': '900' },
   ]);
 });

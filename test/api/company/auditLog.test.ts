@@ -1,13 +1,11 @@
-import type { AuditEvent, Page } from '@crewstamp/core/office';
+import type { AuditEvent } from '@crewstamp/core/office';
 import { expect } from 'vitest';
-import { type TestCompany } from '../../support/company';
-import { readBody } from '../../support/httpClient';
+import type { TestCompany } from '../../support/company';
+import { listItems, readBody } from '../../support/httpClient';
 import { test } from '../../support/serverTest';
 
-async function listEvents(company: TestCompany, query = ''): Promise<AuditEvent[]> {
-  return (
-    await readBody(company.http.get<Page<AuditEvent>>(`/api/v1/audit-events?limit=500&${query}`))
-  ).items;
+function listEvents(company: TestCompany, query = ''): Promise<AuditEvent[]> {
+  return listItems(company.http, `/api/v1/audit-events?limit=500&${query}`);
 }
 
 test('an event names the key, the record and the old and new value', async ({ company, site }) => {

@@ -178,7 +178,7 @@ describe('a possible duplicate', () => {
 
 test('an expense that came by hand-over is marked', async ({ company, worker, site }) => {
   const expense = buildExpense(site.clientId, START_INSTANT);
-  await readBody(company.http.patch(`/api/v1/devices/${worker.device.id}`, { status: 'Revoked' }));
+  await company.revokeDevice(worker.device);
   await submitWithPhotos({ http: worker.handoverHttp }, expense);
   expect((await getExpense(company, expense)).handedOver).toBe(true);
 });

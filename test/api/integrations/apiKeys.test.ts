@@ -1,10 +1,11 @@
 import { ROUTES } from '@crewstamp/backend/controllers/routeTable';
 import { HOUR_MS } from '@crewstamp/core';
-import type { ApiKey, CreatedApiKey, JoinCode, Page } from '@crewstamp/core/office';
+import type { ApiKey, CreatedApiKey } from '@crewstamp/core/office';
 import { expect } from 'vitest';
 import type { TestCompany } from '../../support/company';
-import { createHttpClient, readBody, type HttpClient } from '../../support/httpClient';
+import { createHttpClient, listItems, readBody, type HttpClient } from '../../support/httpClient';
 import { expectApiError, test as serverTest } from '../../support/serverTest';
+import { createJoinCode } from '../../support/steps/pendingDevices';
 import { waitUntil } from '../../support/waitUntil';
 
 const PATH = '/api/v1/api-keys';
@@ -19,8 +20,8 @@ const test = serverTest.extend<{ readOnlyKey: CreatedApiKey & { http: HttpClient
   },
 });
 
-async function listKeys(company: TestCompany): Promise<ApiKey[]> {
-  return (await readBody(company.http.get<Page<ApiKey>>(PATH))).items;
+function listKeys(company: TestCompany): Promise<ApiKey[]> {
+  return listItems(company.http, PATH);
 }
 
 test('a key is neither stored nor listed', async ({ server, company, readOnlyKey }) => {
@@ -64,7 +65,7 @@ test('a read-only key gets no site token, join code or poster', async ({
   site,
   readOnlyKey,
 }) => {
-  const { joinCode } = await readBody(company.http.post<JoinCode>('/api/v1/join-code'));
+  const joinCode = await createJoinCode(company);
   for (const { path } of OFFICE_ROUTES.filter((route) => route.method === 'get')) {
     const reply = await readOnlyKey.http.get(path.replace(/:\w+/g, site.id));
     expect(reply.bytes.toString(), path).not.toMatch(

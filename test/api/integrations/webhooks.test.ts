@@ -2,11 +2,11 @@ import type { ServerResponse } from 'node:http';
 import { pruneDeliveryLog } from '@crewstamp/backend/services/webhooks/deliveries';
 import { createWebhookDispatcher } from '@crewstamp/backend/services/webhooks/dispatcher';
 import { DAY_MS, SECOND_MS } from '@crewstamp/core';
-import type { CreatedWebhook, NewWebhook, Page, WebhookDelivery } from '@crewstamp/core/office';
+import type { CreatedWebhook, NewWebhook, WebhookDelivery } from '@crewstamp/core/office';
 import { describe, expect, onTestFinished } from 'vitest';
 import { createTestCompany, type TestCompany } from '../../support/company';
 import { START_INSTANT, type FakeServer } from '../../support/servers/fakeServer';
-import { readBody } from '../../support/httpClient';
+import { listItems, readBody } from '../../support/httpClient';
 import { buildInPunch } from '../../support/steps/punches';
 import { startServerProcess } from '../../support/servers/serverProcess';
 import { expectApiError, test as serverTest } from '../../support/serverTest';
@@ -29,8 +29,7 @@ async function createWebhook(company: TestCompany, input: NewWebhook): Promise<T
     ...webhook,
     path,
     sendTestEvent: () => readBody(http.post<WebhookDelivery>(`${path}/test`)),
-    listDeliveries: async () =>
-      (await readBody(http.get<Page<WebhookDelivery>>(`${path}/deliveries`))).items,
+    listDeliveries: () => listItems(http, `${path}/deliveries`),
   };
 }
 

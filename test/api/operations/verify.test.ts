@@ -10,11 +10,14 @@ import {
 import { DAY_MS, HOUR_MS, type PunchInput } from '@crewstamp/core';
 import Sqlite from 'better-sqlite3';
 import { describe, expect } from 'vitest';
-import type { TestCompany, TestWorker } from '../../support/company';
+import type { TestWorker } from '../../support/company';
+import { runSql } from '../../support/databaseRows';
+import { voidEntry } from '../../support/steps/corrections';
 import { buildExpense, createJpeg, submitWithPhotos } from '../../support/steps/expenses';
 import { START_INSTANT, type FakeServer } from '../../support/servers/fakeServer';
 import { readBody } from '../../support/httpClient';
-import { buildInPunch, buildOutPunch, createId } from '../../support/steps/punches';
+import { eraseWorker } from '../../support/steps/privacy';
+import { buildInPunch, buildOutPunch } from '../../support/steps/punches';
 import { test as serverTest } from '../../support/serverTest';
 import { buildSignOff, deliverSignOff } from '../../support/steps/signOffs';
 import { createWorkOrder } from '../../support/steps/workOrders';
@@ -46,18 +49,8 @@ async function listFindingCodes(server: FakeServer): Promise<string[]> {
   return (await verifyServer(server)).findings.map(({ code }) => code);
 }
 
-function runSql({ context: { database } }: FakeServer, sql: string): Promise<void> {
-  return database.commit(() => sql.split(';').forEach((statement) => database.run(statement)));
-}
-
 async function listReceiptNumbers(worker: TestWorker): Promise<number[] | undefined> {
   return (await worker.getState()).punchReceipts?.map(({ number }) => number).sort();
-}
-
-async function eraseWorker(company: TestCompany, worker: TestWorker): Promise<void> {
-  const id = createId();
-  await readBody(worker.http.post('/deletion-requests', { id }));
-  await readBody(company.http.patch(`/api/v1/deletion-requests/${id}`, { status: 'Done' }));
 }
 
 async function endRetention(server: FakeServer): Promise<void> {
@@ -105,7 +98,7 @@ describe('authorized changes leave no finding', () => {
     const path = '/api/v1/time-entries';
     await readBody(company.http.post(path, buildTimes(-30)));
     await readBody(company.http.post(`${path}/${punches[0]!.id}/amend`, buildTimes(-9)));
-    await readBody(company.http.post(`${path}/${punches[2]!.id}/void`, { reason: 'Not at work' }));
+    await voidEntry(company, punches[2]!.id, 'Not at work');
     expect(await listFindingCodes(server)).toEqual([]);
   });
 

@@ -3,6 +3,8 @@ import { enforceRetention } from '@crewstamp/backend/services/privacy/retention'
 import { DAY_MS } from '@crewstamp/core';
 import { expect } from 'vitest';
 import type { TestCompany, TestWorker } from '../../support/company';
+import { runSql } from '../../support/databaseRows';
+import { voidEntry } from '../../support/steps/corrections';
 import { buildExpense, createApprovedExpense } from '../../support/steps/expenses';
 import { START_INSTANT, type FakeServer } from '../../support/servers/fakeServer';
 import { readBody } from '../../support/httpClient';
@@ -18,7 +20,8 @@ import {
   SECOND_WEEK,
   setPayRules,
 } from '../../support/steps/payroll';
-import { buildInPunch, createId, moveNorth, punchShift } from '../../support/steps/punches';
+import { eraseWorker } from '../../support/steps/privacy';
+import { buildInPunch, moveNorth, punchShift } from '../../support/steps/punches';
 import { expectApiError, test as serverTest } from '../../support/serverTest';
 
 const BATCHES_PATH = '/api/v1/payroll-batches';
@@ -40,10 +43,6 @@ async function getStatus({ http }: TestCompany, path: string): Promise<string> {
   return (await readBody(http.get<{ status: string }>(`/api/v1/${path}`))).status;
 }
 
-function runSql({ context: { database } }: FakeServer, sql: string): Promise<number> {
-  return database.commit(() => database.run(sql));
-}
-
 /** Closes the first week, and stops at the write of `column`, as a kill at that point would. */
 async function interruptClose(
   server: FakeServer,
@@ -60,9 +59,7 @@ async function expireRetention(
   company: TestCompany,
   worker: TestWorker,
 ): Promise<void> {
-  const id = createId();
-  await readBody(worker.http.post('/deletion-requests', { id }));
-  await readBody(company.http.patch(`/api/v1/deletion-requests/${id}`, { status: 'Done' }));
+  await eraseWorker(company, worker);
   server.clock.advance(7 * 365 * DAY_MS);
 }
 
@@ -249,9 +246,7 @@ test('downloading again gives the same bytes after any change', async ({
   const batch = await closePeriod(company, { ...FIRST_WEEK, format: 'Excel' });
   const expected = await downloadFile(company, batch);
   await readBody(company.http.patch(`/api/v1/people/${worker.id}`, { displayName: 'Maria Costa' }));
-  await readBody(
-    company.http.post(`/api/v1/time-entries/${entryId}/void`, { reason: 'Not worked' }),
-  );
+  await voidEntry(company, entryId, 'Not worked');
   await closePeriod(company, SECOND_WEEK);
   expect(await downloadFile(company, batch)).toEqual(expected);
 });

@@ -2,6 +2,7 @@ import type { PayrollCodes, PayrollFormat } from '@crewstamp/core/office';
 import { readSheet } from 'read-excel-file/node';
 import { expect } from 'vitest';
 import type { TestCompany } from '../../support/company';
+import { voidEntry } from '../../support/steps/corrections';
 import { buildExpense, createApprovedExpense } from '../../support/steps/expenses';
 import { START_INSTANT } from '../../support/servers/fakeServer';
 import { readBody } from '../../support/httpClient';
@@ -77,9 +78,7 @@ async function closeAndReadLines(
 
 async function voidAfterClosing(company: TestCompany, entryId: string): Promise<void> {
   await closePeriod(company, FIRST_WEEK);
-  await readBody(
-    company.http.post(`/api/v1/time-entries/${entryId}/void`, { reason: 'Not worked' }),
-  );
+  await voidEntry(company, entryId, 'Not worked');
 }
 
 test('the plain CSV has local times, intact names and no formula', async ({ company }) => {

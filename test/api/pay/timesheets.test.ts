@@ -1,25 +1,22 @@
-import type { Page, Timesheet } from '@crewstamp/core/office';
+import type { Timesheet } from '@crewstamp/core/office';
 import { expect } from 'vitest';
 import type { TestCompany } from '../../support/company';
-import { readBody } from '../../support/httpClient';
+import { listItems, readBody } from '../../support/httpClient';
 import {
   buildCorrectedTime,
   getOfficeEntry,
   getPastInstant,
   sendCorrectionRequest,
   sendPastShift,
+  voidEntry,
 } from '../../support/steps/corrections';
 import { approveClean, FIRST_WEEK, getJuneTimes, setPayRules } from '../../support/steps/payroll';
-import { buildInPunch, createId, moveNorth, punchShift } from '../../support/steps/punches';
+import { buildInPunch, moveNorth, punchShift } from '../../support/steps/punches';
 import { expectApiError, test } from '../../support/serverTest';
 
-async function listFirstWeek(
-  { http }: TestCompany,
-  resource: string,
-  query = '',
-): Promise<Timesheet[]> {
+function listFirstWeek({ http }: TestCompany, resource: string, query = ''): Promise<Timesheet[]> {
   const path = `/api/v1/${resource}?from=${FIRST_WEEK.from}&to=${FIRST_WEEK.to}&${query}`;
-  return (await readBody(http.get<Page<Timesheet>>(path))).items;
+  return listItems(http, path);
 }
 
 test('a new company has no pay rules', async ({ company }) => {
@@ -40,9 +37,7 @@ test('the hours report counts unapproved entries, but no open or voided one', as
   await setPayRules(company, { preset: 'California' });
   await punchShift(worker, site, getJuneTimes(1, '06:00', '19:00'));
   const voidedId = await punchShift(worker, site, getJuneTimes(2, '08:00', '09:00'));
-  await readBody(
-    company.http.post(`/api/v1/time-entries/${voidedId}/void`, { reason: 'Test scan' }),
-  );
+  await voidEntry(company, voidedId, 'Test scan');
   await worker.sendPunches([buildInPunch(site, '2026-06-03T06:00:00Z')]);
   expect(await listFirstWeek(company, 'reports/hours')).toMatchObject([
     {
@@ -105,13 +100,10 @@ test('approving what is clean leaves flagged, reported and later entries', async
   await punchShift(worker, site, getJuneTimes(1, '08:00', '12:00'));
   await punchShift(worker, site, getJuneTimes(2, '08:00', '12:00'), moveNorth(site, 4000));
   const entryId = await punchShift(worker, site, getJuneTimes(3, '08:00', '12:00'));
-  await readBody(
-    worker.http.put(`/correction-requests/${createId()}`, {
-      ...getJuneTimes(3, '07:00', '12:00'),
-      entryId,
-      siteId: site.id,
-      reason: 'Began earlier',
-    }),
+  await sendCorrectionRequest(
+    worker,
+    { ...getJuneTimes(3, '07:00', '12:00'), siteId: site.id, reason: 'Began earlier' },
+    entryId,
   );
   await punchShift(worker, site, getJuneTimes(8, '00:30', '04:00'));
 

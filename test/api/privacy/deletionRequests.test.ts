@@ -2,11 +2,14 @@ import { sendQueuedMail } from '@crewstamp/backend/services/mailOutbox';
 import { enqueueChanges } from '@crewstamp/backend/services/webhooks/outbox';
 import { DAY_MS, HOUR_MS } from '@crewstamp/core';
 import { expect, vi } from 'vitest';
+import { listTablesContaining } from '../../support/databaseRows';
 import { START_INSTANT } from '../../support/servers/fakeServer';
 import { readBody } from '../../support/httpClient';
+import { getOfficeEntry } from '../../support/steps/corrections';
+import { requestDeletion } from '../../support/steps/privacy';
 import { buildInPunch, buildOutPunch, createId } from '../../support/steps/punches';
 import { expectApiError } from '../../support/serverTest';
-import { listTablesContaining, test } from './deletionTest';
+import { test } from './deletionTest';
 
 const POSITION = { lat: 52.521987, lng: 13.413276 };
 
@@ -16,7 +19,7 @@ test('administrators get one e-mail with the due date', async ({
   worker,
   request,
 }) => {
-  await readBody(worker.http.post('/deletion-requests', { id: createId() }));
+  await requestDeletion(worker);
   await sendQueuedMail(server.context);
   await sendQueuedMail(server.context);
   expect(await readBody(company.http.get(request.path))).toMatchObject({
@@ -29,7 +32,7 @@ test('administrators get one e-mail with the due date', async ({
 
 test('a notice is sent after an SMTP failure', async ({ server, worker }) => {
   vi.spyOn(server.context.mailer!, 'sendMail').mockRejectedValueOnce(new Error('ECONNREFUSED'));
-  await readBody(worker.http.post('/deletion-requests', { id: createId() }));
+  await requestDeletion(worker);
   await sendQueuedMail(server.context);
   expect(server.inbox.messages).toHaveLength(0);
   server.clock.advance(HOUR_MS);
@@ -105,7 +108,7 @@ test('a queue that arrives after completion counts, without coordinates', async 
     buildInPunch(site, START_INSTANT, { ...POSITION, siteToken: 'unknown' }),
   ];
   await readBody(worker.handoverHttp.post('/punches', { sentAt: START_INSTANT, punches }));
-  expect(await readBody(company.http.get(`/api/v1/time-entries/${inPunch.id}`))).toMatchObject({
+  expect(await getOfficeEntry(company, inPunch.id)).toMatchObject({
     minutes: 60,
     userName: worker.displayName,
   });

@@ -1,6 +1,5 @@
-import type { FakeServer } from '../../support/servers/fakeServer';
-import { readBody, type HttpClient, type HttpReply } from '../../support/httpClient';
-import { createId } from '../../support/steps/punches';
+import type { HttpClient, HttpReply } from '../../support/httpClient';
+import { requestDeletion } from '../../support/steps/privacy';
 import { test as serverTest } from '../../support/serverTest';
 
 interface TestDeletionRequest {
@@ -12,8 +11,7 @@ interface TestDeletionRequest {
 /** Adds `request`, an open deletion request of `worker`. */
 export const test = serverTest.extend<{ request: TestDeletionRequest }>({
   request: async ({ company, worker }, provide) => {
-    const id = createId();
-    await readBody(worker.http.post('/deletion-requests', { id }));
+    const id = await requestDeletion(worker);
     const path = `/api/v1/deletion-requests/${id}`;
     await provide({
       path,
@@ -21,18 +19,3 @@ export const test = serverTest.extend<{ request: TestDeletionRequest }>({
     });
   },
 });
-
-/** Searches every table, so that a table added later cannot keep personal data unnoticed. */
-export function listTablesContaining(
-  { context: { database } }: FakeServer,
-  value: string | number,
-): string[] {
-  return database
-    .getRows<{ name: string }>("SELECT name FROM sqlite_schema WHERE type = 'table' ORDER BY name")
-    .map(({ name }) => name)
-    .filter((name) =>
-      JSON.stringify(database.getRows(`SELECT * FROM ${name}`))
-        .toLowerCase()
-        .includes(String(value).toLowerCase()),
-    );
-}

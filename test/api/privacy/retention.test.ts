@@ -6,6 +6,7 @@ import { sendQueuedMail } from '@crewstamp/backend/services/mailOutbox';
 import { enforceRetention } from '@crewstamp/backend/services/privacy/retention';
 import { addToInstant, DAY_MS, HOUR_MS } from '@crewstamp/core';
 import { expect } from 'vitest';
+import { listTablesContaining } from '../../support/databaseRows';
 import { createBillingSteps } from '../../support/steps/billing';
 import { buildExpense, createJpeg, submitWithPhotos } from '../../support/steps/expenses';
 import { START_INSTANT, type FakeServer } from '../../support/servers/fakeServer';
@@ -15,9 +16,14 @@ import { buildInPunch } from '../../support/steps/punches';
 import { expectApiError } from '../../support/serverTest';
 import { buildSignOff, deliverSignOff } from '../../support/steps/signOffs';
 import { createWorkOrder } from '../../support/steps/workOrders';
-import { test as deletionTest, listTablesContaining } from './deletionTest';
+import { test as deletionTest } from './deletionTest';
 
 const RETENTION_END = '2032-06-15T10:00:00.000Z';
+
+/** Retention deletes no recently written file, and each upload writes its file again. */
+function backdateFile(filePath: string): void {
+  utimesSync(filePath, 0, 0);
+}
 
 /** `receipt` belongs to an approved expense of `worker`, and its file is old. */
 const test = deletionTest.extend<{ receipt: { jpeg: Buffer; filePath: string } }>({
@@ -26,7 +32,7 @@ const test = deletionTest.extend<{ receipt: { jpeg: Buffer; filePath: string } }
     const { id } = await submitWithPhotos(worker, buildExpense(site.clientId, START_INSTANT), jpeg);
     await readBody(company.http.patch(`/api/v1/expenses/${id}`, { status: 'Approved' }));
     const filePath = getPhotoPath(server.dataDirectory, hashSha256(jpeg));
-    utimesSync(filePath, 0, 0);
+    backdateFile(filePath);
     await provide({ jpeg, filePath });
   },
 });
@@ -107,7 +113,7 @@ test('a sign-off and its photo are erased when the period ends', async ({
 }) => {
   await deliverSignOff(worker, buildSignOff((await createWorkOrder(server, site, worker)).id));
   const filePath = getPhotoPath(server.dataDirectory, hashSha256(await createJpeg()));
-  utimesSync(filePath, 0, 0);
+  backdateFile(filePath);
   await readBody(request.complete());
   await enforceRetentionAt(server, RETENTION_END);
   expect(listTablesContaining(server, 'Aoife Byrne')).toEqual([]);
@@ -126,6 +132,7 @@ test("a photo file that a colleague's sign-off also uses stays", async ({
     colleague,
     buildSignOff((await createWorkOrder(server, site, colleague)).id),
   );
+  backdateFile(receipt.filePath);
   await readBody(request.complete());
   await enforceRetentionAt(server, RETENTION_END);
   expect(existsSync(receipt.filePath)).toBe(true);
@@ -166,7 +173,7 @@ test("a photo file that another person's expense shares is kept", async ({
     buildExpense(site.clientId, START_INSTANT),
     receipt.jpeg,
   );
-  utimesSync(receipt.filePath, 0, 0);
+  backdateFile(receipt.filePath);
   await readBody(request.complete());
   await enforceRetentionAt(server, RETENTION_END);
   expect(existsSync(receipt.filePath)).toBe(true);

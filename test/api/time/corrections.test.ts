@@ -6,6 +6,7 @@ import {
   getOfficeEntry,
   getPastInstant,
   sendPastShift,
+  voidEntry,
 } from '../../support/steps/corrections';
 import type { FakeServer } from '../../support/servers/fakeServer';
 import { readBody } from '../../support/httpClient';
@@ -65,7 +66,7 @@ test('the worker sees who changed an entry older than the timesheet, and why', a
   worker,
   entryId,
 }) => {
-  await company.http.post(`${PATH}/${entryId}/void`, { reason: 'Day off' });
+  await voidEntry(company, entryId, 'Day off');
   expect(await worker.getState()).toMatchObject({
     entries: [],
     corrections: [
@@ -77,7 +78,7 @@ test('the worker sees who changed an entry older than the timesheet, and why', a
 test('each decision is audited', async ({ server, company, site, entryId }) => {
   await company.http.patch(`${PATH}/${entryId}`, APPROVAL);
   await company.http.post(`${PATH}/${entryId}/amend`, buildCorrectedTime(site, '07:00', '16:00'));
-  await company.http.post(`${PATH}/${entryId}/void`, { reason: 'Day off' });
+  await voidEntry(company, entryId, 'Day off');
   expect(
     server.context.database.getRows(
       'SELECT action FROM audit_events WHERE subject_id = @entryId ORDER BY rowid',
@@ -94,7 +95,7 @@ test('a void needs a reason', async ({ company, entryId }) => {
 });
 
 test('an amendment restores a voided entry', async ({ company, site, entryId }) => {
-  await company.http.post(`${PATH}/${entryId}/void`, { reason: 'Day off' });
+  await voidEntry(company, entryId, 'Day off');
   await company.http.post(`${PATH}/${entryId}/amend`, buildCorrectedTime(site, '08:00', '16:00'));
   expect(await getOfficeEntry(company, entryId)).toMatchObject({
     status: 'Approved',
@@ -150,7 +151,7 @@ describe('an approved entry', () => {
   });
 
   test('is withdrawn by a void', async ({ server, company, entryId }) => {
-    await company.http.post(`${PATH}/${entryId}/void`, { reason: 'Day off' });
+    await voidEntry(company, entryId, 'Day off');
     expect(await getOfficeEntry(company, entryId)).toMatchObject({ status: 'Voided', minutes: 0 });
     expect(listApprovedTime(server)).toMatchObject([{ withdrawn: 1, revision: 2 }]);
   });

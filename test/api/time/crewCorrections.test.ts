@@ -1,9 +1,9 @@
-import type { OfficeTimeEntry, Page, ReviewItem } from '@crewstamp/core/office';
+import type { ReviewItem } from '@crewstamp/core/office';
 import { describe, expect } from 'vitest';
 import type { TestCompany, TestWorker } from '../../support/company';
-import { sendCorrectionRequest } from '../../support/steps/corrections';
+import { getOfficeEntry, sendCorrectionRequest, voidEntry } from '../../support/steps/corrections';
 import { createCrewJob, type CrewJob } from '../../support/steps/crews';
-import { readBody } from '../../support/httpClient';
+import { listItems, readBody } from '../../support/httpClient';
 import {
   approveClean,
   closePeriod,
@@ -40,8 +40,8 @@ const test = billingTest.extend<{
   },
 });
 
-async function listReviewItems({ http }: TestCompany): Promise<ReviewItem[]> {
-  return (await readBody(http.get<Page<ReviewItem>>('/api/v1/review-items'))).items;
+function listReviewItems({ http }: TestCompany): Promise<ReviewItem[]> {
+  return listItems(http, '/api/v1/review-items');
 }
 
 async function acceptAllItems(company: TestCompany): Promise<void> {
@@ -130,7 +130,7 @@ describe("a lead's late break splits the member's entry", () => {
     sendCrewBreak,
   }) => {
     const id = await punchShift(worker, site, SHIFT);
-    await readBody(company.http.post(`/api/v1/time-entries/${id}/void`, { reason: 'Not worked' }));
+    await voidEntry(company, id, 'Not worked');
     await sendCrewBreak();
     await approveClean(company);
     expect(await listReviewItems(company)).toMatchObject([
@@ -153,13 +153,7 @@ describe('a member who was not there', () => {
     const entryId = await punchShift(lead, site, SHIFT, job.getPunchFields(worker));
     await approveClean(company);
     await closePeriod(company, FIRST_WEEK);
-    await readBody(
-      worker.http.put(`/correction-requests/${createId()}`, {
-        ...ABSENCE,
-        siteId: site.id,
-        entryId,
-      }),
-    );
+    await sendCorrectionRequest(worker, { ...ABSENCE, siteId: site.id }, entryId);
     await acceptAllItems(company);
     expect(await closePeriod(company, SECOND_WEEK)).toMatchObject({
       totals: { regularMinutes: -480 },
@@ -187,18 +181,16 @@ test("a member's request for other times keeps the crew entry's order", async ({
   job,
 }) => {
   const entryId = await punchShift(lead, site, SHIFT, job.getPunchFields(worker));
-  await readBody(
-    worker.http.put(`/correction-requests/${createId()}`, {
-      ...getJuneTimes(2, '09:00', '16:00'),
-      siteId: site.id,
-      entryId,
-      reason: 'I came late',
-    }),
+  await sendCorrectionRequest(
+    worker,
+    { ...getJuneTimes(2, '09:00', '16:00'), siteId: site.id, reason: 'I came late' },
+    entryId,
   );
   await acceptAllItems(company);
-  expect(
-    await readBody(company.http.get<OfficeTimeEntry>(`/api/v1/time-entries/${entryId}`)),
-  ).toMatchObject({ minutes: 420, workOrderId: job.getOrderId(worker) });
+  expect(await getOfficeEntry(company, entryId)).toMatchObject({
+    minutes: 420,
+    workOrderId: job.getOrderId(worker),
+  });
 });
 
 test("an Out hours after the lead's is reviewed beside the entry that the lead ended", async ({

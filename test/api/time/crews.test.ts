@@ -1,14 +1,14 @@
 import { HOUR_MS, MINUTE_MS, type PunchInput, type PunchResult } from '@crewstamp/core';
-import type { OfficeRejectedPunch, OfficeTimeEntry, Page } from '@crewstamp/core/office';
 import { describe, expect } from 'vitest';
-import type { TestCompany, TestWorker } from '../../support/company';
+import type { TestWorker } from '../../support/company';
 import { LEAD_NAME } from '../../support/countedPunches';
+import { listTablesContaining } from '../../support/databaseRows';
 import { createCrewJob, type CrewJob } from '../../support/steps/crews';
-import { readBody } from '../../support/httpClient';
+import { listItems, readBody } from '../../support/httpClient';
+import { eraseWorker } from '../../support/steps/privacy';
 import { buildInPunch, createId } from '../../support/steps/punches';
 import { getDelta } from '../../support/steps/schedule';
 import { expectApiError } from '../../support/serverTest';
-import { listTablesContaining } from '../privacy/deletionTest';
 import { test as scheduleTest } from '../workOrders/scheduleTest';
 
 interface CrewFixtures {
@@ -40,10 +40,6 @@ const test = scheduleTest.extend<CrewFixtures>({
       ),
     ),
 });
-
-async function listItems<Item>({ http }: TestCompany, resource: string): Promise<Item[]> {
-  return (await readBody(http.get<Page<Item>>(`/api/v1/${resource}`))).items;
-}
 
 describe('the crew of a job', () => {
   test('a lead who is not on the crew is refused', async ({ schedule, colleague }) => {
@@ -97,7 +93,7 @@ describe('a crew punch', () => {
     await sendCrewIns({});
     const expected = [{ userId: worker.id, status: 'Open', inLeadName: LEAD_NAME }];
     expect((await worker.getState()).entries).toMatchObject(expected);
-    expect(await listItems<OfficeTimeEntry>(company, 'time-entries')).toMatchObject(expected);
+    expect(await listItems(company.http, '/api/v1/time-entries')).toMatchObject(expected);
   });
 
   test('can be sent again', async ({ sendCrewIns }) => {
@@ -159,7 +155,7 @@ describe('a crew punch', () => {
       { rejectReason: 'NotOnCrew' },
       { syncState: 'Synced' },
     ]);
-    expect(await listItems<OfficeRejectedPunch>(company, 'rejected-punches')).toMatchObject([
+    expect(await listItems(company.http, '/api/v1/rejected-punches')).toMatchObject([
       { userId: colleague.id, leadName: LEAD_NAME },
     ]);
   });
@@ -177,7 +173,7 @@ describe('a crew punch', () => {
     );
     expect(foreign).toEqual({ ...unknown, id: foreign?.id, syncState: 'Rejected' });
     expect(await foreignWorker.getState()).toMatchObject({ entries: [], rejectedPunches: [] });
-    expect(await listItems<OfficeRejectedPunch>(company, 'rejected-punches')).toMatchObject([
+    expect(await listItems(company.http, '/api/v1/rejected-punches')).toMatchObject([
       { userId: lead.id },
       { userId: lead.id },
     ]);
@@ -209,8 +205,6 @@ test("erasing a lead erases their position from the crew's punches", async ({
 }) => {
   const lat = 52.521987;
   await sendCrewIns({ lat }, { lat, memberId: colleague.id });
-  const id = createId();
-  await readBody(lead.http.post('/deletion-requests', { id }));
-  await readBody(company.http.patch(`/api/v1/deletion-requests/${id}`, { status: 'Done' }));
+  await eraseWorker(company, lead);
   expect(listTablesContaining(server, lat)).toEqual([]);
 });

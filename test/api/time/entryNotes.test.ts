@@ -1,5 +1,6 @@
 import { addToInstant, MINUTE_MS, type PunchInput } from '@crewstamp/core';
 import { describe, expect } from 'vitest';
+import { runSql } from '../../support/databaseRows';
 import { START_INSTANT, type FakeServer } from '../../support/servers/fakeServer';
 import type { HttpClient } from '../../support/httpClient';
 import { buildInPunch, buildOutPunch } from '../../support/steps/punches';
@@ -18,8 +19,8 @@ function putNote(http: HttpClient, { id }: PunchInput, note: string) {
   return http.put(`/time-entries/${id}/note`, { note });
 }
 
-function approveEntries({ context: { database } }: FakeServer) {
-  return database.commit(() => database.run("UPDATE time_entries SET status = 'Approved'"));
+function approveEntries(server: FakeServer) {
+  return runSql(server, "UPDATE time_entries SET status = 'Approved'");
 }
 
 test('a note is stored as typed', async ({ worker, shift }) => {

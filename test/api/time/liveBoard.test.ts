@@ -1,18 +1,13 @@
 import { DAY_MS, HOUR_MS, MINUTE_MS } from '@crewstamp/core';
-import type {
-  DecisionCounts,
-  Page,
-  Presence,
-  PresenceSummary,
-  WeekHours,
-} from '@crewstamp/core/office';
+import type { DecisionCounts, Presence, PresenceSummary, WeekHours } from '@crewstamp/core/office';
 import { expect } from 'vitest';
 import type { TestCompany } from '../../support/company';
 import { buildExpense } from '../../support/steps/expenses';
 import { START_INSTANT } from '../../support/servers/fakeServer';
-import { readBody } from '../../support/httpClient';
+import { listItems, readBody } from '../../support/httpClient';
 import { createPendingDevice } from '../../support/steps/pendingDevices';
-import { buildInPunch, buildOutPunch, createId, moveNorth } from '../../support/steps/punches';
+import { requestDeletion } from '../../support/steps/privacy';
+import { buildInPunch, buildOutPunch, moveNorth } from '../../support/steps/punches';
 import { test } from '../../support/serverTest';
 import { createWorkOrder } from '../../support/steps/workOrders';
 
@@ -20,8 +15,8 @@ function getJson<Body>(company: TestCompany, path: string): Promise<Body> {
   return readBody(company.http.get<Body>(`/api/v1/${path}`));
 }
 
-async function listPresence(company: TestCompany, query = ''): Promise<Presence[]> {
-  return (await getJson<Page<Presence>>(company, `live-board/people?${query}`)).items;
+function listPresence(company: TestCompany, query = ''): Promise<Presence[]> {
+  return listItems(company.http, `/api/v1/live-board/people?${query}`);
 }
 
 async function getMinutesByDate(company: TestCompany): Promise<Record<string, number>> {
@@ -211,7 +206,7 @@ test('each kind of open decision is counted', async ({ server, company, site, wo
   ]);
   await createWorkOrder(server, site, worker);
   await readBody(worker.http.post('/expenses', buildExpense(site.clientId, START_INSTANT)));
-  await readBody(worker.http.post('/deletion-requests', { id: createId() }));
+  await requestDeletion(worker);
   expect(await getJson(company, 'decision-counts')).toEqual({
     pendingDevices: 1,
     entriesToReview: 1,

@@ -9,6 +9,7 @@ import type { TestWorker } from '../../support/company';
 import { readBody } from '../../support/httpClient';
 import { readPdfPages } from '../../support/pdf';
 import { test } from '../../support/phoneTest';
+import { voidEntry } from '../../support/steps/corrections';
 import { buildInPunch, buildOutPunch } from '../../support/steps/punches';
 import { expectApiError } from '../../support/serverTest';
 
@@ -105,9 +106,7 @@ test('a correction shows what changed, why, who made it and when', async ({
 
 test('a voided entry is listed as removed and adds no time', async ({ company, site, worker }) => {
   const [inResult] = await worker.sendPunches(buildShift(site, '06-02T06:00', '06-02T10:00'));
-  await readBody(
-    company.http.post(`/api/v1/time-entries/${inResult!.id}/void`, { reason: 'Day off' }),
-  );
+  await voidEntry(company, inResult!.id!, 'Day off');
   expect(await readOwnTimesheet(worker)).toMatch(/Total 0:00 0:00.*Removed: Tue, Jun 2/);
 });
 

@@ -1,25 +1,14 @@
 import { HOUR_MS } from '@crewstamp/core';
-import type { OfficeSite, OfficeTimeEntry, Page } from '@crewstamp/core/office';
+import type { OfficeTimeEntry } from '@crewstamp/core/office';
 import { expect } from 'vitest';
-import type { TestCompany, TestWorker } from '../../support/company';
+import type { TestCompany } from '../../support/company';
 import { START_INSTANT } from '../../support/servers/fakeServer';
-import { readBody } from '../../support/httpClient';
-import { buildInPunch, buildOutPunch } from '../../support/steps/punches';
+import { listItems } from '../../support/httpClient';
+import { buildInPunch, punchShift } from '../../support/steps/punches';
 import { test } from '../../support/serverTest';
 
-async function listEntries(company: TestCompany, query: string): Promise<OfficeTimeEntry[]> {
-  return (await readBody(company.http.get<Page<OfficeTimeEntry>>(`/api/v1/time-entries?${query}`)))
-    .items;
-}
-
-async function sendShift(
-  worker: TestWorker,
-  site: OfficeSite,
-  startAt: string,
-  endAt: string,
-): Promise<void> {
-  const inPunch = buildInPunch(site, startAt);
-  await worker.sendPunches([inPunch, buildOutPunch(inPunch, endAt)]);
+function listEntries(company: TestCompany, query: string): Promise<OfficeTimeEntry[]> {
+  return listItems(company.http, `/api/v1/time-entries?${query}`);
 }
 
 test.for([
@@ -33,7 +22,7 @@ test.for([
   'in %s, %s to %s is %i minutes under the date of the In',
   async ([timeZone, startAt, endAt, minutes, clockChangeMinutes], { company, worker, site }) => {
     await company.http.patch('/api/v1/company', { timeZone });
-    await sendShift(worker, site, startAt, endAt);
+    await punchShift(worker, site, { startAt, endAt });
     const workDate = startAt.slice(0, 10);
     expect(await listEntries(company, `from=${workDate}&to=${workDate}`)).toMatchObject([
       { workDate, minutes, clockChangeMinutes },
@@ -44,7 +33,10 @@ test.for([
 test("a person's zone takes precedence over the company's", async ({ company, worker, site }) => {
   const chicagoWorker = await company.createWorker({ timeZone: 'America/Chicago' });
   for (const person of [worker, chicagoWorker])
-    await sendShift(person, site, '2026-06-02T01:00:00Z', '2026-06-02T02:00:00Z');
+    await punchShift(person, site, {
+      startAt: '2026-06-02T01:00:00Z',
+      endAt: '2026-06-02T02:00:00Z',
+    });
   expect(await listEntries(company, 'to=2026-06-01')).toMatchObject([
     { userId: chicagoWorker.id, workDate: '2026-06-01' },
   ]);

@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
-import type { Invitation, Page, Webhook, WebhookDelivery } from '@crewstamp/core/office';
-import { readBody } from '../../support/httpClient';
+import type { Invitation, Webhook, WebhookDelivery } from '@crewstamp/core/office';
+import { listItems, readBody } from '../../support/httpClient';
 import { startLoopbackServer, TILE_PNG } from '../../support/servers/loopbackServers';
 import { takeMessage, waitUntil } from '../../support/waitUntil';
 import type { FaultSuite } from '../suite';
@@ -54,8 +54,7 @@ const webhook: Dependency = {
     // A second subscription gets the changes of the load, so that its backlog grows meanwhile.
     await readBody(http.post('/api/v1/webhooks', { url: input.url }));
     async function getDelivery(): Promise<WebhookDelivery | undefined> {
-      return (await readBody(http.get<Page<WebhookDelivery>>(`${webhookPath}/deliveries`)))
-        .items[0];
+      return (await listItems<WebhookDelivery>(http, `${webhookPath}/deliveries`))[0];
     }
 
     await readBody(http.post(`${webhookPath}/test`));

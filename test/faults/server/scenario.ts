@@ -4,6 +4,7 @@ import { createTestCompany, type TestCompany, type TestWorker } from '../../supp
 import { readBody, type HttpReply } from '../../support/httpClient';
 import { startServerProcess, type ServerProcess } from '../../support/servers/serverProcess';
 import { isRetryable, listLosses, startWriteLoad, type WriteLoad } from '../../support/writeLoad';
+import { printCount } from '../suite';
 
 const PHONE_COUNT = 16;
 /** Enough for every phone to have sent each kind of write. */
@@ -21,9 +22,9 @@ export interface Scenario {
 function printCounts({ writes, retries }: WriteLoad): void {
   for (const kind of ['punch', 'expense', 'photo']) {
     const count = writes.filter((write) => write.kind === kind).length;
-    console.log(`${count.toLocaleString('en').padStart(11)}  acknowledged writes checked: ${kind}`);
+    printCount(count, `acknowledged writes checked: ${kind}`);
   }
-  console.log(`${retries.length.toLocaleString('en').padStart(11)}  failed attempts retried`);
+  printCount(retries.length, 'failed attempts retried');
 }
 
 /**

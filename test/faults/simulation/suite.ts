@@ -1,6 +1,6 @@
 import { fork } from 'node:child_process';
 import { once } from 'node:events';
-import type { FaultSuite } from '../suite';
+import { printCount, type FaultSuite } from '../suite';
 import type { SimulationOptions, SimulationResult } from './simulate';
 
 /** Fixed, so that a seed always stands for the same run. */
@@ -35,8 +35,7 @@ function printCounts(title: string, countsPerRun: Record<string, number>[]): voi
     totals.set(name, (totals.get(name) ?? 0) + count);
   const sum = [...totals.values()].reduce((left, right) => left + right, 0);
   console.log(`\n${sum.toLocaleString('en')} ${title}`);
-  for (const [name, count] of [...totals].sort())
-    console.log(`${count.toLocaleString('en').padStart(11)}  ${name}`);
+  for (const [name, count] of [...totals].sort()) printCount(count, name);
 }
 
 function describeFailure({ seed, violations }: SimulationResult): string {

@@ -1,9 +1,8 @@
 import { deriveDeviceCode } from '@crewstamp/core';
-import type { JoinCode } from '@crewstamp/core/office';
 import { expect } from 'vitest';
 import { joinCompany, selectDeviceStatus } from '../../../frontend/services/access/deviceStatus';
-import { readBody } from '../../support/httpClient';
 import { getAccessStage, registerPhone, test } from '../../support/phoneTest';
+import { createJoinCode } from '../../support/steps/pendingDevices';
 
 test('a new install shows the code of its 256-bit install id', async ({ startPhone }) => {
   const phone = await startPhone();
@@ -42,7 +41,7 @@ test('a keychain read that throws costs neither identity nor session', async ({
 
 test('a join code makes the device Pending', async ({ company, startPhone }) => {
   const phone = await startPhone();
-  const { joinCode } = await readBody(company.http.post<JoinCode>('/api/v1/join-code'));
+  const joinCode = await createJoinCode(company);
   await joinCompany(phone, { joinCode, name: 'Van 2' });
   expect(selectDeviceStatus(phone.store.getState())).toBe('Pending');
 });

@@ -1,7 +1,6 @@
 import { expect } from 'vitest';
 import { requestDataDeletion } from '../../../frontend/services/deletionRequest';
 import { createExpenseDraft } from '../../../frontend/services/expenses/expenseOptions';
-import { selectExpenses } from '../../../frontend/services/expenses/expenseViews';
 import { addReceiptPhoto } from '../../../frontend/services/expenses/receiptPhotos';
 import { submitExpense } from '../../../frontend/services/expenses/submission';
 import { createJpeg } from '../../support/steps/expenses';
@@ -9,6 +8,7 @@ import { getRecords, reconnectPhone, scanSiteCode, test } from '../../support/ph
 import { encodeDataUri } from '../../support/platform/storage';
 import { createWorkOrder } from '../../support/steps/workOrders';
 import { listQueueItems } from '../queries';
+import { listExpenses } from './expenseTest';
 
 test.beforeEach(async ({ phone, site }) => {
   const { clientId } = site;
@@ -44,9 +44,9 @@ test("a resubmission arrives after a lost reply and a proxy's refusal", async ({
   server.proxy.injectFault('POST /expenses', { type: 'Fail', status: 403 }, 1);
   await reconnectPhone(phone);
   await phone.sync.runNow();
-  await submitExpense(phone, selectExpenses(getRecords(phone))[0]!);
+  await submitExpense(phone, listExpenses(phone)[0]!);
   await phone.sync.runNow();
-  expect(selectExpenses(getRecords(phone))).toMatchObject([
+  expect(listExpenses(phone)).toMatchObject([
     { status: 'Submitted', isPending: false, submitted: { revision: 2 } },
   ]);
 });

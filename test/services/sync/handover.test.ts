@@ -16,10 +16,6 @@ import { listOfficeEntries } from '../queries';
 
 const HANDED_OVER_ENTRIES = [{ flags: ['HandedOver'], status: 'NeedsReview' }];
 
-function revokeDevice(company: TestCompany, { id }: Device): Promise<unknown> {
-  return readBody(company.http.patch(`/api/v1/devices/${id}`, { status: 'Revoked' }));
-}
-
 function stopHandover(company: TestCompany, { id }: Device): Promise<unknown> {
   return readBody(company.http.post(`/api/v1/devices/${id}/stop-handover`));
 }
@@ -44,7 +40,7 @@ test("a deactivated user's queue is handed over", async ({ company, phone, perso
 });
 
 test("a revoked device's queue is handed over", async ({ company, phone }) => {
-  await revokeDevice(company, phone.device);
+  await company.revokeDevice(phone.device);
   await reconnectPhone(phone);
   expect(await listOfficeEntries(company)).toMatchObject(HANDED_OVER_ENTRIES);
 });
@@ -52,7 +48,7 @@ test("a revoked device's queue is handed over", async ({ company, phone }) => {
 test('a revoked device wipes itself and gets a new code', async ({ company, phone, person }) => {
   const { items, secrets, photos } = phone.platform.storage;
   photos.set('receipt.jpg', Buffer.from('receipt'));
-  await revokeDevice(company, phone.device);
+  await company.revokeDevice(phone.device);
   await reconnectPhone(phone);
   expect([...items.keys()].filter((key) => key.includes(person.id))).toEqual([]);
   expect([...secrets.keys(), ...photos.keys()]).toEqual(['installId']);
@@ -65,7 +61,7 @@ test('a revoked device locks, but keeps a queue that it cannot deliver yet', asy
   phone,
 }) => {
   server.proxy.injectFault('POST /punches', { type: 'Fail', status: 503 });
-  await revokeDevice(company, phone.device);
+  await company.revokeDevice(phone.device);
   await reconnectPhone(phone);
   expect(getAccessStage(phone)).toBe('Activation');
   expect(selectUnsentCount(phone.store.getState())).toBe(1);
@@ -77,14 +73,14 @@ test('a revoked device locks even when the status call fails', async ({
   phone,
 }) => {
   server.proxy.injectFault('GET /device/status', { type: 'Refuse' });
-  await revokeDevice(company, phone.device);
+  await company.revokeDevice(phone.device);
   await reconnectPhone(phone);
   expect(phone.store.getState().signedInUserId).toBeNull();
 });
 
 test("a proxy's 401 does not end a hand-over", async ({ server, company, phone }) => {
   server.proxy.injectFault('POST /', { type: 'Fail', status: 401 });
-  await revokeDevice(company, phone.device);
+  await company.revokeDevice(phone.device);
   await reconnectPhone(phone);
   server.proxy.clearFaults();
   await phone.sync.runNow();
@@ -98,7 +94,7 @@ test('an item that only a proxy refused is delivered before the wipe', async ({
 }) => {
   await requestDataDeletion(phone);
   server.proxy.injectFault('POST /deletion-requests', { type: 'Fail', status: 403 });
-  await revokeDevice(company, phone.device);
+  await company.revokeDevice(phone.device);
   await reconnectPhone(phone);
   server.proxy.clearFaults();
   await phone.sync.runNow();
@@ -106,7 +102,7 @@ test('an item that only a proxy refused is delivered before the wipe', async ({
 });
 
 test('a revoked device whose hand-over was stopped wipes itself', async ({ company, phone }) => {
-  await revokeDevice(company, phone.device);
+  await company.revokeDevice(phone.device);
   await stopHandover(company, phone.device);
   await reconnectPhone(phone);
   expect(await listOfficeEntries(company)).toEqual([]);

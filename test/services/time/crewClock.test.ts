@@ -1,7 +1,7 @@
 import { DAY_MS, HOUR_MS } from '@crewstamp/core';
 import { expect } from 'vitest';
 import { selectSitesById } from '../../../frontend/services/store/selectors';
-import { discardItem, selectQueueItems } from '../../../frontend/services/sync/queue';
+import { discardItem } from '../../../frontend/services/sync/queue';
 import { punchCrew } from '../../../frontend/services/time/crewActions';
 import { selectEntries } from '../../../frontend/services/time/entries';
 import type { PunchOutcome } from '../../../frontend/services/time/recordPunches';
@@ -13,6 +13,7 @@ import {
   scanSiteCode,
   test as phoneTest,
 } from '../../support/phoneTest';
+import { listQueueItems } from '../queries';
 
 interface CrewFixtures {
   member: TestWorker;
@@ -106,9 +107,9 @@ test('the lead can discard a rejected crew punch, which the server keeps', async
   server.clock.advance(HOUR_MS);
   await scanForCrew('In', job);
   await reconnectPhone(phone);
-  await discardItem(phone, selectQueueItems(getRecords(phone))[0]!.id);
+  await discardItem(phone, listQueueItems(phone)[0]!.id);
 
-  expect(selectQueueItems(getRecords(phone))).toEqual([]);
+  expect(listQueueItems(phone)).toEqual([]);
   expect((await member.getState()).rejectedPunches).toMatchObject([
     { rejectReason: 'NotCrewLead' },
   ]);

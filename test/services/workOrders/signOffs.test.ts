@@ -7,7 +7,6 @@ import {
 import { addSignOffPhoto } from '../../../frontend/services/signOffs/photos';
 import { submitSignOff } from '../../../frontend/services/signOffs/submission';
 import type { LocalSignOff } from '../../../frontend/services/store/records';
-import { selectQueueItems } from '../../../frontend/services/sync/queue';
 import { selectWorkOrders } from '../../../frontend/services/workOrders/workOrders';
 import { createJpeg } from '../../support/steps/expenses';
 import { getRecords, reconnectPhone } from '../../support/phoneTest';
@@ -15,6 +14,7 @@ import { encodeDataUri } from '../../support/platform/storage';
 import { buildSignOff, fetchJobReport } from '../../support/steps/signOffs';
 import { updateWorkOrder } from '../../support/steps/workOrders';
 import { test as orderTest } from '../expenses/expenseTest';
+import { listQueueItems } from '../queries';
 
 const DELIVERED = {
   customerName: 'Aoife Byrne',
@@ -56,9 +56,7 @@ test('a draft survives a restart with its signature and photos', async ({
 test('offline, a sign-off is queued and completes its order', async ({ phone, signOff }) => {
   phone.platform.network.goOffline();
   await submitSignOff(phone, signOff);
-  expect(selectQueueItems(getRecords(phone))).toMatchObject([
-    { kind: 'SignOff', syncState: 'Pending' },
-  ]);
+  expect(listQueueItems(phone)).toMatchObject([{ kind: 'SignOff', syncState: 'Pending' }]);
   expect(selectWorkOrders(getRecords(phone))).toMatchObject([{ status: 'Completed' }]);
 });
 
@@ -122,7 +120,5 @@ test('an unreadable photo does not hold back the others', async ({
   expect((await fetchJobReport(company, order.jobId)).signOffs).toMatchObject([
     { missingPhotoIds: [unreadablePhoto.id] },
   ]);
-  expect(selectQueueItems(getRecords(phone))).toMatchObject([
-    { rejection: { code: 'PhotoUnreadable' } },
-  ]);
+  expect(listQueueItems(phone)).toMatchObject([{ rejection: { code: 'PhotoUnreadable' } }]);
 });

@@ -1,5 +1,5 @@
 import { HOUR_MS } from '@crewstamp/core';
-import type { Invitation, JoinCode, OfficeSite } from '@crewstamp/core/office';
+import type { Invitation, OfficeSite } from '@crewstamp/core/office';
 import { createBillingSteps } from '../steps/billing';
 import { createTestCompany, type TestCompany, type TestWorker } from '../company';
 import { buildCorrectedTime, sendCorrectionRequest } from '../steps/corrections';
@@ -9,7 +9,8 @@ import { START_INSTANT, type FakeServer } from '../servers/fakeServer';
 import { readBody } from '../httpClient';
 import { setMileageRate } from '../steps/mileage';
 import { approveClean, closePeriod, FIRST_WEEK, getJuneTimes, setPayRules } from '../steps/payroll';
-import { createPendingDevice } from '../steps/pendingDevices';
+import { createJoinCode, createPendingDevice } from '../steps/pendingDevices';
+import { requestDeletion } from '../steps/privacy';
 import { buildInPunch, createId, punchShift } from '../steps/punches';
 import { buildAuthorizationRequest, readRedirectParameters } from '../signIn';
 import { buildSignOff, deliverSignOff } from '../steps/signOffs';
@@ -80,7 +81,7 @@ async function createSecrets(
     authorizationQuery: Object.fromEntries(new URL(path, server.url).searchParams),
     tokenRequest: { code, codeVerifier, installId: worker.device.installId },
     passwordLinkKey: new URL(setupUrl).searchParams.get('key'),
-    joinCode: (await readBody(http.post<JoinCode>('/api/v1/join-code'))).joinCode,
+    joinCode: await createJoinCode({ http }),
     tileKey: (await worker.getState()).tileKey,
   };
 }
@@ -101,8 +102,7 @@ export async function seedCompany(server: FakeServer, name: string) {
     buildSignOff(job.getOrderId(worker), { customerName: `${name} Customer` }),
   );
   const webhookId = await createRecord(company, 'webhooks', { url: `${server.url}/${name}` });
-  const deletionRequestId = createId();
-  await readBody(worker.http.post('/deletion-requests', { id: deletionRequestId }));
+  const deletionRequestId = await requestDeletion(worker);
 
   const ids = {
     company: company.id,

@@ -18,6 +18,8 @@ interface ServerProcessOptions extends ServerOptions {
 
 export interface ServerProcess extends TestServer {
   logLines: string[];
+  /** Resolves to the newest of `logLines` that contains `text`, parsed. */
+  waitForLogRecord<LogRecord>(text: string): Promise<LogRecord>;
   getProcessId(): number;
   /** Runs an `admin` command and resolves to its JSON output. Rejects with `code` and `stderr`. */
   runAdminCommand<Output>(args: string[], environment?: Record<string, string>): Promise<Output>;
@@ -91,6 +93,8 @@ export async function startServerProcess(
     ...infrastructure,
     clock: systemClock,
     logLines,
+    waitForLogRecord: async (text) =>
+      JSON.parse(await waitUntil(() => logLines.findLast((line) => line.includes(text)))),
     getProcessId: () => child.pid!,
     start,
     stop,

@@ -1,6 +1,7 @@
 import { addToInstant, MINUTE_MS, type ExpenseSubmission } from '@crewstamp/core';
 import type { NewStatement, OfficeSite, Statement, StatementPreview } from '@crewstamp/core/office';
 import type { TestCompany, TestWorker } from '../company';
+import { voidEntry } from './corrections';
 import { buildExpense, createApprovedExpense } from './expenses';
 import { readBody } from '../httpClient';
 import { interruptWrite } from '../interruptWrite';
@@ -60,8 +61,7 @@ export function createBillingSteps(
     },
     amendTime: (entryId, minutes, options) =>
       readBody(http.post(`/api/v1/time-entries/${entryId}/amend`, buildTime(minutes, options))),
-    voidTime: (entryId) =>
-      readBody(http.post(`/api/v1/time-entries/${entryId}/void`, { reason: 'Entered twice' })),
+    voidTime: (entryId) => voidEntry({ http }, entryId, 'Entered twice'),
     addExpense(overrides) {
       const expense = buildExpense(clientId, `${WORK_DATE}T12:00:00Z`, {
         kind: 'Invoiceable',

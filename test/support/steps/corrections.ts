@@ -47,3 +47,11 @@ export async function sendCorrectionRequest(
 export function getOfficeEntry(company: TestCompany, id: string): Promise<OfficeTimeEntry> {
   return readBody(company.http.get<OfficeTimeEntry>(`/api/v1/time-entries/${id}`));
 }
+
+export async function voidEntry(
+  { http }: Pick<TestCompany, 'http'>,
+  id: string,
+  reason: string,
+): Promise<void> {
+  await readBody(http.post(`/api/v1/time-entries/${id}/void`, { reason }));
+}

@@ -1,5 +1,5 @@
-import type { ImportQuery, ImportReport, ImportResource, Page } from '@crewstamp/core/office';
-import { readBody, type HttpClient, type HttpReply } from '../httpClient';
+import type { ImportQuery, ImportReport, ImportResource } from '@crewstamp/core/office';
+import { listItems, readBody, type HttpClient, type HttpReply } from '../httpClient';
 
 interface Sender {
   http: HttpClient;
@@ -30,11 +30,8 @@ export function previewImport(
   return runImport(sender, resource, file, { dryRun: true });
 }
 
-export async function listRecords<Item>(
-  { http }: Sender,
-  resource: ImportResource,
-): Promise<Item[]> {
-  return (await readBody(http.get<Page<Item>>(`/api/v1/${resource}`))).items;
+export function listRecords<Item>({ http }: Sender, resource: ImportResource): Promise<Item[]> {
+  return listItems(http, `/api/v1/${resource}`);
 }
 
 export function generateCsv(

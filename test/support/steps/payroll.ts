@@ -5,8 +5,8 @@ import type {
   PayrollPreview,
   PayRulesInput,
 } from '@crewstamp/core/office';
-import Papa from 'papaparse';
 import type { TestCompany } from '../company';
+import { parseCsvRecords } from '../csv';
 import { readBody } from '../httpClient';
 
 type Office = Pick<TestCompany, 'http'>;
@@ -52,8 +52,6 @@ export async function downloadFile(
   return (await request).bytes;
 }
 
-/** Resolves to the rows of a CSV file, keyed by its header. */
 export async function downloadRows(office: Office, batch: PayrollBatch, type?: PayrollFileType) {
-  const text = (await downloadFile(office, batch, type)).toString();
-  return Papa.parse<Record<string, string>>(text, { header: true, skipEmptyLines: true }).data;
+  return parseCsvRecords(await downloadFile(office, batch, type));
 }

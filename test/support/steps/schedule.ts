@@ -5,12 +5,11 @@ import type {
   NewJob,
   NewWorkOrder,
   OfficeWorkOrder,
-  Page,
   WorkOrderChange,
 } from '@crewstamp/core/office';
 import { systemClock } from '../clock';
 import type { TestCompany, TestWorker } from '../company';
-import { readBody, type HttpReply } from '../httpClient';
+import { listItems, readBody, type HttpReply } from '../httpClient';
 
 /** Monday, 08:00 to 12:00 in Berlin. */
 export const JOB_DEFAULTS = {
@@ -41,8 +40,7 @@ export function createScheduleClient(
     postJob: (overrides) =>
       http.post('/api/v1/jobs', { ...defaults, assigneeIds: [assignee.id], ...overrides }),
     patchJob: (id, change) => http.patch(`/api/v1/jobs/${id}`, change),
-    listOrders: async (query = '') =>
-      (await readBody(http.get<Page<OfficeWorkOrder>>(`/api/v1/work-orders?${query}`))).items,
+    listOrders: (query = '') => listItems(http, `/api/v1/work-orders?${query}`),
   };
 }
 

@@ -1,7 +1,7 @@
-import { renderBrandedPdf } from '@crewstamp/backend/views/pdf/layout';
-import { drawTable } from '@crewstamp/backend/views/pdf/table';
 import { expect, test } from 'vitest';
-import { readPdfPages } from '../support/pdf';
+import { readPdfPages } from '../../../../test/support/pdf';
+import { renderBrandedPdf } from './layout';
+import { drawTable } from './table';
 
 const FRAME = {
   companyName: 'Acme',

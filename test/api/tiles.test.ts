@@ -1,15 +1,15 @@
 import { readdir } from 'node:fs/promises';
 import type { RequestListener } from 'node:http';
 import path from 'node:path';
+import { pruneTileFiles } from '@crewstamp/backend/services/external/tileFiles';
+import { createHttpTileSource } from '@crewstamp/backend/services/external/tileSource';
 import { DAY_MS, SECOND_MS, TILE_MAX_AGE_MS } from '@crewstamp/core';
 import type { OfficeSession } from '@crewstamp/core/office';
 import { describe, expect, onTestFinished } from 'vitest';
-import type { FakeServer } from '../../../test/support/servers/fakeServer';
-import { createHttpClient, readBody, type HttpReply } from '../../../test/support/httpClient';
-import { startLoopbackServer, TILE_PNG } from '../../../test/support/servers/loopbackServers';
-import { expectApiError, test as serverTest } from '../../../test/support/serverTest';
-import { pruneTileFiles } from '../services/external/tileFiles';
-import { createHttpTileSource } from '../services/external/tileSource';
+import type { FakeServer } from '../support/servers/fakeServer';
+import { createHttpClient, readBody, type HttpReply } from '../support/httpClient';
+import { startLoopbackServer, TILE_PNG } from '../support/servers/loopbackServers';
+import { expectApiError, test as serverTest } from '../support/serverTest';
 
 interface TileFixtures {
   tileKey: string;
@@ -73,9 +73,7 @@ describe('the tile key', () => {
   });
 
   test('ends when the device is revoked', async ({ company, worker, getTile }) => {
-    await readBody(
-      company.http.patch(`/api/v1/devices/${worker.device.id}`, { status: 'Revoked' }),
-    );
+    await company.revokeDevice(worker.device);
     expectApiError(await getTile(), 'Unauthenticated');
   });
 
