@@ -9,8 +9,11 @@ export type NameTable = 'users' | 'clients' | 'sites';
 export interface SearchField {
   /** The table that holds the text in its `search_text`. */
   table: IndexedTable;
-  /** Returns a condition on a row of the list: the field contains `word`. */
-  buildCondition(word: SearchWord): string;
+  /**
+   * Returns a condition on a row of the list: the field contains `word`. With `isSparse`, few of the
+   * rows that it tests are expected to match the whole search.
+   */
+  buildCondition(word: SearchWord, isSparse: boolean): string;
   /**
    * Returns a query for the rowids of the list whose field can contain all of `words`. It takes the
    * `@candidates` of `table` for these words, and ends with its WHERE clause.
@@ -59,13 +62,16 @@ export function defineNameField(
 ): SearchField {
   return {
     table,
-    // When many names match, a page is full after fewer lookups than listing those names would take.
-    buildCondition(word) {
+    buildCondition(word, isSparse) {
       const parameter = getCandidatesParameter(table, word);
+      const isListed = `${column} IN ${buildMatchingIdsQuery(table, [word], parameter)}`;
+      // The unary plus keeps the planner on the index that the list has chosen.
+      if (isSparse) return `+${isListed}`;
+      // When many names match, a page is full after fewer lookups than listing those names would take.
       return `iif(@${parameter} IS NULL,
         (SELECT ${buildWordsCondition('named.search_text', [word])}
          FROM ${table} AS named WHERE named.id = ${column}),
-        ${column} IN ${buildMatchingIdsQuery(table, [word], parameter)})`;
+        ${isListed})`;
     },
     buildRowsQuery: (words) => `
       SELECT ${listTable}.rowid FROM ${buildMatchingIdsQuery(table, words)} AS named

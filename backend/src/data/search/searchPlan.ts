@@ -13,8 +13,8 @@ import {
 } from './searchIndex';
 import { getWordParameters, splitSearchWords, type SearchWord } from './searchWords';
 
-/** The number of distributions is exponential in this. Further words only filter the rows. */
-const MAX_DISTRIBUTED_WORD_COUNT = 3;
+/** Each word multiplies the distributions. Above this count, further words only filter the rows. */
+const MAX_DISTRIBUTION_COUNT = 32;
 
 /** Words that all stand in the text of one row of `table`. */
 interface Term {
@@ -59,7 +59,8 @@ function listDistributions(
   words: readonly SearchWord[],
 ): Term[][] {
   let distributions: Term[][] = [[]];
-  for (const word of words.slice(0, MAX_DISTRIBUTED_WORD_COUNT)) {
+  for (const word of words) {
+    if (distributions.length > MAX_DISTRIBUTION_COUNT) break;
     distributions = distributions.flatMap((terms) =>
       tables.flatMap((table) => {
         const earlierWords = terms.find((term) => term.table === table)?.words ?? [];
@@ -89,8 +90,9 @@ function findTermCandidates(
   if (terms.some(({ table, candidates }) => table === list.table && !candidates)) return undefined;
   const maxCount = list.table ? getMaxCandidateCount(database, list.table) : MAX_CANDIDATE_COUNT;
   const rowIds: number[] = [];
-  for (const field of list.fields) {
-    for (const term of terms.filter(({ table }) => table === field.table)) {
+  // A term with more words has a larger share of matches, so it exceeds `maxCount` sooner.
+  for (const term of terms.toSorted((left, right) => right.words.length - left.words.length)) {
+    for (const field of list.fields.filter(({ table }) => table === term.table)) {
       const candidates = findCandidates(
         database,
         [`${field.buildRowsQuery(term.words)} AND ${getCondition(term)}`],
@@ -132,8 +134,12 @@ export function planSearch<Filter extends { companyId: string; search?: string }
     ...getWordParameters(words),
     ...Object.fromEntries(nameCandidates),
   };
+  const spansFields = distributions.some((terms) => terms.length > 1);
   const condition = words
-    .map((word) => `(${list.fields.map((field) => field.buildCondition(word)).join(' OR ')})`)
+    .map(
+      (word) =>
+        `(${list.fields.map((field) => field.buildCondition(word, spansFields)).join(' OR ')})`,
+    )
     .join(' AND ');
   const candidates = findTermCandidates(
     database,
