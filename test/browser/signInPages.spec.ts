@@ -27,3 +27,19 @@ test('a worker resets a forgotten password on accessible pages', async ({
 
   await expect(page.getByRole('heading', { name: 'Password saved' })).toBeVisible();
 });
+
+test('the password reset leads back to the same authorization request', async ({
+  company,
+  phonePage: page,
+}) => {
+  const { path } = buildAuthorizationRequest((await company.createDevice()).code);
+  await page.goto(path);
+  await page.getByRole('link', { name: 'Forgot your password?' }).click();
+  await page.getByLabel('E-mail address').fill('nobody@example.com');
+  await page.getByRole('button', { name: 'Send the link' }).click();
+  await expect(page.getByRole('heading', { name: 'Check your e-mail' })).toBeVisible();
+
+  await page.getByRole('link', { name: 'Back to sign-in' }).click();
+
+  await expect(page).toHaveURL(path);
+});

@@ -13,20 +13,21 @@ export interface SignInPage {
   invalidField?: 'email' | 'password';
   canSendEmail: boolean;
   canSendSms: boolean;
+  forgotPasswordUrl: string;
+}
+
+export interface PageLink {
+  href: string;
+  label: MessageKey;
 }
 
 /** A template's name with the values that it reads. */
 export type Page = { title: MessageKey } & (
   | SignInPage
   | { template: 'enterCode'; email: string; channel: CodeChannel; isInvalid: boolean }
-  | { template: 'forgotPassword'; email: string; isInvalid: boolean }
+  | { template: 'forgotPassword'; email: string; isInvalid: boolean; link?: PageLink }
   | { template: 'setPassword'; email: string; companyName: string; isInvalid: boolean }
-  | {
-      template: 'message';
-      text: MessageKey;
-      email?: string;
-      link?: { href: string; label: MessageKey };
-    }
+  | { template: 'message'; text: MessageKey; email?: string; link?: PageLink }
 );
 
 const templates = new Eta({ views: TEMPLATES_DIRECTORY, cache: true });

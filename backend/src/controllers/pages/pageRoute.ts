@@ -1,4 +1,5 @@
 import type { ApiErrorCode } from '@crewstamp/core';
+import type { Request } from 'express';
 import type { MessageKey } from '../../services/i18n';
 import { renderPage, type Page } from '../../views/pages';
 import { prepareErrorResponse } from '../errorHandler';
@@ -14,11 +15,19 @@ interface PageRoute<Body> extends Pick<
   handle(input: RouteInput<'public', unknown, unknown, Body>): PageResult | Promise<PageResult>;
 }
 
+export const SIGN_IN_PATH = '/auth/sign-in';
+export const FORGOT_PASSWORD_PATH = '/auth/forgot-password';
+
 const PROBLEM_MESSAGES: Partial<Record<ApiErrorCode, MessageKey>> = {
   InvalidInput: 'access.problem.invalidLink',
   DeviceNotRegistered: 'access.problem.deviceNotRegistered',
   RateLimited: 'access.problem.rateLimited',
 };
+
+/** Returns `path` with the query of `request`, which holds the app's authorization request. */
+export function appendRequestQuery(path: string, request: Request): string {
+  return path + request.originalUrl.replace(/^[^?]*/, '');
+}
 
 /** Defines a route that answers with HTML, also when its handler throws. */
 export function definePageRoute<Body>(route: PageRoute<Body>): Route {

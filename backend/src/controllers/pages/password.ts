@@ -10,24 +10,16 @@ import {
   type LinkAccount,
 } from '../../services/access/passwordLinks';
 import { parseInput } from '../../services/errors';
-import type { Page } from '../../views/pages';
+import type { Page, PageLink } from '../../views/pages';
 import { getRequestLanguage } from '../language';
 import { getClientAddress, type Route } from '../route';
-import { definePageRoute, type PageResult } from './pageRoute';
-
-const FORGOT_PASSWORD_PATH = '/auth/forgot-password';
-const FORGOT_PASSWORD_FORM = {
-  template: 'forgotPassword',
-  title: 'access.forgotPassword.title',
-} as const;
-
-const NO_MAILER_RESULT: PageResult = {
-  page: {
-    template: 'message',
-    title: 'access.forgotPassword.title',
-    text: 'access.forgotPassword.askAdministrator',
-  },
-};
+import {
+  appendRequestQuery,
+  definePageRoute,
+  FORGOT_PASSWORD_PATH,
+  SIGN_IN_PATH,
+  type PageResult,
+} from './pageRoute';
 
 const EXPIRED_LINK_RESULT: PageResult = {
   status: 410,
@@ -43,6 +35,31 @@ const linkQuerySchema = z.object({ key: z.string() });
 
 function readLinkKey(request: Request): string {
   return parseInput(linkQuerySchema, request.query).key;
+}
+
+/** The app's sign-in window has no back button. Other visitors have no `device` and get no link. */
+function buildSignInLink(request: Request): PageLink | undefined {
+  if (!request.query.device) return undefined;
+  return { href: appendRequestQuery(SIGN_IN_PATH, request), label: 'access.forgotPassword.back' };
+}
+
+function buildForgotPasswordPage(request: Request, email: string, isInvalid: boolean): Page {
+  return {
+    template: 'forgotPassword',
+    title: 'access.forgotPassword.title',
+    email,
+    isInvalid,
+    link: buildSignInLink(request),
+  };
+}
+
+function buildNoMailerPage(request: Request): Page {
+  return {
+    template: 'message',
+    title: 'access.forgotPassword.title',
+    text: 'access.forgotPassword.askAdministrator',
+    link: buildSignInLink(request),
+  };
 }
 
 function buildSetPasswordPage({ email, companyName }: LinkAccount, isInvalid: boolean): Page {
@@ -75,10 +92,11 @@ export const passwordPageRoutes: Route[] = [
     method: 'get',
     path: FORGOT_PASSWORD_PATH,
     summary: 'Show the form that asks for a password reset link',
-    handle: ({ context }) =>
-      context.mailer
-        ? { page: { ...FORGOT_PASSWORD_FORM, email: '', isInvalid: false } }
-        : NO_MAILER_RESULT,
+    handle: ({ context, request }) => ({
+      page: context.mailer
+        ? buildForgotPasswordPage(request, '', false)
+        : buildNoMailerPage(request),
+    }),
   }),
   definePageRoute({
     method: 'post',
@@ -86,13 +104,9 @@ export const passwordPageRoutes: Route[] = [
     summary: 'E-mail a password reset link',
     body: z.object({ email: z._default(z.string(), '') }),
     async handle({ context, request, body }) {
-      if (!context.mailer) return NO_MAILER_RESULT;
+      if (!context.mailer) return { page: buildNoMailerPage(request) };
       const email = emailSchema.safeParse(body.email).data;
-      if (!email)
-        return {
-          status: 400,
-          page: { ...FORGOT_PASSWORD_FORM, email: body.email, isInvalid: true },
-        };
+      if (!email) return { status: 400, page: buildForgotPasswordPage(request, body.email, true) };
       await requestPasswordReset(context, {
         email,
         address: getClientAddress(request),
@@ -104,6 +118,7 @@ export const passwordPageRoutes: Route[] = [
           title: 'access.forgotPassword.sentTitle',
           text: 'access.forgotPassword.sent',
           email,
+          link: buildSignInLink(request),
         },
       };
     },

@@ -13,9 +13,13 @@ import { parseInput } from '../../services/errors';
 import type { Page, SignInPage } from '../../views/pages';
 import { getRequestLanguage } from '../language';
 import { getClientAddress, type Route } from '../route';
-import { definePageRoute, type PageResult } from './pageRoute';
-
-const path = '/auth/sign-in';
+import {
+  appendRequestQuery,
+  definePageRoute,
+  FORGOT_PASSWORD_PATH,
+  SIGN_IN_PATH,
+  type PageResult,
+} from './pageRoute';
 
 const authorizationQuerySchema = z.object({
   device: shortCodeSchema,
@@ -48,6 +52,7 @@ function readAuthorization(context: ServerContext, request: Request): Authorizat
 
 function buildSignInPage(
   context: ServerContext,
+  request: Request,
   email = '',
   invalidField?: SignInPage['invalidField'],
 ): Page {
@@ -58,6 +63,7 @@ function buildSignInPage(
     invalidField,
     canSendEmail: context.mailer !== null,
     canSendSms: context.smsSender !== null,
+    forgotPasswordUrl: appendRequestQuery(FORGOT_PASSWORD_PATH, request),
   };
 }
 
@@ -68,7 +74,7 @@ async function submitSignInForm(
 ): Promise<PageResult> {
   const authorization = readAuthorization(context, request);
   const email = emailSchema.safeParse(form.email).data;
-  if (!email) return { status: 400, page: buildSignInPage(context, form.email, 'email') };
+  if (!email) return { status: 400, page: buildSignInPage(context, request, form.email, 'email') };
 
   const address = getClientAddress(request);
   const channel = form.sendCodeBy ?? form.channel;
@@ -99,22 +105,22 @@ async function submitSignInForm(
   });
   return redirectTo
     ? { redirectTo }
-    : { status: 401, page: buildSignInPage(context, email, 'password') };
+    : { status: 401, page: buildSignInPage(context, request, email, 'password') };
 }
 
 export const signInPageRoutes: Route[] = [
   definePageRoute({
     method: 'get',
-    path,
+    path: SIGN_IN_PATH,
     summary: 'Show the sign-in page of a registered device',
     handle({ context, request }) {
       readAuthorization(context, request);
-      return { page: buildSignInPage(context) };
+      return { page: buildSignInPage(context, request) };
     },
   }),
   definePageRoute({
     method: 'post',
-    path,
+    path: SIGN_IN_PATH,
     summary: 'Sign in with a password or a one-time code, or ask for a code',
     body: signInFormSchema,
     handle: ({ context, request, body }) => submitSignInForm(context, request, body),

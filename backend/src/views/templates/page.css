@@ -49,6 +49,7 @@ body {
     system-ui,
     sans-serif;
   text-align: center;
+  text-wrap: balance;
   overflow-wrap: anywhere;
 }
 header {
@@ -59,7 +60,6 @@ header {
 }
 header p {
   margin: 0;
-  text-wrap: balance;
 }
 .brand {
   font-size: 2rem;
@@ -75,7 +75,6 @@ main {
 }
 main > p {
   color: var(--muted);
-  text-wrap: balance;
 }
 .mark {
   display: block;
