@@ -30,6 +30,9 @@ export function ActivationScreen(): ReactElement {
   const [isJoining, setIsJoining] = useState(false);
   const hero = { headline: t('headline'), tagline: t('tagline') };
   const isJoinFormVisible = isJoining && status === 'Unregistered';
+  // A registered device reaches this screen only when its status request is answered with 403.
+  const isNetworkBlocked = status === 'Registered';
+  const instructions = t(`activation.instructions.${status}`);
 
   useEffect(() => {
     if (Platform.OS !== 'android' || !isJoinFormVisible) return;
@@ -60,7 +63,11 @@ export function ActivationScreen(): ReactElement {
           <StatusChip label={t(`activation.statuses.${status}`)} tone={tone} />
         </View>
       </View>
-      <MutedText style={styles.centered}>{t(`activation.instructions.${status}`)}</MutedText>
+      {isNetworkBlocked ? (
+        <Notice tone="attention" message={instructions} />
+      ) : (
+        <MutedText style={styles.centered}>{instructions}</MutedText>
+      )}
       {status === 'Revoked' && unsentCount > 0 && (
         <Notice
           tone="attention"
@@ -68,7 +75,7 @@ export function ActivationScreen(): ReactElement {
           message={t('activation.handover', { count: unsentCount })}
         />
       )}
-      {hasFailed && <Notice tone="error" message={t('errors:offline')} />}
+      {hasFailed && !isNetworkBlocked && <Notice tone="error" message={t('errors:offline')} />}
       <Button
         icon="refresh"
         label={t('activation.checkAgain')}

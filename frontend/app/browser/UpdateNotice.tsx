@@ -15,7 +15,7 @@ export function UpdateNotice({
   const { isUpdateReady } = useStore(offlineCache.updateStore);
   if (!isUpdateReady) return null;
   return (
-    <Notice icon="update" title={t('update.title')} message={t('update.message')}>
+    <Notice tone="neutral" icon="update" title={t('update.title')} message={t('update.message')}>
       <Button label={t('update.apply')} onPress={() => window.location.reload()} />
     </Notice>
   );

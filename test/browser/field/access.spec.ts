@@ -131,3 +131,16 @@ test('a revoked device hands over its punch before it wipes itself', async ({
   expect(await page.evaluate(() => Object.keys(localStorage))).toEqual(['crewstamp.installId']);
   await expectServerEntries(await company.signInWorker(worker), [{ flags: ['HandedOver'] }]);
 });
+
+test('a network that answers with 403 gets one explanation', async ({
+  company,
+  phonePage: page,
+}) => {
+  await activateDevice(page, company);
+  await page.route('**/device/status?*', (route) => route.fulfill({ status: 403 }));
+
+  await page.reload();
+
+  await expect(page.getByRole('status')).toContainText('This network is blocking Crewstamp.');
+  await expect(page.getByRole('alert')).toBeHidden();
+});

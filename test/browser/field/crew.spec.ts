@@ -50,6 +50,20 @@ test('the office names another lead, and the board shows it', async ({ page, com
   await expect(page.getByRole('row').filter({ hasText: 'Jörg Brandt' })).toContainText('Lead');
 });
 
+test('the crew clock lists the lead first', async ({ phonePage: page, company, site }) => {
+  const lead = await company.createWorker({ displayName: 'Zofia Nowak' });
+  const member = await company.createPerson({ displayName: 'Jörg Brandt' });
+  const job = await createCrewJob(company, site, lead, [member], {
+    startAt: toWorkInstant('08:00'),
+    endAt: toWorkInstant('16:00'),
+  });
+  await openSignedIn(page, lead);
+
+  await page.goto(`/app/crew/${job.getOrderId(lead)}`);
+
+  await expect(page.getByRole('checkbox')).toContainText(['You', 'Jörg Brandt']);
+});
+
 for (const firstToSync of ['lead', 'member']) {
   test(`a crew's offline day reaches payroll when the ${firstToSync} syncs first`, async ({
     openPhonePage,

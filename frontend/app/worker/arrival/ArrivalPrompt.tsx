@@ -6,8 +6,9 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Button } from '../../../components/buttons/Button';
 import { IconButton } from '../../../components/buttons/IconButton';
 import { Row } from '../../../components/layouts/Row';
-import { CONTENT_WIDTHS, SPACING } from '../../../constants/theme';
+import { CONTENT_WIDTHS, DRAWER_WIDTH, SPACING } from '../../../constants/theme';
 import { createThemedStyles } from '../../../hooks/useAppTheme';
+import { useBreakpoint } from '../../../hooks/useBreakpoint';
 
 interface ArrivalPromptProps {
   siteName: string;
@@ -20,8 +21,16 @@ export function ArrivalPrompt({ siteName, onAccept, onDismiss }: ArrivalPromptPr
   const { t } = useTranslation(['arrival', 'notifications']);
   const styles = useStyles();
   const insets = useSafeAreaInsets();
+  const isDrawerPermanent = useBreakpoint('wide');
   return (
-    <View role="status" aria-live="polite" style={[styles.bar, { paddingBottom: insets.bottom }]}>
+    <View
+      role="status"
+      aria-live="polite"
+      style={[
+        styles.bar,
+        { paddingBottom: insets.bottom, paddingLeft: isDrawerPermanent ? DRAWER_WIDTH : 0 },
+      ]}
+    >
       <Row style={styles.content}>
         <Text variant="titleSmall" numberOfLines={4} style={styles.message}>
           {t('notifications:arrival.title', { site: siteName })}
@@ -47,7 +56,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
   // The message takes the spare width. The actions fill a line only after they have wrapped.
   message: {
     flexGrow: 100,
-    flexBasis: 152,
+    flexBasis: 240,
     marginRight: SPACING.sm,
     color: colors.onPrimaryContainer,
   },

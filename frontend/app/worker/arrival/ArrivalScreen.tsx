@@ -1,13 +1,13 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { Text } from 'react-native-paper';
 import { Button } from '../../../components/buttons/Button';
 import { IconDisc } from '../../../components/icons/IconDisc';
 import { EmptyState } from '../../../components/feedback/EmptyState';
+import { Heading } from '../../../components/layouts/Heading';
 import { MutedText } from '../../../components/layouts/MutedText';
 import { Screen } from '../../../components/layouts/Screen';
-import { MAX_HEADING_FONT_SCALE, SPACING } from '../../../constants/theme';
+import { SPACING } from '../../../constants/theme';
 import { useActiveSite, useArrivalPrompt } from '../../../hooks/worker/sites/arrival';
 import { useLivePosition } from '../../../hooks/worker/device/useLivePosition';
 import { GpsClockIn } from '../map/GpsClockIn';
@@ -44,15 +44,9 @@ export function ArrivalScreen({ route, navigation }: WorkerScreenProps<'Arrival'
       <View style={styles.column}>
         <View style={styles.summary}>
           <IconDisc icon="map-marker-radius-outline" size={96} />
-          <Text
-            role="heading"
-            aria-level={2}
-            variant="headlineMedium"
-            maxFontSizeMultiplier={MAX_HEADING_FONT_SCALE}
-            style={styles.name}
-          >
+          <Heading variant="headlineSmall" style={styles.name}>
             {site.name}
-          </Text>
+          </Heading>
           <MutedText variant="bodyLarge" style={styles.address}>
             {site.address}
           </MutedText>

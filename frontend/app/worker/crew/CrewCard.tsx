@@ -7,13 +7,14 @@ import { Card } from '../../../components/layouts/Card';
 import { Row } from '../../../components/layouts/Row';
 import { StatusChip } from '../../../components/feedback/StatusChip';
 import { CrewClockButton } from './CrewClockButton';
+import { sortLeadFirst } from './sortLeadFirst';
 
 export function CrewCard({ order }: { order: WorkOrder }): ReactElement | null {
   const { t } = useTranslation('crew');
   if (!order.crew) return null;
   return (
     <Card title={t('title')}>
-      {order.crew.map(({ userId, name, isLead }) => (
+      {sortLeadFirst(order.crew).map(({ userId, name, isLead }) => (
         <Row key={userId} style={styles.member}>
           <Text variant="bodyLarge" style={styles.name}>
             {userId === order.assigneeId ? t('you') : name}

@@ -2,9 +2,8 @@ import { isLedByAssignee, type WorkOrder } from '@crewstamp/core';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 import { Button } from '../../../components/buttons/Button';
-import { ButtonRow } from '../../../components/buttons/ButtonRow';
 import { Checkbox } from '../../../components/forms/Checkbox';
 import { ChoiceChips } from '../../../components/forms/ChoiceChips';
 import { Card } from '../../../components/layouts/Card';
@@ -12,15 +11,16 @@ import { EmptyState } from '../../../components/feedback/EmptyState';
 import { MutedText } from '../../../components/layouts/MutedText';
 import { PageHeading } from '../../../components/layouts/PageHeading';
 import { Screen } from '../../../components/layouts/Screen';
-import { SPACING } from '../../../constants/theme';
 import { usePunchFlow } from '../../../contexts/PunchFlowContext';
 import { useFormat } from '../../../hooks/useFormat';
 import { useClockActions, useSiteName } from '../../../hooks/worker/time/clock';
 import { useCrewSelection } from '../../../hooks/worker/time/crew';
 import { useWorkOrder } from '../../../hooks/worker/workOrders';
 import type { CrewPunchRequest } from '../../../services/time/crewActions';
-import { usePunchMethods, type PunchMethodOption } from '../punch/punchMethods';
+import { MethodButtons } from '../punch/MethodButtons';
+import type { PunchMethodOption } from '../punch/punchMethods';
 import type { WorkerNavigation, WorkerScreenProps } from '../routes';
+import { sortLeadFirst } from './sortLeadFirst';
 
 interface CrewControlsProps {
   request: CrewPunchRequest;
@@ -28,11 +28,10 @@ interface CrewControlsProps {
 }
 
 function CrewControls({ request, includesLead }: CrewControlsProps): ReactElement {
-  const { t } = useTranslation(['crew', 'clock']);
+  const { t } = useTranslation('crew');
   const navigation = useNavigation<WorkerNavigation>();
   const { runPunch, confirmShiftEnd } = usePunchFlow();
   const { punchCrew } = useClockActions();
-  const otherMethods = usePunchMethods('ScanQr');
   const { action, workOrderId, memberIds } = request;
   const isDisabled = memberIds.length === 0;
 
@@ -55,29 +54,7 @@ function CrewControls({ request, includesLead }: CrewControlsProps): ReactElemen
     if (includesLead) confirmShiftEnd(openScreen);
     else openScreen();
   };
-  return (
-    <View style={styles.controls}>
-      <Button
-        isLarge
-        isDisabled={isDisabled}
-        icon="qrcode-scan"
-        label={t('clock:screens.ScanQr')}
-        onPress={() => openMethod('ScanQr')}
-      />
-      <ButtonRow isAlwaysFilled>
-        {otherMethods.map(({ screen, icon }) => (
-          <Button
-            key={screen}
-            mode="tonal"
-            icon={icon}
-            isDisabled={isDisabled}
-            label={t(`clock:screens.${screen}`)}
-            onPress={() => openMethod(screen)}
-          />
-        ))}
-      </ButtonRow>
-    </View>
-  );
+  return <MethodButtons isDisabled={isDisabled} onSelect={openMethod} />;
 }
 
 function CrewClock({ order }: { order: WorkOrder }): ReactElement {
@@ -104,7 +81,7 @@ function CrewClock({ order }: { order: WorkOrder }): ReactElement {
       />
       <Card title={t('selected', { selected: selectedIds.length, total: members.length })}>
         <View>
-          {members.map((member) => (
+          {sortLeadFirst(members).map((member) => (
             <Checkbox
               key={member.userId}
               label={member.isLead ? t('you') : member.name}
@@ -133,7 +110,3 @@ export function CrewClockScreen({ route }: WorkerScreenProps<'CrewClock'>): Reac
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({
-  controls: { gap: SPACING.sm },
-});

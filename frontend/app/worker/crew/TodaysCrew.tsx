@@ -19,7 +19,12 @@ export function TodaysCrew({ state }: { state: ClockState }): ReactElement {
       {ledOrder && <CrewClockButton workOrderId={ledOrder.id} />}
       {state.status === 'Off' && leadName ? (
         <Notice tone="neutral" icon="account-multiple" message={t('unknownIn', { name: leadName })}>
-          <Button mode="outlined" label={t('actions.Out')} onPress={openClockOutChoice} />
+          <Button
+            mode="outlined"
+            tone="neutral"
+            label={t('actions.Out')}
+            onPress={openClockOutChoice}
+          />
         </Notice>
       ) : null}
     </>

@@ -29,6 +29,7 @@ export function MapScreen({ route }: DrawerScreenProps<WorkerDrawerParams, 'Map'
   const { focus, focusArea } = useMapFocus(sites, position, route.params);
   const [isFinderOpen, setIsFinderOpen] = useState(false);
   const [selectedSiteId, setSelectedSiteId] = useState<string | null>(null);
+  const hasSites = sites.length > 0;
   const selectedSite = sites.find(({ id }) => id === selectedSiteId);
 
   const markers = useMemo(
@@ -50,24 +51,27 @@ export function MapScreen({ route }: DrawerScreenProps<WorkerDrawerParams, 'Map'
 
   return (
     <View role="main" style={styles.screen}>
-      {(failure || !isOnline || sites.length === 0) && (
+      {(failure || !isOnline || !hasSites) && (
         <ScrollView style={styles.noticeArea} contentContainerStyle={styles.notices}>
-          <LocationNotice {...livePosition} />
-          {!isOnline && <Notice tone="neutral" icon="cloud-off-outline" message={t('offline')} />}
-          {sites.length === 0 && (
+          {hasSites ? (
+            <LocationNotice {...livePosition} />
+          ) : (
             <Notice title={t('clock:sites.empty')} message={t('clock:sites.emptyHint')} />
           )}
+          {!isOnline && <Notice tone="neutral" icon="cloud-off-outline" message={t('offline')} />}
         </ScrollView>
       )}
       <View style={styles.mapArea}>
         {/* Before the map, so that the keyboard reaches them before the pins. */}
-        <Button
-          mode="text"
-          icon="magnify"
-          label={t('findSite')}
-          onPress={() => setIsFinderOpen(true)}
-          style={[styles.control, styles.findButton]}
-        />
+        {hasSites && (
+          <Button
+            mode="text"
+            icon="magnify"
+            label={t('findSite')}
+            onPress={() => setIsFinderOpen(true)}
+            style={[styles.control, styles.findButton]}
+          />
+        )}
         {position && (
           <IconButton
             icon="crosshairs-gps"

@@ -1,12 +1,11 @@
 import { MINUTE_MS } from '@crewstamp/core';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Text } from 'react-native-paper';
 import { Button } from '../../../components/buttons/Button';
 import { IconDisc } from '../../../components/icons/IconDisc';
+import { Heading } from '../../../components/layouts/Heading';
 import { MutedText } from '../../../components/layouts/MutedText';
 import { Dialog } from '../../../components/modals/Dialog';
-import { MAX_HEADING_FONT_SCALE } from '../../../constants/theme';
 import { usePlatform } from '../../../contexts/PlatformContext';
 import { usePunchFlow } from '../../../contexts/PunchFlowContext';
 import { useFormat } from '../../../hooks/useFormat';
@@ -70,7 +69,6 @@ function OtherSiteChoices({ request }: { request: SitePunchRequest }): ReactElem
   return (
     <>
       <Button
-        icon="swap-horizontal"
         label={t('refusal.switchTo', { site: request.proof.site.name })}
         onPress={() => chooseDirection('Switch')}
       />
@@ -100,14 +98,7 @@ export function RefusalDialog({ refusal, request, onDismiss }: RefusalDialogProp
         icon={refusal.result === 'OutsideGeofence' ? 'map-marker-distance' : 'alert-outline'}
         tone={refusal.result === 'NotStored' ? 'error' : 'attention'}
       />
-      <Text
-        role="heading"
-        aria-level={2}
-        variant="titleLarge"
-        maxFontSizeMultiplier={MAX_HEADING_FONT_SCALE}
-      >
-        {title}
-      </Text>
+      <Heading>{title}</Heading>
       {message ? <MutedText variant="bodyLarge">{message}</MutedText> : null}
       {hasChoices && <OtherSiteChoices request={request} />}
       <Button

@@ -52,33 +52,38 @@ function SiteList({ route, navigation }: WorkerScreenProps<'SelectSite'>): React
     );
   }
   if (!sites) return <LoadingState message={t('location.locating')} />;
+  if (sites.length === 0 && !searchText) {
+    return (
+      <Screen>
+        <EmptyState
+          icon="map-marker-outline"
+          title={t('sites.empty')}
+          message={t('sites.emptyHint')}
+        />
+      </Screen>
+    );
+  }
 
   return (
     <Screen isScrollable={false}>
       <View style={styles.header}>
         <SearchField label={t('sites.search')} value={searchText} onChange={setSearchText} />
-        <MutedText>
-          {t(route.params.direction === 'Out' ? 'sites.clockOutHint' : 'sites.clockInHint')}
-        </MutedText>
+        {sites.length > 0 && (
+          <MutedText>
+            {t(route.params.direction === 'Out' ? 'sites.clockOutHint' : 'sites.clockInHint')}
+          </MutedText>
+        )}
       </View>
       <FlatList
         data={sites}
         keyExtractor={({ site }) => site.id}
         renderItem={({ item }) => <SiteRow {...item} onSelect={selectSite} />}
         ListEmptyComponent={
-          searchText ? (
-            <EmptyState
-              icon="magnify"
-              title={t('common:noMatches')}
-              message={t('common:noMatchesHint')}
-            />
-          ) : (
-            <EmptyState
-              icon="map-marker-outline"
-              title={t('sites.empty')}
-              message={t('sites.emptyHint')}
-            />
-          )
+          <EmptyState
+            icon="magnify"
+            title={t('common:noMatches')}
+            message={t('common:noMatchesHint')}
+          />
         }
         windowSize={5}
         keyboardShouldPersistTaps="handled"

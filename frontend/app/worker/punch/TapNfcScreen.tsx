@@ -2,11 +2,11 @@ import { useIsFocused } from '@react-navigation/native';
 import { useEffect, useEffectEvent, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { Text } from 'react-native-paper';
 import { Animation } from '../../../components/animations/Animation';
 import { Button } from '../../../components/buttons/Button';
 import { IconDisc } from '../../../components/icons/IconDisc';
 import { LoadingState } from '../../../components/feedback/LoadingState';
+import { Heading } from '../../../components/layouts/Heading';
 import { MutedText } from '../../../components/layouts/MutedText';
 import { Screen } from '../../../components/layouts/Screen';
 import { usePlatform } from '../../../contexts/PlatformContext';
@@ -51,9 +51,9 @@ function TagPrompt({ hint, onResult }: TagPromptProps): ReactElement {
           <Animation name="RadioWaves" color={colors.primary} size={ARTWORK_SIZE} />
           <IconDisc icon="cellphone-nfc" size={112} />
         </View>
-        <Text role="heading" aria-level={2} variant="headlineSmall" style={styles.centered}>
+        <Heading variant="headlineSmall" style={styles.centered}>
           {prompt}
-        </Text>
+        </Heading>
         <MutedText variant="bodyLarge" style={styles.centered}>
           {hint}
         </MutedText>

@@ -1,10 +1,13 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 import { Text } from 'react-native-paper';
+import { Icon } from '../../../components/icons/Icon';
 import { Card } from '../../../components/layouts/Card';
-import { DetailRow } from '../../../components/layouts/DetailRow';
+import { MutedText } from '../../../components/layouts/MutedText';
 import { PageHeading } from '../../../components/layouts/PageHeading';
 import { Screen } from '../../../components/layouts/Screen';
+import { SPACING } from '../../../constants/theme';
 import { useRetentionText } from './useRetentionText';
 
 const GROUPS = [
@@ -37,18 +40,24 @@ export function PrivacyScreen(): ReactElement {
       {GROUPS.map((group) => (
         <Card key={group.name} title={t(`privacy.${group.name}`)}>
           {group.topics.map(({ name, icon }) => (
-            <DetailRow
-              key={name}
-              icon={icon}
-              label={t(`privacy.topics.${name}.label`)}
-              value={t(`privacy.topics.${name}.text`)}
-            />
+            <View key={name} style={styles.topic}>
+              <Icon name={icon} />
+              <View style={styles.topicText}>
+                <Text variant="bodyLarge">{t(`privacy.topics.${name}.label`)}</Text>
+                <MutedText>{t(`privacy.topics.${name}.text`)}</MutedText>
+              </View>
+            </View>
           ))}
         </Card>
       ))}
       <Card title={t('privacy.retention')}>
-        <Text variant="bodyLarge">{`${retentionText} ${t('privacy.deletionHint')}`}</Text>
+        <MutedText>{`${retentionText} ${t('privacy.deletionHint')}`}</MutedText>
       </Card>
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  topic: { flexDirection: 'row', gap: SPACING.md },
+  topicText: { flex: 1 },
+});

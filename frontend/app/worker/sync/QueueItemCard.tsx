@@ -9,6 +9,7 @@ import { Card } from '../../../components/layouts/Card';
 import { MutedText } from '../../../components/layouts/MutedText';
 import { Notice } from '../../../components/feedback/Notice';
 import { Row } from '../../../components/layouts/Row';
+import { SPACING } from '../../../constants/theme';
 import { useFormat } from '../../../hooks/useFormat';
 import { useMileageFormat } from '../../../hooks/useMileageFormat';
 import { useSiteName, useWorkOrderTitle } from '../../../hooks/worker/time/clock';
@@ -114,4 +115,6 @@ export function QueueItemCard({ item, onResend, onDiscard }: QueueItemCardProps)
   );
 }
 
-const styles = StyleSheet.create({ header: { justifyContent: 'space-between' } });
+const styles = StyleSheet.create({
+  header: { justifyContent: 'space-between', marginBottom: SPACING.xs },
+});

@@ -2,11 +2,12 @@ import { MINUTE_MS } from '@crewstamp/core';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList, StyleSheet, View } from 'react-native';
-import { Text } from 'react-native-paper';
 import { Button } from '../../../components/buttons/Button';
+import { Notice } from '../../../components/feedback/Notice';
 import { IconDisc } from '../../../components/icons/IconDisc';
 import { Card } from '../../../components/layouts/Card';
 import { EmptyState } from '../../../components/feedback/EmptyState';
+import { Heading } from '../../../components/layouts/Heading';
 import { MutedText } from '../../../components/layouts/MutedText';
 import { Screen } from '../../../components/layouts/Screen';
 import { SPACING } from '../../../constants/theme';
@@ -29,16 +30,19 @@ function SyncStatusCard(): ReactElement {
       <View style={styles.summary}>
         <IconDisc icon={icon} tone={tone} />
         <View aria-live="polite" style={styles.summaryText}>
-          <Text role="heading" aria-level={2} variant="titleLarge">
-            {label}
-          </Text>
+          <Heading>{label}</Heading>
           {lastSyncAt ? (
             <MutedText>{t('lastSync', { time: formatTimeAgo(lastSyncAt, nowMs) })}</MutedText>
           ) : null}
         </View>
       </View>
-      {status.activity === 'Offline' && <MutedText>{t('problems.Offline')}</MutedText>}
-      {status.activity === 'Retrying' && <MutedText>{t(`problems.${status.problem}`)}</MutedText>}
+      {status.activity === 'Offline' && <Notice tone="neutral" message={t('problems.Offline')} />}
+      {status.activity === 'Retrying' && (
+        <Notice
+          tone={status.problem === 'StorageFull' ? 'error' : 'neutral'}
+          message={t(`problems.${status.problem}`)}
+        />
+      )}
       <Button
         icon="sync"
         label={t('syncNow')}

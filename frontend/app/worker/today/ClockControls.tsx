@@ -8,16 +8,16 @@ import { SPACING } from '../../../constants/theme';
 import { usePunchFlow } from '../../../contexts/PunchFlowContext';
 import { useSnackbar } from '../../../contexts/SnackbarContext';
 import { useClockActions } from '../../../hooks/worker/time/clock';
-import { usePunchMethods, type PunchMethodOption } from '../punch/punchMethods';
+import { ActionTile } from '../punch/ActionTile';
+import { MethodButtons } from '../punch/MethodButtons';
+import type { PunchMethodOption } from '../punch/punchMethods';
 import type { WorkerNavigation } from '../routes';
-import { ActionTile } from './ActionTile';
 
 export function PunchControls({ direction }: { direction: 'In' | 'Out' }): ReactElement {
   const { t } = useTranslation('clock');
   const navigation = useNavigation<WorkerNavigation>();
   const { runPunch, confirmShiftEnd } = usePunchFlow();
   const { startBreak } = useClockActions();
-  const otherMethods = usePunchMethods('ScanQr');
 
   function openMethod(screen: PunchMethodOption['screen']): void {
     confirmShiftEnd(() => navigation.navigate(screen, { direction }));
@@ -28,21 +28,7 @@ export function PunchControls({ direction }: { direction: 'In' | 'Out' }): React
       <Text role="heading" aria-level={2} variant="titleMedium">
         {t(`directions.${direction}`)}
       </Text>
-      <Button
-        isLarge
-        icon="qrcode-scan"
-        label={t('screens.ScanQr')}
-        onPress={() => openMethod('ScanQr')}
-      />
-      <View style={styles.tiles}>
-        {otherMethods.map(({ screen, icon }) => (
-          <ActionTile
-            key={screen}
-            icon={icon}
-            label={t(`screens.${screen}`)}
-            onPress={() => openMethod(screen)}
-          />
-        ))}
+      <MethodButtons onSelect={openMethod}>
         {direction === 'Out' && (
           <ActionTile
             icon="coffee-outline"
@@ -53,7 +39,7 @@ export function PunchControls({ direction }: { direction: 'In' | 'Out' }): React
             }
           />
         )}
-      </View>
+      </MethodButtons>
       {direction === 'Out' && (
         <Button
           mode="text"
@@ -92,5 +78,4 @@ export function BreakControls(): ReactElement {
 
 const styles = StyleSheet.create({
   controls: { gap: SPACING.sm },
-  tiles: { flexDirection: 'row', gap: SPACING.sm },
 });

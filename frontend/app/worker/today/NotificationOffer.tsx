@@ -10,7 +10,7 @@ export function NotificationOffer(): ReactElement | null {
   const { isVisible, acceptOffer, declineOffer } = useNotificationOffer();
   if (!isVisible) return null;
   return (
-    <Notice icon="bell-outline" message={t('notificationOffer')}>
+    <Notice tone="neutral" icon="bell-outline" message={t('notificationOffer')}>
       <Button label={t('autoDetect.allowNotifications')} onPress={acceptOffer} />
       <Button mode="text" tone="neutral" label={t('notNow')} onPress={declineOffer} />
     </Notice>

@@ -4,11 +4,14 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Text } from 'react-native-paper';
 import { IconDisc } from '../../../components/icons/IconDisc';
-import { MAX_HEADING_FONT_SCALE, RADIUS, SPACING } from '../../../constants/theme';
+import { Heading } from '../../../components/layouts/Heading';
+import { RADIUS, SPACING } from '../../../constants/theme';
 import { createThemedStyles } from '../../../hooks/useAppTheme';
 import { useBreakpoint } from '../../../hooks/useBreakpoint';
 import { useFormat } from '../../../hooks/useFormat';
 import { useSiteName, useStartOfToday, useWorkedTodayMs } from '../../../hooks/worker/time/clock';
+
+const MAX_LARGE_SITE_NAME_LENGTH = 30;
 
 const STATUS_APPEARANCES = {
   Off: { icon: 'clock-outline', tone: 'neutral' },
@@ -53,7 +56,7 @@ function SinceLabel({
   const isToday = instant >= useStartOfToday();
   const time = formatTime(instant);
   return (
-    <Text variant="bodyLarge" style={styles.caption}>
+    <Text variant="bodyLarge" numberOfLines={leadName ? 2 : undefined} style={styles.caption}>
       {isToday
         ? t('since', { time })
         : t('sinceDate', { time, date: formatDate(instant, 'short') })}
@@ -69,23 +72,21 @@ export function StatusCard({ state }: { state: ClockState }): ReactElement {
   const startOfToday = useStartOfToday();
   const site = useSiteName(state.status === 'Off' ? null : state.entry.siteId);
   const isNarrow = !useBreakpoint('regular');
-  const titleVariant = isNarrow && state.status === 'ClockedIn' ? 'titleMedium' : 'titleLarge';
+  const isTitleLong =
+    state.status === 'ClockedIn' && (isNarrow || site.length > MAX_LARGE_SITE_NAME_LENGTH);
 
   return (
     <View style={styles.card}>
       <View style={styles.header}>
         <IconDisc {...STATUS_APPEARANCES[state.status]} />
         <View aria-live="polite" style={styles.status}>
-          <Text
-            role="heading"
-            aria-level={2}
-            variant={titleVariant}
-            maxFontSizeMultiplier={MAX_HEADING_FONT_SCALE}
-            numberOfLines={isNarrow ? 2 : 3}
+          <Heading
+            variant={isTitleLong ? 'titleMedium' : 'titleLarge'}
+            numberOfLines={3}
             style={styles.title}
           >
             {t(`statuses.${state.status}`, { site })}
-          </Text>
+          </Heading>
           {state.status === 'ClockedIn' && (
             <SinceLabel instant={state.entry.startAt} leadName={state.entry.inLeadName} />
           )}

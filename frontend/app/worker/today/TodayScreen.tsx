@@ -25,7 +25,11 @@ function SyncNotice(): ReactElement | null {
   if (!hasSynced) {
     const isWaiting = activity === 'Offline' || activity === 'Retrying';
     return (
-      <Notice icon="cloud-sync-outline" message={t(isWaiting ? 'firstSyncWaiting' : 'firstSync')} />
+      <Notice
+        tone="neutral"
+        icon="cloud-sync-outline"
+        message={t(isWaiting ? 'firstSyncWaiting' : 'firstSync')}
+      />
     );
   }
   if (rejectedCount > 0) {

@@ -2,13 +2,14 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Text, TouchableRipple } from 'react-native-paper';
 import { Icon, type IconName } from '../../../components/icons/Icon';
-import { RADIUS, SPACING, type Tone } from '../../../constants/theme';
+import { DISABLED_OPACITY, RADIUS, SPACING, type Tone } from '../../../constants/theme';
 import { useAppTheme } from '../../../hooks/useAppTheme';
 
 interface ActionTileProps {
   label: string;
   icon: IconName;
   tone?: Tone;
+  isDisabled?: boolean;
   onPress: () => void;
 }
 
@@ -17,6 +18,7 @@ export function ActionTile({
   label,
   icon,
   tone = 'primary',
+  isDisabled = false,
   onPress,
 }: ActionTileProps): ReactElement {
   const { container, onContainer: color } = useAppTheme().tones[tone];
@@ -25,12 +27,17 @@ export function ActionTile({
       borderless
       role="button"
       aria-label={label}
+      disabled={isDisabled}
       onPress={() => onPress()}
-      style={[styles.tile, { backgroundColor: container }]}
+      style={[styles.tile, { backgroundColor: container }, isDisabled && styles.disabled]}
     >
       <View style={styles.content}>
         <Icon name={icon} size={26} color={color} />
-        <Text variant="labelLarge" style={[styles.label, { color }]}>
+        <Text
+          variant="labelLarge"
+          android_hyphenationFrequency="normal"
+          style={[styles.label, { color }]}
+        >
           {label}
         </Text>
       </View>
@@ -40,6 +47,7 @@ export function ActionTile({
 
 const styles = StyleSheet.create({
   tile: { flex: 1, borderRadius: RADIUS.lg },
+  disabled: { opacity: DISABLED_OPACITY },
   content: {
     alignItems: 'center',
     gap: SPACING.xs,
