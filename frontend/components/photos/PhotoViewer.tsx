@@ -1,4 +1,4 @@
-import { useState, type ReactElement } from 'react';
+import { useRef, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Image, ScrollView, View } from 'react-native';
 import { createThemedStyles } from '../../hooks/useAppTheme';
@@ -21,6 +21,8 @@ export function PhotoViewer({ title, image, onDismiss }: PhotoViewerProps): Reac
   const styles = useStyles();
   const [viewport, setViewport] = useState({ width: 0, height: 0 });
   const [isZoomed, setIsZoomed] = useState(false);
+  const verticalScrollRef = useRef<ScrollView>(null);
+  const horizontalScrollRef = useRef<ScrollView>(null);
 
   if (typeof image === 'string') {
     return (
@@ -44,6 +46,11 @@ export function PhotoViewer({ title, image, onDismiss }: PhotoViewerProps): Reac
     height: ZOOM_FACTOR * viewport.height,
   };
 
+  function centerImage(width: number, height: number): void {
+    horizontalScrollRef.current?.scrollTo({ x: (width - viewport.width) / 2, animated: false });
+    verticalScrollRef.current?.scrollTo({ y: (height - viewport.height) / 2, animated: false });
+  }
+
   return (
     <FullScreenModal
       title={title}
@@ -63,8 +70,13 @@ export function PhotoViewer({ title, image, onDismiss }: PhotoViewerProps): Reac
           setViewport({ width: layout.width, height: layout.height })
         }
       >
-        <ScrollView tabIndex={0}>
-          <ScrollView horizontal tabIndex={0}>
+        <ScrollView ref={verticalScrollRef} tabIndex={0}>
+          <ScrollView
+            ref={horizontalScrollRef}
+            horizontal
+            tabIndex={0}
+            onContentSizeChange={centerImage}
+          >
             <Image
               accessibilityLabel={title}
               {...image}
