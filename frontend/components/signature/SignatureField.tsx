@@ -10,9 +10,9 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { SPACING } from '../../constants/theme';
 import { Button } from '../buttons/Button';
+import { Notice } from '../feedback/Notice';
 import type { FieldProps } from '../forms/types';
 import { MutedText } from '../layouts/MutedText';
-import { Row } from '../layouts/Row';
 import { SignatureImage } from './SignatureImage';
 import { StrokeSurface } from './StrokeSurface';
 
@@ -44,6 +44,9 @@ export function SignatureField({
 
   return (
     <View style={styles.field}>
+      <MutedText aria-hidden variant="labelLarge">
+        {label}
+      </MutedText>
       <StrokeSurface onPoint={addPoint} onStrokeEnd={endStroke}>
         <SignatureImage
           label={label}
@@ -51,21 +54,23 @@ export function SignatureField({
           onLayout={({ nativeEvent }) => setPadWidth(nativeEvent.layout.width)}
         />
       </StrokeSurface>
-      <Row>
-        <MutedText style={styles.hint}>{t('signOff.signatureHint')}</MutedText>
-        <Button
-          mode="text"
-          label={t('signOff.clear')}
-          accessibilityLabel={t('signOff.clearSignature')}
-          isDisabled={value.length === 0}
-          onPress={() => onChange([])}
-        />
-      </Row>
+      {value.length === 0 ? (
+        <MutedText>{t('signOff.signatureHint')}</MutedText>
+      ) : (
+        <Notice icon="lock-outline" message={t('signOff.signedHint')}>
+          <Button
+            mode="outlined"
+            tone="neutral"
+            label={t('signOff.clear')}
+            accessibilityLabel={t('signOff.clearSignature')}
+            onPress={() => onChange([])}
+          />
+        </Notice>
+      )}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  field: { maxWidth: 520, gap: SPACING.xs },
-  hint: { flexGrow: 1, flexBasis: 120 },
+  field: { gap: SPACING.sm },
 });

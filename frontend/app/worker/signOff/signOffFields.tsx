@@ -2,7 +2,6 @@ import { MAX_NAME_LENGTH, type Signature } from '@crewstamp/core';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { Notice } from '../../../components/feedback/Notice';
 import { Checkbox } from '../../../components/forms/Checkbox';
 import { TextField } from '../../../components/forms/TextField';
 import { Fieldset } from '../../../components/layouts/Fieldset';
@@ -73,7 +72,6 @@ export function CustomerFields({ editor, isSigned }: SignOffFieldsProps): ReactE
         value={draft.fields.signature}
         onChange={changeSignature}
       />
-      {isSigned && <Notice icon="lock-outline" message={t('signOff.signedHint')} />}
     </Fieldset>
   );
 }
