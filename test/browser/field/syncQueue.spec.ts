@@ -6,6 +6,7 @@ import {
   getHeading,
   openDrawerScreen,
   openSignedIn,
+  simulateFullStorage,
 } from '../../support/browser/fieldApp';
 import { readBody } from '../../support/httpClient';
 import {
@@ -77,11 +78,7 @@ test('a full store shows an error and no confirmation', async ({
   phonePage: page,
 }) => {
   await openSignedIn(page, await company.createWorker());
-  await page.evaluate(() => {
-    IDBObjectStore.prototype.put = () => {
-      throw new DOMException('The quota has been exceeded.', 'QuotaExceededError');
-    };
-  });
+  await simulateFullStorage(page);
 
   await scanSiteCode(page, camera, site);
 

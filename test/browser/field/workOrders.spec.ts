@@ -6,6 +6,7 @@ import {
   getButton,
   openDrawerScreen,
   openSignedIn,
+  storeSession,
   waitForSync,
 } from '../../support/browser/fieldApp';
 import { assignWorkOrder } from '../../support/steps/schedule';
@@ -66,4 +67,16 @@ test('a cancelled order is listed under its status for 24 hours', async ({
 
   await page.clock.setFixedTime(Date.now() + 24 * HOUR_MS);
   await expect(page.getByText('No orders with this status')).toBeVisible();
+});
+
+test('before the first sync the list says that it is not loaded', async ({
+  phonePage: page,
+  company,
+}) => {
+  await storeSession(page, await company.createWorker());
+  await page.route('**/me/state', (route) => route.abort());
+
+  await page.goto('/app/work-orders');
+
+  await expect(page.getByText('Not loaded yet')).toBeVisible();
 });

@@ -3,6 +3,8 @@ import { expect, type Locator, type Page } from '@playwright/test';
 import type { TestCompany, TestWorker } from '../company';
 import type { Credentials } from '../signIn';
 
+export const SMALL_PHONE_VIEWPORT = { width: 320, height: 568 };
+
 export function getButton(scope: Page | Locator, name: string): Locator {
   return scope.getByRole('button', { name, exact: true });
 }
@@ -39,8 +41,8 @@ export async function waitForSync(page: Page): Promise<void> {
   await expect(getButton(page, 'Sync: All synced')).toBeVisible();
 }
 
-/** Opens Today with the device and tokens of `worker`, and waits for the first sync. */
-export async function openSignedIn(page: Page, worker: TestWorker): Promise<void> {
+/** Gives the browser the device and tokens of `worker`. */
+export async function storeSession(page: Page, worker: TestWorker): Promise<void> {
   const secrets = {
     installId: worker.device.installId,
     token: worker.token,
@@ -50,6 +52,11 @@ export async function openSignedIn(page: Page, worker: TestWorker): Promise<void
   await page.evaluate((entries) => {
     for (const [key, value] of entries) localStorage.setItem(`crewstamp.${key}`, value);
   }, Object.entries(secrets));
+}
+
+/** Opens Today as `worker`, and waits for the first sync. */
+export async function openSignedIn(page: Page, worker: TestWorker): Promise<void> {
+  await storeSession(page, worker);
   await page.goto('/app');
   await waitForSync(page);
 }
@@ -58,4 +65,13 @@ export async function openSignedIn(page: Page, worker: TestWorker): Promise<void
 export async function openDrawerScreen(page: Page, name: string): Promise<void> {
   await getButton(page, 'Open menu').click();
   await getButton(page.getByRole('navigation'), name).click();
+}
+
+/** Makes every later write to the local store fail, until the page is reloaded. */
+export async function simulateFullStorage(page: Page): Promise<void> {
+  await page.evaluate(() => {
+    IDBObjectStore.prototype.put = () => {
+      throw new DOMException('The quota has been exceeded.', 'QuotaExceededError');
+    };
+  });
 }

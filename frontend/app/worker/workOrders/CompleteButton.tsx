@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button, type ButtonProps } from '../../../components/buttons/Button';
+import { useBreakpoint } from '../../../hooks/useBreakpoint';
 import { useSignOffDraft } from '../../../hooks/worker/signOffs';
 import { useCompleteWorkOrder } from '../../../hooks/worker/workOrders';
 import type { WorkerNavigation } from '../routes';
@@ -17,6 +18,7 @@ export function CompleteButton({ workOrderId, mode }: CompleteButtonProps): Reac
   const navigation = useNavigation<WorkerNavigation>();
   const completeWorkOrder = useCompleteWorkOrder();
   const hasDraft = useSignOffDraft(workOrderId) !== undefined;
+  const hasRoomForIcon = useBreakpoint('regular');
   const [isOpen, setIsOpen] = useState(false);
 
   function openSignOff(): void {
@@ -28,7 +30,7 @@ export function CompleteButton({ workOrderId, mode }: CompleteButtonProps): Reac
     <>
       <Button
         mode={mode}
-        icon="check"
+        icon={hasRoomForIcon ? 'check' : undefined}
         label={t('complete.label')}
         onPress={hasDraft ? openSignOff : () => setIsOpen(true)}
       />

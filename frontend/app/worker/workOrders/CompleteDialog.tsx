@@ -1,9 +1,11 @@
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 import { Button } from '../../../components/buttons/Button';
 import { ErrorNotice } from '../../../components/feedback/ErrorNotice';
 import { MutedText } from '../../../components/layouts/MutedText';
 import { Dialog } from '../../../components/modals/Dialog';
+import { SPACING } from '../../../constants/theme';
 import { usePunchFlow } from '../../../contexts/PunchFlowContext';
 import { useClockState } from '../../../hooks/worker/time/clock';
 import { useStorageWrite } from '../../../hooks/worker/useStorageWrite';
@@ -46,21 +48,25 @@ export function CompleteDialog({
     >
       <MutedText variant="bodyLarge">{t('complete.message')}</MutedText>
       <ErrorNotice message={errorMessage} />
-      {isClockedIn && (
+      <View style={styles.buttons}>
+        {isClockedIn && (
+          <Button
+            label={t('complete.andClockOut')}
+            isDisabled={isSaving}
+            onPress={() => completeOrder(openClockOutChoice)}
+          />
+        )}
         <Button
-          label={t('complete.andClockOut')}
+          mode={isClockedIn ? 'tonal' : 'contained'}
+          label={t(isClockedIn ? 'complete.andStay' : 'complete.label')}
           isDisabled={isSaving}
-          onPress={() => completeOrder(openClockOutChoice)}
+          onPress={completeOrder}
         />
-      )}
-      <Button
-        mode={isClockedIn ? 'tonal' : 'contained'}
-        label={t(isClockedIn ? 'complete.andStay' : 'complete.label')}
-        isDisabled={isSaving}
-        onPress={completeOrder}
-      />
-      {children}
-      <Button mode="text" label={t('common:cancel')} onPress={onDismiss} />
+        {children}
+        <Button mode="text" label={t('common:cancel')} onPress={onDismiss} />
+      </View>
     </Dialog>
   );
 }
+
+const styles = StyleSheet.create({ buttons: { gap: SPACING.sm } });

@@ -12,6 +12,7 @@ import { MutedText } from '../../../components/layouts/MutedText';
 import { Notice } from '../../../components/feedback/Notice';
 import { PageHeading } from '../../../components/layouts/PageHeading';
 import { Screen } from '../../../components/layouts/Screen';
+import { LinkCard, LinkRow } from '../../../components/lists/LinkCard';
 import { SPACING } from '../../../constants/theme';
 import { usePunchFlow } from '../../../contexts/PunchFlowContext';
 import { useClockState } from '../../../hooks/worker/time/clock';
@@ -19,7 +20,7 @@ import { useClientName, useWorkOrder, useWorkOrderSite } from '../../../hooks/wo
 import { CallContactButton } from '../crew/CallContactButton';
 import { CrewCard } from '../crew/CrewCard';
 import type { WorkerNavigation, WorkerScreenProps } from '../routes';
-import { SignOffCard } from '../signOff/SignOffCard';
+import { PendingSignOffNotice, SignOffRow } from '../signOff/signOffProgress';
 import { UnsentSignOffNotices } from '../signOff/UnsentSignOffNotices';
 import { CompleteButton } from './CompleteButton';
 import { useWindowText } from './useWindowText';
@@ -99,24 +100,23 @@ export function WorkOrderScreen({
       {isCurrentJob && (
         <Notice tone="working" icon="timer-outline" message={t('clockedInNotice')} />
       )}
+      <PendingSignOffNotice order={order} />
       <WorkOrderDetails order={order} />
       <CallContactButton order={order} />
       <CrewCard order={order} />
-      <SignOffCard order={order} />
-      <ButtonRow isAlwaysFilled>
-        <Button
-          mode="outlined"
+      <LinkCard>
+        <SignOffRow order={order} />
+        <LinkRow
           icon="receipt-text-plus-outline"
           label={t('addExpense')}
           onPress={() => navigation.navigate('Expense', { workOrderId })}
         />
-        <Button
-          mode="outlined"
+        <LinkRow
           icon="car-outline"
           label={t('claimMileage')}
           onPress={() => navigation.navigate('Mileage', { workOrderId })}
         />
-      </ButtonRow>
+      </LinkCard>
     </Screen>
   );
 }

@@ -4,27 +4,24 @@ import { useTranslation } from 'react-i18next';
 import { FlatList, StyleSheet, type ListRenderItemInfo } from 'react-native';
 import { Text } from 'react-native-paper';
 import { ChoiceChips } from '../../../components/forms/ChoiceChips';
-import { EmptyState } from '../../../components/feedback/EmptyState';
 import { Screen } from '../../../components/layouts/Screen';
 import { SPACING } from '../../../constants/theme';
 import { useFormat } from '../../../hooks/useFormat';
-import { useHasSynced } from '../../../hooks/worker/sync/syncStatus';
 import { useStartOfToday } from '../../../hooks/worker/time/clock';
 import { useWorkOrders } from '../../../hooks/worker/workOrders';
 import { UnsentSignOffNotices } from '../signOff/UnsentSignOffNotices';
+import { SyncedListEmptyState } from '../sync/SyncedListEmptyState';
 import { WorkOrderCard } from './WorkOrderCard';
 
 const FILTERS = ['All', ...WORK_ORDER_STATUSES] as const;
 
 export function WorkOrdersScreen(): ReactElement {
-  const { t } = useTranslation(['workOrders', 'clock', 'sync']);
-  const { formatDate } = useFormat();
+  const { t } = useTranslation(['workOrders', 'clock']);
+  const { formatDate, capitalizeText } = useFormat();
   const [filter, setFilter] = useState<(typeof FILTERS)[number]>('All');
   const startOfToday = useStartOfToday();
-  const hasSynced = useHasSynced();
   const allOrders = useWorkOrders();
   const hasOrders = allOrders.length > 0;
-  const emptyHint = t(hasSynced ? 'list.emptyHint' : 'sync:firstSyncWaiting');
   const orders = allOrders.filter(({ status }) => filter === 'All' || status === filter);
   const upcomingOrders = orders.filter(({ endAt }) => endAt > startOfToday);
   const earlierOrders = orders.filter(({ endAt }) => endAt <= startOfToday).reverse();
@@ -34,9 +31,7 @@ export function WorkOrdersScreen(): ReactElement {
     if (endAt <= startOfToday) return t('list.earlier');
     const isToday = startAt < startOfToday || formatDate(startAt) === formatDate(startOfToday);
     if (isToday) return t('clock:screens.Today');
-    // Most languages write the weekday in lower case.
-    const date = formatDate(startAt, 'long');
-    return date.charAt(0).toUpperCase() + date.slice(1);
+    return capitalizeText(formatDate(startAt, 'long'));
   }
 
   function renderOrder({ item: order, index }: ListRenderItemInfo<WorkOrder>): ReactElement {
@@ -80,10 +75,10 @@ export function WorkOrdersScreen(): ReactElement {
           </>
         }
         ListEmptyComponent={
-          <EmptyState
+          <SyncedListEmptyState
             icon="clipboard-text-outline"
             title={t(hasOrders ? 'list.noMatches' : 'list.empty')}
-            message={hasOrders ? t('list.noMatchesHint') : emptyHint}
+            message={t(hasOrders ? 'list.noMatchesHint' : 'list.emptyHint')}
           />
         }
       />
