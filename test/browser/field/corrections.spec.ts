@@ -1,8 +1,13 @@
-import { DAY_MS, toInstant } from '@crewstamp/core';
+import { DAY_MS, HOUR_MS, toInstant } from '@crewstamp/core';
 import { expect } from '@playwright/test';
 import { expectAccessible } from '../../support/browser/accessibility';
 import { test } from '../../support/browser/browserTest';
-import { getButton, openDrawerScreen, openSignedIn } from '../../support/browser/fieldApp';
+import {
+  getButton,
+  openDrawerScreen,
+  openSignedIn,
+  SMALL_PHONE_VIEWPORT,
+} from '../../support/browser/fieldApp';
 import { fillFields } from '../../support/browser/office';
 import { readBody } from '../../support/httpClient';
 
@@ -41,4 +46,23 @@ test('a worker reports missed time and sees the answer', async ({
   await page.getByText('Your report: Accepted').click();
   await expect(page.getByText(`Added by ${company.administrator.displayName}`)).toBeVisible();
   await expectAccessible(page);
+});
+
+test('a report without a reason scrolls to its error', async ({
+  company,
+  site,
+  phonePage: page,
+}) => {
+  await page.setViewportSize(SMALL_PHONE_VIEWPORT);
+  await openSignedIn(page, await company.createWorker());
+  const query = new URLSearchParams({
+    siteId: site.id,
+    startAt: toInstant(Date.now() - 2 * HOUR_MS),
+    endAt: toInstant(Date.now() - HOUR_MS),
+  });
+  await page.goto(`/app/report-time?${query}`);
+
+  await getButton(page, 'Send to the office').click();
+
+  await expect(page.getByText('This is required.')).toBeInViewport();
 });

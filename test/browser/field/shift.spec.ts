@@ -7,6 +7,7 @@ import {
   getHeading,
   openDrawerScreen,
   openSignedIn,
+  simulateFullStorage,
 } from '../../support/browser/fieldApp';
 import { installWebNfc } from '../../support/browser/webNfc';
 import { closeConfirmation, createOpenEntry, expectServerEntries } from './clockSteps';
@@ -106,6 +107,26 @@ test('a note on a timesheet entry reaches the server', async ({
   await getButton(page, 'Save note').click();
 
   await expectServerEntries(worker, [{ note: 'Waited for the lift' }]);
+});
+
+test('a note that cannot be stored stays in its field beside the error', async ({
+  company,
+  site,
+  phonePage: page,
+}) => {
+  const worker = await company.createWorker();
+  await createOpenEntry(worker, site, HOUR_MS);
+  await openSignedIn(page, worker);
+  await openDrawerScreen(page, 'Timesheet');
+  await page.getByRole('button', { name: site.name }).click();
+  const noteField = page.getByRole('textbox', { name: 'Note' });
+  await noteField.fill('Waited for the lift');
+  await simulateFullStorage(page);
+
+  await getButton(page, 'Save note').click();
+
+  await expect(page.getByRole('main').getByRole('alert')).toContainText('Free up');
+  await expect(noteField).toHaveValue('Waited for the lift');
 });
 
 test('the running total restarts at midnight', async ({ company, site, phonePage: page }) => {

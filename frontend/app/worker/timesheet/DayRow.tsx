@@ -51,11 +51,13 @@ function EntryItem({ entry }: { entry: TimesheetEntry }): ReactElement {
             <Text variant="titleSmall">{siteName}</Text>
             {orderTitle ? <MutedText>{orderTitle}</MutedText> : null}
             {entry.note ? <MutedText numberOfLines={1}>{entry.note}</MutedText> : null}
+            {leadName ? (
+              <MutedText variant="bodySmall">{t('byLead', { name: leadName })}</MutedText>
+            ) : null}
             {clockChange ? <MutedText variant="bodySmall">{clockChange}</MutedText> : null}
           </View>
           <Row style={styles.chips}>
             {methods ? <StatusChip label={methods} /> : null}
-            {leadName ? <StatusChip label={t('byLead', { name: leadName })} /> : null}
             <EntryChips entry={entry} />
           </Row>
         </View>
@@ -96,7 +98,7 @@ function RejectedItem({ punch }: { punch: TimesheetRejection }): ReactElement {
 export function DayRow({ day, isToday }: { day: TimesheetDay; isToday: boolean }): ReactElement {
   const { t } = useTranslation(['timesheet', 'clock']);
   const styles = useStyles();
-  const { formatDate, formatDuration } = useFormat();
+  const { formatDate, formatDuration, capitalizeText } = useFormat();
   const { startAt, entries, rejectedPunches, totalMinutes } = day;
   const hasProblem = rejectedPunches.length > 0 || entries.some((entry) => entry.needsReview);
   const hasFinishedEntry = entries.some(({ endAt }) => endAt !== null);
@@ -108,13 +110,15 @@ export function DayRow({ day, isToday }: { day: TimesheetDay; isToday: boolean }
           {new Date(startAt).getDate()}
         </Text>
         <MutedText variant="labelSmall" maxFontSizeMultiplier={1.5}>
-          {formatDate(startAt, 'weekday')}
+          {formatDate(startAt, 'month')}
         </MutedText>
       </View>
       <View style={styles.body}>
         <Row style={[styles.summary, hasProblem && styles.problem]}>
           <MutedText role="heading" aria-level={3} variant="labelLarge">
-            {isToday ? t('clock:screens.Today') : formatDate(startAt, 'short')}
+            {isToday
+              ? t('clock:screens.Today')
+              : capitalizeText(formatDate(startAt, 'longWeekday'))}
           </MutedText>
           {hasFinishedEntry && <Text variant="titleMedium">{formatDuration(totalMinutes)}</Text>}
           {entries.length === 0 && <MutedText>{t('noHours')}</MutedText>}

@@ -10,11 +10,13 @@ import { SyncStateChip } from '../sync/SyncStateChip';
 export function EntryChips({ entry }: { entry: TimesheetEntry }): ReactElement {
   const { t } = useTranslation('time');
   if (entry.status === 'Voided') return <StatusChip icon="cancel" label={t('statuses.Voided')} />;
+  const isSubmitted = isEntrySubmitted(entry.status);
+  const isSyncImplied = isSubmitted && entry.syncState === 'Synced';
   return (
     <>
-      <SyncStateChip syncState={entry.syncState} />
+      {!isSyncImplied && <SyncStateChip syncState={entry.syncState} />}
       <CorrectionChip correction={entry.correction} />
-      {isEntrySubmitted(entry.status) ? (
+      {isSubmitted ? (
         <StatusChip tone="working" icon="check" label={t(`statuses.${entry.status}`)} />
       ) : (
         entry.flags

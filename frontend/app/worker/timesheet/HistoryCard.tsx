@@ -15,9 +15,10 @@ import { useSiteName } from '../../../hooks/worker/time/clock';
 import { useSiteNameLookup } from '../../../hooks/worker/time/corrections';
 import { useRejectionText } from '../../../hooks/worker/sync/useRejectionText';
 import type { HistoryItem, RequestView } from '../../../services/time/correctionRequests';
-import { SyncStateChip } from '../sync/SyncStateChip';
+import { getRequestStatus } from './requestStatus';
 
 const STATUS_TONES = {
+  Unsent: 'attention',
   Open: 'attention',
   Accepted: 'working',
   Amended: 'working',
@@ -29,23 +30,20 @@ function RequestCard({ request }: { request: RequestView }): ReactElement {
   const { formatDateTime } = useFormat();
   const describeRejection = useRejectionText();
   const siteName = useSiteName(request.siteId);
-  const { status, syncState, rejection, decidedAt } = request;
+  const { rejection, decidedAt } = request;
+  const status = getRequestStatus(request);
   const statusLabel = t(`requests.statuses.${status}`);
   const timesLabelKey = request.entryId ? 'requests.correctTime' : 'requests.missedTime';
 
   return (
     <Card>
-      <View>
-        <Row style={styles.header}>
+      <Row style={styles.header}>
+        <View>
           <Text variant="titleMedium">{t('requests.title')}</Text>
-          {syncState === 'Synced' ? (
-            <StatusChip tone={STATUS_TONES[status]} label={statusLabel} />
-          ) : (
-            <SyncStateChip syncState={syncState} />
-          )}
-        </Row>
-        <MutedText>{formatDateTime(request.requestedAt)}</MutedText>
-      </View>
+          <MutedText>{formatDateTime(request.requestedAt)}</MutedText>
+        </View>
+        <StatusChip tone={STATUS_TONES[status]} label={statusLabel} />
+      </Row>
       <TimesRow
         label={t(request.wasAbsent ? 'requests.removedTime' : timesLabelKey)}
         times={request}
@@ -80,4 +78,6 @@ export function HistoryCard({ item }: { item: HistoryItem }): ReactElement {
   );
 }
 
-const styles = StyleSheet.create({ header: { justifyContent: 'space-between' } });
+const styles = StyleSheet.create({
+  header: { alignItems: 'flex-start', justifyContent: 'space-between' },
+});

@@ -3,6 +3,7 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
 import { Button } from '../../../components/buttons/Button';
+import { ErrorNotice } from '../../../components/feedback/ErrorNotice';
 import { TextField } from '../../../components/forms/TextField';
 import { Card } from '../../../components/layouts/Card';
 import { DetailRow } from '../../../components/layouts/DetailRow';
@@ -10,11 +11,13 @@ import { MutedText } from '../../../components/layouts/MutedText';
 import { UnsavedChangesGuard } from '../../../components/navigation/UnsavedChangesGuard';
 import { useSnackbar } from '../../../contexts/SnackbarContext';
 import { useSaveEntryNote } from '../../../hooks/worker/time/timesheet';
+import { useStorageWrite } from '../../../hooks/worker/useStorageWrite';
 
 export function NoteEditor({ entry }: { entry: TimeEntry }): ReactElement {
-  const { t } = useTranslation(['timesheet', 'clock']);
+  const { t } = useTranslation('timesheet');
   const saveNote = useSaveEntryNote(entry.id);
   const showSnackbar = useSnackbar();
+  const { runWrite, errorMessage } = useStorageWrite();
   const [draft, setDraft] = useState<string | null>(null);
   const savedText = entry.note ?? '';
   const text = draft ?? savedText;
@@ -25,13 +28,10 @@ export function NoteEditor({ entry }: { entry: TimeEntry }): ReactElement {
     if (!note.isValid) return;
     // The keyboard would cover the snackbar.
     Keyboard.dismiss();
-    try {
-      await saveNote(note.value);
-      setDraft(null);
-      showSnackbar(t('noteSaved'));
-    } catch {
-      showSnackbar(t('clock:refusal.notStoredHint'));
-    }
+    const isSaved = await runWrite(() => saveNote(note.value));
+    if (!isSaved) return;
+    setDraft(null);
+    showSnackbar(t('noteSaved'));
   }
 
   if (isEntrySubmitted(entry.status) || entry.correction) {
@@ -53,6 +53,7 @@ export function NoteEditor({ entry }: { entry: TimeEntry }): ReactElement {
         onChange={setDraft}
         error={note.isValid ? null : note.fields.body}
       />
+      <ErrorNotice message={errorMessage} />
       <Button label={t('saveNote')} isDisabled={!isDirty} onPress={submitNote} />
       <UnsavedChangesGuard isDirty={isDirty} />
     </Card>

@@ -1,6 +1,6 @@
-import { useEffect, useEffectEvent, type ReactElement } from 'react';
+import { useEffect, useEffectEvent, useRef, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Keyboard } from 'react-native';
+import { Keyboard, type ScrollView } from 'react-native';
 import { Button } from '../../../components/buttons/Button';
 import { ErrorNotice } from '../../../components/feedback/ErrorNotice';
 import { PickerField } from '../../../components/forms/PickerField';
@@ -33,6 +33,8 @@ export function ReportTimeScreen({
     submitReport,
   } = useReportForm(params);
   const siteName = useSiteName(disputableEntry?.siteId ?? null);
+  const scrollRef = useRef<ScrollView>(null);
+  const [submitCount, setSubmitCount] = useState(0);
 
   // An effect, so that the guard below is released before the screen is left.
   const leaveScreen = useEffectEvent(() => {
@@ -43,14 +45,22 @@ export function ReportTimeScreen({
     if (status === 'Saved') leaveScreen();
   }, [status]);
 
+  const scrollToFirstError = useEffectEvent(() => {
+    if (errors.siteId || errors.startAt) scrollRef.current?.scrollTo({ y: 0 });
+    else if (errors.endAt || errors.reason) scrollRef.current?.scrollToEnd();
+  });
+  useEffect(() => scrollToFirstError(), [submitCount]);
+
   function handleSubmit(): void {
     // The keyboard would cover the fields' errors.
     Keyboard.dismiss();
     void submitReport();
+    setSubmitCount(submitCount + 1);
   }
 
   return (
     <Screen
+      scrollRef={scrollRef}
       footer={
         <>
           <ErrorNotice message={storageErrorMessage} />

@@ -45,7 +45,7 @@ function EntryCorrections({ entry: { id, outPunchId } }: { entry: TimesheetEntry
 
 function EntryDetails({ entry }: { entry: TimesheetEntry }): ReactElement {
   const { t } = useTranslation(['timesheet', 'time']);
-  const { formatDate } = useFormat();
+  const { formatDate, capitalizeText } = useFormat();
   const { duration, clockIn, clockOut, clockChange } = useEntryText(entry);
   const siteName = useSiteName(entry.siteId);
   const outSiteName = useSiteName(entry.outSiteId);
@@ -56,7 +56,7 @@ function EntryDetails({ entry }: { entry: TimesheetEntry }): ReactElement {
     <>
       <PageHeading
         title={duration}
-        subtitle={formatDate(entry.startAt, 'long')}
+        subtitle={capitalizeText(formatDate(entry.startAt, 'long'))}
         status={<EntryChips entry={entry} />}
       />
       <Card>

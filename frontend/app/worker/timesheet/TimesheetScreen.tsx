@@ -2,37 +2,33 @@ import { TIMESHEET_DAY_COUNT } from '@crewstamp/core';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList, StyleSheet } from 'react-native';
-import { Button } from '../../../components/buttons/Button';
-import { EmptyState } from '../../../components/feedback/EmptyState';
 import { PageHeading } from '../../../components/layouts/PageHeading';
 import { Screen } from '../../../components/layouts/Screen';
 import { SPACING } from '../../../constants/theme';
 import { useFormat } from '../../../hooks/useFormat';
 import { useStartOfToday } from '../../../hooks/worker/time/clock';
-import { useHasSynced } from '../../../hooks/worker/sync/syncStatus';
 import { useTimesheet } from '../../../hooks/worker/time/timesheet';
-import { CorrectionLinks } from './CorrectionLinks';
+import { SyncedListEmptyState } from '../sync/SyncedListEmptyState';
 import { DayRow } from './DayRow';
 import { MonthlyPdfDialog } from './MonthlyPdfDialog';
+import { TimesheetLinks } from './TimesheetLinks';
 
-function Timesheet({ pdfButton }: { pdfButton: ReactElement }): ReactElement {
-  const { t } = useTranslation(['timesheet', 'sync']);
+function Timesheet({ links }: { links: ReactElement }): ReactElement {
+  const { t } = useTranslation('timesheet');
   const { formatDuration } = useFormat();
   const days = useTimesheet();
   const startOfToday = useStartOfToday();
-  const hasSynced = useHasSynced();
   const totalMinutes = days.reduce((sum, day) => sum + day.totalMinutes, 0);
 
   if (days.every((day) => day.entries.length + day.rejectedPunches.length === 0)) {
     return (
       <Screen>
-        <EmptyState
+        <SyncedListEmptyState
           icon="calendar-clock-outline"
           title={t('empty')}
-          message={t(hasSynced ? 'emptyHint' : 'sync:firstSyncWaiting')}
+          message={t('emptyHint')}
         />
-        <CorrectionLinks />
-        {pdfButton}
+        {links}
       </Screen>
     );
   }
@@ -48,9 +44,8 @@ function Timesheet({ pdfButton }: { pdfButton: ReactElement }): ReactElement {
             <PageHeading
               title={formatDuration(totalMinutes)}
               subtitle={t('subtitle', { count: TIMESHEET_DAY_COUNT })}
-              actions={pdfButton}
             />
-            <CorrectionLinks />
+            {links}
           </>
         }
         ListHeaderComponentStyle={styles.heading}
@@ -61,20 +56,10 @@ function Timesheet({ pdfButton }: { pdfButton: ReactElement }): ReactElement {
 }
 
 export function TimesheetScreen(): ReactElement {
-  const { t } = useTranslation('proof');
   const [isPdfDialogOpen, setIsPdfDialogOpen] = useState(false);
   return (
     <>
-      <Timesheet
-        pdfButton={
-          <Button
-            mode="tonal"
-            icon="file-document-outline"
-            label={t('monthly.open')}
-            onPress={() => setIsPdfDialogOpen(true)}
-          />
-        }
-      />
+      <Timesheet links={<TimesheetLinks onOpenPdf={() => setIsPdfDialogOpen(true)} />} />
       {/* Outside the FlatList, which would capture its picker's taps on phones and scrolling on web. */}
       {isPdfDialogOpen && <MonthlyPdfDialog onDismiss={() => setIsPdfDialogOpen(false)} />}
     </>
