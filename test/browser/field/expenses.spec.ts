@@ -2,10 +2,15 @@ import { expect, type Page } from '@playwright/test';
 import sharp from 'sharp';
 import { expectAccessible } from '../../support/browser/accessibility';
 import { test as browserTest } from '../../support/browser/browserTest';
-import { getButton, openDrawerScreen, openSignedIn } from '../../support/browser/fieldApp';
+import {
+  getButton,
+  openDrawerScreen,
+  openSignedIn,
+  SMALL_PHONE_VIEWPORT,
+} from '../../support/browser/fieldApp';
 import { fillFields } from '../../support/browser/office';
 import type { TestWorker } from '../../support/company';
-import { buildExpense, submitWithPhotos } from '../../support/steps/expenses';
+import { buildExpense, createJpeg, submitWithPhotos } from '../../support/steps/expenses';
 import { assignWorkOrder } from '../../support/steps/schedule';
 
 const RECEIVED_NOTICE = 'The office has this expense and its photos.';
@@ -94,6 +99,22 @@ test('a file that is not an image is refused', async ({ editorPage: page }) => {
   await pickFromGallery(page, Buffer.from('%PDF-1.7'), 'application/pdf');
   await expect(page.getByRole('alert')).toHaveText('This file is not a photo that we can read.');
   await expect(page.getByRole('textbox', { name: 'Amount' })).toHaveValue('12,50');
+});
+
+test('an expense with an invalid date scrolls to its error', async ({ editorPage: page }) => {
+  await page.setViewportSize(SMALL_PHONE_VIEWPORT);
+  await pickFromGallery(page, await createJpeg());
+  await fillFields(page, { Date: '2020-01-01' });
+
+  await getButton(page, 'Submit').click();
+
+  await expect(getButton(page, 'Gallery')).not.toBeInViewport();
+  await expect(page.getByRole('alert')).toBeInViewport();
+});
+
+test('the currency picker lists the selected currency first', async ({ editorPage: page }) => {
+  await getButton(page, 'Currency: EUR').click();
+  await expect(page.getByRole('dialog').getByRole('radio').first()).toHaveAccessibleName('EUR');
 });
 
 test.describe('an expense that only the server has', () => {

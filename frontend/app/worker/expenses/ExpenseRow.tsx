@@ -1,6 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Text } from 'react-native-paper';
 import { ExpenseStatusChip } from '../../../components/expenses/ExpenseStatusChip';
@@ -8,7 +7,6 @@ import { IconDisc } from '../../../components/icons/IconDisc';
 import { Card } from '../../../components/layouts/Card';
 import { MutedText } from '../../../components/layouts/MutedText';
 import { Row } from '../../../components/layouts/Row';
-import { StatusChip } from '../../../components/feedback/StatusChip';
 import { Photo } from '../../../components/photos/Photo';
 import { SPACING } from '../../../constants/theme';
 import { useFormat } from '../../../hooks/useFormat';
@@ -16,6 +14,7 @@ import { usePhotoImage } from '../../../hooks/worker/photos';
 import type { ExpenseView } from '../../../services/expenses/expenseViews';
 import type { LocalPhoto } from '../../../services/store/records';
 import type { WorkerNavigation } from '../routes';
+import { SyncStateChip } from '../sync/SyncStateChip';
 import { CATEGORY_ICONS } from './categoryIcons';
 import { useAmountText, useExpenseName, useRejectReason } from './expenseText';
 
@@ -24,7 +23,6 @@ function Thumbnail({ expenseId, photo }: { expenseId: string; photo: LocalPhoto 
 }
 
 export function ExpenseRow({ expense }: { expense: ExpenseView }): ReactElement {
-  const { t } = useTranslation('sync');
   const { formatCalendarDate } = useFormat();
   const navigation = useNavigation<WorkerNavigation>();
   const { id, fields, photos } = expense;
@@ -55,8 +53,8 @@ export function ExpenseRow({ expense }: { expense: ExpenseView }): ReactElement 
           <MutedText style={styles.date}>
             {fields.date && formatCalendarDate(fields.date)}
           </MutedText>
-          {expense.isPending && <StatusChip tone="attention" label={t('states.Pending')} />}
           <ExpenseStatusChip status={expense.status} />
+          {expense.isPending && <SyncStateChip syncState="Pending" />}
         </Row>
         {rejectReason ? <MutedText numberOfLines={2}>{rejectReason}</MutedText> : null}
       </View>
@@ -68,7 +66,8 @@ const styles = StyleSheet.create({
   card: { flexDirection: 'row', alignItems: 'center', padding: SPACING.md },
   thumbnail: { width: 52, height: 64, alignItems: 'center', justifyContent: 'center' },
   body: { flex: 1, gap: SPACING.xs },
-  line: { gap: SPACING.xs },
-  supplier: { flexGrow: 1, flexShrink: 1, flexBasis: 96 },
+  // The amount and the status stay at the right when a line wraps.
+  line: { justifyContent: 'flex-end', gap: SPACING.xs },
+  supplier: { flexGrow: 1, flexShrink: 1, flexBasis: 120, marginRight: SPACING.xs },
   date: { flexGrow: 1 },
 });

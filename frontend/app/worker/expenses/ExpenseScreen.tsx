@@ -29,6 +29,7 @@ export function ExpenseScreen({
   const { stored, isLocked, saveErrorMessage } = editor;
   const hasNoClient = useOfferedJobs().clients.length === 0 && editor.fields.clientId === null;
   const scrollRef = useRef<ScrollView>(null);
+  const costFieldsRef = useRef<View>(null);
   const jobFieldsRef = useRef<View>(null);
   const [isFinished, setIsFinished] = useState(false);
 
@@ -43,14 +44,20 @@ export function ExpenseScreen({
     if (isFinished) navigation.goBack();
   }, [navigation, isFinished]);
 
+  /** Without errors, scrolls to the top, where the new status is. */
+  function scrollToFirstError(invalidFields: string[]): void {
+    if (invalidFields.length === 0 || invalidFields.includes('photoIds')) {
+      scrollRef.current?.scrollTo({ y: 0 });
+      return;
+    }
+    const hasOnlyJobErrors = invalidFields.every((name) => JOB_FIELD_NAMES.includes(name));
+    const fieldsRef = hasOnlyJobErrors ? jobFieldsRef : costFieldsRef;
+    fieldsRef.current?.measure((_x, y) => scrollRef.current?.scrollTo({ y: y - SPACING.lg }));
+  }
+
   async function submitExpense(): Promise<void> {
     Keyboard.dismiss();
-    const invalidFields = Object.keys(await editor.submit());
-    const hasOnlyJobErrors =
-      invalidFields.length > 0 && invalidFields.every((name) => JOB_FIELD_NAMES.includes(name));
-    if (hasOnlyJobErrors)
-      jobFieldsRef.current?.measure((_x, y) => scrollRef.current?.scrollTo({ y: y - SPACING.lg }));
-    else scrollRef.current?.scrollTo({ y: 0 });
+    scrollToFirstError(Object.keys(await editor.submit()));
   }
 
   if (stored && isLocked) {
@@ -88,14 +95,14 @@ export function ExpenseScreen({
     <Screen scrollRef={scrollRef} footer={editorActions}>
       {stored && <ExpenseSummary expense={stored} />}
       {hasNoClient && <Notice tone="attention" message={t('noClients')} />}
-      {editor.fields.trip ? (
-        <MileageFields editor={editor} trip={editor.fields.trip} />
-      ) : (
-        <>
-          <ReceiptFields editor={editor} />
+      {!editor.fields.trip && <ReceiptFields editor={editor} />}
+      <View ref={costFieldsRef} collapsable={false}>
+        {editor.fields.trip ? (
+          <MileageFields editor={editor} trip={editor.fields.trip} />
+        ) : (
           <PurchaseFields editor={editor} />
-        </>
-      )}
+        )}
+      </View>
       <View ref={jobFieldsRef} collapsable={false}>
         <JobFields editor={editor} />
       </View>

@@ -4,17 +4,19 @@ import { useTranslation } from 'react-i18next';
 import { FlatList, StyleSheet } from 'react-native';
 import { Button } from '../../../components/buttons/Button';
 import { ButtonRow } from '../../../components/buttons/ButtonRow';
-import { EmptyState } from '../../../components/feedback/EmptyState';
 import { Screen } from '../../../components/layouts/Screen';
 import { SPACING } from '../../../constants/theme';
+import { useBreakpoint } from '../../../hooks/useBreakpoint';
 import { useExpenses, usePickedPhotoRecovery } from '../../../hooks/worker/expenses';
 import type { WorkerNavigation } from '../routes';
+import { SyncedListEmptyState } from '../sync/SyncedListEmptyState';
 import { ExpenseRow } from './ExpenseRow';
 
 export function ExpensesScreen(): ReactElement {
   const { t } = useTranslation('expenses');
   const navigation = useNavigation<WorkerNavigation>();
   const expenses = useExpenses();
+  const hasRoomForIcon = useBreakpoint('regular');
   const openEditor = useCallback(
     (expenseId?: string) => navigation.navigate('Expense', { expenseId }),
     [navigation],
@@ -31,7 +33,11 @@ export function ExpensesScreen(): ReactElement {
             label={t('mileage.claim')}
             onPress={() => navigation.navigate('Mileage', {})}
           />
-          <Button icon="plus" label={t('new')} onPress={openEditor} />
+          <Button
+            icon={hasRoomForIcon ? 'plus' : undefined}
+            label={t('new')}
+            onPress={openEditor}
+          />
         </ButtonRow>
       }
     >
@@ -42,7 +48,11 @@ export function ExpensesScreen(): ReactElement {
         renderItem={({ item }) => <ExpenseRow expense={item} />}
         contentContainerStyle={styles.list}
         ListEmptyComponent={
-          <EmptyState icon="receipt-text-outline" title={t('empty')} message={t('emptyHint')} />
+          <SyncedListEmptyState
+            icon="receipt-text-outline"
+            title={t('empty')}
+            message={t('emptyHint')}
+          />
         }
       />
     </Screen>

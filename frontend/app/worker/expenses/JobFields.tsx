@@ -17,7 +17,7 @@ import { useClientName } from '../../../hooks/worker/workOrders';
 export const JOB_FIELD_NAMES = ['clientId', 'paidBy', 'note'];
 
 export function JobFields({ editor }: { editor: ExpenseEditor }): ReactElement {
-  const { t } = useTranslation('expenses');
+  const { t } = useTranslation(['expenses', 'workOrders']);
   const { formatDateTime } = useFormat();
   const { clients, workOrders } = useOfferedJobs();
   const { fields, errors, changeFields } = editor;
@@ -54,6 +54,7 @@ export function JobFields({ editor }: { editor: ExpenseEditor }): ReactElement {
               label: title,
               description: formatDateTime(startAt),
             }))}
+          emptyMessage={t('workOrders:list.emptyHint')}
           value={fields.workOrderId}
           valueLabel={workOrderTitle}
           onChange={selectWorkOrder}
@@ -72,6 +73,7 @@ export function JobFields({ editor }: { editor: ExpenseEditor }): ReactElement {
       />
       {fields.kind === 'Invoiceable' && !fields.trip && (
         <ChoiceChips
+          isAlwaysFilled
           label={t('fields.paidBy')}
           options={EXPENSE_PAYERS.map((value) => ({ value, label: t(`payers.${value}`) }))}
           hint={t('paidByHint')}

@@ -61,6 +61,7 @@ export function MileageFields({
   return (
     <Fieldset legend={t('mileage.trip')}>
       <ChoiceChips
+        isAlwaysFilled
         isLabelHidden
         label={t('mileage.method')}
         options={[

@@ -1,7 +1,7 @@
 import { CURRENCY_CODES, RECEIPT_CATEGORIES, normalizeForSearch } from '@crewstamp/core';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { Button } from '../../../components/buttons/Button';
 import { ChoiceChips } from '../../../components/forms/ChoiceChips';
 import { DateField } from '../../../components/forms/DateTimeFields';
@@ -15,15 +15,8 @@ import { useRecentSuppliers } from '../../../hooks/worker/expenses';
 import type { ExpenseEditor } from '../../../hooks/worker/useExpenseEditor';
 import { CATEGORY_ICONS } from './categoryIcons';
 
-const MAX_SUGGESTION_COUNT = 5;
-
-/** Lists `selectedCode` first, because the alphabetical list is many screens long. */
-function listCurrencyOptions(selectedCode: string): { value: string; label: string }[] {
-  return [
-    ...CURRENCY_CODES.filter((code) => code === selectedCode),
-    ...CURRENCY_CODES.filter((code) => code !== selectedCode),
-  ].map((code) => ({ value: code, label: code }));
-}
+const MAX_SUGGESTION_COUNT = 3;
+const CURRENCY_OPTIONS = CURRENCY_CODES.map((code) => ({ value: code, label: code }));
 
 /** Recent suppliers that match the typed text. Choosing one also sets its last category. */
 function SupplierSuggestions({ editor }: { editor: ExpenseEditor }): ReactElement | null {
@@ -36,11 +29,7 @@ function SupplierSuggestions({ editor }: { editor: ExpenseEditor }): ReactElemen
   if (matches.length === 0) return null;
 
   return (
-    <ScrollView
-      horizontal
-      keyboardShouldPersistTaps="handled"
-      contentContainerStyle={styles.suggestions}
-    >
+    <Row style={styles.suggestions}>
       {matches.slice(0, MAX_SUGGESTION_COUNT).map((match) => (
         <Button
           key={match.supplier}
@@ -51,7 +40,7 @@ function SupplierSuggestions({ editor }: { editor: ExpenseEditor }): ReactElemen
           onPress={() => editor.changeFields(match)}
         />
       ))}
-    </ScrollView>
+    </Row>
   );
 }
 
@@ -75,7 +64,7 @@ export function PurchaseFields({ editor }: { editor: ExpenseEditor }): ReactElem
         <View style={styles.currency}>
           <PickerField
             label={t('fields.currency')}
-            options={listCurrencyOptions(fields.currency)}
+            options={CURRENCY_OPTIONS}
             value={fields.currency}
             error={errors.currency}
             onChange={(currency) => changeFields({ currency })}
@@ -103,6 +92,7 @@ export function PurchaseFields({ editor }: { editor: ExpenseEditor }): ReactElem
         />
       </FieldColumns>
       <ChoiceChips
+        isAlwaysFilled
         label={t('fields.category')}
         options={RECEIPT_CATEGORIES.map((value) => ({
           value,
@@ -120,5 +110,5 @@ const styles = StyleSheet.create({
   money: { alignItems: 'flex-start', rowGap: SPACING.lg },
   amount: { flexGrow: 3, flexShrink: 1, flexBasis: 120 },
   currency: { flexGrow: 1, minWidth: 112 },
-  suggestions: { gap: SPACING.sm, paddingTop: SPACING.sm },
+  suggestions: { paddingTop: SPACING.sm },
 });

@@ -10,7 +10,7 @@ import { Fieldset } from '../../../components/layouts/Fieldset';
 import { Row } from '../../../components/layouts/Row';
 import { ConfirmDialog } from '../../../components/modals/ConfirmDialog';
 import { PhotoButton } from '../../../components/photos/PhotoButton';
-import { SPACING } from '../../../constants/theme';
+import { RADIUS, SPACING } from '../../../constants/theme';
 import { createThemedStyles } from '../../../hooks/useAppTheme';
 import { usePhotoImage, type PhotoEditor } from '../../../hooks/worker/photos';
 import type { LocalPhoto } from '../../../services/store/records';
@@ -28,27 +28,18 @@ interface PhotoFieldProps {
   isRequired?: boolean;
   /** Hides the buttons that add and remove photos. */
   isLocked?: boolean;
-  /** Disables those buttons, which keeps the field's height. */
+  /** Allows no change either, but keeps the field's height. */
   isDisabled?: boolean;
   error?: FieldError;
 }
 
-interface PhotoTileProps extends Pick<
-  PhotoFieldProps,
-  'editor' | 'ownerUrl' | 'isLocked' | 'isDisabled'
-> {
+interface PhotoTileProps extends Pick<PhotoFieldProps, 'editor' | 'ownerUrl'> {
   photo: LocalPhoto;
   title: string;
+  isRemovable: boolean;
 }
 
-function PhotoTile({
-  editor,
-  ownerUrl,
-  isLocked,
-  isDisabled,
-  photo,
-  title,
-}: PhotoTileProps): ReactElement {
+function PhotoTile({ editor, ownerUrl, photo, title, isRemovable }: PhotoTileProps): ReactElement {
   const { t } = useTranslation('expenses');
   const styles = useStyles();
   const image = usePhotoImage(ownerUrl, photo);
@@ -62,14 +53,16 @@ function PhotoTile({
   return (
     <View style={styles.tile}>
       <PhotoButton title={title} image={image} style={styles.photo} />
-      {!isLocked && (
-        <IconButton
-          icon="trash-can-outline"
-          label={t('photos.remove', { title })}
-          style={styles.removeButton}
-          isDisabled={isDisabled}
-          onPress={() => setIsConfirming(true)}
-        />
+      {isRemovable && (
+        <>
+          <View style={styles.removeDisc} />
+          <IconButton
+            icon="close"
+            label={t('photos.remove', { title })}
+            style={styles.removeButton}
+            onPress={() => setIsConfirming(true)}
+          />
+        </>
       )}
       <ConfirmDialog
         isVisible={isConfirming}
@@ -126,8 +119,7 @@ export function PhotoField({
               editor={editor}
               photo={photo}
               ownerUrl={ownerUrl}
-              isLocked={isLocked}
-              isDisabled={isDisabled}
+              isRemovable={!isLocked && !isDisabled}
               title={getPhotoTitle(index + 1)}
             />
           ))}
@@ -171,12 +163,18 @@ export function PhotoField({
 }
 
 const useStyles = createThemedStyles(({ colors }) => ({
-  tile: { paddingRight: SPACING.xl },
-  photo: { width: 96, aspectRatio: 3 / 4 },
-  removeButton: {
+  // Three tiles to a line on a phone.
+  tile: { width: '31%', maxWidth: 106 },
+  photo: { width: '100%', aspectRatio: 3 / 4 },
+  removeButton: { position: 'absolute', top: -SPACING.xs, right: -SPACING.xs },
+  // Smaller than the button's touch target, so that it covers less of the photo.
+  removeDisc: {
     position: 'absolute',
-    top: -SPACING.sm,
-    right: 0,
+    top: SPACING.xs,
+    right: SPACING.xs,
+    width: 32,
+    height: 32,
+    borderRadius: RADIUS.pill,
     borderWidth: 1,
     borderColor: colors.outlineVariant,
     backgroundColor: colors.surface,
