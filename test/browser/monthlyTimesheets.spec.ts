@@ -1,9 +1,8 @@
-import { readFile } from 'node:fs/promises';
 import { expect } from '@playwright/test';
 import { unzipSync } from 'fflate';
 import { test } from '../support/browser/browserTest';
 import { getButton, openDrawerScreen, openSignedIn } from '../support/browser/fieldApp';
-import { expectPdfDownload, openOffice } from '../support/browser/office';
+import { expectPdfDownload, openOffice, readDownload } from '../support/browser/office';
 import { systemClock } from '../support/clock';
 import { buildInPunch } from '../support/steps/punches';
 
@@ -49,8 +48,6 @@ test("the office downloads a zip of the month's PDFs", async ({ page, company, s
     .getByRole('button', { name: /^Month/ })
     .click();
   await page.getByRole('radio', { name: monthName }).click();
-  const downloadEvent = page.waitForEvent('download');
-  await getButton(page, 'Download zip').click();
-  const zip = await readFile(await (await downloadEvent).path());
+  const { bytes: zip } = await readDownload(page, 'Download zip');
   expect(Object.keys(unzipSync(zip))).toEqual([expect.stringContaining('Maria-Silva')]);
 });

@@ -1,11 +1,10 @@
-import { readFile } from 'node:fs/promises';
 import { DAY_MS } from '@crewstamp/core';
 import { expect, type Page } from '@playwright/test';
 import { createBillingSteps } from '../support/steps/billing';
 import { expectAccessible } from '../support/browser/accessibility';
 import { test } from '../support/browser/browserTest';
 import { getButton, openDrawerScreen, openSignedIn } from '../support/browser/fieldApp';
-import { confirmAction, fillFields, openOffice } from '../support/browser/office';
+import { confirmAction, fillFields, openOffice, readDownload } from '../support/browser/office';
 import { systemClock } from '../support/clock';
 import { setPayRules } from '../support/steps/payroll';
 import { readPdfPages } from '../support/pdf';
@@ -18,14 +17,6 @@ const WORK_DATE = systemClock.getInstant(-2 * DAY_MS).slice(0, 10);
 
 function getWorkInstant(time: string): string {
   return new Date(`${WORK_DATE}T${time}Z`).toISOString();
-}
-
-async function readDownload(page: Page, buttonName: string): Promise<Buffer> {
-  const [download] = await Promise.all([
-    page.waitForEvent('download'),
-    getButton(page, buttonName).click(),
-  ]);
-  return readFile(await download.path());
 }
 
 async function acceptOnlyReviewItem(page: Page): Promise<void> {
@@ -55,14 +46,14 @@ test("a forgotten clock-out is corrected, and reaches the payroll file and the c
   await acceptOnlyReviewItem(page);
   await page.goto(`/office/payroll?date=${WORK_DATE}&format=Gusto`);
   await confirmAction(page, 'Close period');
-  expect(String(await readDownload(page, 'Download Gusto'))).toContain(
-    'Silva,Maria,,8.00,1.00,0.00',
-  );
+  const payrollFile = await readDownload(page, 'Download Gusto');
+  expect(payrollFile.bytes.toString()).toContain('Silva,Maria,,8.00,1.00,0.00');
 
   await page.goto('/office/statements');
   await getButton(page, site.clientName).click();
   await confirmAction(page, 'Issue statement');
-  const [firstPage] = await readPdfPages(await readDownload(page, 'Download PDF'));
+  const statementFile = await readDownload(page, 'Download PDF');
+  const [firstPage] = await readPdfPages(statementFile.bytes);
   expect(firstPage).toContain('450.00');
 });
 

@@ -4,7 +4,7 @@ import type { NotificationTarget } from '../../frontend/services/platform/types'
 import { createTestCompany, type TestCompany } from '../support/company';
 import { createMemoryPlatform, type MemoryPlatform } from '../support/platform/memoryPlatform';
 import { startServerProcess, type ServerProcess } from '../support/servers/serverProcess';
-import { pressButton, renderFieldApp, renderSignedIn } from './renderFieldApp';
+import { pressButton, renderFieldApp, renderSignedIn, storeSession } from './renderFieldApp';
 
 let server: ServerProcess;
 let company: TestCompany;
@@ -30,9 +30,7 @@ async function launchFromNotification(target: NotificationTarget): Promise<void>
     listener(target);
     return onPress(listener);
   };
-  const { device, token } = await company.createWorker();
-  await platform.secretStorage.setItem('installId', device.installId);
-  await platform.secretStorage.setItem('token', token);
+  storeSession(platform, await company.createWorker());
   renderFieldApp(platform);
 }
 

@@ -10,7 +10,13 @@ import { readBody } from '../support/httpClient';
 import { createMemoryPlatform, type MemoryPlatform } from '../support/platform/memoryPlatform';
 import { buildInPunch, buildOutPunch, createId } from '../support/steps/punches';
 import { startServerProcess, type ServerProcess } from '../support/servers/serverProcess';
-import { pressButton, readQrCode, renderFieldApp } from './renderFieldApp';
+import {
+  pressButton,
+  readQrCode,
+  renderFieldApp,
+  renderSynced,
+  storeSession,
+} from './renderFieldApp';
 
 let server: ServerProcess;
 let company: TestCompany;
@@ -30,21 +36,16 @@ beforeEach(async () => {
   worker = await company.createWorker();
   platform = createMemoryPlatform(server);
   platform.locator.setPosition(site);
-  platform.storage.secrets.set('installId', worker.device.installId).set('token', worker.token);
+  storeSession(platform, worker);
 });
-
-async function renderSynced(): Promise<void> {
-  renderFieldApp(platform);
-  await screen.findByLabelText('Sync: All synced');
-}
 
 async function renderClockedIn(hourCount: number): Promise<void> {
   await worker.sendPunches([buildInPunch(site, server.clock.getInstant(-hourCount * HOUR_MS))]);
-  await renderSynced();
+  await renderSynced(platform);
 }
 
 async function renderMenuScreen(name: string): Promise<void> {
-  await renderSynced();
+  await renderSynced(platform);
   await pressButton('Open menu');
   await pressButton(name);
 }
@@ -218,7 +219,7 @@ describe('Settings', () => {
 
   test("the account follows the device's language", async () => {
     await readBody(worker.http.put('/me/language', { language: 'pl' }));
-    await renderSynced();
+    await renderSynced(platform);
     await waitFor(async () => expect((await worker.getState()).profile.language).toBe('en'));
   });
 });
@@ -235,12 +236,12 @@ describe('the notification permission', () => {
   });
 
   test('is not offered before a clock-in', async () => {
-    await renderSynced();
+    await renderSynced(platform);
     expect(screen.queryByText(allowLabel)).toBeNull();
   });
 
   test('is offered after a clock-in, without a system prompt', async () => {
-    await renderSynced();
+    await renderSynced(platform);
     await pressButton('Scan QR');
     await readQrCode(formatSiteCode(site.siteToken));
     await pressButton('Done');

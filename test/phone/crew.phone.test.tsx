@@ -6,7 +6,7 @@ import { createTestCompany, type TestCompany, type TestWorker } from '../support
 import { createCrewJob } from '../support/steps/crews';
 import { createMemoryPlatform } from '../support/platform/memoryPlatform';
 import { startServerProcess, type ServerProcess } from '../support/servers/serverProcess';
-import { pressButton, readQrCode, renderFieldApp } from './renderFieldApp';
+import { pressButton, readQrCode, renderSynced, storeSession } from './renderFieldApp';
 
 let server: ServerProcess;
 let company: TestCompany;
@@ -30,10 +30,9 @@ beforeEach(async () => {
     contactPhone: '+49305550123',
   });
   const platform = createMemoryPlatform(server);
-  platform.storage.secrets.set('installId', lead.device.installId).set('token', lead.token);
+  storeSession(platform, lead);
   platform.locator.setPosition(site);
-  renderFieldApp(platform);
-  await screen.findByLabelText('Sync: All synced');
+  await renderSynced(platform);
 });
 
 test('one scan clocks in the ticked members only', async () => {

@@ -5,7 +5,7 @@ import { DeviceCamera } from '../../frontend/components/camera/DeviceCamera';
 import { FieldServicesContext } from '../../frontend/contexts/FieldServicesContext';
 import { startArrivalService } from '../../frontend/services/arrival';
 import { createFieldServices, startFieldServices } from '../../frontend/services/fieldServices';
-import type { TestCompany } from '../support/company';
+import type { TestCompany, TestWorker } from '../support/company';
 import type { MemoryPlatform } from '../support/platform/memoryPlatform';
 
 // Jest transforms each lazily loaded screen when it is first opened.
@@ -30,6 +30,17 @@ export function renderFieldApp(platform: MemoryPlatform): void {
       </AppProviders>
     </FieldServicesContext>,
   );
+}
+
+/** Renders the app of a signed-in phone, and waits for its first sync. */
+export async function renderSynced(platform: MemoryPlatform): Promise<void> {
+  renderFieldApp(platform);
+  await screen.findByLabelText('Sync: All synced');
+}
+
+/** Makes the app start signed in, on the device of `worker`. */
+export function storeSession({ storage }: MemoryPlatform, worker: TestWorker): void {
+  storage.secrets.set('installId', worker.device.installId).set('token', worker.token);
 }
 
 export async function pressButton(name: string | RegExp): Promise<void> {

@@ -6,7 +6,7 @@ import { createTestCompany } from '../support/company';
 import { createMemoryPlatform } from '../support/platform/memoryPlatform';
 import { buildInPunch } from '../support/steps/punches';
 import { startServerProcess, type ServerProcess } from '../support/servers/serverProcess';
-import { renderFieldApp } from './renderFieldApp';
+import { renderFieldApp, storeSession } from './renderFieldApp';
 
 let server: ServerProcess;
 
@@ -33,7 +33,7 @@ test('a tick of the running clock re-renders only the clock', async () => {
     buildInPunch(await company.createSite(), systemClock.getInstant(-HOUR_MS)),
   ]);
   const platform = createMemoryPlatform(server);
-  platform.storage.secrets.set('installId', worker.device.installId).set('token', worker.token);
+  storeSession(platform, worker);
   renderFieldApp(platform);
   await screen.findByText('Start break');
   await screen.findByLabelText('Sync: All synced');

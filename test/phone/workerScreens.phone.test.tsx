@@ -11,7 +11,7 @@ import { encodeDataUri } from '../support/platform/storage';
 import { assignWorkOrder } from '../support/steps/schedule';
 import { startServerProcess, type ServerProcess } from '../support/servers/serverProcess';
 import { fetchJobReport } from '../support/steps/signOffs';
-import { pressButton, renderFieldApp } from './renderFieldApp';
+import { pressButton, renderSynced, storeSession } from './renderFieldApp';
 
 let server: ServerProcess;
 let company: TestCompany;
@@ -35,9 +35,8 @@ beforeEach(async () => {
   });
   orderId = order.id;
   platform = createMemoryPlatform(server);
-  platform.storage.secrets.set('installId', worker.device.installId).set('token', worker.token);
-  renderFieldApp(platform);
-  await screen.findByLabelText('Sync: All synced');
+  storeSession(platform, worker);
+  await renderSynced(platform);
 });
 
 async function fillNewExpense(): Promise<void> {

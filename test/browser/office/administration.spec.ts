@@ -2,7 +2,13 @@ import { expect } from '@playwright/test';
 import { expectAccessible } from '../../support/browser/accessibility';
 import { test } from '../../support/browser/browserTest';
 import { getButton } from '../../support/browser/fieldApp';
-import { confirmAction, fillFields, openOffice, openSection } from '../../support/browser/office';
+import {
+  confirmAction,
+  fillFields,
+  openOffice,
+  openSection,
+  readDownload,
+} from '../../support/browser/office';
 import { createHttpClient } from '../../support/httpClient';
 import { createId } from '../../support/steps/punches';
 
@@ -57,9 +63,8 @@ test('a deletion request is exported and completed', async ({ page, company }) =
   const worker = await company.createWorker();
   await worker.http.post('/deletion-requests', { id: createId() });
   await openOffice(page, company, 'deletion-requests');
-  const downloadEvent = page.waitForEvent('download');
-  await getButton(page, 'Export data').click();
-  expect((await downloadEvent).suggestedFilename()).toBe('Maria Silva.zip');
+  const { fileName } = await readDownload(page, 'Export data');
+  expect(fileName).toBe('Maria Silva.zip');
   await expectAccessible(page);
   await confirmAction(page, 'Erase data');
   await expect(page.getByText('No open requests')).toBeVisible();

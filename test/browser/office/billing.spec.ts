@@ -8,6 +8,7 @@ import {
   expectPdfDownload,
   fillFields,
   openOffice,
+  readDownload,
 } from '../../support/browser/office';
 import { createCrewJob } from '../../support/steps/crews';
 import { buildSignOff, deliverSignOff } from '../../support/steps/signOffs';
@@ -79,7 +80,6 @@ test('a report shows as a chart and a table, and downloads for Excel', async ({
   await expectAccessible(page);
 
   await page.getByRole('radio', { name: 'Excel' }).click();
-  const downloadEvent = page.waitForEvent('download');
-  await getButton(page, 'Download report').click();
-  expect((await downloadEvent).suggestedFilename()).toMatch(/^Hours and costs by client .*\.xlsx$/);
+  const { fileName } = await readDownload(page, 'Download report');
+  expect(fileName).toMatch(/^Hours and costs by client .*\.xlsx$/);
 });

@@ -1,9 +1,8 @@
-import { readFile } from 'node:fs/promises';
 import { expect } from '@playwright/test';
 import { expectAccessible } from '../../support/browser/accessibility';
 import { test } from '../../support/browser/browserTest';
 import { getButton } from '../../support/browser/fieldApp';
-import { confirmAction, fillFields, openOffice } from '../../support/browser/office';
+import { confirmAction, fillFields, openOffice, readDownload } from '../../support/browser/office';
 import { FIRST_WEEK, getJuneTimes, setPayRules } from '../../support/steps/payroll';
 import { punchShift } from '../../support/steps/punches';
 
@@ -79,11 +78,9 @@ test('an administrator chooses pay rules, closes a week and downloads its ADP fi
   });
   await confirmAction(page, 'Close period');
 
-  const downloadEvent = page.waitForEvent('download');
-  await getButton(page, 'Download ADP').click();
-  const download = await downloadEvent;
-  expect(download.suggestedFilename()).toBe('PRXYZEPI.csv');
-  expect(await readFile(await download.path(), 'utf8')).toContain('XYZ,1,42,7.50,4.50,DT,1.00');
+  const { fileName, bytes } = await readDownload(page, 'Download ADP');
+  expect(fileName).toBe('PRXYZEPI.csv');
+  expect(bytes.toString()).toContain('XYZ,1,42,7.50,4.50,DT,1.00');
   expect(conflictUrls).toEqual([]);
   await expectAccessible(page);
 });

@@ -33,11 +33,20 @@ export async function confirmAction(page: Page, name: string): Promise<void> {
   await getButton(page.getByRole('dialog'), name).click();
 }
 
-export async function expectPdfDownload(page: Page, buttonName: string): Promise<void> {
+/** Presses the button `buttonName`, and resolves to the file that it downloads. */
+export async function readDownload(
+  page: Page,
+  buttonName: string,
+): Promise<{ fileName: string; bytes: Buffer }> {
   const downloadEvent = page.waitForEvent('download');
   await getButton(page, buttonName).click();
   const download = await downloadEvent;
-  expect(await readFile(await download.path(), 'latin1')).toMatch(/^%PDF-/);
+  return { fileName: download.suggestedFilename(), bytes: await readFile(await download.path()) };
+}
+
+export async function expectPdfDownload(page: Page, buttonName: string): Promise<void> {
+  const { bytes } = await readDownload(page, buttonName);
+  expect(bytes.toString('latin1')).toMatch(/^%PDF-/);
 }
 
 export async function chooseCsv(page: Page, buttonName: string, csv: string): Promise<void> {

@@ -1,23 +1,23 @@
 import { formatSiteCode, SHORT_CODE_PATTERN } from '@crewstamp/core';
 import { expect, type Page } from '@playwright/test';
-import { expectAccessible } from '../../support/browser/accessibility';
-import { test } from '../../support/browser/browserTest';
+import { expectAccessible } from '../support/browser/accessibility';
+import { test } from '../support/browser/browserTest';
 import {
   getButton,
   getHeading,
   openDrawerScreen,
   submitSignIn,
   waitForSync,
-} from '../../support/browser/fieldApp';
+} from '../support/browser/fieldApp';
 import {
   chooseCsv,
   expectPdfDownload,
   fillFields,
   openOffice,
   openSection,
-} from '../../support/browser/office';
-import { createTestCompany } from '../../support/company';
-import { closeConfirmation } from '../field/clockSteps';
+} from '../support/browser/office';
+import { createTestCompany } from '../support/company';
+import { closeConfirmation } from './field/clockSteps';
 
 const WORKER = {
   name: 'Jörg Brandt',
