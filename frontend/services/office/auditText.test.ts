@@ -24,6 +24,7 @@ test.for([
   ['weekStartsOn', 1, 'Week starts on', 'Monday'],
   ['maxMinutesAtWork', 510, 'Max minutes at work', VOCABULARY.formatter.formatDuration(510)],
   ['nickname', 'McDonald', 'Nickname', 'McDonald'],
+  ['overtimeCode', 'OverTime', 'Overtime code', 'OverTime'],
 ] as const)('the unlabelled field %s reads as plain words', ([field, value, label, after]) => {
   expect(describeChanges({ [field]: { before: null, after: value } }, VOCABULARY)).toEqual([
     { field, label, before: null, after },
@@ -37,5 +38,12 @@ test('a changed reference is shown by its name alone', () => {
   };
   expect(describeChanges(changes, VOCABULARY)).toEqual([
     { field: 'siteName', label: 'Site', before: 'Depot', after: 'Yard' },
+  ]);
+});
+
+test('an edited group of settings shows only the setting that changed', () => {
+  const changes = { limits: { before: { daily: 8, weekly: 40 }, after: { daily: 8, weekly: 39 } } };
+  expect(describeChanges(changes, VOCABULARY)).toEqual([
+    { field: 'weekly', label: 'Weekly', before: '40', after: '39' },
   ]);
 });

@@ -1,9 +1,10 @@
 import { dateSchema, idSchema, localInstantSchema } from '@crewstamp/core';
 import { formatWeekdayName, type AuditEvent } from '@crewstamp/core/office';
-import { capitalizeText, type Formatter } from '../i18n/format';
+import { capitalizeText, localizeDecimal, type Formatter } from '../i18n/format';
 
 /** People type these, so a value is shown as it is even when it resembles an enum, id or date. */
-const FREE_TEXT_FIELD = /(name|title|description|notes?|reason|address|firm|ref|number)$/i;
+const FREE_TEXT_FIELD =
+  /(name|title|description|notes?|reason|address|firm|ref|number|code|component|item)$/i;
 const ID_SUFFIX = /Ids?$/;
 const ENUM_VALUE = /^([A-Z][a-z]+)+$/;
 /** These repeat the time of the event, or what another field says. */
@@ -38,6 +39,8 @@ export interface FieldChangeText {
   before: string | null;
   after: string;
 }
+
+type FieldChange = [field: string, values: AuditEvent['changes'][string]];
 
 function isEmpty(value: unknown): boolean {
   return value === null || value === undefined || value === '';
@@ -92,6 +95,7 @@ function formatValue(field: string, value: unknown, vocabulary: AuditVocabulary)
   }
   if (typeof value === 'number') return formatQuantity(field, value, vocabulary);
   const text = String(value);
+  if (field === 'rate') return localizeDecimal(text, vocabulary.formatter.locale);
   if (field === 'timeZone') return text.replaceAll('_', ' ');
   return FREE_TEXT_FIELD.test(field) ? text : formatText(text, vocabulary);
 }
@@ -103,6 +107,18 @@ function isShown(field: string, changes: AuditEvent['changes']): boolean {
   return !REDUNDANT_FIELDS.has(field) && !(isEmpty(before) && isEmpty(after));
 }
 
+function isGroup(value: unknown): value is Record<string, unknown> {
+  return value instanceof Object && !Array.isArray(value);
+}
+
+/** Replaces an edited group of settings, such as `payRules`, with the settings that differ. */
+function expandGroup([field, { before, after }]: FieldChange): FieldChange[] {
+  if (!isGroup(before) || !isGroup(after)) return [[field, { before, after }]];
+  return Object.keys({ ...before, ...after })
+    .filter((key) => JSON.stringify(before[key]) !== JSON.stringify(after[key]))
+    .map((key) => [key, { before: before[key], after: after[key] }]);
+}
+
 /** Describes values by their shape, so a field that has no label yet still reads as plain words. */
 export function describeChanges(
   changes: AuditEvent['changes'],
@@ -110,6 +126,7 @@ export function describeChanges(
 ): FieldChangeText[] {
   return Object.entries(changes)
     .filter(([field]) => isShown(field, changes))
+    .flatMap(expandGroup)
     .map(([field, { before, after }]) => ({
       field,
       label: getFieldLabel(field, vocabulary),
