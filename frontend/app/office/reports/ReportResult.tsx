@@ -9,6 +9,7 @@ import { KeyFigures } from '../../../components/office/KeyFigures';
 import { LoadedList } from '../../../components/office/list/LoadedList';
 import { SPACING } from '../../../constants/theme';
 import { useFormatTotals } from '../../../hooks/office/billing/useFormatTotals';
+import { useFormatDateRange } from '../../../hooks/office/dates';
 import { useFormat } from '../../../hooks/useFormat';
 import { ReportCharts } from './ReportCharts';
 
@@ -47,7 +48,8 @@ function useFigureColumns(
 
 export function ReportResult({ title, kind, query, report }: ReportResultProps): ReactElement {
   const { t } = useTranslation('reports');
-  const { formatCalendarDate, formatDuration } = useFormat();
+  const { formatDuration } = useFormat();
+  const formatDateRange = useFormatDateRange();
   const columns = useFigureColumns(kind);
   const containerRef = useRef<View & HTMLElement>(null);
   const { total } = report;
@@ -71,10 +73,7 @@ export function ReportResult({ title, kind, query, report }: ReportResultProps):
       tabIndex={-1}
       style={styles.container}
     >
-      <PageHeading
-        title={title}
-        subtitle={`${formatCalendarDate(query.from)} – ${formatCalendarDate(query.to)}`}
-      />
+      <PageHeading title={title} subtitle={formatDateRange(query)} />
       {rows.length === 0 ? (
         <EmptyState icon="chart-bar" title={t('empty')} message={t('emptyHint')} />
       ) : (
