@@ -51,10 +51,10 @@ test.each(['America/Los_Angeles', 'Pacific/Pago_Pago', 'Pacific/Kiritimati'])(
 );
 
 test.each([
-  [0, '0 min'],
-  [59, '59 min'],
-  [485, '8 h 05 min'],
-  [-90, '−1 h 30 min'],
+  [0, '0\u00a0min'],
+  [59, '59\u00a0min'],
+  [485, '8\u00a0h 05\u00a0min'],
+  [-90, '−1\u00a0h 30\u00a0min'],
 ])('%i minutes are shown as %s', (minutes, expected) => {
   expect(createTestFormatter().formatDuration(minutes)).toBe(expected);
 });

@@ -100,7 +100,7 @@ test('a night across a clock change shows its real duration', async ({ page, com
   await openOffice(page, company, 'time-entries');
 
   await expect(page.getByRole('row', { name: worker.displayName })).toContainText(
-    /10:00\sPM – 6:00\sAM \+1.*Clocks went back.*9 h 00 min/,
+    /10:00\sPM – 6:00\sAM \+1.*Clocks went back.*9\sh 00\smin/,
   );
   await expectAccessible(page);
 });
