@@ -4,6 +4,13 @@ import { usePlatform } from '../../contexts/PlatformContext';
 import { useFormat } from '../useFormat';
 import { useOfficeSession } from './session';
 
+const DATE_RANGE_OPTIONS = {
+  day: 'numeric',
+  month: 'short',
+  year: 'numeric',
+  timeZone: 'UTC',
+} as const;
+
 /** Returns the current `YYYY-MM-DD` date in the company's time zone. */
 export function useCompanyToday(): string {
   const now = toInstant(usePlatform().clock.getTime());
@@ -14,8 +21,5 @@ export function useCompanyToday(): string {
 export function useFormatDateRange(): (range: { from: string; to: string }) => string {
   const { locale } = useFormat();
   return ({ from, to }) =>
-    new Intl.DateTimeFormat(locale, { dateStyle: 'medium', timeZone: 'UTC' }).formatRange(
-      new Date(from),
-      new Date(to),
-    );
+    new Intl.DateTimeFormat(locale, DATE_RANGE_OPTIONS).formatRange(new Date(from), new Date(to));
 }

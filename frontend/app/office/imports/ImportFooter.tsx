@@ -51,6 +51,7 @@ export function ImportFooter({ flow, progressId, onShowPreview }: ImportFooterPr
                   })
             }
             onPress={onShowPreview}
+            style={styles.button}
           />
         ) : (
           <Button
@@ -61,7 +62,7 @@ export function ImportFooter({ flow, progressId, onShowPreview }: ImportFooterPr
             }
             isDisabled={changeCount === 0}
             onPress={flow.runImport}
-            style={styles.submitButton}
+            style={styles.button}
           />
         )}
       </ButtonRow>
@@ -69,4 +70,4 @@ export function ImportFooter({ flow, progressId, onShowPreview }: ImportFooterPr
   );
 }
 
-const styles = StyleSheet.create({ submitButton: { marginLeft: 'auto' } });
+const styles = StyleSheet.create({ button: { marginLeft: 'auto' } });

@@ -25,7 +25,7 @@ const SIDEBAR_BREAKPOINT = 1260;
 
 function LiveBoard(): ReactElement {
   const { t } = useTranslation('liveBoard');
-  const { formatCalendarDate, formatTime } = useFormat();
+  const { capitalizeText, formatCalendarDate, formatTime } = useFormat();
   const { company } = useOfficeSession();
   const describeError = useDescribeError();
   const today = useCompanyToday();
@@ -50,7 +50,7 @@ function LiveBoard(): ReactElement {
   return (
     <Screen width="wide">
       <PageHeading
-        title={formatCalendarDate(today, 'long')}
+        title={capitalizeText(formatCalendarDate(today, 'long'))}
         subtitle={summaryQuery.data ? t('updated', { time: updateTime }) : t('refreshHint')}
         status={
           summaryQuery.isRefetchError && (
@@ -65,9 +65,12 @@ function LiveBoard(): ReactElement {
       <View style={[styles.stack, hasSidebar && styles.columns]}>
         <View style={[styles.stack, hasSidebar && styles.sidebar]}>
           <DecisionsCard />
-          <QueryView query={summaryQuery}>
-            {({ sites }) => <LiveMap sites={sites} onSelect={(siteId) => filterList({ siteId })} />}
-          </QueryView>
+          {summaryQuery.data && (
+            <LiveMap
+              sites={summaryQuery.data.sites}
+              onSelect={(siteId) => filterList({ siteId })}
+            />
+          )}
           {hasSidebar && <WeekHoursCard />}
         </View>
         <View ref={listRef} style={hasSidebar && styles.main}>

@@ -22,6 +22,7 @@ export function OfficeAccountMenu(): ReactElement {
       items={[{ label: t('signOut'), icon: 'logout', onPress: signOut }]}
     >
       <ChoiceChips
+        isAlwaysFilled
         label={t('language.label')}
         options={availableLanguages.map(getLanguageOption)}
         value={language}

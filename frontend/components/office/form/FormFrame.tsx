@@ -20,12 +20,11 @@ interface FormFrameProps {
 
 /** A form screen with Cancel and Save. Enter submits it, and leaving with changes asks first. */
 export function FormFrame({ form, submitLabel, children }: FormFrameProps): ReactElement {
-  const { t } = useTranslation(['common', 'office']);
+  const { t } = useTranslation();
   const navigation = useNavigation();
   const scrollRef = useRef<ScrollView & HTMLElement>(null);
   // On a phone, two buttons with long labels stack. The app bar's Back does the same as Cancel.
   const hasCancelButton = useBreakpoint('wide') && navigation.canGoBack();
-  const errorMessage = form.hasFieldErrors ? t('office:checkFields') : form.errorMessage;
 
   const showFirstError = useEffectEvent(() => {
     if (!form.hasFieldErrors) return;
@@ -46,7 +45,7 @@ export function FormFrame({ form, submitLabel, children }: FormFrameProps): Reac
       scrollRef={scrollRef}
       footer={
         <>
-          <ErrorNotice message={errorMessage} />
+          <ErrorNotice message={form.errorSummary} />
           <ButtonRow style={styles.actions}>
             {hasCancelButton && (
               <Button mode="text" label={t('cancel')} onPress={navigation.goBack} />
