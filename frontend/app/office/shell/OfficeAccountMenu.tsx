@@ -28,7 +28,7 @@ export function OfficeAccountMenu(): ReactElement {
         value={language}
         onChange={(value) => changePreferences({ language: value })}
       />
-      <ThemeField />
+      <ThemeField isAlwaysFilled />
     </AccountMenu>
   );
 }
