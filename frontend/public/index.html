@@ -35,6 +35,13 @@
       textarea {
         field-sizing: content;
       }
+      /* A long word in a heading breaks with a hyphen. Without the limit, short words would too. */
+      @supports (hyphenate-limit-chars: 1) {
+        [role='heading'] {
+          hyphens: auto;
+          hyphenate-limit-chars: 18 5;
+        }
+      }
       /* The splash screen, shown until the script renders. */
       #root:empty {
         align-items: center;

@@ -45,10 +45,7 @@ export function SignInScreen(): ReactElement {
         </Row>
       }
     >
-      <MutedText variant="bodyLarge" style={styles.instructions}>
-        {t('signIn.instructions')}
-      </MutedText>
-      {notice && (
+      {notice ? (
         <Notice tone={NOTICE_TONES[notice]} message={t(`signIn.notices.${notice}`)}>
           {notice === 'Administrator' && (
             <Button
@@ -57,6 +54,10 @@ export function SignInScreen(): ReactElement {
             />
           )}
         </Notice>
+      ) : (
+        <MutedText variant="bodyLarge" style={styles.instructions}>
+          {t('signIn.instructions')}
+        </MutedText>
       )}
       {unsentCount > 0 && (
         <Notice

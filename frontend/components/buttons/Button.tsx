@@ -75,7 +75,11 @@ export function Button({
       <>
         <View style={[styles.content, isLoading && styles.invisible]}>
           {icon && <Icon name={icon} size={isLarge ? 28 : 20} color={color} />}
-          <Text variant={isLarge ? 'titleLarge' : 'titleMedium'} style={[styles.label, { color }]}>
+          <Text
+            variant={isLarge ? 'titleLarge' : 'titleMedium'}
+            android_hyphenationFrequency="normal"
+            style={[styles.label, { color }]}
+          >
             {label}
           </Text>
         </View>

@@ -8,8 +8,8 @@ import { Checkbox } from '../../../components/forms/Checkbox';
 import { ChoiceChips } from '../../../components/forms/ChoiceChips';
 import { Card } from '../../../components/layouts/Card';
 import { EmptyState } from '../../../components/feedback/EmptyState';
+import { Heading } from '../../../components/layouts/Heading';
 import { MutedText } from '../../../components/layouts/MutedText';
-import { PageHeading } from '../../../components/layouts/PageHeading';
 import { Screen } from '../../../components/layouts/Screen';
 import { usePunchFlow } from '../../../contexts/PunchFlowContext';
 import { useFormat } from '../../../hooks/useFormat';
@@ -72,7 +72,11 @@ function CrewClock({ order }: { order: WorkOrder }): ReactElement {
 
   return (
     <Screen footer={controls}>
-      <PageHeading title={order.title} subtitle={siteName} />
+      {/* Smaller than a PageHeading, so that the crew shows above the footer of a small phone. */}
+      <View>
+        <Heading variant="titleMedium">{order.title}</Heading>
+        <MutedText numberOfLines={1}>{siteName}</MutedText>
+      </View>
       <ChoiceChips
         label={t('action')}
         value={action}
