@@ -99,7 +99,7 @@ test('Acceptance check 12: Language switch', async ({ phonePage: page, company, 
     await visitDrawerScreen(page, 'Stundenzettel');
     await visitScreen(page, 'Zeiteintrag', [site.name]);
     await visitScreen(page, 'Zeit melden');
-    await visitScreen(page, 'Korrekturen', ['Änderungen Ihrer Stunden']);
+    await visitScreen(page, 'Korrekturen', ['Stundenänderungen']);
   });
 
   expect(await page.evaluate(() => performance.timeOrigin)).toBe(pageLoadTime);
