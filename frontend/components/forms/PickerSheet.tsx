@@ -128,8 +128,8 @@ export function PickerSheet<Value extends string>({
 }
 
 const styles = StyleSheet.create({
-  list: { flexGrow: 0, marginHorizontal: -SPACING.sm },
+  list: { flexGrow: 0, marginHorizontal: -SPACING.sm, marginBottom: -SPACING.xl },
   // A fixed height keeps the search field still while the results change.
   searchableList: { height: VISIBLE_ROW_COUNT * TOUCH_TARGET_SIZE },
-  listContent: { paddingHorizontal: SPACING.sm },
+  listContent: { paddingHorizontal: SPACING.sm, paddingBottom: SPACING.xl },
 });
