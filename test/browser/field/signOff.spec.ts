@@ -1,7 +1,12 @@
 import { expect } from '@playwright/test';
 import { expectAccessible } from '../../support/browser/accessibility';
 import { test } from '../../support/browser/browserTest';
-import { getButton, openSignedIn, waitForSync } from '../../support/browser/fieldApp';
+import {
+  getButton,
+  openSignedIn,
+  SMALL_PHONE_VIEWPORT,
+  waitForSync,
+} from '../../support/browser/fieldApp';
 import { claimMileage } from '../../support/browser/mileage';
 import { expectPdfDownload, fillFields, openOffice } from '../../support/browser/office';
 import { completeSignOff, drawSignature, signOffJob } from '../../support/browser/signOff';
@@ -22,6 +27,7 @@ test("the office's checklist is signed off across a reload, and returns as a rep
   await getButton(page, 'Save').click();
   await expect(getButton(page, 'Save')).toBeHidden();
 
+  await phonePage.setViewportSize(SMALL_PHONE_VIEWPORT);
   await openSignedIn(phonePage, worker);
   await phonePage.getByRole('button', { name: order.title }).click();
   await phonePage.getByRole('button', { name: 'Job sign-off' }).click();

@@ -7,8 +7,8 @@ import { DeleteDraftButton } from '../../../components/buttons/DeleteDraftButton
 import { ErrorNotice } from '../../../components/feedback/ErrorNotice';
 import { Notice } from '../../../components/feedback/Notice';
 import { Screen } from '../../../components/layouts/Screen';
+import { scrollToSection } from '../../../components/layouts/scrollToSection';
 import { UnsavedChangesGuard } from '../../../components/navigation/UnsavedChangesGuard';
-import { SPACING } from '../../../constants/theme';
 import { useOfferedJobs } from '../../../hooks/worker/expenses';
 import { useExpenseEditor } from '../../../hooks/worker/useExpenseEditor';
 import type { WorkerScreenProps } from '../routes';
@@ -52,7 +52,7 @@ export function ExpenseScreen({
     }
     const hasOnlyJobErrors = invalidFields.every((name) => JOB_FIELD_NAMES.includes(name));
     const fieldsRef = hasOnlyJobErrors ? jobFieldsRef : costFieldsRef;
-    fieldsRef.current?.measure((_x, y) => scrollRef.current?.scrollTo({ y: y - SPACING.lg }));
+    scrollToSection(scrollRef.current, fieldsRef.current);
   }
 
   async function submitExpense(): Promise<void> {

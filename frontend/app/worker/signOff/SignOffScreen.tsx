@@ -1,7 +1,7 @@
 import { MAX_NOTE_LENGTH, MAX_PHOTOS_PER_STAGE, PHOTO_STAGES } from '@crewstamp/core';
 import { useEffect, useRef, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Keyboard, type ScrollView } from 'react-native';
+import { Keyboard, View, type ScrollView } from 'react-native';
 import { Button } from '../../../components/buttons/Button';
 import { DeleteDraftButton } from '../../../components/buttons/DeleteDraftButton';
 import { ErrorNotice } from '../../../components/feedback/ErrorNotice';
@@ -11,6 +11,7 @@ import { Fieldset } from '../../../components/layouts/Fieldset';
 import { Notice } from '../../../components/feedback/Notice';
 import { PageHeading } from '../../../components/layouts/PageHeading';
 import { Screen } from '../../../components/layouts/Screen';
+import { scrollToSection } from '../../../components/layouts/scrollToSection';
 import { UnsavedChangesGuard } from '../../../components/navigation/UnsavedChangesGuard';
 import {
   useInitialSignOff,
@@ -47,6 +48,7 @@ function SignOffForm({
   // Signed fields are disabled and not hidden, so that the pad does not move between two strokes.
   const isSigned = draft.fields.signature.length > 0;
   const scrollRef = useRef<ScrollView>(null);
+  const customerFieldsRef = useRef<View>(null);
   const [isCompleting, setIsCompleting] = useState(false);
   const [isFinished, setIsFinished] = useState(false);
 
@@ -58,7 +60,7 @@ function SignOffForm({
   function requestCompletion(): void {
     Keyboard.dismiss();
     if (editor.validate()) setIsCompleting(true);
-    else scrollRef.current?.scrollToEnd();
+    else scrollToSection(scrollRef.current, customerFieldsRef.current);
   }
 
   const footer = (
@@ -106,7 +108,9 @@ function SignOffForm({
           onChange={(notes) => changeFields({ notes })}
         />
       </Fieldset>
-      <CustomerFields editor={editor} isSigned={isSigned} />
+      <View ref={customerFieldsRef} collapsable={false}>
+        <CustomerFields editor={editor} isSigned={isSigned} />
+      </View>
       {editor.isStored && (
         <DeleteDraftButton
           hasPhotos={draft.photos.length > 0}
