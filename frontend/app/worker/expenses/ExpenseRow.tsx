@@ -68,6 +68,6 @@ const styles = StyleSheet.create({
   body: { flex: 1, gap: SPACING.xs },
   // The amount and the status stay at the right when a line wraps.
   line: { justifyContent: 'flex-end', gap: SPACING.xs },
-  supplier: { flexGrow: 1, flexShrink: 1, flexBasis: 120, marginRight: SPACING.xs },
+  supplier: { flexGrow: 1, flexShrink: 1, flexBasis: 96, marginRight: SPACING.xs },
   date: { flexGrow: 1 },
 });

@@ -2,7 +2,6 @@ import { CURRENCY_CODES, RECEIPT_CATEGORIES, normalizeForSearch } from '@crewsta
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { Button } from '../../../components/buttons/Button';
 import { ChoiceChips } from '../../../components/forms/ChoiceChips';
 import { DateField } from '../../../components/forms/DateTimeFields';
 import { PickerField } from '../../../components/forms/PickerField';
@@ -10,6 +9,7 @@ import { TextField } from '../../../components/forms/TextField';
 import { FieldColumns } from '../../../components/layouts/FieldColumns';
 import { Fieldset } from '../../../components/layouts/Fieldset';
 import { Row } from '../../../components/layouts/Row';
+import { ListRow } from '../../../components/lists/ListRow';
 import { SPACING } from '../../../constants/theme';
 import { useRecentSuppliers } from '../../../hooks/worker/expenses';
 import type { ExpenseEditor } from '../../../hooks/worker/useExpenseEditor';
@@ -29,18 +29,17 @@ function SupplierSuggestions({ editor }: { editor: ExpenseEditor }): ReactElemen
   if (matches.length === 0) return null;
 
   return (
-    <Row style={styles.suggestions}>
+    <View style={styles.suggestions}>
       {matches.slice(0, MAX_SUGGESTION_COUNT).map((match) => (
-        <Button
+        <ListRow
           key={match.supplier}
-          mode="tonal"
-          tone="neutral"
+
           icon="history"
           label={match.supplier}
           onPress={() => editor.changeFields(match)}
         />
       ))}
-    </Row>
+    </View>
   );
 }
 
@@ -110,5 +109,5 @@ const styles = StyleSheet.create({
   money: { alignItems: 'flex-start', rowGap: SPACING.lg },
   amount: { flexGrow: 3, flexShrink: 1, flexBasis: 120 },
   currency: { flexGrow: 1, minWidth: 112 },
-  suggestions: { paddingTop: SPACING.sm },
+  suggestions: { paddingTop: SPACING.xs, paddingHorizontal: SPACING.md },
 });
