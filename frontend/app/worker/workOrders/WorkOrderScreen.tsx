@@ -88,7 +88,12 @@ export function WorkOrderScreen({
     <ButtonRow isAlwaysFilled>
       <CompleteButton workOrderId={workOrderId} mode={isCurrentJob ? 'contained' : 'outlined'} />
       {!isCurrentJob && (
-        <Button icon="play" label={t('start')} onPress={() => openClockInChoice({ workOrderId })} />
+        <Button
+          icon="play"
+          label={t('start')}
+          style={styles.startButton}
+          onPress={() => openClockInChoice({ workOrderId })}
+        />
       )}
     </ButtonRow>
   );
@@ -123,5 +128,7 @@ export function WorkOrderScreen({
 
 const styles = StyleSheet.create({
   details: { gap: SPACING.lg },
+  // Leaves room on the same line for a long translation of Complete.
+  startButton: { minWidth: '40%' },
   mapButton: { alignSelf: 'flex-start', marginTop: SPACING.sm },
 });
