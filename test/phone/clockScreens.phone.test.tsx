@@ -195,8 +195,15 @@ describe('a rejected change', () => {
     await waitFor(async () => expect((await worker.getState()).deletionRequest).not.toBeNull());
   });
 
+  test('is kept when "Discard" is cancelled', async () => {
+    await pressButton('Discard');
+    await pressButton('Cancel');
+    expect(screen.getByText('Data deletion request')).toBeOnTheScreen();
+  });
+
   test('is removed unsent by "Discard"', async () => {
     await pressButton('Discard');
+    await pressButton('Delete');
     await screen.findByText('Nothing is waiting');
     await waitFor(async () => expect((await worker.getState()).deletionRequest).toBeNull());
   });

@@ -1,5 +1,5 @@
 import { MINUTE_MS } from '@crewstamp/core';
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList, StyleSheet, View } from 'react-native';
 import { Button } from '../../../components/buttons/Button';
@@ -10,11 +10,13 @@ import { EmptyState } from '../../../components/feedback/EmptyState';
 import { Heading } from '../../../components/layouts/Heading';
 import { MutedText } from '../../../components/layouts/MutedText';
 import { Screen } from '../../../components/layouts/Screen';
+import { ConfirmDialog } from '../../../components/modals/ConfirmDialog';
 import { SPACING } from '../../../constants/theme';
 import { useFormat } from '../../../hooks/useFormat';
 import { useSyncStatus } from '../../../hooks/worker/sync/syncStatus';
 import { useSyncQueue } from '../../../hooks/worker/sync/useSyncQueue';
 import { useCurrentTime } from '../../../hooks/worker/useTimeSelector';
+import type { QueueItem } from '../../../services/sync/queue';
 import { QueueItemCard } from './QueueItemCard';
 import { useSyncSummary } from './useSyncSummary';
 
@@ -56,6 +58,7 @@ function SyncStatusCard(): ReactElement {
 export function SyncQueueScreen(): ReactElement {
   const { t } = useTranslation('sync');
   const { items, resend, isDiscardable, discard } = useSyncQueue();
+  const [itemToDiscard, setItemToDiscard] = useState<QueueItem | null>(null);
   return (
     <Screen isScrollable={false}>
       <FlatList
@@ -64,7 +67,7 @@ export function SyncQueueScreen(): ReactElement {
           <QueueItemCard
             item={item}
             onResend={resend}
-            onDiscard={isDiscardable(item) ? discard : undefined}
+            onDiscard={isDiscardable(item) ? setItemToDiscard : undefined}
           />
         )}
         ListHeaderComponent={SyncStatusCard}
@@ -73,6 +76,20 @@ export function SyncQueueScreen(): ReactElement {
         }
         contentContainerStyle={styles.list}
       />
+      {itemToDiscard && (
+        <ConfirmDialog
+          isVisible
+          tone="error"
+          title={t('discardQuestion.title')}
+          message={t('discardQuestion.message')}
+          confirmLabel={t('discardQuestion.confirm')}
+          onDismiss={() => setItemToDiscard(null)}
+          onConfirm={() => {
+            setItemToDiscard(null);
+            void discard(itemToDiscard);
+          }}
+        />
+      )}
     </Screen>
   );
 }
