@@ -8,8 +8,10 @@ import {
   openDrawerScreen,
   openSignedIn,
   simulateFullStorage,
+  SMALL_PHONE_VIEWPORT,
 } from '../../support/browser/fieldApp';
 import { installWebNfc } from '../../support/browser/webNfc';
+import type { TestWorker } from '../../support/company';
 import { closeConfirmation, createOpenEntry, expectServerEntries } from './clockSteps';
 
 test.use({ timezoneId: 'UTC' });
@@ -88,45 +90,43 @@ test('a forgotten clock-out takes the real end and offers a clock-in', async ({
   await expectServerEntries(worker, [{ outReason: 'Forgot', endAt: `${endMinute}:00.000Z` }]);
 });
 
-test('a note on a timesheet entry reaches the server', async ({
-  company,
-  site,
-  phonePage: page,
-}) => {
-  const worker = await company.createWorker();
-  await createOpenEntry(worker, site, HOUR_MS);
-  await openSignedIn(page, worker);
-  await openDrawerScreen(page, 'Timesheet');
-  const entryButton = page.getByRole('button', { name: site.name });
-  await expect(entryButton).toBeVisible();
-  await expectAccessible(page);
+test.describe('the timesheet of a worker who is clocked in', () => {
+  let worker: TestWorker;
 
-  await entryButton.click();
-  await page.getByRole('textbox', { name: 'Note' }).fill('Waited for the lift');
-  await expectAccessible(page);
-  await getButton(page, 'Save note').click();
+  test.beforeEach(async ({ company, site, phonePage: page }) => {
+    worker = await company.createWorker();
+    await createOpenEntry(worker, site, HOUR_MS);
+    await openSignedIn(page, worker);
+    await openDrawerScreen(page, 'Timesheet');
+  });
 
-  await expectServerEntries(worker, [{ note: 'Waited for the lift' }]);
-});
+  test('a note on a timesheet entry reaches the server', async ({ site, phonePage: page }) => {
+    const entryButton = page.getByRole('button', { name: site.name });
+    await expect(entryButton).toBeVisible();
+    await expectAccessible(page);
 
-test('a note that cannot be stored stays in its field beside the error', async ({
-  company,
-  site,
-  phonePage: page,
-}) => {
-  const worker = await company.createWorker();
-  await createOpenEntry(worker, site, HOUR_MS);
-  await openSignedIn(page, worker);
-  await openDrawerScreen(page, 'Timesheet');
-  await page.getByRole('button', { name: site.name }).click();
-  const noteField = page.getByRole('textbox', { name: 'Note' });
-  await noteField.fill('Waited for the lift');
-  await simulateFullStorage(page);
+    await entryButton.click();
+    await page.getByRole('textbox', { name: 'Note' }).fill('Waited for the lift');
+    await expectAccessible(page);
+    await getButton(page, 'Save note').click();
 
-  await getButton(page, 'Save note').click();
+    await expectServerEntries(worker, [{ note: 'Waited for the lift' }]);
+  });
 
-  await expect(page.getByRole('main').getByRole('alert')).toContainText('Free up');
-  await expect(noteField).toHaveValue('Waited for the lift');
+  test('a note that cannot be stored stays in its field beside the error', async ({
+    site,
+    phonePage: page,
+  }) => {
+    await page.getByRole('button', { name: site.name }).click();
+    const noteField = page.getByRole('textbox', { name: 'Note' });
+    await noteField.fill('Waited for the lift');
+    await simulateFullStorage(page);
+
+    await getButton(page, 'Save note').click();
+
+    await expect(page.getByRole('main').getByRole('alert')).toContainText('Free up');
+    await expect(noteField).toHaveValue('Waited for the lift');
+  });
 });
 
 test('the running total restarts at midnight', async ({ company, site, phonePage: page }) => {
@@ -146,7 +146,7 @@ test('every clock action fits a 320 by 568 screen', async ({ company, phonePage:
   });
   await createOpenEntry(worker, site, HOUR_MS);
   await installWebNfc(page);
-  await page.setViewportSize({ width: 320, height: 568 });
+  await page.setViewportSize(SMALL_PHONE_VIEWPORT);
 
   await openSignedIn(page, worker);
 
