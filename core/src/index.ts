@@ -16,6 +16,7 @@ export * from './signOffs/signature';
 export * from './sites/geofence';
 export * from './sites/schemas';
 export * from './sites/siteCode';
+export * from './search';
 export * from './text';
 export * from './tiles';
 export * from './time/corrections/approval';

@@ -53,7 +53,7 @@ export function selectAuditEventsPage(
       sortColumn: 'at',
       idColumn: 'id',
       defaultOrder: 'desc',
-      searchColumn: 'search_text',
+      searchColumns: ['search_text'],
     },
     (row) => ({ ...row, changes: JSON.parse(row.changes) }),
   );

@@ -16,8 +16,8 @@ interface PageSource {
   sortColumn: string;
   idColumn: string;
   defaultOrder?: 'asc' | 'desc';
-  /** An expression over `search_text` columns, which must contain each word of `query.search`. */
-  searchColumn?: string;
+  /** Normalized text expressions, one of which must contain all words of `query.search`. */
+  searchColumns?: readonly string[];
 }
 
 /** The value of a `search_text` column. It starts with the first part, so it also sorts by it. */
@@ -43,12 +43,13 @@ export function selectPage<Row, Item = Row>(
   source: PageSource,
   toItem = (row: Row): Item => row as Row & Item,
 ): Page<Item> {
-  const { sortColumn, idColumn, searchColumn } = source;
+  const { sortColumn, idColumn, searchColumns = [] } = source;
   const order = query.order ?? source.defaultOrder ?? 'asc';
   const words = splitSearchWords(query.search);
   const conditions = [
     ...source.where,
-    searchColumn && buildWordsCondition(searchColumn, words),
+    words.length > 0 &&
+      searchColumns.map((column) => buildWordsCondition(column, words)).join(' OR '),
     query.cursor &&
       `(${sortColumn}, ${idColumn}) ${order === 'asc' ? '>' : '<'} (@cursorValue, @cursorId)`,
   ].filter(Boolean);

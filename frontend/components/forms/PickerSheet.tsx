@@ -1,4 +1,4 @@
-import { normalizeForSearch } from '@crewstamp/core';
+import { filterBySearch } from '@crewstamp/core';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList, StyleSheet } from 'react-native';
@@ -39,15 +39,8 @@ export interface PickerSheetProps<Value extends string> {
   emptyMessage?: string;
 }
 
-function filterOptions<Value extends string>(
-  options: readonly Option<Value>[],
-  searchText: string,
-): readonly Option<Value>[] {
-  const query = normalizeForSearch(searchText);
-  if (query === '') return options;
-  return options.filter(({ label, description = '' }) =>
-    normalizeForSearch(`${label} ${description}`).includes(query),
-  );
+function getSearchableText({ label, description = '' }: Option<string>): string {
+  return `${label} ${description}`;
 }
 
 /** Moves the option of `value` to the top when it is below the visible rows. */
@@ -99,7 +92,7 @@ export function PickerSheet<Value extends string>({
       )}
       <FlatList
         role="radiogroup"
-        data={filterOptions(orderedOptions, localSearchText)}
+        data={filterBySearch(orderedOptions, localSearchText, getSearchableText)}
         keyExtractor={(option) => option.value}
         keyboardShouldPersistTaps="handled"
         onEndReached={serverSearch?.onEndReached}

@@ -48,7 +48,7 @@ export function selectApiKeysPage(
     sortColumn: 'created_at',
     idColumn: 'id',
     defaultOrder: 'desc',
-    searchColumn: 'search_text',
+    searchColumns: ['search_text'],
   });
 }
 

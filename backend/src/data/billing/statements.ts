@@ -90,7 +90,7 @@ export function selectStatementsPage(
       sortColumn: 'created_at',
       idColumn: 'id',
       defaultOrder: 'desc',
-      searchColumn: 'search_text',
+      searchColumns: ['search_text'],
     },
     toHeader,
   );

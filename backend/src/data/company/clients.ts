@@ -60,7 +60,7 @@ export function selectClientsPage(
     parameters: { companyId, candidates },
     sortColumn: 'search_text',
     idColumn: 'id',
-    searchColumn: 'search_text',
+    searchColumns: ['search_text'],
   });
 }
 

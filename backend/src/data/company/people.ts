@@ -58,7 +58,7 @@ export function selectPeoplePage(
       parameters: { companyId, candidates, role: query.role, active: Number(query.active) },
       sortColumn: 'search_text',
       idColumn: 'id',
-      searchColumn: 'search_text',
+      searchColumns: ['search_text'],
     },
     toPerson,
   );

@@ -140,7 +140,7 @@ export function selectPresencePage(
       parameters: { ...parameters, candidates },
       sortColumn: 'users.search_text',
       idColumn: 'users.id',
-      searchColumn: 'users.search_text',
+      searchColumns: ['users.search_text'],
     },
     toPresence,
   );

@@ -72,6 +72,6 @@ export function selectTimesheetPayeesPage(
     parameters: { ...query, companyId, candidates, ranges: JSON.stringify(query.ranges) },
     sortColumn: 'search_text',
     idColumn: 'users.id',
-    searchColumn: 'search_text',
+    searchColumns: ['search_text'],
   });
 }

@@ -87,7 +87,7 @@ export function selectDeletionRequestsPage(
     sortColumn: 'requested_at',
     idColumn: 'request.id',
     defaultOrder: 'desc',
-    searchColumn: 'users.search_text',
+    searchColumns: ['users.search_text'],
   });
 }
 

@@ -38,24 +38,22 @@ function buildUnindexedRowsQuery(table: IndexedTable): string {
   return `SELECT row_id FROM ${table}_search_backlog UNION ALL ${buildNewRowsQuery(table)}`;
 }
 
-export function estimateRowCount(database: Database, table: IndexedTable): number {
-  return database.getValue<number | null>(`SELECT max(rowid) FROM ${table}`) ?? 0;
-}
-
 /**
  * For `m` matches among `n` rows, a sort reads `m` rows and a scan for a page of 50 reads `50 n / m`,
  * at a fraction of the cost each. So the two are equal at a small multiple of `√n`.
  */
 export function getMaxCandidateCount(database: Database, table: IndexedTable): number {
-  return Math.ceil(3 * Math.sqrt(estimateRowCount(database, table)));
+  const rowCount = database.getValue<number | null>(`SELECT max(rowid) FROM ${table}`) ?? 0;
+  return Math.ceil(3 * Math.sqrt(rowCount));
 }
 
-/** Calls `findCandidates` for the rows whose own text can contain all of `words`. */
-export function findWordCandidates(
+/** Calls `findCandidates` for the rows whose own text can contain all words of `search`. */
+export function findSearchCandidates(
   database: Database,
   table: IndexedTable,
-  words: readonly SearchWord[],
+  search: string | undefined,
 ): string | undefined {
+  const words = splitSearchWords(search);
   const trigrams = words.map(buildTrigramQuery).join(' ').trim();
   const shortWords = words.filter((word) => !buildTrigramQuery(word));
   const findInIndex = (indexQuery: string, text: string): string | undefined =>
@@ -72,15 +70,6 @@ export function findWordCandidates(
     : undefined;
   for (const { text } of shortWords) candidates ??= findInIndex(prefixQuery, text);
   return candidates;
-}
-
-/** For a list that is searched by its own text only. Others use `planSearch`. */
-export function findSearchCandidates(
-  database: Database,
-  table: IndexedTable,
-  search: string | undefined,
-): string | undefined {
-  return findWordCandidates(database, table, splitSearchWords(search));
 }
 
 function addNewRowsToBacklog(database: Database, table: IndexedTable): void {

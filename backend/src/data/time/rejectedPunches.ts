@@ -92,6 +92,6 @@ export function selectRejectedPunchesPage(
     sortColumn: 'server_at',
     idColumn: 'rejected.id',
     defaultOrder: 'desc',
-    searchColumn: "concat_ws(' ', users.search_text, sites.search_text)",
+    searchColumns: ['users.search_text', 'sites.search_text'],
   });
 }

@@ -63,7 +63,7 @@ export function selectReviewPage(
     },
     sortColumn: 'item.at',
     idColumn: 'item.id',
-    searchColumn: "concat_ws(' ', users.search_text, sites.search_text)",
+    searchColumns: ['users.search_text', 'sites.search_text'],
   });
 }
 

@@ -48,7 +48,7 @@ export function selectWebhooksPage(
       parameters: { companyId },
       sortColumn: 'created_at',
       idColumn: 'id',
-      searchColumn: 'lower(url)',
+      searchColumns: ['lower(url)'],
     },
     toWebhook,
   );

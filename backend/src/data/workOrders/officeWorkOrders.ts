@@ -6,10 +6,10 @@ import {
   buildMatchingIdsQuery,
   defineNameField,
   defineOwnTextField,
-  getCandidatesParameter,
   type SearchField,
 } from '../search/searchFields';
 import { planSearch, type SearchedList } from '../search/searchPlan';
+import type { SearchWord } from '../search/searchWords';
 import { WORK_ORDER_COLUMNS, WORK_ORDER_TABLES, type StoredWorkOrder } from './workOrders';
 
 export type NamedWorkOrder = StoredWorkOrder & OfficeWorkOrder;
@@ -38,19 +38,15 @@ export const ENDS_AFTER_FROM = `end_at > @from AND start_at >= (
     unixepoch(@from) - coalesce(max(${DURATION_SECONDS}), ${LONG_ORDER_SECONDS}), 'unixepoch')
   FROM work_orders WHERE company_id = @companyId AND ${DURATION_SECONDS} > ${LONG_ORDER_SECONDS})`;
 
-function buildClientCondition(clientIdsQuery: string): string {
-  return `site_id IN (SELECT id FROM sites WHERE client_id IN ${clientIdsQuery})`;
+function buildClientCondition(words: readonly SearchWord[]): string {
+  return `site_id IN (SELECT id FROM sites WHERE client_id IN ${buildMatchingIdsQuery('clients', words)})`;
 }
 
 /** An order refers to its client through its site. */
 const CLIENT_FIELD: SearchField = {
   table: 'clients',
-  buildCondition: (word) =>
-    buildClientCondition(
-      buildMatchingIdsQuery('clients', [word], getCandidatesParameter('clients', word)),
-    ),
-  buildRowsQuery: (words) =>
-    `SELECT rowid FROM work_orders WHERE ${buildClientCondition(buildMatchingIdsQuery('clients', words))}`,
+  buildCondition: buildClientCondition,
+  buildRowsQuery: (words) => `SELECT rowid FROM work_orders WHERE ${buildClientCondition(words)}`,
 };
 const SEARCHED_LIST: SearchedList = {
   table: 'work_orders',

@@ -39,7 +39,7 @@ export function selectAssigneesPage(
       parameters: { companyId, candidates, ...range },
       sortColumn: 'search_text',
       idColumn: 'id',
-      searchColumn: 'search_text',
+      searchColumns: ['search_text'],
     },
     (row: WithIntegerBooleans<Assignee>) => ({ ...row, active: Boolean(row.active) }),
   );

@@ -1,6 +1,6 @@
 import {
   checkGeofence,
-  normalizeForSearch,
+  filterBySearch,
   rankSitesByDistance,
   SECOND_MS,
   type GeofenceCheck,
@@ -43,12 +43,11 @@ export function useNearbySites(searchText: string): NearbySites {
   }, [platform, reading]);
 
   const sites = useMemo(() => {
-    const query = normalizeForSearch(searchText);
-    const matches = query
-      ? activeSites.filter(({ name, address }) =>
-          normalizeForSearch(`${name} ${address}`).includes(query),
-        )
-      : activeSites;
+    const matches = filterBySearch(
+      activeSites,
+      searchText,
+      ({ name, address }) => `${name} ${address}`,
+    );
     return position && rankSitesByDistance(position, matches);
   }, [activeSites, position, searchText]);
 
