@@ -7,7 +7,7 @@ import { openDatabase, type Database, type DatabaseSource } from '../data/databa
 import type { Settings } from '../settings';
 import { DATABASE_FILE_NAME, loadReceiptKey, readOrCreateKey } from './dataDirectory';
 import type { ExternalServices } from './external';
-import { backfillReceipts } from './proof/punchReceipts';
+import { backfillReceipts } from './time/punchReceipts';
 import { createRateLimiters, type RateLimiters } from './rateLimits';
 
 /** What every service function receives as its first argument. */

@@ -2,7 +2,7 @@ import { createSecretKey, randomBytes, type KeyObject } from 'node:crypto';
 import { existsSync, readFileSync, writeFileSync } from 'node:fs';
 import path from 'node:path';
 import type { Database } from '../data/database';
-import { hasReceipts } from '../data/proof/punchReceipts';
+import { hasReceipts } from '../data/time/punchReceipts';
 
 export const DATABASE_FILE_NAME = 'crewstamp.sqlite';
 const KEY_BYTE_COUNT = 32;

@@ -6,7 +6,7 @@ import * as z from 'zod/mini';
 import { openSnapshot } from '../../data/database';
 import { copyDatabase, MIGRATION_BACKUPS_DIRECTORY_NAME } from '../../data/databaseCopies';
 import { getLatestSchemaVersion } from '../../data/migrate';
-import { getSchemaVersion, iterateReferencedPhotos } from '../../data/proof/integrity';
+import { getSchemaVersion, iterateReferencedPhotos } from '../../data/integrity';
 import { DATABASE_FILE_NAME, requireDatabasePath } from '../dataDirectory';
 import { getPhotoPath } from '../external/photoFiles';
 import { wasPhotoErased } from '../privacy/erasedPhotos';

@@ -20,7 +20,7 @@ import { getNow, type ServerContext } from '../context';
 import { getPhotoPath } from '../external/photoFiles';
 import { getTranslator } from '../i18n';
 import { getPerson } from '../company/people';
-import { erasePunches } from '../proof/punchReceipts';
+import { erasePunches } from '../time/punchReceipts';
 
 /** How long after an erasure the person's phone can still deliver its queue. */
 const HANDOVER_PERIOD_MS = 90 * DAY_MS;

@@ -28,7 +28,7 @@ import { wasEverAssigned } from '../../data/workOrders/workOrders';
 import type { PhoneCaller } from '../callers';
 import { getNow, type ServerContext } from '../context';
 import { ApiError } from '../errors';
-import { issueReceipts } from '../proof/punchReceipts';
+import { issueReceipts } from './punchReceipts';
 import { writeProgress } from '../workOrders/phoneOrders';
 import { findCrewRejectReason } from './crewPunches';
 import { updateEntries } from './entryUpdates';

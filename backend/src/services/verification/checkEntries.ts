@@ -1,7 +1,7 @@
 import { isDeepStrictEqual } from 'node:util';
 import { deriveEntries, type EntryWithExtent, type TimeRange } from '@crewstamp/core';
 import type { Database } from '../../data/database';
-import { listAllIds } from '../../data/proof/integrity';
+import { listAllIds } from '../../data/integrity';
 import { listCorrectionsOfUser } from '../../data/time/corrections';
 import { listEntriesByExtent, type StoredEntry } from '../../data/time/entries';
 import { listPunchesInRange } from '../../data/time/punches';

@@ -1,17 +1,17 @@
-import { listAllIds } from '../../data/proof/integrity';
+import { listAllIds } from '../../data/integrity';
 import {
   findChainHead,
   iterateChainedPunches,
   iterateErasedPunches,
   type HashedPunch,
   type StoredReceipt,
-} from '../../data/proof/punchReceipts';
+} from '../../data/time/punchReceipts';
 import {
   computeReceipt,
   getChainStart,
   signReceipt,
   type ReceiptContext,
-} from '../proof/punchReceipts';
+} from '../time/punchReceipts';
 import type { Finding } from './finding';
 
 /** The latest receipt of a company that has been checked. */

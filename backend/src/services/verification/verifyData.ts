@@ -6,13 +6,13 @@ import {
   iterateIntegrityErrors,
   iterateReferencedPhotos,
   listAllIds,
-} from '../../data/proof/integrity';
-import { findChainHead } from '../../data/proof/punchReceipts';
+} from '../../data/integrity';
+import { findChainHead } from '../../data/time/punchReceipts';
 import { readKey, requireDatabasePath } from '../dataDirectory';
 import { getPhotoPath } from '../external/photoFiles';
 import { hashFile } from '../backups/hashFile';
 import { wasPhotoErased } from '../privacy/erasedPhotos';
-import type { ReceiptContext } from '../proof/punchReceipts';
+import type { ReceiptContext } from '../time/punchReceipts';
 import { checkEntries } from './checkEntries';
 import { checkReceiptChains } from './checkReceiptChains';
 import type { Finding } from './finding';

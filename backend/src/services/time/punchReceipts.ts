@@ -11,7 +11,7 @@ import {
   savePunchReceipt,
   type HashedPunch,
   type StoredReceipt,
-} from '../../data/proof/punchReceipts';
+} from '../../data/time/punchReceipts';
 
 const FIRST_SCHEMA_VERSION_WITH_RECEIPTS = 15;
 

@@ -2,7 +2,7 @@ import type { DerivedEntry, PunchReceipt } from '@crewstamp/core';
 import { buildBatchClause } from '../batches';
 import type { Database } from '../database';
 import { hasRows } from '../hasRows';
-import type { StoredPunch } from '../time/punches';
+import type { StoredPunch } from './punches';
 
 export interface StoredReceipt {
   companyId: string;

@@ -1,4 +1,4 @@
-import type { Database } from '../database';
+import type { Database } from './database';
 
 export function getSchemaVersion(database: Database): number {
   return database.getValue('PRAGMA user_version');
