@@ -22,6 +22,7 @@ export interface ServerSearch {
   onChangeText: (text: string) => void;
   isLoading: boolean;
   errorMessage?: string;
+  onRetry: () => void;
   onEndReached: () => void;
 }
 
@@ -75,7 +76,8 @@ export function PickerSheet<Value extends string>({
 
   function renderEmptyList(): ReactElement {
     if (serverSearch?.isLoading) return <LoadingState />;
-    if (serverSearch?.errorMessage) return <ErrorState message={serverSearch.errorMessage} />;
+    if (serverSearch?.errorMessage)
+      return <ErrorState message={serverSearch.errorMessage} onRetry={serverSearch.onRetry} />;
     if (searchText)
       return <EmptyState icon="magnify" title={t('noMatches')} message={t('noMatchesHint')} />;
     return <EmptyState icon="format-list-bulleted" title={t('noOptions')} message={emptyMessage} />;

@@ -132,3 +132,14 @@ test('a failed validation focuses an invalid picker above an invalid input', asy
   await getButton(page, 'Save').click();
   await expect(getButton(page, 'Site')).toBeFocused();
 });
+
+test('a picker whose options failed to load can retry', async ({ page, company, site }) => {
+  await page.route('**/api/v1/sites?*', (route) => route.abort());
+  await openOffice(page, company, 'schedule/new');
+  await getButton(page, 'Site').click();
+  await expect(getButton(page, 'Try again')).toBeVisible();
+
+  await page.unrouteAll();
+  await getButton(page, 'Try again').click();
+  await expect(page.getByRole('radio', { name: site.name })).toBeVisible();
+});

@@ -53,6 +53,7 @@ export function useRecordOptions<Item>({
       onChangeText,
       isLoading: query.isPending,
       errorMessage: query.error ? describeError(query.error) : undefined,
+      onRetry: () => void query.refetch(),
       onEndReached: () => {
         if (query.hasNextPage && !query.isFetching) void query.fetchNextPage();
       },
