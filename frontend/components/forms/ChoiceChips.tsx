@@ -21,7 +21,7 @@ export function ChoiceChips<Value extends string>({
   const isWide = useBreakpoint('wide');
   // Two or three chips to a line, so that the last one is not left alone.
   const optionCount = props.options.length;
-  const hasTwoColumns = isWide ? optionCount === 2 : optionCount % 2 === 0;
+  const hasTwoColumns = optionCount % 2 === 0 && (!isWide || optionCount <= 4);
   const minWidth = hasTwoColumns ? '48%' : '31%';
   return (
     <RadioGroup

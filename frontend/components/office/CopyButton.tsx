@@ -1,5 +1,6 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 import { Button } from '../buttons/Button';
 import { Notice } from '../feedback/Notice';
 
@@ -19,7 +20,13 @@ export function CopyButton({ label, text }: { label: string; text: string }): Re
     }
   }
 
-  if (hasFailed) return <Notice tone="attention" message={t('copyFailed')} />;
+  if (hasFailed) {
+    return (
+      <View style={styles.notice}>
+        <Notice tone="attention" message={t('copyFailed')} />
+      </View>
+    );
+  }
   return (
     <Button
       mode="tonal"
@@ -29,3 +36,5 @@ export function CopyButton({ label, text }: { label: string; text: string }): Re
     />
   );
 }
+
+const styles = StyleSheet.create({ notice: { width: '100%' } });

@@ -113,3 +113,11 @@ test("the confirmation of a revocation names the device's last user", async ({ p
   await getButton(page, 'Revoke').click();
   await expect(page.getByRole('dialog')).toContainText(worker.displayName);
 });
+
+test('the notice of a failed copy fits a phone', async ({ page, company }) => {
+  await page.setViewportSize({ width: 320, height: 900 });
+  await page.addInitScript("Object.defineProperty(navigator, 'clipboard', { value: undefined })");
+  await openOffice(page, company, 'devices/new');
+  await getButton(page, 'Copy link').click();
+  await expect(page.getByText('Select the text')).toBeInViewport({ ratio: 1 });
+});

@@ -1,6 +1,7 @@
 import type { ImportPreviewRow, ImportReport } from '@crewstamp/core/office';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import type { ViewStyle } from 'react-native';
 import { Row } from '../../../components/layouts/Row';
 import { StatusChip, type StatusChipProps } from '../../../components/feedback/StatusChip';
 import { useFormat } from '../../../hooks/useFormat';
@@ -11,7 +12,13 @@ export const ACTION_CHIPS: Record<ImportPreviewRow['action'], Omit<StatusChipPro
   Keep: { tone: 'neutral', icon: 'equal' },
 };
 
-export function ImportCounts({ report }: { report: ImportReport }): ReactElement {
+export function ImportCounts({
+  report,
+  style,
+}: {
+  report: ImportReport;
+  style?: ViewStyle;
+}): ReactElement {
   const { t } = useTranslation('imports');
   const { formatNumber } = useFormat();
   const counts = [
@@ -20,7 +27,7 @@ export function ImportCounts({ report }: { report: ImportReport }): ReactElement
     ['Keep', report.unchanged],
   ] as const;
   return (
-    <Row>
+    <Row style={style}>
       {counts
         .filter(([, count]) => count > 0)
         .map(([action, count]) => (

@@ -34,8 +34,8 @@ export function ImportResult({ resource, report, onContinue }: ImportResultProps
         title={t(`resources.${resource}.done`)}
         message={t(`resources.${resource}.doneHint`)}
       >
-        <ImportCounts report={report} />
-        <ButtonRow style={styles.actions}>
+        <ImportCounts report={report} style={styles.centered} />
+        <ButtonRow style={styles.centered}>
           <Button
             mode="outlined"
             label={t(`resources.${resource}.view`)}
@@ -51,4 +51,4 @@ export function ImportResult({ resource, report, onContinue }: ImportResultProps
   );
 }
 
-const styles = StyleSheet.create({ actions: { justifyContent: 'center' } });
+const styles = StyleSheet.create({ centered: { justifyContent: 'center' } });

@@ -68,6 +68,7 @@ function DateRangeDialog({ initialRange, onApply, onDismiss }: DateRangeDialogPr
     >
       <ChoiceChips
         isLabelHidden
+        isAlwaysFilled
         label={t('dates.presets')}
         options={presets}
         value={presets.find((preset) => preset.from === from && preset.to === to)?.value ?? null}
