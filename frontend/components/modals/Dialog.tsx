@@ -39,7 +39,7 @@ export function Dialog({
       <ScrollView
         keyboardShouldPersistTaps="handled"
         alwaysBounceVertical={false}
-        contentContainerStyle={styles.content}
+        contentContainerStyle={[styles.content, actions ? styles.contentAboveActions : null]}
       >
         {!isTitleHidden && <Heading>{title}</Heading>}
         {children}
@@ -52,5 +52,7 @@ export function Dialog({
 const styles = StyleSheet.create({
   dialog: { maxWidth: 460 },
   content: { gap: SPACING.lg, padding: SPACING.xl },
-  actions: { justifyContent: 'flex-end', padding: SPACING.xl, paddingTop: 0 },
+  // Half of the gap belongs to the actions, so that scrolled content does not touch them.
+  contentAboveActions: { paddingBottom: SPACING.md },
+  actions: { justifyContent: 'flex-end', padding: SPACING.xl, paddingTop: SPACING.md },
 });
