@@ -37,7 +37,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
     borderRadius: RADIUS.lg,
     backgroundColor: colors.primaryContainer,
   },
-  figure: { flexGrow: 1, flexShrink: 1, flexBasis: 150 },
+  figure: { flexGrow: 1, flexShrink: 1, minWidth: 150 },
   label: { color: colors.onPrimaryContainer },
   value: { color: colors.onPrimaryContainer, fontFamily: FONT_FAMILIES.bold },
 }));

@@ -18,7 +18,7 @@ import { useOfficeSession } from './session';
 export const { useList: useAuditEvents } = createResourceHooks('audit-events', auditEventSchema);
 
 export function useDescribeChanges(): (changes: AuditEvent['changes']) => FieldChangeText[] {
-  const { t } = useTranslation(['auditLog', 'common', 'payroll']);
+  const { t } = useTranslation(['auditLog', 'common', 'expenses', 'payroll']);
   const formatter = useFormat();
   const { timeZone, currency } = useOfficeSession().company;
   const vocabulary: AuditVocabulary = {
@@ -35,6 +35,7 @@ export function useDescribeChanges(): (changes: AuditEvent['changes']) => FieldC
         PAY_PRESETS.map((preset) => [preset, t(`payroll:rules.presets.${preset}.name`)]),
       ),
       ...t('common:roles', { returnObjects: true }),
+      ...t('expenses:mileage.units', { returnObjects: true }),
       ...t('values', { returnObjects: true }),
     },
     emptyLabel: t('common:noSelection'),

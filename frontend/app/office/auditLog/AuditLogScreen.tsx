@@ -1,3 +1,4 @@
+import { DISTANCE_UNITS } from '@crewstamp/core';
 import { AUDIT_SUBJECT_TYPES, type AuditEvent } from '@crewstamp/core/office';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -10,25 +11,29 @@ import { useAuditEvents, useDescribeChanges } from '../../../hooks/office/auditL
 import { useListState } from '../../../hooks/office/listState';
 import { useOfficeSession } from '../../../hooks/office/session';
 import { useFormat } from '../../../hooks/useFormat';
+import { useMileageFormat } from '../../../hooks/useMileageFormat';
 import { ChangeList } from './ChangeList';
-
-const RATE_FRACTION_DIGITS = 4;
 
 export function AuditLogScreen(): ReactElement {
   const { t } = useTranslation('auditLog');
-  const { formatDateTime, formatNumber } = useFormat();
+  const { formatDateTime } = useFormat();
+  const { formatRate } = useMileageFormat();
   const { timeZone } = useOfficeSession().company;
   const list = useListState();
   const query = useAuditEvents(list.queryParams);
   const describeChanges = useDescribeChanges();
   const importLabels: Record<string, string> = t('importedResources', { returnObjects: true });
 
+  /** `name` is as the server stores it, such as "0.418 EUR/km". */
+  function formatRateName(name: string): string {
+    const [rate, currency, unitText] = name.split(/[ /]/);
+    const unit = DISTANCE_UNITS.find((candidate) => candidate === unitText);
+    return rate && currency && unit ? formatRate({ rate, currency, unit }) : name;
+  }
+
   function getSubjectName({ subjectType, subjectName }: AuditEvent): string {
     if (subjectType === 'PayrollBatch') return `${t('subjects.PayrollBatch')} ${subjectName}`;
-    if (subjectType === 'MileageRate')
-      return subjectName.replace(/^[\d.]+/, (rate) =>
-        formatNumber(Number(rate), RATE_FRACTION_DIGITS),
-      );
+    if (subjectType === 'MileageRate') return formatRateName(subjectName);
     const name = subjectType === 'Import' ? importLabels[subjectName] : subjectName;
     return name || t(`subjects.${subjectType}`);
   }
@@ -69,6 +74,7 @@ export function AuditLogScreen(): ReactElement {
           { title: t('details'), flex: 2.6, isFullWidth: true, renderCell: renderChanges },
           {
             title: t('who'),
+            isFullWidth: true,
             renderCell: ({ actorType, actorName }) =>
               t(`actors.${actorType}`, { name: actorName || t('erasedActor') }),
           },
@@ -76,6 +82,7 @@ export function AuditLogScreen(): ReactElement {
             title: t('when'),
             flex: 1.2,
             defaultOrder: 'desc',
+            isFullWidth: true,
             renderCell: ({ at }) => formatDateTime(at, timeZone),
           },
         ]}

@@ -36,10 +36,11 @@ import {
   type LimitName,
 } from './ruleValues';
 
-function listWeekdayOptions(locale: string): Option[] {
+function useWeekdayOptions(): Option[] {
+  const { capitalizeText, locale } = useFormat();
   return [1, 2, 3, 4, 5, 6, 0].map((weekday) => ({
     value: String(weekday),
-    label: formatWeekdayName(weekday, locale),
+    label: capitalizeText(formatWeekdayName(weekday, locale)),
   }));
 }
 
@@ -62,6 +63,7 @@ export function PayRulesScreen({ navigation }: OfficeScreenProps<'PayRules'>): R
   const { locale } = useFormat();
   const { payRules } = useOfficeSession().company;
   const today = useCompanyToday();
+  const weekdayOptions = useWeekdayOptions();
   const saveCompany = useSaveCompany();
   const { getFieldProps, ...form } = useOfficeForm({
     schema: payRulesSchema,
@@ -138,7 +140,7 @@ export function PayRulesScreen({ navigation }: OfficeScreenProps<'PayRules'>): R
           <PickerField
             {...getFieldProps('weekStartsOn')}
             label={t('rules.weekStartsOn')}
-            options={listWeekdayOptions(locale)}
+            options={weekdayOptions}
           />
           <TimeField
             {...getFieldProps('workdayStartsAt')}

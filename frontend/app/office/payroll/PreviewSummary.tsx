@@ -47,7 +47,8 @@ function LineRow({ line }: { line: PayrollLine | ManualLine }): ReactElement {
           <StatusChip tone="attention" label={t(`manualReasons.${line.reason}`)} />
         )}
       </Row>
-      <MutedText>{[line.description, ...figures, amount].filter(Boolean).join(' · ')}</MutedText>
+      {line.description ? <MutedText>{line.description}</MutedText> : null}
+      <MutedText>{[...figures, amount].filter(Boolean).join(' · ')}</MutedText>
     </View>
   );
 }

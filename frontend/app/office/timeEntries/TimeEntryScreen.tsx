@@ -107,7 +107,7 @@ function EntryHistory({ entry: { id, timeZone } }: EntryProps): ReactElement {
 
 export function TimeEntryScreen({ route }: OfficeScreenProps<'TimeEntry'>): ReactElement {
   const { t } = useTranslation('timeEntries');
-  const { formatCalendarDate, formatDuration } = useFormat();
+  const { capitalizeText, formatCalendarDate, formatDuration } = useFormat();
   const { formatTimeRange, describeClockChange } = useEntryText();
 
   return (
@@ -116,7 +116,7 @@ export function TimeEntryScreen({ route }: OfficeScreenProps<'TimeEntry'>): Reac
         <Screen>
           <PageHeading
             title={entry.userName}
-            subtitle={formatCalendarDate(entry.workDate, 'long')}
+            subtitle={capitalizeText(formatCalendarDate(entry.workDate, 'long'))}
             status={<EntryStatusChip status={entry.status} />}
           />
           <Card>

@@ -1,9 +1,10 @@
 import { isReviewFlag, type EntryFlag, type EntryStatus } from '@crewstamp/core';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 import { MutedText } from '../../../components/layouts/MutedText';
-import { Row } from '../../../components/layouts/Row';
 import { StatusChip } from '../../../components/feedback/StatusChip';
+import { SPACING } from '../../../constants/theme';
 
 const STATUS_TONES = {
   Open: 'working',
@@ -36,9 +37,11 @@ export function FlagChip({ flag }: { flag: EntryFlag }): ReactElement {
 export function FlagExplanations({ flags }: { flags: readonly EntryFlag[] }): ReactElement[] {
   const { t } = useTranslation('time');
   return flags.map((flag) => (
-    <Row key={flag}>
+    <View key={flag} style={styles.explanation}>
       <FlagChip flag={flag} />
       <MutedText>{t(`flags.${flag}.explanation`)}</MutedText>
-    </Row>
+    </View>
   ));
 }
+
+const styles = StyleSheet.create({ explanation: { gap: SPACING.xs } });

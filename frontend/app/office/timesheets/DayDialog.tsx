@@ -55,7 +55,7 @@ export function DayDialog({
   onDismiss,
 }: DayDialogProps): ReactElement {
   const { t } = useTranslation(['timesheets', 'common']);
-  const { formatCalendarDate, formatDuration } = useFormat();
+  const { capitalizeText, formatCalendarDate, formatDuration } = useFormat();
   const { formatTimeRange } = useEntryText();
   const isWide = useBreakpoint('wide');
   const approval = useAction(useApproveClean().mutateAsync);
@@ -64,7 +64,7 @@ export function DayDialog({
   return (
     <Dialog
       isVisible
-      title={formatCalendarDate(day.date, 'long')}
+      title={capitalizeText(formatCalendarDate(day.date, 'long'))}
       onDismiss={onDismiss}
 
       actions={
