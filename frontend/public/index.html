@@ -35,9 +35,10 @@
       textarea {
         field-sizing: content;
       }
-      /* A long word in a heading breaks with a hyphen. Without the limit, short words would too. */
+      /* Hyphenates long words in headings and picker fields. The limit spares short words. */
       @supports (hyphenate-limit-chars: 1) {
-        [role='heading'] {
+        [role='heading'],
+        [aria-haspopup] {
           hyphens: auto;
           hyphenate-limit-chars: 18 5;
         }

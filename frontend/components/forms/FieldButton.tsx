@@ -33,6 +33,7 @@ export function FieldButton({
     <View style={{ marginTop: FIELD_TOP_MARGIN }}>
       <Pressable
         role="button"
+        aria-haspopup="dialog"
         aria-label={value ? t('labelWithValue', { label, value }) : label}
         disabled={isDisabled}
         onPress={() => {
@@ -47,7 +48,7 @@ export function FieldButton({
         ]}
       >
         {value ? (
-          <Text variant="bodyLarge" style={styles.text}>
+          <Text variant="bodyLarge" android_hyphenationFrequency="normal" style={styles.text}>
             {value}
           </Text>
         ) : (
