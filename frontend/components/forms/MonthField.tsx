@@ -26,7 +26,14 @@ function listMonthOptions(latestMonth: string, locale: string): Option[] {
 }
 
 export function MonthField({ max, ...fieldProps }: MonthFieldProps): ReactElement {
-  const { locale } = useFormat();
-  const options = useMemo(() => listMonthOptions(max, locale), [max, locale]);
+  const { capitalizeText, locale } = useFormat();
+  const options = useMemo(
+    () =>
+      listMonthOptions(max, locale).map(({ value, label }) => ({
+        value,
+        label: capitalizeText(label),
+      })),
+    [max, locale, capitalizeText],
+  );
   return <PickerField {...fieldProps} options={options} />;
 }

@@ -74,7 +74,6 @@ export function AuditLogScreen(): ReactElement {
           { title: t('details'), flex: 2.6, isFullWidth: true, renderCell: renderChanges },
           {
             title: t('who'),
-            isFullWidth: true,
             renderCell: ({ actorType, actorName }) =>
               t(`actors.${actorType}`, { name: actorName || t('erasedActor') }),
           },
@@ -82,7 +81,6 @@ export function AuditLogScreen(): ReactElement {
             title: t('when'),
             flex: 1.2,
             defaultOrder: 'desc',
-            isFullWidth: true,
             renderCell: ({ at }) => formatDateTime(at, timeZone),
           },
         ]}

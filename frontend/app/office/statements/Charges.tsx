@@ -28,7 +28,7 @@ export function Charges({ charges }: { charges: StatementCharges }): ReactElemen
   function describeLine({ orderTitle, correctedNumber }: StatementLine): string {
     const correction =
       correctedNumber && t('correction', { number: formatStatementNumber(correctedNumber) });
-    return [orderTitle, correction].filter(Boolean).join(' · ');
+    return [orderTitle, correction].filter(Boolean).join('\n');
   }
 
   return (
