@@ -64,6 +64,31 @@ test('the crew clock lists the lead first', async ({ phonePage: page, company, s
   await expect(page.getByRole('checkbox')).toContainText(['You', 'Jörg Brandt']);
 });
 
+test('Done stays in view when a large crew clocks in on a small phone', async ({
+  phonePage: page,
+  camera,
+  company,
+  site,
+}) => {
+  const lead = await company.createWorker();
+  const members = await Promise.all(
+    Array.from({ length: 6 }, () =>
+      company.createPerson({ displayName: 'Maximiliane Schwarzenberger-Oppenheimer' }),
+    ),
+  );
+  const job = await createCrewJob(company, site, lead, members, {
+    startAt: toWorkInstant('08:00'),
+    endAt: toWorkInstant('16:00'),
+  });
+  await page.setViewportSize({ width: 320, height: 640 });
+  await openSignedIn(page, lead);
+  await page.goto(`/app/crew/${job.getOrderId(lead)}`);
+
+  await scanSiteCode(page, camera, site);
+
+  await expect(getButton(page, 'Done')).toBeInViewport({ ratio: 1 });
+});
+
 for (const firstToSync of ['lead', 'member']) {
   test(`a crew's offline day reaches payroll when the ${firstToSync} syncs first`, async ({
     openPhonePage,

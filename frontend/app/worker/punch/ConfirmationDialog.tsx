@@ -63,7 +63,23 @@ export function ConfirmationDialog({
   useEffect(() => system.signalSuccess(), [system, punch]);
 
   return (
-    <Dialog isVisible isTitleHidden title={title} onDismiss={onDismiss}>
+    <Dialog
+      isVisible
+      isTitleHidden
+      title={title}
+      onDismiss={onDismiss}
+      actions={
+        <View style={styles.actions}>
+          {wasForgotten && <Button label={t('forgot.clockInToday')} onPress={openClockInChoice} />}
+          <Button
+            isLarge={!wasForgotten}
+            mode={wasForgotten ? 'text' : 'contained'}
+            label={t('common:done')}
+            onPress={onDismiss}
+          />
+        </View>
+      }
+    >
       <View style={styles.summary}>
         <Stamp punch={punch} />
         <MutedText role="heading" aria-level={2} variant="titleMedium" style={styles.centered}>
@@ -87,19 +103,13 @@ export function ConfirmationDialog({
         <Notice tone="neutral" icon="cloud-off-outline" message={t('confirmation.offline')} />
       )}
       <LocationRequest />
-      {wasForgotten && <Button label={t('forgot.clockInToday')} onPress={openClockInChoice} />}
-      <Button
-        isLarge={!wasForgotten}
-        mode={wasForgotten ? 'text' : 'contained'}
-        label={t('common:done')}
-        onPress={onDismiss}
-      />
     </Dialog>
   );
 }
 
 const styles = StyleSheet.create({
   summary: { gap: SPACING.xs },
+  actions: { flex: 1, gap: SPACING.sm },
   centered: { textAlign: 'center' },
   stampArea: { height: 132, alignItems: 'center', justifyContent: 'center' },
   stamp: {
