@@ -158,3 +158,18 @@ test('a denied camera leaves Select site as a way to clock in', async ({
   await closeConfirmation(page, 'Clocked in');
   await expectServerEntries(worker, [{ siteId: site.id, inMethod: 'Manual' }]);
 });
+
+test('an unanswered location prompt leaves Scan QR on offer', async ({
+  company,
+  phonePage: page,
+}) => {
+  await page.context().clearPermissions();
+  // A browser calls neither callback while its prompt is open.
+  await page.addInitScript('navigator.geolocation.getCurrentPosition = () => {};');
+  await openSignedIn(page, await company.createWorker());
+
+  await getButton(page, 'Select site').click();
+
+  await expect(page.getByText('Crewstamp needs your location', { exact: true })).toBeVisible();
+  await expect(getButton(page, 'Scan QR')).toBeVisible();
+});

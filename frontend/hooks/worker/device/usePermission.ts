@@ -17,8 +17,13 @@ export function usePermission(
   const [status, setStatus] = useState<PermissionStatus | null>(null);
 
   useEffect(() => {
-    const firstStatus = requestOnMount ? permission.request() : permission.getStatus();
-    firstStatus.then(setStatus, () => setStatus('Denied'));
+    async function loadStatus(): Promise<void> {
+      // Set before the request, which stays pending for as long as its prompt is unanswered.
+      const currentStatus = await permission.getStatus();
+      setStatus(currentStatus);
+      if (requestOnMount && currentStatus !== 'Granted') setStatus(await permission.request());
+    }
+    loadStatus().catch(() => setStatus('Denied'));
     return lifecycle.onForeground(() => void permission.getStatus().then(setStatus));
   }, [permission, lifecycle, requestOnMount]);
 
