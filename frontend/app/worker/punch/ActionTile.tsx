@@ -1,9 +1,12 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Text, TouchableRipple } from 'react-native-paper';
 import { Icon, type IconName } from '../../../components/icons/Icon';
 import { DISABLED_OPACITY, RADIUS, SPACING, type Tone } from '../../../constants/theme';
 import { useAppTheme } from '../../../hooks/useAppTheme';
+
+/** At the default text size. Larger text wraps the row of tiles instead of breaking words. */
+const MIN_TILE_WIDTH = 76;
 
 interface ActionTileProps {
   label: string;
@@ -22,6 +25,7 @@ export function ActionTile({
   onPress,
 }: ActionTileProps): ReactElement {
   const { container, onContainer: color } = useAppTheme().tones[tone];
+  const flexBasis = MIN_TILE_WIDTH * useWindowDimensions().fontScale;
   return (
     <TouchableRipple
       borderless
@@ -29,7 +33,11 @@ export function ActionTile({
       aria-label={label}
       disabled={isDisabled}
       onPress={() => onPress()}
-      style={[styles.tile, { backgroundColor: container }, isDisabled && styles.disabled]}
+      style={[
+        styles.tile,
+        { flexBasis, backgroundColor: container },
+        isDisabled && styles.disabled,
+      ]}
     >
       <View style={styles.content}>
         <Icon name={icon} size={26} color={color} />
@@ -46,7 +54,7 @@ export function ActionTile({
 }
 
 const styles = StyleSheet.create({
-  tile: { flex: 1, borderRadius: RADIUS.lg },
+  tile: { flexGrow: 1, borderRadius: RADIUS.lg },
   disabled: { opacity: DISABLED_OPACITY },
   content: {
     alignItems: 'center',

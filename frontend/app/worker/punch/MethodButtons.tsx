@@ -46,4 +46,6 @@ export function MethodButtons({
   );
 }
 
-const styles = StyleSheet.create({ tiles: { flexDirection: 'row', gap: SPACING.sm } });
+const styles = StyleSheet.create({
+  tiles: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.sm },
+});

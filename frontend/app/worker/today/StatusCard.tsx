@@ -5,7 +5,7 @@ import { View } from 'react-native';
 import { Text } from 'react-native-paper';
 import { IconDisc } from '../../../components/icons/IconDisc';
 import { Heading } from '../../../components/layouts/Heading';
-import { RADIUS, SPACING } from '../../../constants/theme';
+import { MAX_HEADING_FONT_SCALE, RADIUS, SPACING } from '../../../constants/theme';
 import { createThemedStyles } from '../../../hooks/useAppTheme';
 import { useBreakpoint } from '../../../hooks/useBreakpoint';
 import { useFormat } from '../../../hooks/useFormat';
@@ -56,7 +56,12 @@ function SinceLabel({
   const isToday = instant >= useStartOfToday();
   const time = formatTime(instant);
   return (
-    <Text variant="bodyLarge" numberOfLines={leadName ? 2 : undefined} style={styles.caption}>
+    <Text
+      variant="bodyLarge"
+      maxFontSizeMultiplier={MAX_HEADING_FONT_SCALE}
+      numberOfLines={leadName ? 2 : undefined}
+      style={styles.caption}
+    >
       {isToday
         ? t('since', { time })
         : t('sinceDate', { time, date: formatDate(instant, 'short') })}
