@@ -38,16 +38,19 @@ function useItemText(item: QueueItem): { title: string; detail?: string } {
   switch (item.kind) {
     case 'Punch': {
       const { type, reason } = item.punch;
+      const reasonOrSite = reason ? t(`time:reasons.${reason}`) : siteName;
       return {
-        title: [t(`time:types.${type}`), memberName].filter(Boolean).join(' · '),
-        detail: reason ? t(`time:reasons.${reason}`) : siteName,
+        title: t(`time:types.${type}`),
+        detail: [memberName, reasonOrSite].filter(Boolean).join(' · '),
       };
     }
-    case 'Change':
-      return {
-        title: t(`items.${item.change.type}`),
-        detail: item.change.type === 'Note' ? item.change.note : orderTitle,
-      };
+    case 'Change': {
+      const title = t(`items.${item.change.type}`);
+      if (item.change.type === 'CorrectionRequest') {
+        return { title, detail: item.change.request.reason };
+      }
+      return { title, detail: item.change.type === 'Note' ? item.change.note : orderTitle };
+    }
     case 'SignOff':
       return { title: t('items.SignOff'), detail: item.orderTitle };
     case 'Expense': {
