@@ -69,7 +69,8 @@ export function TapNfcScreen({ route }: WorkerScreenProps<'TapNfc'>): ReactEleme
   const { phase, handleRead, reset } = useSiteCodePunch('NFC', route.params);
   const [hasFailed, setHasFailed] = useState(false);
 
-  if (status === null || phase === 'Checking' || !isFocused) return <LoadingState />;
+  if (status === null || !isFocused) return <LoadingState />;
+  if (phase === 'Checking') return <LoadingState message={t('code.checking')} />;
   if (status !== 'Ready')
     return (
       <PunchProblem
