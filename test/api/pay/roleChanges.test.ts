@@ -141,7 +141,18 @@ describe('overtime in the week of a role change', () => {
     });
   });
 
-  test('the hours report agrees with payroll', async ({ company, worker }) => {
+  test("one firm's hours add nothing to another's", async ({ company, worker }) => {
+    await changePerson(company, worker, { ...SUBCONTRACTOR, roleSince: '2026-06-01' });
+    await changePerson(company, worker, { firm: 'Crane Ltd', roleSince: '2026-06-07' });
+    expect(await previewPayroll(company, FIRST_WEEK)).toMatchObject({
+      firms: [
+        { firm: 'Crane Ltd', regularMinutes: 11 * 60, overtimeMinutes: 0 },
+        { firm: 'Hoist Ltd', regularMinutes: 38 * 60, overtimeMinutes: 0 },
+      ],
+    });
+  });
+
+  test('the hours report adds up payroll and the firm', async ({ company, worker }) => {
     await employFromThursday(company, worker);
     expect(await readBody(company.http.get(HOURS_REPORT_PATH))).toMatchObject({
       items: [{ regularMinutes: 45 * 60, overtimeMinutes: 4 * 60 }],

@@ -37,7 +37,7 @@ function listDueTime(database: Database, payee: Payee, period: PricingPeriod): L
   const entries = listApprovedEntries(database, payee.userId, addCalculationMargin(period.range));
   const travelMarks = listTravelMarks(database, payee.userId);
   const getFirm = createEntryFirmLookup(database, payee);
-  return calculatePay({ ...period, entries, travelMarks }, (entry) => getFirm(entry) !== null)
+  return calculatePay({ ...period, entries, travelMarks }, getFirm)
     .filter(({ entry }) => startsInRange(entry, period.range))
     .map(({ entry, minutes }) => {
       const localStart = getLocalDateTime(entry.startAt, period.timeZone);

@@ -67,7 +67,7 @@ function priceEntries(
     const periodEntries = listedEntries.filter((entry) => startsInRange(entry, period.range));
     if (periodEntries.length === 0) return [];
     const input = { ...period, entries: entries.filter(isClosedEntry), travelMarks };
-    const entryPays = calculatePay(input, (entry) => getFirm(entry) !== null);
+    const entryPays = calculatePay(input, getFirm);
     const payById = new Map(entryPays.map((pay) => [pay.entry.id, pay]));
     const warnings = findPayWarnings(input);
     return periodEntries.map((entry) => ({

@@ -1,4 +1,5 @@
 import * as z from 'zod/mini';
+import { memoize } from '../../memoize';
 import { MINUTE_MS } from '../../durations';
 import { findGaps, isTravel, type Gap, type PayEntry, type PayInput } from './gaps';
 import type { PayRules } from './rules';
@@ -114,18 +115,15 @@ interface EntryPay<Entry> {
 
 /**
  * An entry's result depends only on earlier entries: those of its workweek, and the one before it.
- * Time as an employee and time as a subcontractor count towards separate overtime limits.
+ * Each firm's time, and an employee's, for which `getFirm` gives null, has its own overtime limits.
  */
 export function calculatePay<Entry extends PayEntry>(
   input: PayInput<Entry>,
-  isSubcontracted: (entry: Entry) => boolean = () => false,
+  getFirm: (entry: Entry) => string | null = () => null,
 ): EntryPay<Entry>[] {
-  const allocateEmployeeRates = createRateAllocator(input.rules);
-  const allocateSubcontractorRates = createRateAllocator(input.rules);
+  const getRateAllocator = memoize((_firm: string | null) => createRateAllocator(input.rules));
   return findGaps(input).map(({ entry, gap }) => {
-    const allocateRates = isSubcontracted(entry)
-      ? allocateSubcontractorRates
-      : allocateEmployeeRates;
+    const allocateRates = getRateAllocator(getFirm(entry));
     const travelMinutes = gap && isTravel(gap) ? gap.minutes : 0;
     const paidBreakMinutes = gap?.type === 'PaidBreak' ? gap.minutes : 0;
     const paidSpans = gap && travelMinutes + paidBreakMinutes > 0 ? [gap, entry] : [entry];
