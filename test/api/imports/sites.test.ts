@@ -30,6 +30,7 @@ test.for([
     'Ukrainian headers and values',
     'Об’єкт;Замовник;Адреса;Широта;Довгота;Радіус;Активний\nDepot;Şükrü AŞ;Rua A, 1;-23,55;-46,633;150 м;Так',
   ],
+  ['a modifier apostrophe in a header', `${HEADER.replace('name', 'Обʼєкт')}\n${ROW}`],
   ['a Ukrainian total row', `${HEADER}\n${ROW}\nРазом:,,,-23.55,-46.633`],
 ] as const)('the same site results from %s', async ([, csv], { company }) => {
   const client = await company.createClient({ name: 'Şükrü AŞ' });
@@ -53,6 +54,13 @@ test('a client is found by externalRef, id or name', async ({ company }) => {
   await runImport(company, 'sites', `${HEADER}\nA,C-1,x,1,1\nB,${id},x,1,1\nC,${name},x,1,1`);
 
   expect(await listRecords(company, 'clients')).toMatchObject([{ id, siteCount: 3 }]);
+});
+
+test.for(["O'Neill", 'OʼNeill'])('the client O’Neill is found as %s', async (name, { company }) => {
+  const { id } = await company.createClient({ name: 'O’Neill' });
+  await runImport(company, 'sites', `${HEADER}\nA,${name},x,1,1`);
+
+  expect(await listRecords(company, 'clients')).toMatchObject([{ id, siteCount: 1 }]);
 });
 
 test("another company's client is unknown", async ({ company, otherCompany }) => {

@@ -1,13 +1,18 @@
 import { normalizeForSearch } from '@crewstamp/core';
 
+/** Keyboards differ in which they type. The last counts as a letter in Unicode. */
+const APOSTROPHE_PATTERN = /['‘’`ʼ]/g;
+
 /** Reduces a header or a choice to its letters and digits: `E-Mail *` equals `email`. */
 export function normalizeLabel(text: string): string {
-  return normalizeForSearch(text.normalize('NFKC')).replace(/[^\p{L}\p{N}]/gu, '');
+  return normalizeForSearch(text.normalize('NFKC'))
+    .replace(APOSTROPHE_PATTERN, '')
+    .replace(/[^\p{L}\p{N}]/gu, '');
 }
 
-/** Ignores letter case and spacing. Diacritics count, because Müller and Muller are two names. */
+/** Ignores case, spacing and the form of apostrophes. Müller and Muller stay two names. */
 export function normalizeName(name: string): string {
-  return name.normalize().toUpperCase().replace(/\s+/g, ' ');
+  return name.normalize().toUpperCase().replace(/\s+/g, ' ').replace(APOSTROPHE_PATTERN, "'");
 }
 
 /** Joins the parts that have a value. Returns undefined when none has. */
