@@ -41,6 +41,8 @@ function startMetro(group: ProcessGroup, port: number): void {
         EXPO_UNSTABLE_HEADLESS: '1',
         EXPO_NO_TYPESCRIPT_SETUP: '1',
         EXPO_PUBLIC_FOLDER: PUBLIC_DIRECTORY,
+        // Otherwise the first tap that opens a lazy screen waits seconds for Metro.
+        EXPO_NO_METRO_LAZY: '1',
       },
     },
   );
