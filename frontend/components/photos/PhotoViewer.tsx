@@ -46,8 +46,11 @@ export function PhotoViewer({ title, image, onDismiss }: PhotoViewerProps): Reac
     height: ZOOM_FACTOR * viewport.height,
   };
 
-  function centerImage(width: number, height: number): void {
+  function centerHorizontally(width: number): void {
     horizontalScrollRef.current?.scrollTo({ x: (width - viewport.width) / 2, animated: false });
+  }
+
+  function centerVertically(_width: number, height: number): void {
     verticalScrollRef.current?.scrollTo({ y: (height - viewport.height) / 2, animated: false });
   }
 
@@ -70,12 +73,12 @@ export function PhotoViewer({ title, image, onDismiss }: PhotoViewerProps): Reac
           setViewport({ width: layout.width, height: layout.height })
         }
       >
-        <ScrollView ref={verticalScrollRef} tabIndex={0}>
+        <ScrollView ref={verticalScrollRef} tabIndex={0} onContentSizeChange={centerVertically}>
           <ScrollView
             ref={horizontalScrollRef}
             horizontal
             tabIndex={0}
-            onContentSizeChange={centerImage}
+            onContentSizeChange={centerHorizontally}
           >
             <Image
               accessibilityLabel={title}

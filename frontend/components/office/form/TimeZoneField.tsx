@@ -11,17 +11,24 @@ const CURRENT_ZONE_NAMES: Record<string, string> = {
   'Europe/Kiev': 'Europe/Kyiv',
 };
 
+function getCurrentZoneName(timeZone: string): string {
+  return CURRENT_ZONE_NAMES[timeZone] ?? timeZone;
+}
+
 export function formatTimeZone(timeZone: string): string {
-  return (CURRENT_ZONE_NAMES[timeZone] ?? timeZone).replaceAll('_', ' ');
+  return getCurrentZoneName(timeZone).replaceAll('_', ' ');
 }
 
 const TIME_ZONE_OPTIONS = Intl.supportedValuesOf('timeZone').map((timeZone) => ({
-  value: timeZone,
+  value: getCurrentZoneName(timeZone),
   label: formatTimeZone(timeZone),
 }));
 
 export function TimeZoneField(props: Omit<PickerFieldProps<string>, 'options'>): ReactElement {
+  const value = props.value && getCurrentZoneName(props.value);
   // The stored zone can be an alias that the browser does not list.
-  const valueLabel = props.value ? formatTimeZone(props.value) : undefined;
-  return <PickerField {...props} options={TIME_ZONE_OPTIONS} valueLabel={valueLabel} />;
+  const valueLabel = value ? formatTimeZone(value) : undefined;
+  return (
+    <PickerField {...props} options={TIME_ZONE_OPTIONS} value={value} valueLabel={valueLabel} />
+  );
 }
