@@ -14,7 +14,7 @@ export interface DialogProps {
   actions?: ReactNode;
   /** Leaves the title to screen readers. */
   isTitleHidden?: boolean;
-  /** Pass false while a press on the backdrop would discard typed text. */
+  /** Pass false while a press on the backdrop would discard work. */
   isBackdropEnabled?: boolean;
 }
 

@@ -16,7 +16,7 @@ import type { ModalLayerProps } from './types';
 
 interface ModalFrameProps extends ModalLayerProps {
   placement: 'center' | 'bottom' | 'topRight';
-  /** Pass false while a press on the backdrop would discard typed text. */
+  /** Pass false while a press on the backdrop would discard work. */
   isBackdropEnabled?: boolean;
   style?: StyleProp<ViewStyle>;
 }

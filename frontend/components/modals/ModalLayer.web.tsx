@@ -1,8 +1,11 @@
+import { NavigationContext } from '@react-navigation/native';
 import {
+  useContext,
   useEffect,
   useLayoutEffect,
   useRef,
   type CSSProperties,
+  type KeyboardEvent,
   type ReactElement,
   type SyntheticEvent,
 } from 'react';
@@ -27,6 +30,7 @@ const DIALOG_STYLE: CSSProperties = {
 /** Uses `dialog`, because react-native-web's Modal renders twice and probes each node for focus. */
 export function ModalLayer({ label, onDismiss, children }: ModalLayerProps): ReactElement {
   const dialogRef = useRef<HTMLDialogElement>(null);
+  const navigation = useContext(NavigationContext);
 
   // `showModal` restyles the whole page to make it inert, so the dialog is painted first.
   useEffect(() => dialogRef.current?.showModal(), []);
@@ -36,6 +40,16 @@ export function ModalLayer({ label, onDismiss, children }: ModalLayerProps): Rea
     const dialog = dialogRef.current;
     return () => dialog?.close();
   }, []);
+
+  // The browser's Back can leave a screen without unmounting it.
+  useEffect(() => navigation?.addListener('blur', () => onDismiss()), [navigation, onDismiss]);
+
+  // By default a held Escape closes every open dialog, and a repeated one cannot be declined.
+  function handleKeyDown(event: KeyboardEvent): void {
+    if (event.key !== 'Escape' || !event.currentTarget.contains(event.target as Node)) return;
+    event.preventDefault();
+    if (!event.repeat) onDismiss();
+  }
 
   function handleCancel(event: SyntheticEvent): void {
     event.preventDefault();
@@ -49,6 +63,7 @@ export function ModalLayer({ label, onDismiss, children }: ModalLayerProps): Rea
       ref={dialogRef}
       role="dialog"
       aria-label={label}
+      onKeyDownCapture={handleKeyDown}
       onCancel={handleCancel}
       style={DIALOG_STYLE}
     >

@@ -2,7 +2,8 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useReasonField } from '../../hooks/useReasonField';
 import { TextField } from '../forms/TextField';
-import { ConfirmDialog, type ConfirmDialogProps } from './ConfirmDialog';
+import type { ConfirmDialogProps } from './ConfirmDialog';
+import { FormDialog } from './FormDialog';
 
 interface ReasonDialogProps extends Omit<
   ConfirmDialogProps,
@@ -15,13 +16,9 @@ function OpenReasonDialog({ onConfirm, ...dialogProps }: ReasonDialogProps): Rea
   const { t } = useTranslation();
   const { fieldProps, submitReason } = useReasonField(onConfirm);
   return (
-    <ConfirmDialog
-      {...dialogProps}
-      isBackdropEnabled={fieldProps.value === ''}
-      onConfirm={submitReason}
-    >
+    <FormDialog {...dialogProps} isDirty={fieldProps.value !== ''} onConfirm={submitReason}>
       <TextField {...fieldProps} multiline label={t('reason')} />
-    </ConfirmDialog>
+    </FormDialog>
   );
 }
 

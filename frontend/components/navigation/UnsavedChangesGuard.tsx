@@ -1,12 +1,10 @@
 import { useNavigation, usePreventRemove, type NavigationAction } from '@react-navigation/native';
 import { useEffect, useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Platform } from 'react-native';
-import { ConfirmDialog } from '../modals/ConfirmDialog';
+import { DiscardDialog } from '../modals/DiscardDialog';
 
 /** Asks before the enclosing screen is left, or its browser tab closed, while `isDirty`. */
 export function UnsavedChangesGuard({ isDirty }: { isDirty: boolean }): ReactElement {
-  const { t } = useTranslation();
   const navigation = useNavigation();
   const [blockedAction, setBlockedAction] = useState<NavigationAction | null>(null);
 
@@ -20,13 +18,8 @@ export function UnsavedChangesGuard({ isDirty }: { isDirty: boolean }): ReactEle
   }, [isDirty]);
 
   return (
-    <ConfirmDialog
+    <DiscardDialog
       isVisible={blockedAction !== null}
-      title={t('discard.title')}
-      message={t('discard.message')}
-      confirmLabel={t('discard.confirm')}
-      cancelLabel={t('discard.cancel')}
-      tone="error"
       onDismiss={() => setBlockedAction(null)}
       onConfirm={() => {
         setBlockedAction(null);

@@ -68,3 +68,14 @@ test('without location, the keyboard still reaches a site', async ({
   await expect(sheet).toContainText('Allow location to see where you are');
   await expectAccessible(page);
 });
+
+test("the browser's Back closes the map's sheet", async ({ phonePage: page, company, site }) => {
+  await openSignedIn(page, await company.createWorker());
+  await openDrawerScreen(page, 'Map');
+  await getButton(page, 'Find a site').click();
+  await expect(page.getByRole('dialog')).toContainText(site.name);
+
+  await page.goBack();
+
+  await expect(page.getByRole('dialog')).toHaveCount(0);
+});

@@ -30,7 +30,18 @@ test('the page behind a dialog cannot take the focus', async ({ page }) => {
   await expect(reasonField).toBeFocused();
 });
 
-test('Escape closes only the topmost dialog', async ({ page }) => {
+test('Escape asks before it discards a typed reason', async ({ page }) => {
+  await getButton(page, 'Reject').click();
+  const reasonField = page.getByRole('textbox', { name: 'Reason' });
+  await reasonField.fill('Wrong site');
+
+  await page.keyboard.press('Escape');
+  await getButton(page, 'Keep editing').click();
+
+  await expect(reasonField).toHaveValue('Wrong site');
+});
+
+test('a held Escape closes only the topmost dialog', async ({ page }) => {
   await getButton(page, 'Amend').click();
   await page
     .getByRole('dialog')
@@ -38,7 +49,8 @@ test('Escape closes only the topmost dialog', async ({ page }) => {
     .click();
   await expect(page.getByRole('dialog')).toHaveCount(2);
 
-  await page.keyboard.press('Escape');
+  await page.keyboard.down('Escape');
+  await page.keyboard.down('Escape');
 
   await expect(page.getByRole('dialog')).toHaveCount(1);
   await expect(page.getByRole('dialog')).toHaveAccessibleName(/^Amend time/);

@@ -2,7 +2,7 @@ import type { CorrectedTime, EntryTimes } from '@crewstamp/core';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../../components/buttons/Button';
-import { ConfirmDialog } from '../../../components/modals/ConfirmDialog';
+import { FormDialog } from '../../../components/modals/FormDialog';
 import { useCorrectionForm } from '../../../hooks/office/time/useCorrectionForm';
 import { useBreakpoint } from '../../../hooks/useBreakpoint';
 import { CorrectionFields } from './CorrectionFields';
@@ -35,18 +35,17 @@ function AmendDialog({
   });
 
   return (
-    <ConfirmDialog
-      isVisible
+    <FormDialog
       title={t('amend.title', { name: userName })}
       confirmLabel={t('saveAndApprove')}
-      isBackdropEnabled={!form.isDirty}
+      isDirty={form.isDirty}
       isLoading={form.isSubmitting}
       errorMessage={form.errorSummary}
       onConfirm={form.submitForm}
       onDismiss={onClose}
     >
       <CorrectionFields getFieldProps={form.getFieldProps} userId={userId} timeZone={timeZone} />
-    </ConfirmDialog>
+    </FormDialog>
   );
 }
 
