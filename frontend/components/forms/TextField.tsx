@@ -1,5 +1,5 @@
-import { createContext, useContext, useId, type ReactElement, type Ref } from 'react';
-import { StyleSheet, View, type TextInput as NativeTextInput } from 'react-native';
+import { createContext, useContext, useId, useState, type ReactElement, type Ref } from 'react';
+import { StyleSheet, Text, View, type TextInput as NativeTextInput } from 'react-native';
 import { TextInput, type TextInputProps } from 'react-native-paper';
 import { DISABLED_OPACITY, RADIUS } from '../../constants/theme';
 import { useBackgroundColor } from '../../contexts/BackgroundContext';
@@ -30,17 +30,27 @@ export function TextField({
   const submitForm = useContext(SubmitContext);
   const messageId = useId();
   const backgroundColor = useBackgroundColor();
+  const [isFocused, setIsFocused] = useState(false);
+  const isLabelFloating = isFocused || inputProps.value !== '';
   return (
     <View aria-disabled={isDisabled} style={isDisabled && styles.disabled}>
       <TextInput
         onSubmitEditing={submitForm}
         {...inputProps}
         mode="outlined"
-        label={label}
+        label={<Text style={[styles.label, isLabelFloating && styles.floatingLabel]}>{label}</Text>}
         aria-label={label}
         aria-invalid={Boolean(error)}
         aria-describedby={error || hint ? messageId : undefined}
         onChangeText={onChange}
+        onFocus={(event) => {
+          setIsFocused(true);
+          inputProps.onFocus?.(event);
+        }}
+        onBlur={(event) => {
+          setIsFocused(false);
+          inputProps.onBlur?.(event);
+        }}
         error={Boolean(error)}
         editable={!isDisabled}
         // iOS moves a multiline input above the keyboard only if it grows instead of scrolling.
@@ -55,6 +65,9 @@ export function TextField({
 }
 
 const styles = StyleSheet.create({
+  label: { lineHeight: 24 },
+  // Paper clips a floating label 6 px above its center, which cuts the diacritics of Ü, Ї and Á.
+  floatingLabel: { top: 2 },
   outline: { borderRadius: RADIUS.sm },
   multiline: { minHeight: 96 },
   disabled: { opacity: DISABLED_OPACITY },
