@@ -61,3 +61,20 @@ test('approving many sums each currency and omits what waits for photos', async 
   await expect(page.getByRole('group', { name: 'City Fuel' })).toHaveText([/Waiting for photos/]);
   await expect(getButton(page, 'Approve')).toBeDisabled();
 });
+
+test('a receipt photo that fails to load shows a message', async ({ page, company, site }) => {
+  await submitWithPhotos(await company.createWorker(), buildExpense(site.clientId, SUBMITTED_AT));
+  await page.route('**/api/v1/**/photos/*', (route) => route.abort());
+  await openOffice(page, company, 'expenses');
+  await expect(page.getByText('This photo didn’t load')).toBeVisible();
+});
+
+test('a typed reason is kept when a tablet is rotated', async ({ page, company, site }) => {
+  await submitWithPhotos(await company.createWorker(), buildExpense(site.clientId, SUBMITTED_AT));
+  await openOffice(page, company, 'expenses');
+  await getButton(page, 'Reject').click();
+  await fillFields(page, { Reason: 'Claimed twice' });
+  await page.setViewportSize({ width: 744, height: 1133 });
+  await expect(page.getByLabel('Open menu')).toBeAttached();
+  await expect(page.getByRole('textbox', { name: 'Reason' })).toHaveValue('Claimed twice');
+});

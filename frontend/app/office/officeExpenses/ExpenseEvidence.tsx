@@ -28,6 +28,7 @@ function Receipt({ expenseId, photoId, index }: ReceiptProps): ReactElement {
       title={t('photos.title', { number: index + 1 })}
       image={useOfficeReceiptPhoto(expenseId, photoId)}
       resizeMode="contain"
+      failureMessage={t('photos.unavailable')}
       style={index === 0 ? styles.firstReceipt : styles.otherReceipt}
     />
   );

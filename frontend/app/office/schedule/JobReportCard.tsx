@@ -47,8 +47,14 @@ function ReportPhoto({
   photoId: string;
   title: string;
 }): ReactElement {
+  const { t } = useTranslation('expenses');
   return (
-    <PhotoButton title={title} image={useJobReportPhoto(jobId, photoId)} style={styles.photo} />
+    <PhotoButton
+      title={title}
+      image={useJobReportPhoto(jobId, photoId)}
+      failureMessage={t('photos.unavailable')}
+      style={styles.photo}
+    />
   );
 }
 
