@@ -83,3 +83,16 @@ test('a report shows as a chart and a table, and downloads for Excel', async ({
   const { fileName } = await readDownload(page, 'Download report');
   expect(fileName).toMatch(/^Hours and costs by client .*\.xlsx$/);
 });
+
+test('one retry reloads both lists of the statements page', async ({ page, company, site }) => {
+  await createBillingSteps(company, site, await company.createWorker()).addTime(50);
+  await page.route(/\/api\/v1\/(statements|billing)/, (route) => route.abort());
+  await openOffice(page, company, 'statements');
+  await expect(getButton(page, 'Try again')).toHaveCount(1);
+  await expect(page.getByRole('progressbar')).toHaveCount(0);
+
+  await page.unrouteAll();
+  await getButton(page, 'Try again').click();
+  await expect(page.getByText('Rate missing')).toBeVisible();
+  await expect(page.getByText('No statements yet')).toBeVisible();
+});

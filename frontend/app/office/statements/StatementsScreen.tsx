@@ -2,6 +2,7 @@ import { formatStatementNumber, type UnbilledClient } from '@crewstamp/core/offi
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../../components/buttons/Button';
+import { ErrorState } from '../../../components/feedback/ErrorState';
 import { Notice } from '../../../components/feedback/Notice';
 import { PageHeading } from '../../../components/layouts/PageHeading';
 import { Row } from '../../../components/layouts/Row';
@@ -12,6 +13,7 @@ import { RecordFilter } from '../../../components/office/list/filters';
 import { LoadedList } from '../../../components/office/list/LoadedList';
 import { ResourceList } from '../../../components/office/list/ResourceList';
 import { QueryView } from '../../../components/office/QueryView';
+import { useDescribeError } from '../../../hooks/office/api/useDescribeError';
 import { CLIENT_OPTIONS } from '../../../hooks/office/company/clients';
 import { useListState } from '../../../hooks/office/listState';
 import { useStatements, useUnbilledClients } from '../../../hooks/office/billing/statements';
@@ -71,6 +73,20 @@ export function StatementsScreen({ navigation }: OfficeScreenProps<'Statements'>
   const list = useListState();
   const statementsQuery = useStatements(list.queryParams);
   const unbilledQuery = useUnbilledClients();
+  const describeError = useDescribeError();
+
+  // One error replaces both lists, which would each show their own.
+  if (unbilledQuery.isLoadingError && statementsQuery.isLoadingError) {
+    return (
+      <ErrorState
+        message={describeError(statementsQuery.error)}
+        onRetry={() => {
+          void unbilledQuery.refetch();
+          void statementsQuery.refetch();
+        }}
+      />
+    );
+  }
 
   return (
     <Screen width="wide">
