@@ -28,6 +28,10 @@ export function useHasOfficeToken(): boolean {
   return useStore(useOfficeApi().tokenStore, ({ token }) => token !== null);
 }
 
+export function useIsOfficeSessionExpired(): boolean {
+  return useStore(useOfficeApi().tokenStore, ({ isExpired }) => isExpired);
+}
+
 export function useOfficeSignIn(): (credentials: OfficeSignIn) => Promise<OfficeSignInReply> {
   const api = useOfficeApi();
   return async (data) => {

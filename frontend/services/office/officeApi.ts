@@ -20,7 +20,8 @@ export class OfficeApiError extends Error {
 
 /** Each `url` is relative to /api/v1. A failed request rejects with an OfficeApiError. */
 export interface OfficeApi {
-  tokenStore: StoreApi<{ token: string | null }>;
+  /** `isExpired` is true from the server's rejection of a token until the next `setToken`. */
+  tokenStore: StoreApi<{ token: string | null; isExpired: boolean }>;
   setToken(token: string | null): Promise<void>;
   requestJson<Reply>(schema: Schema<Reply>, config: AxiosRequestConfig): Promise<Reply>;
   requestBlob(config: AxiosRequestConfig): Promise<Blob>;
@@ -39,10 +40,10 @@ export async function openOfficeApi({
   const httpClient = axios.create({ baseURL: `${serverUrl}/api/v1`, timeout: REQUEST_TIMEOUT_MS });
   // Where the browser blocks storage, the session lasts until the page is closed.
   const storedToken = await secretStorage.getItem(TOKEN_KEY).catch(() => null);
-  const tokenStore = createStore(() => ({ token: storedToken }));
+  const tokenStore = createStore(() => ({ token: storedToken, isExpired: false }));
 
-  async function setToken(token: string | null): Promise<void> {
-    tokenStore.setState({ token });
+  async function setToken(token: string | null, isExpired = false): Promise<void> {
+    tokenStore.setState({ token, isExpired });
     const write = token
       ? secretStorage.setItem(TOKEN_KEY, token)
       : secretStorage.removeItem(TOKEN_KEY);
@@ -61,8 +62,8 @@ export async function openOfficeApi({
     } catch (error) {
       if (!isAxiosError(error)) throw error;
       const details = await readErrorDetails(error.response?.data);
-      const isCurrentToken = token === tokenStore.getState().token;
-      if (details?.code === 'Unauthenticated' && isCurrentToken) await setToken(null);
+      const isCurrentToken = token !== null && token === tokenStore.getState().token;
+      if (details?.code === 'Unauthenticated' && isCurrentToken) await setToken(null, true);
       throw new OfficeApiError(error.response?.status ?? null, details);
     }
   }

@@ -29,6 +29,16 @@ test('a rejected token returns to the sign-in screen', async ({ page, company })
   await page.reload();
 
   await expect(getButton(page, 'Sign in')).toBeVisible();
+  await expect(page.getByText('You have been signed out.')).toBeVisible();
+});
+
+test('signing out shows no session expiry notice', async ({ page, company }) => {
+  await openOffice(page, company, 'clients');
+  await getButton(page, 'Account').click();
+  await page.getByText('Sign out').click();
+
+  await expect(getButton(page, 'Sign in')).toBeVisible();
+  await expect(page.getByText('You have been signed out.')).toBeHidden();
 });
 
 test('a new person is invited by e-mail', async ({ page, company, server }) => {

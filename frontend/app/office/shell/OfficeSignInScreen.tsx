@@ -4,19 +4,21 @@ import { useTranslation } from 'react-i18next';
 import { TextInput } from 'react-native-paper';
 import { Button } from '../../../components/buttons/Button';
 import { ErrorNotice } from '../../../components/feedback/ErrorNotice';
+import { Notice } from '../../../components/feedback/Notice';
 import { RadioCards } from '../../../components/forms/RadioCards';
 import { SubmitContext, TextField } from '../../../components/forms/TextField';
 import type { Option } from '../../../components/forms/types';
 import { HeroLayout } from '../../../components/layouts/HeroLayout';
 import { FONT_FAMILIES, TOUCH_TARGET_SIZE } from '../../../constants/theme';
-import { useOfficeSignIn } from '../../../hooks/office/session';
+import { useIsOfficeSessionExpired, useOfficeSignIn } from '../../../hooks/office/session';
 import { useOfficeForm } from '../../../hooks/office/forms/useOfficeForm';
 import { useAppTheme } from '../../../hooks/useAppTheme';
 
 export function OfficeSignInScreen(): ReactElement {
-  const { t } = useTranslation('office');
+  const { t } = useTranslation(['office', 'errors']);
   const { colors, fonts } = useAppTheme();
   const signIn = useOfficeSignIn();
+  const isSessionExpired = useIsOfficeSessionExpired();
   const [companyOptions, setCompanyOptions] = useState<Option[] | null>(null);
   const [isPasswordVisible, setIsPasswordVisible] = useState(false);
   const form = useOfficeForm({
@@ -47,6 +49,7 @@ export function OfficeSignInScreen(): ReactElement {
       icon="office-building-outline"
       title={t('signIn.title')}
     >
+      {isSessionExpired && <Notice message={t('errors:api.Unauthenticated')} />}
       <SubmitContext value={form.submitForm}>
         <TextField
           {...emailProps}
