@@ -8,7 +8,7 @@ import { useFormatTimeWindow } from '../orderDisplay';
 import { getAssigneeIds, toTimeWindow } from './jobValues';
 import { getTimeValues, type JobFields } from './TimeFields';
 
-const MAX_NAMED_ORDERS = 5;
+const MAX_NAMED_ORDERS = 3;
 
 /** Returns the orders that the form's current values would overlap. */
 export function useFormDoubleBookings({ getFieldProps }: JobFields, job?: Job): OfficeWorkOrder[] {
@@ -42,5 +42,5 @@ export function DoubleBookingNotice({ orders }: { orders: OfficeWorkOrder[] }): 
   if (orders.length > lines.length) {
     lines.push(t('form.moreDoubleBookings', { count: orders.length - lines.length }));
   }
-  return <Notice tone="attention" title={t('doubleBooked')} message={lines.join('\n')} />;
+  return <Notice tone="attention" title={t('doubleBooked')} message={lines.join('\n\n')} />;
 }
