@@ -9,6 +9,8 @@ import { preferencesStore } from '../services/preferences';
 
 const PAPER_SETTINGS: ProviderProps['settings'] = {
   icon: ({ name, size, color }) => <Icon name={name as IconName} size={size} color={color} />,
+  // In a browser the ripple costs a layout and three frames per tap. index.html tints the control instead.
+  rippleEffectEnabled: Platform.OS !== 'web',
 };
 
 export function ThemeProvider({ children }: PropsWithChildren): ReactElement {

@@ -27,6 +27,10 @@
       #root :focus-visible {
         outline-offset: -2px;
       }
+      /* Material's state layer for a pressed control. */
+      :is(button, [role='radio'], [role='checkbox'], [role='switch']):not([aria-disabled]):active {
+        background-image: linear-gradient(rgb(128 128 128 / 25%) 0 0);
+      }
       /* A dialog draws its own backdrop. */
       dialog::backdrop {
         display: none;

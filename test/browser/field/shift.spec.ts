@@ -153,3 +153,14 @@ test('every clock action fits a 320 by 568 screen', async ({ company, phonePage:
   for (const name of ['Scan QR', 'Tap NFC', 'Start break', 'Clock out away from site'])
     await expect(getButton(page, name)).toBeInViewport({ ratio: 1 });
 });
+
+test('a button is tinted while it is pressed', async ({ company, phonePage: page }) => {
+  await openSignedIn(page, await company.createWorker());
+  const button = getButton(page, 'Select site');
+  await button.hover();
+  await expect(button).toHaveCSS('background-image', 'none');
+
+  await page.mouse.down();
+
+  await expect(button).toHaveCSS('background-image', /linear-gradient/);
+});
