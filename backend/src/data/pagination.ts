@@ -77,6 +77,30 @@ export function selectPage<Row, Item = Row>(
   };
 }
 
+/**
+ * Like `selectPage` from `table` alone. `joinedTables` starts with `table`, and is read for the page's
+ * rows only, whereas a sort would compute `columns` for every row that it compares.
+ */
+export function selectJoinedPage<Row>(
+  database: Database,
+  query: ListQuery,
+  { table, joinedTables, columns, ...source }: PageSource & { table: string; joinedTables: string },
+): Page<Row> {
+  const { items: rowIds, nextCursor } = selectPage(
+    database,
+    query,
+    { ...source, columns: 'rowid AS rowId' },
+    ({ rowId }: { rowId: number }) => rowId,
+  );
+  const items = database.getRows<Row>(
+    `SELECT ${columns}
+     FROM (SELECT key, value FROM json_each(@rowIds)) AS page CROSS JOIN ${joinedTables}
+     WHERE ${table}.rowid = page.value ORDER BY page.key`,
+    { rowIds: JSON.stringify(rowIds) },
+  );
+  return { items, nextCursor };
+}
+
 /** Yields the items of each page. Between pages the event loop runs, so that punches are answered. */
 export async function* iteratePages<Item>(
   getPage: (cursor: string | undefined) => Page<Item>,

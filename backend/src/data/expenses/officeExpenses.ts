@@ -2,7 +2,7 @@ import type { ExpensesQuery, OfficeExpense, Page } from '@crewstamp/core/office'
 import { buildIndexClause, CANDIDATE_ROW_IDS } from '../search/candidates';
 import type { Database } from '../database';
 import { EXPENSE_COLUMNS, toExpense, type ExpenseRow } from './expenses';
-import { selectPage } from '../pagination';
+import { selectJoinedPage } from '../pagination';
 import { defineNameField, defineOwnTextField } from '../search/searchFields';
 import { planSearch, type SearchedList } from '../search/searchPlan';
 
@@ -86,29 +86,27 @@ export function selectExpensesPage(
     ...query,
     companyId,
   });
-  return selectPage(
-    database,
-    query,
-    {
-      columns: OFFICE_EXPENSE_COLUMNS,
-      from: `expenses ${buildIndexClause(candidates, chooseIndex(query))} ${NAME_JOINS}`,
-      where: [
-        'expenses.company_id = @companyId',
-        candidates && `expenses.rowid IN ${CANDIDATE_ROW_IDS}`,
-        query.status && 'expenses.status = @status',
-        query.userId && 'expenses.user_id = @userId',
-        query.clientId && 'expenses.client_id = @clientId',
-        query.from && 'expenses.date >= @from',
-        query.to && 'expenses.date <= @to',
-        condition,
-      ],
-      parameters,
-      sortColumn: 'expenses.date',
-      idColumn: 'expenses.id',
-      defaultOrder: 'desc',
-    },
-    toOfficeExpense,
-  );
+  const page = selectJoinedPage<OfficeExpenseRow>(database, query, {
+    table: 'expenses',
+    columns: OFFICE_EXPENSE_COLUMNS,
+    joinedTables: `expenses ${NAME_JOINS}`,
+    from: `expenses ${buildIndexClause(candidates, chooseIndex(query))}`,
+    where: [
+      'expenses.company_id = @companyId',
+      candidates && `expenses.rowid IN ${CANDIDATE_ROW_IDS}`,
+      query.status && 'expenses.status = @status',
+      query.userId && 'expenses.user_id = @userId',
+      query.clientId && 'expenses.client_id = @clientId',
+      query.from && 'expenses.date >= @from',
+      query.to && 'expenses.date <= @to',
+      condition,
+    ],
+    parameters,
+    sortColumn: 'expenses.date',
+    idColumn: 'expenses.id',
+    defaultOrder: 'desc',
+  });
+  return { ...page, items: page.items.map(toOfficeExpense) };
 }
 
 export function saveExpenseDecision(

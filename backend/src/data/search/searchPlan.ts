@@ -10,6 +10,8 @@ export interface SearchedList {
   /** The list's own table, where it has a search index. */
   table?: IndexedTable;
   fields: readonly SearchField[];
+  /** Replaces the count up to which a sort of `table` is faster than a scan. */
+  maxCandidateCount?: number;
 }
 
 interface SearchPlan {
@@ -24,7 +26,7 @@ interface SearchPlan {
 /** `filter` also holds the parameters that the fields use. */
 export function planSearch<Filter extends { companyId: string; search?: string }>(
   database: Database,
-  { table, fields }: SearchedList,
+  { table, fields, maxCandidateCount }: SearchedList,
   filter: Filter,
 ): SearchPlan {
   const words = splitSearchWords(filter.search);
@@ -36,17 +38,23 @@ export function planSearch<Filter extends { companyId: string; search?: string }
       findSearchCandidates(database, field.table, filter.search),
     ]),
   );
+  const possibleFields = fields.filter(
+    (field) => fieldCandidates[getCandidatesParameter(field.table)] !== NO_CANDIDATES,
+  );
+  if (possibleFields.length === 0)
+    return { condition: 'FALSE', candidates: undefined, parameters: filter };
+
   const parameters = { ...filter, ...getWordParameters(words), ...fieldCandidates };
   const hasManyOwnMatches = table && !fieldCandidates[getCandidatesParameter(table)];
   const candidates = hasManyOwnMatches
     ? undefined
     : findCandidates(
         database,
-        fields.map((field) => field.buildRowsQuery(words)),
+        possibleFields.map((field) => field.buildRowsQuery(words)),
         parameters,
-        table && getMaxCandidateCount(database, table),
+        maxCandidateCount ?? (table && getMaxCandidateCount(database, table)),
       );
-  const condition = fields.map((field) => field.buildCondition(words)).join(' OR ');
+  const condition = possibleFields.map((field) => field.buildCondition(words)).join(' OR ');
   return { condition, candidates, parameters: { ...parameters, candidates } };
 }
 

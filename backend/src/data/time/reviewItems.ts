@@ -1,6 +1,8 @@
 import type { Page, PunchEvidence, ReviewItem, ReviewQuery } from '@crewstamp/core/office';
 import type { Database } from '../database';
-import { matchesNoName } from '../search/searchPlan';
+import { buildIndexClause, CANDIDATE_ROW_IDS } from '../search/candidates';
+import { defineNameField } from '../search/searchFields';
+import { planSearch, type SearchedList } from '../search/searchPlan';
 import { selectPage } from '../pagination';
 import type { PartialPunch } from './rejectedPunches';
 import { TIME_ZONE } from './officeEntries';
@@ -19,19 +21,33 @@ export const HAS_NO_OPEN_REQUEST = `id NOT IN (
   WHERE company_id = @companyId AND status = 'Open' AND entry_id IS NOT NULL
   UNION ALL SELECT value FROM json_each(@replacementEntryIds))`;
 
+const SEARCHED_LIST: SearchedList = {
+  fields: [
+    defineNameField('time_entries', 'user_id', 'users'),
+    defineNameField('time_entries', 'site_id', 'sites'),
+  ],
+};
+
 // The IN condition is that of the partial index, which SQLite does not infer. The CAST gives every
 // branch the same column affinity, without which SQLite sorts all items instead of merging a page.
-const UNDECIDED_ITEMS = `
-  SELECT 'Entry' AS kind, id, user_id, site_id, start_at AS at
-  FROM time_entries INDEXED BY time_entries_unresolved
-  WHERE company_id = @companyId AND status IN ('Open', 'NeedsReview')
-    AND (status = 'NeedsReview' OR start_at < @overdueBefore) AND ${HAS_NO_OPEN_REQUEST}
-  UNION ALL
-  SELECT 'Punch', id, user_id, CAST(punch ->> 'siteId' AS TEXT), server_at FROM rejected_punches
-  WHERE company_id = @companyId AND dismiss_reason IS NULL
-  UNION ALL
-  SELECT 'Request', id, user_id, site_id, start_at FROM correction_requests
-  WHERE company_id = @companyId AND status = 'Open'`;
+function buildUndecidedItemsQuery(
+  { userId }: ReviewQuery,
+  entryCandidates: string | undefined,
+): string {
+  const entryIndex = userId ? 'time_entries_by_user' : 'time_entries_unresolved';
+  return `
+    SELECT 'Entry' AS kind, id, user_id, site_id, start_at AS at
+    FROM time_entries ${buildIndexClause(entryCandidates, entryIndex)}
+    WHERE company_id = @companyId AND status IN ('Open', 'NeedsReview')
+      AND (status = 'NeedsReview' OR start_at < @overdueBefore) AND ${HAS_NO_OPEN_REQUEST}
+      ${entryCandidates ? `AND rowid IN ${CANDIDATE_ROW_IDS}` : ''}
+    UNION ALL
+    SELECT 'Punch', id, user_id, CAST(punch ->> 'siteId' AS TEXT), server_at FROM rejected_punches
+    WHERE company_id = @companyId AND dismiss_reason IS NULL
+    UNION ALL
+    SELECT 'Request', id, user_id, site_id, start_at FROM correction_requests
+    WHERE company_id = @companyId AND status = 'Open'`;
+}
 
 /** An open entry that started before `overdueBefore` needs review. */
 export function selectReviewPage(
@@ -41,12 +57,14 @@ export function selectReviewPage(
   overdueBefore: string,
   replacementEntryIds: readonly string[],
 ): Page<ReviewRow> {
-  if (matchesNoName(database, ['users', 'sites'], query.search))
-    return { items: [], nextCursor: null };
+  const { condition, candidates, parameters } = planSearch(database, SEARCHED_LIST, {
+    ...query,
+    companyId,
+  });
   return selectPage<ReviewRow>(database, query, {
     columns: `item.id, item.kind, item.at, item.user_id AS userId, display_name AS userName,
         sites.name AS siteName, ${TIME_ZONE} AS timeZone`,
-    from: `(${UNDECIDED_ITEMS}) AS item
+    from: `(${buildUndecidedItemsQuery(query, candidates)}) AS item
         CROSS JOIN users ON users.id = item.user_id
         JOIN companies ON companies.id = users.company_id
         LEFT JOIN sites ON sites.id = item.site_id`,
@@ -54,16 +72,15 @@ export function selectReviewPage(
       'users.company_id = @companyId',
       query.kind && 'item.kind = @kind',
       query.userId && 'item.user_id = @userId',
+      condition,
     ],
     parameters: {
-      ...query,
-      companyId,
+      ...parameters,
       overdueBefore,
       replacementEntryIds: JSON.stringify(replacementEntryIds),
     },
     sortColumn: 'item.at',
     idColumn: 'item.id',
-    searchColumns: ['users.search_text', 'sites.search_text'],
   });
 }
 

@@ -1,7 +1,7 @@
 import type { OfficeWorkOrder, Page, WorkOrdersQuery } from '@crewstamp/core/office';
-import { buildIndexClause, CANDIDATE_ROW_IDS } from '../search/candidates';
+import { CANDIDATE_ROW_IDS, countCandidates, MAX_CANDIDATE_COUNT } from '../search/candidates';
 import type { Database } from '../database';
-import { selectPage } from '../pagination';
+import { selectJoinedPage } from '../pagination';
 import {
   buildMatchingIdsQuery,
   defineNameField,
@@ -56,7 +56,9 @@ const SEARCHED_LIST: SearchedList = {
     defineNameField('work_orders', 'site_id', 'sites'),
     CLIENT_FIELD,
   ],
+  maxCandidateCount: MAX_CANDIDATE_COUNT,
 };
+const MAX_SORTED_COUNT = 500;
 
 export function findNamedWorkOrderBy(
   database: Database,
@@ -77,6 +79,12 @@ function chooseIndex({ assigneeId, siteId, status, open }: WorkOrdersQuery): str
   return status || open !== undefined ? 'work_orders_list_by_status' : 'work_orders_list';
 }
 
+/** The indexes lack the searched columns, so a scan for candidates saves a row lookup per entry. */
+function chooseIndexClause(query: WorkOrdersQuery, candidates: string | undefined): string {
+  const isSorted = candidates && countCandidates(candidates) <= MAX_SORTED_COUNT;
+  return isSorted ? 'NOT INDEXED' : `INDEXED BY ${chooseIndex(query)}`;
+}
+
 /** `query.from` and `query.to` are instants here, and `to` is exclusive. */
 export function selectWorkOrdersPage(
   database: Database,
@@ -88,36 +96,26 @@ export function selectWorkOrdersPage(
     companyId,
   });
   // Without joins, SQLite reads at most one page for each status of an IN list.
-  const { items: rowIds, nextCursor } = selectPage<{ rowId: number }, number>(
-    database,
-    query,
-    {
-      columns: 'rowid AS rowId',
-      from: `work_orders ${buildIndexClause(candidates, chooseIndex(query))}`,
-      where: [
-        'company_id = @companyId',
-        candidates && `rowid IN ${CANDIDATE_ROW_IDS}`,
-        query.assigneeId && 'assignee_id = @assigneeId',
-        query.siteId && 'site_id = @siteId',
-        query.status && 'status = @status',
-        query.open !== undefined && (query.open ? IS_OPEN : IS_CLOSED),
-        query.from && ENDS_AFTER_FROM,
-        query.to && 'start_at < @to',
-        condition,
-      ],
-      parameters,
-      sortColumn: 'start_at',
-      idColumn: 'id',
-    },
-    ({ rowId }) => rowId,
-  );
-  const items = database.getRows<NamedWorkOrder>(
-    `SELECT ${NAMED_COLUMNS}
-     FROM (SELECT key, value FROM json_each(@rowIds)) AS page CROSS JOIN ${NAMED_TABLES}
-     WHERE work_orders.rowid = page.value ORDER BY page.key`,
-    { rowIds: JSON.stringify(rowIds) },
-  );
-  return { items, nextCursor };
+  return selectJoinedPage(database, query, {
+    table: 'work_orders',
+    columns: NAMED_COLUMNS,
+    joinedTables: NAMED_TABLES,
+    from: `work_orders ${chooseIndexClause(query, candidates)}`,
+    where: [
+      'company_id = @companyId',
+      candidates && `rowid IN ${CANDIDATE_ROW_IDS}`,
+      query.assigneeId && 'assignee_id = @assigneeId',
+      query.siteId && 'site_id = @siteId',
+      query.status && 'status = @status',
+      query.open !== undefined && (query.open ? IS_OPEN : IS_CLOSED),
+      query.from && ENDS_AFTER_FROM,
+      query.to && 'start_at < @to',
+      condition,
+    ],
+    parameters,
+    sortColumn: 'start_at',
+    idColumn: 'id',
+  });
 }
 
 /** Lists the orders of a job, and with `includeFollowing` those of its series' later weeks. */
