@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import { Text } from 'react-native-paper';
@@ -16,7 +16,13 @@ interface SiteRowProps extends RankedSite {
   onSelect: (site: RankedSite['site']) => Promise<void>;
 }
 
-export function SiteRow({ site, distanceM, isInside, onSelect }: SiteRowProps): ReactElement {
+/** Memoized, because a FlatList can re-render every row when a tap focuses one. */
+export const SiteRow = memo(function SiteRow({
+  site,
+  distanceM,
+  isInside,
+  onSelect,
+}: SiteRowProps): ReactElement {
   const { t } = useTranslation('clock');
   const { colors } = useAppTheme();
   const { formatDistance } = useFormat();
@@ -48,7 +54,7 @@ export function SiteRow({ site, distanceM, isInside, onSelect }: SiteRowProps): 
       )}
     </Card>
   );
-}
+});
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
