@@ -25,8 +25,10 @@ test('a rejected token returns to the sign-in screen', async ({ page, company })
   const secondAdministrator = await company.createPerson({ role: 'Admin' });
   const administrator = { ...company.administrator, ...secondAdministrator };
   await openOffice(page, { ...company, administrator }, 'clients');
+  // Otherwise a request that is still in flight can be the one that is rejected.
+  await page.goto('/health');
   await company.http.patch(`/api/v1/people/${secondAdministrator.id}`, { active: false });
-  await page.reload();
+  await page.goto('/office/clients');
 
   await expect(getButton(page, 'Sign in')).toBeVisible();
   await expect(page.getByText('You have been signed out.')).toBeVisible();
