@@ -6,7 +6,7 @@ import {
   type Presence,
   type PresenceQuery,
 } from '@crewstamp/core/office';
-import { CANDIDATE_ROW_IDS, countCandidates, findCandidates } from '../search/candidates';
+import { buildIndexClause, CANDIDATE_ROW_IDS, findCandidates } from '../search/candidates';
 import type { Database, SqlParameters, WithIntegerBooleans } from '../database';
 import { ENDS_AFTER_FROM } from '../workOrders/officeWorkOrders';
 import { selectPage } from '../pagination';
@@ -77,12 +77,6 @@ function findFilterCandidates(
   return findCandidates(database, queries, parameters, MAX_CANDIDATE_COUNT);
 }
 
-/** A sort would look up the status of every candidate. A scan by name stops when the page is full. */
-function chooseIndexClause(candidates: string | undefined, limit: number): string {
-  const fitsPage = candidates && countCandidates(candidates) <= limit;
-  return fitsPage ? 'NOT INDEXED' : 'INDEXED BY users_by_name';
-}
-
 function toPresence(row: WithIntegerBooleans<Presence>): Presence {
   return {
     ...row,
@@ -111,6 +105,8 @@ export function selectPresencePage(
   const candidates =
     findSearchCandidates(database, 'users', query.search) ??
     findFilterCandidates(database, query, parameters);
+  // A sort would look up the status of every candidate. A scan by name stops when the page is full.
+  const indexClause = buildIndexClause(candidates, 'users_by_name', query.limit);
 
   return selectPage(
     database,
@@ -124,7 +120,7 @@ export function selectPresencePage(
         entry.end_at IS NULL AND entry.start_at < @overdueBefore AS isClockOutMissing,
         last_sync_at AS lastSyncAt, coalesce(last_sync_at < @staleBefore, TRUE) AS isSyncStale`,
       from: `
-        users ${chooseIndexClause(candidates, query.limit)}
+        users ${indexClause}
         LEFT JOIN time_entries AS entry
           ON entry.rowid = coalesce((${OPEN_ENTRY_ROW}), (${BREAK_ENTRY_ROW}))
         LEFT JOIN work_orders AS late_order ON late_order.rowid = (${LATE_ORDER_ROW})

@@ -6,13 +6,22 @@ export const NO_CANDIDATES = '[]';
 /** The right side of `rowid IN`. The table needs the clause of `buildIndexClause`. */
 export const CANDIDATE_ROW_IDS = '(SELECT value FROM json_each(@candidates))';
 
-/** `NOT INDEXED` leaves only rowid lookups. Without `candidates` and `scanIndex`, the planner chooses. */
-export function buildIndexClause(candidates: string | undefined, scanIndex?: string): string {
-  if (candidates) return 'NOT INDEXED';
+/**
+ * `NOT INDEXED` leaves only rowid lookups and a sort. More than `maxSortedCount` candidates filter a
+ * scan of `scanIndex` instead. Without `candidates` and `scanIndex`, the planner chooses.
+ */
+export function buildIndexClause(
+  candidates: string | undefined,
+  scanIndex?: string,
+  maxSortedCount?: number,
+): string {
+  const isSorted =
+    candidates && (maxSortedCount === undefined || countCandidates(candidates) <= maxSortedCount);
+  if (isSorted) return 'NOT INDEXED';
   return scanIndex ? `INDEXED BY ${scanIndex}` : '';
 }
 
-export function countCandidates(candidates: string): number {
+function countCandidates(candidates: string): number {
   return (JSON.parse(candidates) as number[]).length;
 }
 

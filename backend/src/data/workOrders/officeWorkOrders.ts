@@ -1,5 +1,5 @@
 import type { OfficeWorkOrder, Page, WorkOrdersQuery } from '@crewstamp/core/office';
-import { CANDIDATE_ROW_IDS, countCandidates, MAX_CANDIDATE_COUNT } from '../search/candidates';
+import { buildIndexClause, CANDIDATE_ROW_IDS, MAX_CANDIDATE_COUNT } from '../search/candidates';
 import type { Database } from '../database';
 import { selectJoinedPage } from '../pagination';
 import {
@@ -58,6 +58,7 @@ const SEARCHED_LIST: SearchedList = {
   ],
   maxCandidateCount: MAX_CANDIDATE_COUNT,
 };
+/** The indexes lack the searched columns, so a scan for candidates saves a row lookup per entry. */
 const MAX_SORTED_COUNT = 500;
 
 export function findNamedWorkOrderBy(
@@ -79,12 +80,6 @@ function chooseIndex({ assigneeId, siteId, status, open }: WorkOrdersQuery): str
   return status || open !== undefined ? 'work_orders_list_by_status' : 'work_orders_list';
 }
 
-/** The indexes lack the searched columns, so a scan for candidates saves a row lookup per entry. */
-function chooseIndexClause(query: WorkOrdersQuery, candidates: string | undefined): string {
-  const isSorted = candidates && countCandidates(candidates) <= MAX_SORTED_COUNT;
-  return isSorted ? 'NOT INDEXED' : `INDEXED BY ${chooseIndex(query)}`;
-}
-
 /** `query.from` and `query.to` are instants here, and `to` is exclusive. */
 export function selectWorkOrdersPage(
   database: Database,
@@ -100,7 +95,7 @@ export function selectWorkOrdersPage(
     table: 'work_orders',
     columns: NAMED_COLUMNS,
     joinedTables: NAMED_TABLES,
-    from: `work_orders ${chooseIndexClause(query, candidates)}`,
+    from: `work_orders ${buildIndexClause(candidates, chooseIndex(query), MAX_SORTED_COUNT)}`,
     where: [
       'company_id = @companyId',
       candidates && `rowid IN ${CANDIDATE_ROW_IDS}`,
