@@ -1,14 +1,13 @@
-import { normalizeForSearch } from './text';
+import { APOSTROPHE_PATTERN, normalizeForSearch } from './text';
 
 /** Limits the size of the server's query, and the number of statements that it prepares. */
 const MAX_WORD_COUNT = 8;
 
-/** An apostrophe ends a word, because keyboards type it in several forms. */
-const WORD_PATTERN = /[^\s,'‘’`ʼ]+/g;
-
 /** Returns the longest words of `search`, longest first, because those exclude the most. */
 export function splitSearchText(search: string): string[] {
-  return [...new Set(normalizeForSearch(search).match(WORD_PATTERN))]
+  // An apostrophe ends a word, so that it matches any of its forms in the stored text.
+  const text = normalizeForSearch(search).replace(APOSTROPHE_PATTERN, ' ');
+  return [...new Set(text.match(/[^\s,]+/g))]
     .sort((left, right) => right.length - left.length)
     .slice(0, MAX_WORD_COUNT);
 }

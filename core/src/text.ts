@@ -6,6 +6,9 @@ const LETTERS_WITHOUT_DECOMPOSITION: Record<string, string> = {
   ß: 'ss',
 };
 
+/** Keyboards differ in which they type. The last counts as a letter in Unicode. */
+export const APOSTROPHE_PATTERN = /['‘’`ʼ]/g;
+
 /** Removes case and diacritics, so that "sukru" matches "Şükrü". */
 export function normalizeForSearch(text: string): string {
   return text

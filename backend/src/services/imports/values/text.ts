@@ -1,7 +1,4 @@
-import { normalizeForSearch } from '@crewstamp/core';
-
-/** Keyboards differ in which they type. The last counts as a letter in Unicode. */
-const APOSTROPHE_PATTERN = /['‘’`ʼ]/g;
+import { APOSTROPHE_PATTERN, normalizeForSearch } from '@crewstamp/core';
 
 /** Reduces a header or a choice to its letters and digits: `E-Mail *` equals `email`. */
 export function normalizeLabel(text: string): string {
